@@ -1,0 +1,1 @@
+export { UnknownPageScreen as default } from '@/components/shell/TroubleScreens';

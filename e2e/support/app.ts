@@ -1,0 +1,63 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
+import { NOW, storageEntries } from '@test/logbooks';
+
+export { expect };
+
+/** Every test also fails on an uncaught error, or on a request that leaves this machine. */
+export const test = base.extend({
+  context: async ({ context }, use) => {
+    const faults: string[] = [];
+    context.on('weberror', (error) => faults.push(String(error.error().stack)));
+    await context.route(
+      ({ hostname, protocol }) =>
+        protocol.startsWith('http') && !['127.0.0.1', 'localhost'].includes(hostname),
+      (route) => {
+        faults.push(`Request to ${route.request().url()}`);
+        return route.abort();
+      },
+    );
+    await use(context);
+    expect(faults).toEqual([]);
+  },
+});
+
+/** Puts `data` in storage, without starting the app. */
+export async function seed(page: Page, data) {
+  await page.goto('/icon-192.png');
+  await page.evaluate(
+    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
+    storageEntries(data),
+  );
+}
+
+/** Opens the app on `data`, with the clock running from `now`. Pass `now: null` for the real clock. */
+export async function openApp(page: Page, data?, { path = '/', now = NOW as number | null } = {}) {
+  if (now !== null) await page.clock.install({ time: now });
+  if (data) await seed(page, data);
+  await page.goto(path);
+}
+
+export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+
+/** Screens lower in the stack stay in the page, hidden. */
+export const text = (page: Page, content: string | RegExp) =>
+  page.getByText(content, { exact: true }).filter({ visible: true });
+
+/** In both themes: axe finds nothing serious. */
+export async function expectAccessible(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+    expect(
+      serious.flatMap(({ id, nodes }) =>
+        nodes.map(({ html }) => `${colorScheme} ${id}: ${html.slice(0, 200)}`),
+      ),
+    ).toEqual([]);
+  }
+}

@@ -1,0 +1,62 @@
+const { defineConfig } = require('eslint/config');
+const expo = require('eslint-config-expo/flat');
+const globals = require('globals');
+
+// Each layer may import only from those after it.
+const layers = [
+  'app',
+  ...['components', 'hooks', 'store', 'services', 'db', 'training', 'data', 'types'].map(
+    (name) => `src/${name}`,
+  ),
+];
+const tests = ['**/*.test.*', 'test/**'];
+
+module.exports = defineConfig([
+  { ignores: ['**/dist*/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  expo,
+  {
+    settings: { 'import/resolver': { typescript: true } },
+    rules: { 'import/no-named-as-default-member': 'off' },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.slice(1).map((layer, index) => ({
+            target: layer,
+            from: layers.slice(0, index + 1),
+            message: `Imports run down the layers: ${layers.join(', ')}.`,
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/training/**'],
+    ignores: tests,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react', 'react-*', '@react-*', 'expo', 'expo-*', '@expo/*'] },
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
+          message: 'Training rules take the time as an argument.',
+        },
+      ],
+    },
+  },
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  { files: tests, languageOptions: { globals: globals.jest } },
+  { files: ['tailwind.config.ts', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
+  // Playwright's fixtures call a function named `use`.
+  { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+]);

@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { runningStore } from '@/store/launch';
+
+runningStore();

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function MiniPlayer(_props: { placement: 'tabs' | 'workout' }): ReactElement | null {
+  return null;
+}

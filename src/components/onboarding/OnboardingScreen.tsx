@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+
+export function OnboardingScreen(): ReactElement {
+  return (
+    <Page>
+      <Masthead eyebrow="Pull-Up Coach" title="Welcome" />
+    </Page>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Units } from '@/types/profile';
+import { Field } from '../ui/Field';
+import { Segments } from '../ui/Segments';
+
+const unitOptions = [
+  { value: 'kg', label: 'kg' },
+  { value: 'lb', label: 'lb' },
+] as const;
+
+interface Props {
+  text: string;
+  units: Units;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+  onChangeUnits: (units: Units) => void;
+  onSubmit: () => void;
+}
+
+export function WeightFields({
+  text,
+  units,
+  error,
+  onChangeText,
+  onChangeUnits,
+  onSubmit,
+}: Props): ReactElement {
+  return (
+    <View className="gap-3">
+      <Field
+        label="Body weight"
+        inputMode="decimal"
+        maxLength={12}
+        suffix={units}
+        value={text}
+        error={error}
+        onChangeText={onChangeText}
+        onSubmitEditing={onSubmit}
+      />
+      <Segments label="Units" options={unitOptions} value={units} onChange={onChangeUnits} />
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { Stack } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { Spinner } from '../ui/EmptyState';
+
+/** These draw from recent data. Every other screen waits for the whole history. */
+const EARLY_ROUTES = ['(tabs)', 'index', 'onboarding', 'workout/index'];
+
+function AfterHistory({ children }: { children: ReactNode }): ReactNode {
+  return useWholeHistory() ? children : <Spinner label="Loading your history" />;
+}
+
+export function waitForHistory({
+  route,
+  children,
+}: {
+  route: { name: string };
+  children: ReactElement;
+}): ReactElement {
+  return EARLY_ROUTES.includes(route.name) ? children : <AfterHistory>{children}</AfterHistory>;
+}
+
+export function ScreenStack(): ReactElement {
+  const hasProfile = useAppSelector(({ data }) => data.profile !== null);
+  return (
+    <Stack screenOptions={{ headerShown: false }} screenLayout={waitForHistory}>
+      <Stack.Protected guard={hasProfile}>
+        <Stack.Screen name="(tabs)" />
+        {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
+        <Stack.Screen name="workout/index" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasProfile}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

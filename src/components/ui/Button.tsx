@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { Pressable, type GestureResponderEvent } from 'react-native';
+import type { Tone } from '@/data/palette';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const kinds = {
+  primary: { box: 'border-strong bg-strong', tone: 'page' },
+  secondary: { box: 'border-hairline bg-card', tone: 'strong' },
+  quiet: { box: 'border-transparent', tone: 'second' },
+  danger: { box: 'border-hairline bg-card', tone: 'danger' },
+} satisfies Record<string, { box: string; tone: Tone }>;
+
+interface Common {
+  label: string;
+  onPress: (event: GestureResponderEvent) => void;
+  kind?: keyof typeof kinds;
+  /** `large` is for tired hands. */
+  size?: 'normal' | 'large';
+  disabled?: boolean;
+  className?: string;
+}
+
+const pressState = (disabled: boolean): string => (disabled ? 'opacity-40' : 'active:opacity-60');
+
+/** `spokenLabel` replaces a label that needs its surroundings to make sense. */
+export function Button(props: Common & { icon?: IconName; spokenLabel?: string }): ReactElement {
+  const {
+    label,
+    spokenLabel,
+    icon,
+    onPress,
+    kind = 'primary',
+    size,
+    disabled = false,
+    className = '',
+  } = props;
+  const { box, tone } = kinds[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={spokenLabel ?? label}
+      disabled={disabled}
+      onPress={onPress}
+      className={`flex-row items-center justify-center gap-2 rounded-button border px-4 py-2 ${size === 'large' ? 'min-h-16' : 'min-h-12'} ${box} ${pressState(disabled)} ${className}`}
+    >
+      {icon && <Icon name={icon} tone={tone} size={18} />}
+      <Text variant="label" tone={tone} className={`shrink text-center ${size === 'large' ? 'text-xl' : ''}`}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function IconButton(props: Common & { icon: IconName }): ReactElement {
+  const { label, icon, onPress, kind = 'quiet', size, disabled = false, className = '' } = props;
+  const { box, tone } = kinds[kind];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={onPress}
+      className={`items-center justify-center rounded-full border ${size === 'large' ? 'h-16 w-16' : 'h-11 w-11'} ${box} ${pressState(disabled)} ${className}`}
+    >
+      <Icon name={icon} tone={tone} size={size === 'large' ? 28 : 22} />
+    </Pressable>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export function EmptyState({
+  icon,
+  message,
+  children,
+}: {
+  icon: IconName;
+  message: string;
+  children?: ReactNode;
+}): ReactElement {
+  return (
+    <View className="items-center gap-4 py-10">
+      <View className="h-16 w-16 items-center justify-center rounded-full bg-well">
+        <Icon name={icon} size={26} tone="second" />
+      </View>
+      <Text tone="second" className="text-center">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+export function Spinner({ label }: { label: string }): ReactElement {
+  return <ActivityIndicator aria-label={label} color={usePalette().second} className="grow p-4" />;
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { usePalette } from '@/hooks/usePalette';
+import { Text } from './Text';
+
+interface Props extends TextInputProps {
+  label: string;
+  error?: string;
+  /** A unit, shown after the value. */
+  suffix?: string;
+  /** For a field whose purpose is plain from its place. Screen readers still get the label. */
+  hideLabel?: boolean;
+}
+
+export function Field({ label, error, suffix, hideLabel, className = '', ...input }: Props): ReactElement {
+  const isNumber = input.inputMode === 'numeric' || input.inputMode === 'decimal';
+  return (
+    <View className={`gap-1.5 ${className}`}>
+      {!hideLabel && (
+        <Text variant="smallLabel" tone="second">
+          {label}
+        </Text>
+      )}
+      <View className="flex-row items-center gap-2">
+        <TextInput
+          aria-label={label}
+          aria-invalid={error !== undefined}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={usePalette().quiet}
+          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
+          {...input}
+        />
+        {suffix !== undefined && <Text tone="second">{suffix}</Text>}
+      </View>
+      {error !== undefined && (
+        <Text role="alert" variant="small" tone="danger">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

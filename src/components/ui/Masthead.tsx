@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './Button';
+import { Text } from './Text';
+
+interface Props {
+  eyebrow: string;
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  actions?: ReactNode;
+}
+
+export function Masthead({ eyebrow, title, subtitle, onBack, actions }: Props): ReactElement {
+  return (
+    <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2 border-b border-hairline pb-4">
+      {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} className="-ml-3" />}
+      <View className="grow basis-[8rem] gap-0.5">
+        <Text variant="eyebrow" tone="quiet">
+          {eyebrow}
+        </Text>
+        <Text variant="title">{title}</Text>
+        {subtitle !== undefined && (
+          <Text variant="small" tone="quiet">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { Text } from './Text';
+
+interface Props<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** Tabs switch what is shown below them. Radios set a value. */
+  as?: 'radio' | 'tab';
+}
+
+export function Segments<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  as = 'radio',
+}: Props<Value>): ReactElement {
+  return (
+    <View
+      role={as === 'tab' ? 'tablist' : 'radiogroup'}
+      aria-label={label}
+      className="flex-row flex-wrap gap-1 rounded-button bg-well p-1"
+    >
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role={as}
+            {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
+            onPress={() => onChange(option.value)}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-3 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
+          >
+            <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
+              {option.label}
+            </Text>
+          </Pressable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { Text as PlainText, type TextProps } from 'react-native';
+import type { Tone } from '@/data/palette';
+
+const variants = {
+  title: 'font-title text-3xl tracking-tight',
+  heading: 'font-title text-xl',
+  body: 'font-text text-base',
+  label: 'font-label text-base',
+  small: 'font-text text-sm',
+  tiny: 'font-text text-xs',
+  tab: 'font-label text-[12px] leading-[16px]',
+  smallLabel: 'font-label text-sm',
+  eyebrow: 'font-label text-xs uppercase tracking-widest',
+  smallFigure: 'font-figure text-sm',
+  figure: 'font-figure text-xl',
+  largeFigure: 'font-figure text-3xl',
+  /** Read from two metres. It is large already, so it does not grow with the system's text size. */
+  giant: 'font-figure text-[104px] leading-[120px]',
+  clock: 'font-figure text-[96px] leading-[112px] tracking-[-7px]',
+};
+
+const tones: Record<Tone, string> = {
+  strong: 'text-strong',
+  second: 'text-second',
+  quiet: 'text-quiet',
+  passed: 'text-passed',
+  caution: 'text-caution',
+  danger: 'text-danger',
+  page: 'text-page',
+};
+
+interface Props extends TextProps {
+  variant?: keyof typeof variants;
+  tone?: Tone;
+}
+
+/** `className` is for placing it. Size and colour come from `variant` and `tone`. */
+export function Text({ variant = 'body', tone = 'strong', className = '', ...props }: Props): ReactElement {
+  const headingLevel = { title: 1, heading: 2 }[variant as string];
+  return (
+    <PlainText
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      maxFontSizeMultiplier={variant === 'giant' || variant === 'clock' ? 1 : 2}
+      className={`${variants[variant]} ${tones[tone]} ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+/** The part of AsyncStorage that the database uses. It trusts no call to write two keys atomically. */
+export type KeyValue = Pick<
+  typeof AsyncStorage,
+  'getAllKeys' | 'getItem' | 'multiGet' | 'setItem' | 'removeItem' | 'multiRemove'
+>;
+
+export const deviceKeyValue: KeyValue = AsyncStorage;

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+import { useAppSelector } from './useStore';
+
+/** The time, read again at each interval and whenever the app comes back into view. */
+export function useNow(intervalMs: number): number {
+  const isVisible = useAppSelector(({ app }) => app.isVisible);
+  const [now, setNow] = useState(Date.now);
+  useEffect(() => {
+    if (!isVisible) return undefined;
+    const read = (): void => setNow(Date.now());
+    read();
+    const timer = setInterval(read, intervalMs);
+    return () => clearInterval(timer);
+  }, [intervalMs, isVisible]);
+  return now;
+}

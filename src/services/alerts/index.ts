@@ -1,0 +1,2 @@
+export { alertAccess, requestAlertAccess, showWhileOpen } from './access';
+export { clearRestAlerts, onRestButton, showRestAlerts } from './restAlerts';

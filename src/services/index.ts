@@ -1,0 +1,34 @@
+import { Database } from '@/db/database';
+import { deviceKeyValue } from '@/db/keyValue';
+import * as alerts from './alerts';
+import * as audio from './audio';
+import * as dropbox from './dropbox';
+import * as files from './files';
+import * as haptics from './haptics';
+import * as lifecycle from './lifecycle';
+import * as lock from './lock';
+import * as reminders from './reminders';
+import * as share from './share';
+import * as watch from './watch';
+import * as wifi from './wifi';
+
+export interface Services {
+  database: Database;
+  alerts: typeof alerts;
+  audio: typeof audio;
+  dropbox: typeof dropbox;
+  files: typeof files;
+  haptics: typeof haptics;
+  lifecycle: typeof lifecycle;
+  lock: typeof lock;
+  reminders: typeof reminders;
+  share: typeof share;
+  watch: typeof watch;
+  wifi: typeof wifi;
+}
+
+/** Thunks and listeners reach the device only through this object, so a test swaps any part in one place. */
+export function deviceServices(): Services {
+  const database = new Database(deviceKeyValue);
+  return { database, alerts, audio, dropbox, files, haptics, lifecycle, lock, reminders, share, watch, wifi };
+}

@@ -1,0 +1,90 @@
+import { clearSetAside, countSetAside, readSetAside } from '@/db/setAside';
+import { causeOf } from '@/training/wording';
+import type { StoredData } from '@/types/storedData';
+import { dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
+import type { AppThunk } from '../types';
+import { loadFailed, saveEnded, setAsideCounted } from './slice';
+
+const STORAGE_FULL = /quota|disk is full|SQLITE_FULL|ENOSPC|no space|out of space/i;
+
+/** Why a write failed, as a sentence for the trainee. */
+export const storageProblem = (error: unknown): string =>
+  STORAGE_FULL.test(String(error)) ? 'There is no storage space left for this app.' : causeOf(error);
+
+/** Reads the first screen's data, once. Resolves to whether it is in. */
+export const openData =
+  (): AppThunk<Promise<boolean>> =>
+  (dispatch, getState, { database, lifecycle }) =>
+    database.inTurn(async () => {
+      if (getState().app.loaded !== 'nothing') return true;
+      try {
+        lifecycle.claimStorage(() => dispatch(tabReplaced()));
+        dispatch(dataOpened(await database.open()));
+        return true;
+      } catch (error) {
+        dispatch(loadFailed(storageProblem(error)));
+        return false;
+      }
+    });
+
+/** Reads everything, once. Await it before any work that needs old sessions or inactive plans. */
+export const loadHistory =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { database }) => {
+    if (getState().app.loaded === 'all') return true;
+    if (!(await dispatch(openData()))) return false;
+    return database.inTurn(async () => {
+      if (getState().app.loaded === 'all') return true;
+      try {
+        await database.dropLeftovers();
+        dispatch(historyLoaded(await database.readOlder()));
+        dispatch(setAsideCounted(await countSetAside(database.storage)));
+        return true;
+      } catch (error) {
+        dispatch(loadFailed(storageProblem(error)));
+        return false;
+      }
+    });
+  };
+
+/** Resolves to whether all changes so far are stored. A failure is shown, and the data stays in memory. */
+export const saveData =
+  (): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, { database, lifecycle }) => {
+    if (!(await dispatch(loadHistory()))) return false;
+    return database.inTurn(async () => {
+      if (!lifecycle.holdsStorage()) return false;
+      const problem = await database.save(getState().data).then(() => null, storageProblem);
+      if (problem !== getState().app.saveError) dispatch(saveEnded(problem));
+      return problem === null;
+    });
+  };
+
+/** Swaps all data at once. It rejects, with nothing changed, if storage cannot take the new data. */
+export const replaceData =
+  (data: StoredData, reason: 'restore' | 'reset'): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { database, lifecycle }) =>
+    database.inTurn(async () => {
+      if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
+      try {
+        if (reason === 'reset') {
+          await clearSetAside(database.storage);
+          dispatch(setAsideCounted(0));
+        }
+        await database.replace(data);
+        dispatch(dataReplaced({ data, reason }));
+      } finally {
+        // The outcome is settled. If this fails, the next launch does it.
+        await Promise.allSettled([database.dropLeftovers()]);
+      }
+    });
+
+export const saveSetAside =
+  (): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, { database, files }) =>
+    files.saveTextFile('pull-up-coach-unreadable-data.json', await readSetAside(database.storage));
+
+export const retakeTab =
+  (): AppThunk =>
+  (_dispatch, _getState, { lifecycle }) =>
+    lifecycle.retakeStorage();

@@ -1,0 +1,3 @@
+import { defineRules } from '../defineRules';
+
+export const customPlanRules = defineRules('customPlans', {});

@@ -1,0 +1,3 @@
+import type { Effects } from '../types';
+
+export const lockEffects: Effects = () => undefined;

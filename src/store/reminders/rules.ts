@@ -1,0 +1,3 @@
+import { defineRules } from '../defineRules';
+
+export const reminderRules = defineRules('reminders', {});

@@ -1,0 +1,17 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+export const HOUR_MS = 3_600_000;
+export const DAY_MS = 24 * HOUR_MS;
+
+export const toInstant = (time: number): string => new Date(time).toISOString();
+
+/** The date on the trainee's own calendar, as 2027-01-31. */
+export const toLocalDate = (time: number): string => lightFormat(time, 'yyyy-MM-dd');
+
+/** Days since 1970. Plain arithmetic, since date-fns is too slow on Hermes to call for each workout. */
+export const dayNumber = (localDate: string): number => Date.parse(localDate) / DAY_MS;
+
+export const dateOfDay = (day: number): string => toInstant(day * DAY_MS).slice(0, 10);
+
+/** Monday-to-Sunday weeks since 1970, which began on a Thursday. */
+export const weekNumber = (localDate: string): number => Math.floor((dayNumber(localDate) + 3) / 7);

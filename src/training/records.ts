@@ -1,0 +1,19 @@
+export const replaceById = <T extends { id: string }>(records: readonly T[], next: T): T[] =>
+  records.map((record) => (record.id === next.id ? next : record));
+
+export const withoutId = <T extends { id: string }>(records: readonly T[], id: string): T[] =>
+  records.filter((record) => record.id !== id);
+
+/** Oldest first. Ties go by id, so the order is the same however the records were stored. */
+export function sortByTime<T extends { id: string }>(
+  records: readonly T[],
+  timeOf: (record: T) => string,
+): T[] {
+  return records
+    .map((record) => ({ record, time: Date.parse(timeOf(record)) }))
+    .sort((a, b) => a.time - b.time || (a.record.id < b.record.id ? -1 : 1))
+    .map(({ record }) => record);
+}
+
+export const sortByStart = <T extends { id: string; startedAt: string }>(records: readonly T[]): T[] =>
+  sortByTime(records, (record) => record.startedAt);

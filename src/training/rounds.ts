@@ -1,0 +1,79 @@
+import type { Logbook, LogbookChange } from '@/types/logbook';
+import type { Enrollment, Plan, PlanDay } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { toInstant } from './calendar';
+import { indexOfDay, type Position } from './planDay';
+import { replaceById, sortByStart } from './records';
+
+/** An enrollment with its plan and the day that is next. */
+export interface Round {
+  enrollment: Enrollment;
+  plan: Plan;
+  day: PlanDay;
+  dayIndex: number;
+}
+
+export const positionOf = ({ currentWeek, currentDay }: Enrollment): Position => ({
+  week: currentWeek,
+  day: currentDay,
+});
+
+export const movedTo = (enrollment: Enrollment, { week, day }: Position): Enrollment => ({
+  ...enrollment,
+  currentWeek: week,
+  currentDay: day,
+});
+
+export const completed = (enrollment: Enrollment, completedAt: string): Enrollment => ({
+  ...enrollment,
+  status: 'completed',
+  completedAt,
+});
+
+export function activeRound({ enrollments, plans }: Pick<Logbook, 'enrollments' | 'plans'>): Round | null {
+  const enrollment = enrollments.findLast(({ status }) => status === 'active');
+  const plan = enrollment && plans.find(({ id }) => id === enrollment.planId);
+  if (!enrollment || !plan) return null;
+  const dayIndex = indexOfDay(plan, positionOf(enrollment));
+  const day = plan.days[dayIndex];
+  return day ? { enrollment, plan, day, dayIndex } : null;
+}
+
+/** The workouts that counted toward an enrollment, in the order that they were filed. */
+export const turnsOf = (sessions: readonly Session[], enrollment: Enrollment): Session[] =>
+  sessions
+    .filter((session) => session.enrollmentId === enrollment.id && session.turn > 0)
+    .sort((a, b) => a.turn - b.turn);
+
+export const abandonActive = (enrollments: readonly Enrollment[]): Enrollment[] =>
+  enrollments.map((old) => (old.status === 'active' ? { ...old, status: 'abandoned' } : old));
+
+/** Starts a plan from its first day, storing it if it is new. The old enrollment keeps its history. */
+export function enroll(
+  book: Logbook,
+  { id, plan, now }: { id: string; plan: Plan; now: number },
+): LogbookChange {
+  const enrollment: Enrollment = {
+    id,
+    planId: plan.id,
+    startedAt: toInstant(now),
+    currentWeek: 1,
+    currentDay: 1,
+    status: 'active',
+    completedAt: null,
+    turns: 0,
+  };
+  const isStored = book.plans.some((stored) => stored.id === plan.id);
+  return {
+    plans: isStored ? book.plans : [...book.plans, plan],
+    enrollments: sortByStart([...abandonActive(book.enrollments), enrollment]),
+    reopenPoint: null,
+  };
+}
+
+/** "Finish plan", after a final test below its goal. */
+export function finishRound(book: Logbook, now: number): LogbookChange {
+  const round = activeRound(book);
+  if (!round?.day.isTest) return {};
+  return { enrollments: replaceById(book.enrollments, completed(round.enrollment, toInstant(now))) };
+}

@@ -1,0 +1,31 @@
+import type { Session, SetLog } from '@/types/workout';
+import { sum, toTenth } from './numbers';
+
+export const caloriesFor = (reps: number, weightKg: number): number => toTenth((reps * weightKg) / 70);
+
+export const repsIn = (sets: readonly SetLog[]): number => sum(sets.map((set) => set.actualReps));
+
+export const isShort = (set: SetLog): boolean => set.actualReps < set.targetReps;
+
+export const isStrict = (set: SetLog): boolean => (set.movement ?? 'pullup') === 'pullup';
+
+export const bestStrictSet = (sets: readonly SetLog[]): number =>
+  sets.reduce((best, set) => (isStrict(set) ? Math.max(best, set.actualReps) : best), 0);
+
+/** Works out all that follows from a session's sets. */
+export function scored(session: Omit<Session, 'totalReps' | 'kcal' | 'passed'>): Session {
+  const totalReps = repsIn(session.sets);
+  const passed = !session.endedEarly && !session.sets.some(isShort);
+  return { ...session, totalReps, kcal: caloriesFor(totalReps, session.weightKg), passed };
+}
+
+export const endOf = (session: Session): number => Date.parse(session.endedAt ?? session.startedAt);
+
+export const durationSec = (session: Session): number =>
+  Math.max(0, Math.round((endOf(session) - Date.parse(session.startedAt)) / 1000));
+
+/** The max-effort set of a test that was taken to its end. */
+export function testResultOf(session: Session): number | null {
+  const last = session.sets.at(-1);
+  return session.isTest && !session.endedEarly && last && isStrict(last) ? last.actualReps : null;
+}

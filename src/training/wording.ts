@@ -1,0 +1,34 @@
+import { format } from 'date-fns/format';
+import { movements } from '@/data/movements';
+import type { Movement } from '@/types/plan';
+import type { UpcomingSet } from './liveWorkout';
+
+/** 12,345. `toLocaleString` would load the locale data at start-up. */
+export const groupDigits = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
+
+export const countOf = (count: number, unit: string): string =>
+  `${groupDigits(count)} ${unit}${count === 1 ? '' : 's'}`;
+
+/** "5 reps", "3 negatives". */
+export const repsOf = (count: number, movement: Movement = 'pullup'): string =>
+  countOf(count, movements[movement].unit);
+
+export const targetOf = ({ targetReps, movement, isMaxEffort }: UpcomingSet): string =>
+  `${isMaxEffort ? 'max effort, aim for ' : ''}${repsOf(targetReps, movement)}`;
+
+/** "Set 3 of 5: 5 reps". */
+export const setTitle = (set: UpcomingSet, setCount: number): string =>
+  `Set ${set.index + 1} of ${setCount}: ${targetOf(set)}`;
+
+export const dayTitle = ({ week, day }: { week: number; day: number }): string => `Week ${week} · Day ${day}`;
+
+export const minutesAndSeconds = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+
+export const kcalText = (kcal: number): string => `${kcal.toFixed(1)} kcal`;
+
+/** A stored local date in a date-fns pattern. Noon keeps it on its day in every time zone. */
+export const dateText = (localDate: string, pattern: string): string =>
+  format(new Date(`${localDate}T12:00`), pattern);
+
+export const causeOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));

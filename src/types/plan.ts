@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { idSchema, instantSchema, wholeNumber } from './fields';
+import { limits } from './limits';
+
+export const movementSchema = z.enum(['pullup', 'negative', 'assisted', 'scapular']);
+export type Movement = z.infer<typeof movementSchema>;
+
+export const levelSchema = z.enum(['beginner', 'intermediate', 'advanced']);
+export type Level = z.infer<typeof levelSchema>;
+
+export const planDaySchema = z.object({
+  week: wholeNumber(limits.weeks),
+  day: wholeNumber(limits.daysPerWeek),
+  /** Target reps. The last is the minimum for the max-effort set. */
+  sets: z.array(wholeNumber(limits.targetReps)).min(limits.setsPerDay.min).max(limits.setsPerDay.max),
+  restSec: wholeNumber(limits.restSec),
+  isTest: z.boolean(),
+  /** One for each set. Absent when all are pull-ups. */
+  movements: z.array(movementSchema).max(limits.setsPerDay.max).optional(),
+  /** How long each of the day's negatives takes to lower. */
+  lowerSec: wholeNumber({ min: 1, max: 30 }).optional(),
+});
+export type PlanDay = z.infer<typeof planDaySchema>;
+
+export const planSchema = z.object({
+  id: idSchema,
+  name: z.string().min(limits.planNameLength.min).max(limits.planNameLength.max),
+  builtIn: z.boolean(),
+  level: z.enum([...levelSchema.options, 'custom']),
+  weeks: wholeNumber(limits.weeks),
+  daysPerWeek: wholeNumber(limits.daysPerWeek),
+  /** In training order. */
+  days: z
+    .array(planDaySchema)
+    .min(1)
+    .max(limits.weeks.max * limits.daysPerWeek.max),
+  /** A deleted custom plan stays stored for the history that names it. */
+  archived: z.boolean().optional(),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const enrollmentSchema = z.object({
+  id: idSchema,
+  planId: idSchema,
+  startedAt: instantSchema,
+  currentWeek: wholeNumber(limits.weeks),
+  currentDay: wholeNumber(limits.daysPerWeek),
+  status: z.enum(['active', 'completed', 'abandoned']),
+  completedAt: instantSchema.nullable(),
+  /** How many workouts have counted toward it, deleted ones included. */
+  turns: z.int().min(0).default(0),
+});
+export type Enrollment = z.infer<typeof enrollmentSchema>;

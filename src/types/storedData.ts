@@ -1,0 +1,19 @@
+import type { CloudLink } from './cloudLink';
+import type { Logbook } from './logbook';
+import type { PlayerMemory, SoundSettings, Track } from './music';
+import type { Reminder } from './reminder';
+import type { Security } from './security';
+import type { WatchLink } from './watch';
+
+/** Everything that outlasts a relaunch, apart from secrets and audio files. */
+export interface StoredData extends Logbook {
+  reminders: Reminder[];
+  tracks: Track[];
+  player: PlayerMemory;
+  soundSettings: SoundSettings;
+  security: Security;
+  cloudLink: CloudLink;
+  watchLink: WatchLink;
+  /** How many set-aside values the trainee has been told about. */
+  setAsideSeen: number;
+}

@@ -1,0 +1,50 @@
+import type { Config } from 'tailwindcss';
+import plugin from 'tailwindcss/plugin';
+import { palette, type Palette } from './src/data/palette';
+
+const variables = (colors: Palette): Record<string, string> =>
+  Object.fromEntries(Object.entries(colors).map(([role, value]) => [`--${role}`, value]));
+
+// Space is in pixels and type in rem, so large text grows without pushing the gutters out.
+const steps = [
+  0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48, 56, 64,
+];
+
+export default {
+  content: ['./app/**/*.tsx', './src/components/**/*.tsx'],
+  presets: [require('nativewind/preset')],
+  theme: {
+    colors: {
+      transparent: 'transparent',
+      scrim: 'rgba(0, 0, 0, 0.5)',
+      ...Object.fromEntries(Object.keys(palette.light).map((role) => [role, `var(--${role})`])),
+    },
+    spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },
+    borderRadius: {
+      none: '0px',
+      mark: '4px',
+      input: '8px',
+      button: '12px',
+      card: '16px',
+      dialog: '24px',
+      full: '9999px',
+    },
+    extend: {
+      fontFamily: {
+        title: 'Fraunces',
+        text: 'HankenGrotesk',
+        label: 'HankenGroteskBold',
+        figure: 'JetBrainsMono',
+      },
+      maxWidth: { column: '560px', dialog: '420px' },
+    },
+  },
+  plugins: [
+    plugin(({ addBase }) =>
+      addBase({
+        ':root': variables(palette.light),
+        '@media (prefers-color-scheme: dark)': { ':root': variables(palette.dark) },
+      }),
+    ),
+  ],
+} satisfies Config;

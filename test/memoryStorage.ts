@@ -1,0 +1,40 @@
+/** AsyncStorage in memory. Like iOS and the browser, it writes one key at a time. */
+export class MemoryStorage {
+  values: Map<string, string>;
+  /** Every write and removal that went through, in order. */
+  log: { key: string; bytes: number }[] = [];
+  /** After this many more writes, all fail: a kill, or a full disk. */
+  writesLeft = Infinity;
+  failReads = false;
+
+  constructor(entries: Iterable<[string, string]> = []) {
+    this.values = new Map(entries);
+  }
+
+  reset(entries: Iterable<[string, string]> = []) {
+    Object.assign(this, { values: new Map(entries), log: [], writesLeft: Infinity, failReads: false });
+  }
+
+  private write(key: string, value: string | null) {
+    if (this.writesLeft <= 0) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    this.writesLeft -= 1;
+    this.log.push({ key, bytes: Buffer.byteLength(value ?? '') });
+    if (value === null) this.values.delete(key);
+    else this.values.set(key, value);
+  }
+
+  private read(key: string) {
+    const value = this.values.get(key) ?? null;
+    if (this.failReads) throw new Error('disk I/O error');
+    if (value && value.length > 2_000_000) throw new Error('Row too big to fit into CursorWindow');
+    return value;
+  }
+
+  getAllKeys = async () => [...this.values.keys()];
+  getItem = async (key: string) => this.read(key);
+  multiGet = async (keys: readonly string[]) =>
+    keys.map((key): [string, string | null] => [key, this.read(key)]);
+  setItem = async (key: string, value: string) => this.write(key, value);
+  removeItem = async (key: string) => this.write(key, null);
+  multiRemove = async (keys: readonly string[]) => keys.forEach((key) => this.write(key, null));
+}

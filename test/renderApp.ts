@@ -1,0 +1,15 @@
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { settle, startApp } from './phone';
+
+/** The whole app, routes included, as a phone would draw it. */
+export async function renderApp(data?, initialUrl = '/', services = {}) {
+  const store = await startApp(data, services);
+  await renderRouter('./app', { initialUrl });
+  await act(settle);
+  return store;
+}
+
+export async function press(name: string | RegExp) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+  await act(settle);
+}
