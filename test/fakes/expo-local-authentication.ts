@@ -1,0 +1,23 @@
+// The fingerprint or face sensor. A failure resolves rather than rejects.
+const fresh = () => ({
+  hasHardware: true,
+  isEnrolled: true,
+  /** What the person does at the system's prompt. */
+  answer: 'match' as 'match' | 'cancel' | 'lockout' | 'devicePasscode',
+  prompts: 0,
+});
+
+export const sensor = fresh();
+beforeEach(() => void Object.assign(sensor, fresh()));
+
+export const hasHardwareAsync = async () => sensor.hasHardware;
+export const isEnrolledAsync = async () => sensor.hasHardware && sensor.isEnrolled;
+
+/** Unless told not to, the system takes the phone's own passcode as well. */
+export async function authenticateAsync({ disableDeviceFallback = false } = {}) {
+  sensor.prompts += 1;
+  if (sensor.answer === 'devicePasscode' && !disableDeviceFallback) return { success: true };
+  if (!(await isEnrolledAsync())) return { success: false, error: 'not_enrolled' };
+  if (sensor.answer === 'match') return { success: true };
+  return { success: false, error: sensor.answer === 'lockout' ? 'lockout' : 'user_cancel' };
+}
