@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { pageOfTrack, sortByRank } from '@/training/music/trackOrder';
 import { sortByStart, sortByTime } from '@/training/records';
 import { cloudLinkSchema } from '@/types/cloudLink';
 import { idSchema } from '@/types/fields';
@@ -50,7 +51,7 @@ export const layout: Layout = {
   },
   deletedSessionIds: { schema: idSchema, pageOf: () => 'all' },
   reminders: { schema: reminderSchema, pageOf: () => 'all' },
-  tracks: { schema: trackSchema, pageOf: () => 'all' },
+  tracks: { schema: trackSchema, pageOf: pageOfTrack, order: sortByRank },
   liveWorkout: { schema: liveWorkoutSchema, empty: null },
   reopenPoint: { schema: reopenPointSchema, empty: null },
   player: withDefaults(playerSchema),

@@ -1,0 +1,33 @@
+import type { Track } from '@/types/music';
+
+const PAGES = 16;
+
+/** FNV-1a, stirred at the end so that similar ids land far apart. */
+export function scatter(text: string, seed = 0): number {
+  let hash = 0x811c9dc5 ^ seed;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
+  return (hash ^ (hash >>> 13)) >>> 0;
+}
+
+/** Unranked tracks share a page, since nothing else would keep their order. */
+export const pageOfTrack = ({ id, rank }: Track): string =>
+  rank === undefined ? 'unranked' : String(scatter(id) % PAGES);
+
+const rankOf = ({ rank }: Track): number => rank ?? Number.MIN_SAFE_INTEGER;
+
+export const sortByRank = (tracks: readonly Track[]): Track[] =>
+  [...tracks].sort((a, b) => rankOf(a) - rankOf(b));
+
+/** Puts a track at `index`, between its neighbours' ranks. All are renumbered only if no rank fits there. */
+export function placeTrack(tracks: readonly Track[], track: Track, index = tracks.length): Track[] {
+  const others = tracks.filter(({ id }) => id !== track.id);
+  const [before, after] = [others.slice(0, Math.max(0, index)), others.slice(Math.max(0, index))];
+  const [previous, next] = [before.at(-1), after[0]];
+  const low = previous?.rank ?? (next?.rank ?? 1) - 2;
+  const high = next ? rankOf(next) : low + 2;
+  const rank = (low + high) / 2;
+  return low < rank && rank < high
+    ? [...before, { ...track, rank }, ...after]
+    : [...before, track, ...after].map((each, place) => ({ ...each, rank: place }));
+}
