@@ -15,3 +15,5 @@ export const dateOfDay = (day: number): string => toInstant(day * DAY_MS).slice(
 
 /** Monday-to-Sunday weeks since 1970, which began on a Thursday. */
 export const weekNumber = (localDate: string): number => Math.floor((dayNumber(localDate) + 3) / 7);
+
+export const weekdayInitial = (localDate: string): string => 'MTWTFSS'.charAt((dayNumber(localDate) + 3) % 7);

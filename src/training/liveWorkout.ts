@@ -8,6 +8,9 @@ import { scored } from './scoring';
 
 // The state machine of a workout. A step that does not apply returns the workout itself.
 
+/** 9:59, the most that fits in the ring. */
+const LONGEST_REST_MS = 599_000;
+
 export interface UpcomingSet {
   index: number;
   targetReps: number;
@@ -43,7 +46,8 @@ export function skipRest(workout: LiveWorkout, now: number): LiveWorkout {
 export function shiftRest(workout: LiveWorkout, seconds: number, now: number): LiveWorkout {
   const { rest } = workout;
   if (!rest) return workout;
-  const endsAt = Math.max(rest.startedAt, now, Math.max(rest.endsAt, now) + seconds * 1000);
+  const leftMs = clamp(Math.max(0, rest.endsAt - now) + seconds * 1000, { min: 0, max: LONGEST_REST_MS });
+  const endsAt = Math.max(rest.startedAt, now + leftMs);
   return { ...workout, rest: { ...rest, endsAt, announced: false } };
 }
 

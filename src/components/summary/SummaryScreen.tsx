@@ -1,11 +1,96 @@
-import type { ReactElement } from 'react';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { useWorkoutControls } from '@/hooks/useWorkoutControls';
+import { selectRound } from '@/store/selectors';
+import { workoutReopened } from '@/store/workout/rules';
+import { testResultOf } from '@/training/scoring';
+import { dayTitle } from '@/training/wording';
+import type { Session } from '@/types/workout';
+import { CoachCard } from '../coach/CoachCard';
+import { FinalTestResult } from '../coach/FinalTestResult';
+import { ShareButton } from '../share/ShareButton';
+import { Button } from '../ui/Button';
 import { Masthead } from '../ui/Masthead';
 import { Page } from '../ui/Page';
+import { SessionFigures, SetResults } from './SessionReport';
+import { Verdict } from './Verdict';
 
-export function SummaryScreen(): ReactElement {
+const goHome = (): void => router.dismissTo('/');
+
+function Summary({ session }: { session: Session }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { finishPlan } = useWorkoutControls();
+  const guard = useSecondTapGuard();
+  const round = useAppSelector(selectRound);
+  const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
+  const isPlanOver = useAppSelector(({ data }) =>
+    data.enrollments.some(({ id, status }) => id === session.enrollmentId && status === 'completed'),
+  );
+  const isFinalTest = testResultOf(session) !== null;
+  const mustChoose = isFinalTest && round?.enrollment.id === session.enrollmentId && round.day.isTest;
+
   return (
-    <Page>
-      <Masthead eyebrow="Pull-Up Coach" title="Summary" />
+    <Page
+      dense
+      footer={
+        <>
+          {mustChoose && (
+            <View className="flex-row flex-wrap gap-2">
+              <Button kind="secondary" label="Repeat test" className="grow" onPress={guard(goHome)} />
+              <Button label="Finish plan" className="grow" onPress={guard(finishPlan)} />
+            </View>
+          )}
+          <View className="flex-row flex-wrap gap-2">
+            <ShareButton session={session} />
+            <Button
+              kind={mustChoose ? 'secondary' : 'primary'}
+              label="Done"
+              className="grow"
+              onPress={guard(goHome)}
+            />
+          </View>
+        </>
+      }
+    >
+      <Masthead
+        eyebrow={dayTitle(session)}
+        title="Summary"
+        actions={
+          canUndo && (
+            <Button
+              kind="quiet"
+              icon="corner-up-left"
+              label="Undo"
+              className="-mr-2"
+              onPress={() => dispatch(workoutReopened())}
+            />
+          )
+        }
+      />
+      {isFinalTest && <FinalTestResult session={session} />}
+      <Verdict session={session} isPlanOver={isFinalTest && isPlanOver} />
+      <CoachCard />
+      <SessionFigures session={session} />
+      <SetResults session={session} />
     </Page>
   );
+}
+
+export function SummaryScreen(): ReactElement | null {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const session = useAppSelector(({ data }) => data.sessions.findLast((stored) => stored.id === id));
+  const isReopened = useAppSelector(({ data }) => data.liveWorkout !== null && data.liveWorkout.id === id);
+  const isGone = !session;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isReopened) router.replace('/workout');
+      else if (isGone) goHome();
+    }, [isReopened, isGone]),
+  );
+
+  return session ? <Summary session={session} /> : null;
 }

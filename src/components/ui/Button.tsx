@@ -52,7 +52,7 @@ export function Button(props: Common & { icon?: IconName; spokenLabel?: string }
   );
 }
 
-export function IconButton(props: Common & { icon: IconName }): ReactElement {
+export function IconButton(props: Common & { icon: IconName | { text: string } }): ReactElement {
   const { label, icon, onPress, kind = 'quiet', size, disabled = false, className = '' } = props;
   const { box, tone } = kinds[kind];
   return (
@@ -63,7 +63,13 @@ export function IconButton(props: Common & { icon: IconName }): ReactElement {
       onPress={onPress}
       className={`items-center justify-center rounded-full border ${size === 'large' ? 'h-16 w-16' : 'h-11 w-11'} ${box} ${pressState(disabled)} ${className}`}
     >
-      <Icon name={icon} tone={tone} size={size === 'large' ? 28 : 22} />
+      {typeof icon === 'string' ? (
+        <Icon name={icon} tone={tone} size={size === 'large' ? 28 : 22} />
+      ) : (
+        <Text variant="glyph" tone={tone}>
+          {icon.text}
+        </Text>
+      )}
     </Pressable>
   );
 }

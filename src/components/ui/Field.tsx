@@ -10,9 +10,18 @@ interface Props extends TextInputProps {
   suffix?: string;
   /** For a field whose purpose is plain from its place. Screen readers still get the label. */
   hideLabel?: boolean;
+  centred?: boolean;
 }
 
-export function Field({ label, error, suffix, hideLabel, className = '', ...input }: Props): ReactElement {
+export function Field({
+  label,
+  error,
+  suffix,
+  hideLabel,
+  centred,
+  className = '',
+  ...input
+}: Props): ReactElement {
   const isNumber = input.inputMode === 'numeric' || input.inputMode === 'decimal';
   return (
     <View className={`gap-1.5 ${className}`}>
@@ -27,7 +36,7 @@ export function Field({ label, error, suffix, hideLabel, className = '', ...inpu
           aria-invalid={error !== undefined}
           maxFontSizeMultiplier={2}
           placeholderTextColor={usePalette().quiet}
-          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
+          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
           {...input}
         />
         {suffix !== undefined && <Text tone="second">{suffix}</Text>}

@@ -15,10 +15,13 @@ const variants = {
   smallFigure: 'font-figure text-sm',
   figure: 'font-figure text-xl',
   largeFigure: 'font-figure text-3xl',
-  /** Read from two metres. It is large already, so it does not grow with the system's text size. */
+  glyph: 'font-figure text-[18px] leading-[24px]',
   giant: 'font-figure text-[104px] leading-[120px]',
   clock: 'font-figure text-[96px] leading-[112px] tracking-[-7px]',
 };
+
+/** These fill a shape or are read from two metres already, so they ignore the system's text size. */
+const fixedSize = ['glyph', 'giant', 'clock'];
 
 const tones: Record<Tone, string> = {
   strong: 'text-strong',
@@ -41,7 +44,7 @@ export function Text({ variant = 'body', tone = 'strong', className = '', ...pro
   return (
     <PlainText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={variant === 'giant' || variant === 'clock' ? 1 : 2}
+      maxFontSizeMultiplier={fixedSize.includes(variant) ? 1 : 2}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />

@@ -19,3 +19,6 @@ export interface RestButtonPress {
   workoutId: string;
   endsAt: number;
 }
+
+/** What to tell the trainee about each kind of missing access that the platform has, and the button that mends it. */
+export type AccessAdvice = Partial<Record<AlertAccess, { message: string; button?: string }>>;

@@ -1,0 +1,80 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { movements } from '@/data/movements';
+import { useRepCount } from '@/hooks/useRepCount';
+import { useRestLeft } from '@/hooks/useRestLeft';
+import { useScreenAwake } from '@/hooks/useScreenAwake';
+import type { UpcomingSet } from '@/training/liveWorkout';
+import { setTitle } from '@/training/wording';
+import type { LiveWorkout } from '@/types/workout';
+import { MovementHelp } from '../movements/MovementHelp';
+import { MiniPlayer } from '../music/MiniPlayer';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
+import { AlertAccessNotice } from './AlertAccessNotice';
+import { RestControls, SetControls } from './Controls';
+import { LikelyReps } from './LikelyReps';
+import { RepPad } from './RepPad';
+import { RestOver, RestRing } from './RestRing';
+import { SetStrip } from './SetStrip';
+import { TooSoonNotice } from './TooSoonNotice';
+import { WorkoutBar } from './WorkoutBar';
+
+export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: UpcomingSet }): ReactElement {
+  useScreenAwake();
+  const { rest, day } = workout;
+  const isResting = useRestLeft(rest, (seconds) => seconds > 0);
+  const count = useRepCount(next.isMaxEffort ? null : next.targetReps, next.index);
+  const place = `Set ${next.index + 1} of ${day.sets.length}`;
+  const spoken = `${isResting ? 'Rest. Next is ' : ''}${setTitle(next, day.sets.length)}`;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+
+  const controls = isResting ? (
+    <RestControls next={next} />
+  ) : (
+    <SetControls next={next} isTest={day.isTest} count={count} />
+  );
+  return (
+    <Page
+      dense
+      footer={
+        <>
+          <MiniPlayer placement="workout" />
+          {controls}
+        </>
+      }
+    >
+      <WorkoutBar workout={workout} />
+      <SetStrip workout={workout} />
+      {next.index === 0 && (
+        <>
+          <TooSoonNotice at={workout.startedAt} />
+          <Notice message="Warm up for 90 seconds first: arm circles, a relaxed hang and a few shoulder shrugs on the bar." />
+        </>
+      )}
+      <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="heading">{isResting ? 'Rest' : place}</Text>
+        <Text variant="label" tone="second">
+          {isResting
+            ? `${place} is next`
+            : `${movements[next.movement].name}${next.isMaxEffort ? ' · max effort' : ''}`}
+        </Text>
+      </View>
+      {rest && isResting ? (
+        <>
+          <RestRing rest={rest} />
+          <AlertAccessNotice />
+        </>
+      ) : (
+        <>
+          {rest && <RestOver />}
+          <RepPad count={count} />
+          {next.isMaxEffort && <LikelyReps day={day} count={count} />}
+        </>
+      )}
+      <MovementHelp workout={workout} isResting={isResting} />
+    </Page>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import type { RepCount } from '@/hooks/useRepCount';
+import { useWorkoutControls } from '@/hooks/useWorkoutControls';
+import type { UpcomingSet } from '@/training/liveWorkout';
+import { repsOf, targetOf } from '@/training/wording';
+import { Button, IconButton } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { RepField, RepStepper } from './RepStepper';
+
+// "Log set" and "Skip rest" each give way to plain text, so the second half of a double tap does nothing.
+
+const REST_STEP_SEC = 15;
+
+function BottomRow({ next, children }: { next: UpcomingSet; children: ReactNode }): ReactElement {
+  const { undo } = useWorkoutControls();
+  return (
+    <View className="flex-row items-center gap-3">
+      <IconButton
+        size="large"
+        kind="secondary"
+        icon="corner-up-left"
+        label="Undo"
+        disabled={next.index === 0}
+        onPress={undo}
+      />
+      <View className="flex-1">{children}</View>
+    </View>
+  );
+}
+
+export function SetControls({
+  next,
+  isTest,
+  count,
+}: {
+  next: UpcomingSet;
+  isTest: boolean;
+  count: RepCount;
+}): ReactElement {
+  const { log } = useWorkoutControls();
+  const logCount = (): void => {
+    if (count.reps !== undefined) log(next.index, count.reps);
+  };
+  const maxEffortTarget = `${isTest ? 'Goal:' : 'At least'} ${next.targetReps}`;
+  return (
+    <>
+      <RepStepper count={count} labels={['Remove a rep', 'Add a rep']}>
+        <Text variant="label" tone="second" className="text-center">
+          {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.movement)}`}
+        </Text>
+        {next.isMaxEffort && <RepField label="Reps done" count={count} onSubmit={logCount} />}
+      </RepStepper>
+      <BottomRow next={next}>
+        <Button size="large" label="Log set" disabled={count.reps === undefined} onPress={logCount} />
+      </BottomRow>
+    </>
+  );
+}
+
+export function RestControls({ next }: { next: UpcomingSet }): ReactElement {
+  const { skipRest, shiftRest } = useWorkoutControls();
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <IconButton
+          size="large"
+          kind="secondary"
+          icon={{ text: `−${REST_STEP_SEC}` }}
+          label={`${REST_STEP_SEC} seconds less`}
+          onPress={() => shiftRest(-REST_STEP_SEC)}
+        />
+        <Button size="large" label="Skip rest" className="flex-1" onPress={skipRest} />
+        <IconButton
+          size="large"
+          kind="secondary"
+          icon={{ text: `+${REST_STEP_SEC}` }}
+          label={`${REST_STEP_SEC} seconds more`}
+          onPress={() => shiftRest(REST_STEP_SEC)}
+        />
+      </View>
+      <BottomRow next={next}>
+        <View className="min-h-16 justify-center rounded-button bg-well px-3 py-1">
+          <Text variant="label" className="text-center">{`Next: ${targetOf(next)}`}</Text>
+        </View>
+      </BottomRow>
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectLastSession } from '@/store/workout/selectors';
+import { isTooSoon } from '@/training/recovery';
+import { Notice } from '../ui/Notice';
+
+/** It warns and never blocks. */
+export function TooSoonNotice({ at }: { at: number }): ReactElement | null {
+  if (!isTooSoon(useAppSelector(selectLastSession), at)) return null;
+  return (
+    <Notice
+      tone="caution"
+      message="Your last workout was less than 24 hours ago. Strength grows while you rest."
+    />
+  );
+}

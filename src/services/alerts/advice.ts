@@ -1,0 +1,16 @@
+import type { AccessAdvice } from './types';
+
+export const accessAdvice: AccessAdvice = {
+  unasked: {
+    message: 'Allow notifications to hear when a rest ends, even with the phone locked.',
+    button: 'Allow alerts',
+  },
+  denied: {
+    message: 'Notifications are off, so the rest alert may not arrive on time.',
+    button: 'Open settings',
+  },
+  inexact: {
+    message: 'Without “Alarms & reminders”, the rest alert may not arrive on time.',
+    button: 'Open settings',
+  },
+};

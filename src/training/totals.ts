@@ -1,0 +1,55 @@
+import type { MaxTest } from '@/types/profile';
+import type { Session } from '@/types/workout';
+import { dateOfDay, dayNumber, weekNumber } from './calendar';
+import { sum } from './numbers';
+import { bestStrictSet } from './scoring';
+
+export const lifetimeReps = (sessions: readonly Session[]): number =>
+  sum(sessions.map((session) => session.totalReps));
+
+/** The most strict pull-ups in a row, in a workout or a test. An estimate does not count. */
+export const bestSet = (sessions: readonly Session[], tests: readonly MaxTest[]): number =>
+  sessions.reduce(
+    (best, session) => Math.max(best, bestStrictSet(session.sets)),
+    Math.max(0, ...tests.map((test) => (test.estimated ? 0 : test.reps))),
+  );
+
+/** The session's best set, if it beats all that came before it. */
+export function newBestIn(
+  session: Session,
+  sessions: readonly Session[],
+  tests: readonly MaxTest[],
+): number | null {
+  const isEarlier = (instant: string): boolean => Date.parse(instant) <= Date.parse(session.startedAt);
+  const before = bestSet(
+    sessions.filter((other) => other.id !== session.id && isEarlier(other.startedAt)),
+    // An estimate is no record, but a set below it is no news either.
+    tests.filter((test) => isEarlier(test.takenAt)).map((test) => ({ ...test, estimated: false })),
+  );
+  const best = bestStrictSet(session.sets);
+  return best > before ? best : null;
+}
+
+/** Consecutive Monday-to-Sunday weeks with a workout. This week cannot break the run until it ends. */
+export function weekStreak(sessions: readonly Session[], today: string): number {
+  const weeks = new Set(sessions.map((session) => weekNumber(session.localDate)));
+  // Flying west can put a workout in a week that has not begun here yet.
+  const thisWeek = weekNumber(today);
+  const latest = [thisWeek + 1, thisWeek, thisWeek - 1].find((week) => weeks.has(week));
+  let streak = 0;
+  while (latest !== undefined && weeks.has(latest - streak)) streak += 1;
+  return streak;
+}
+
+/** The last `count` days, ending today. */
+export function recentDays(
+  sessions: readonly Session[],
+  today: string,
+  count: number,
+): { date: string; trained: boolean }[] {
+  const trainedOn = new Set(sessions.map((session) => session.localDate));
+  return Array.from({ length: count }, (_, index) => {
+    const date = dateOfDay(dayNumber(today) - (count - 1 - index));
+    return { date, trained: trainedOn.has(date) };
+  });
+}
