@@ -1,5 +1,27 @@
 import type { ReactElement } from 'react';
+import { useErrand } from '@/hooks/useErrand';
+import { useAppDispatch } from '@/hooks/useStore';
+import { saveBackupFile } from '@/store/backup/save';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
 
-export function SaveBackupButton(): ReactElement | null {
-  return null;
+/** It shows its own failure, since the crash screen has no toasts. */
+export function SaveBackupButton(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { failure, run } = useErrand();
+  return (
+    <>
+      <Button
+        kind="secondary"
+        icon="download"
+        label="Save backup file"
+        onPress={() => run('Saving', () => dispatch(saveBackupFile()))}
+      />
+      {failure && (
+        <Text role="alert" variant="small" tone="danger" className="w-full">
+          {`The backup was not saved. ${failure.message}`}
+        </Text>
+      )}
+    </>
+  );
 }

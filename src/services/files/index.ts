@@ -1,1 +1,3 @@
+export { deviceName } from './deviceName';
+export { pickBackupFile } from './pickBackupFile';
 export { saveTextFile } from './saveTextFile';

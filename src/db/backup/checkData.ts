@@ -1,0 +1,112 @@
+import { indexOfDay } from '@/training/planDay';
+import { repsIn } from '@/training/scoring';
+import type { Plan } from '@/types/plan';
+import type { LiveWorkout } from '@/types/workout';
+import { refuse } from './faults';
+import type { FileData, FileSession } from './parseParts';
+
+// What no single record's schema can see. Each check throws at the first fault.
+
+type Path = PropertyKey[];
+
+/** Ids become storage keys, object keys and parts of routes. */
+const isHarmlessId = (id: string): boolean =>
+  !/[\u0000-\u001f\ud800-\udfff/\\?#%]|^\.+$/.test(id) && !(id in Object.prototype);
+
+/** A plain file name, which may start with the tracks folder. An escaped dot or slash counts as one. */
+const isTrackName = (path: string): boolean =>
+  !/[\u0000-\u001f/\\:]|%(2e|2f|5c)|^\.*$/i.test(path.replace(/^tracks\//, ''));
+
+const [EARLIEST, LATEST] = [Date.UTC(1969, 0), Date.UTC(2200, 0)];
+
+function checkTimes(path: Path, times: Record<string, string | number | null | undefined>): void {
+  for (const [field, value] of Object.entries(times)) {
+    const time = typeof value === 'string' ? Date.parse(value) : (value ?? 0);
+    if (!(time >= EARLIEST && time < LATEST)) refuse([...path, field], 'must be between 1969 and 2199');
+  }
+}
+
+function checkIds(name: string, records: readonly { id?: string }[]): Set<string> {
+  const ids = new Set<string>();
+  records.forEach(({ id }, index) => {
+    if (id === undefined) return;
+    if (!isHarmlessId(id)) refuse([name, index], 'has an id that the app cannot use');
+    if (ids.has(id)) refuse([name, index], 'has the same id as an earlier one');
+    ids.add(id);
+  });
+  return ids;
+}
+
+function checkPlan(plan: Plan, path: Path): void {
+  plan.days.forEach((day, index) => {
+    const at = [...path, 'days', index];
+    if (day.week > plan.weeks || day.day > plan.daysPerWeek)
+      refuse(at, "lies outside the plan's weeks and days");
+    if (indexOfDay(plan, day) !== index) refuse(at, 'has the same week and day as an earlier one');
+    if (day.movements && day.movements.length !== day.sets.length)
+      refuse(at, 'must have one movement for each set');
+  });
+}
+
+function checkSession({ startedAt, endedAt, localDate, sets, ...session }: FileSession, path: Path): void {
+  checkTimes(path, { startedAt, endedAt, localDate });
+  if (endedAt !== null && Date.parse(endedAt) < Date.parse(startedAt)) refuse(path, 'ends before it starts');
+  if (new Set(sets.map(({ index }) => index)).size < sets.length)
+    refuse(path, 'has two sets with the same index');
+  if (session.state === 'done' && sets.length > 0 && session.totalReps !== repsIn(sets)) {
+    refuse(path, `has a total of ${session.totalReps} reps, but its sets add up to ${repsIn(sets)}`);
+  }
+}
+
+function checkUnfinished({ id, startedAt, localDate, sets, rest, day }: LiveWorkout, path: Path): void {
+  if (!isHarmlessId(id)) refuse(path, 'has an id that the app cannot use');
+  if (sets.length === day.sets.length) refuse(path, 'has no set left to do');
+  checkTimes(path, { startedAt, localDate });
+  checkTimes([...path, 'rest'], { startedAt: rest?.startedAt, endsAt: rest?.endsAt });
+  sets.forEach(({ loggedAt }, index) => checkTimes([...path, 'sets', index], { loggedAt }));
+}
+
+export function checkData(data: FileData): void {
+  const { profile, plans, enrollments, sessions, liveWorkout, reopenPoint } = data;
+  for (const name of ['plans', 'sessions', 'tests', 'reminders', 'tracks'] as const)
+    checkIds(name, data[name]);
+  const enrollmentIds = checkIds('enrollments', enrollments);
+  const plansById = new Map(plans.map((plan) => [plan.id, plan]));
+  const planOf = ({ planId }: { planId: string }, path: Path): Plan =>
+    plansById.get(planId) ?? refuse(path, 'names a plan that is not in the file');
+
+  checkTimes(['profile'], { createdAt: profile?.createdAt });
+  data.tests.forEach(({ takenAt }, index) => checkTimes(['tests', index], { takenAt }));
+  plans.forEach((plan, index) => checkPlan(plan, ['plans', index]));
+
+  const firstActive = enrollments.find(({ status }) => status === 'active');
+  enrollments.forEach((enrollment, index) => {
+    const { startedAt, completedAt, currentWeek: week, currentDay: day } = enrollment;
+    const path = ['enrollments', index];
+    const plan = planOf(enrollment, path);
+    checkTimes(path, { startedAt, completedAt });
+    if (enrollment.status !== 'active') return;
+    if (enrollment !== firstActive) refuse(path, 'is active, and so is an earlier one');
+    if (indexOfDay(plan, { week, day }) < 0)
+      refuse(path, `is at week ${week}, day ${day}, which its plan lacks`);
+  });
+
+  sessions.forEach((session, index) => {
+    const path = ['sessions', index];
+    planOf(session, path);
+    checkSession(session, path);
+    if (session.enrollmentId && !enrollmentIds.has(session.enrollmentId)) {
+      refuse(path, 'names an enrollment that is not in the file');
+    }
+  });
+
+  if (liveWorkout) {
+    planOf(liveWorkout, ['liveWorkout']);
+    checkUnfinished(liveWorkout, ['liveWorkout']);
+  }
+  if (reopenPoint) checkUnfinished(reopenPoint.workout, ['reopenPoint', 'workout']);
+
+  data.tracks.forEach(({ fileUri }, index) => {
+    if (!isTrackName(fileUri)) refuse(['tracks', index], 'points outside the tracks folder');
+  });
+}

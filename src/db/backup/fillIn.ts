@@ -1,0 +1,124 @@
+import { toLocalDate } from '@/training/calendar';
+import { toTenth } from '@/training/numbers';
+import { samePosition } from '@/training/planDay';
+import { sortByStart, sortByTime } from '@/training/records';
+import { activeRound } from '@/training/rounds';
+import { caloriesFor, endOf, scored } from '@/training/scoring';
+import type { PortableData } from '@/types/backup';
+import type { Enrollment, Plan } from '@/types/plan';
+import { weightKgSchema } from '@/types/profile';
+import type { LiveWorkout, Session } from '@/types/workout';
+import type { FileData, FileSession } from './parseParts';
+
+// Works out what a file with only the basic fields leaves unsaid. A full record passes through as it is.
+
+const REFERENCE_KG = 70;
+
+function withIds(enrollments: FileData['enrollments']): Enrollment[] {
+  const taken = new Set(enrollments.map(({ id }) => id));
+  let count = 0;
+  const freshId = (): string => {
+    while (taken.has(`enrollment-${++count}`));
+    return `enrollment-${count}`;
+  };
+  return sortByStart(enrollments.map((enrollment) => ({ ...enrollment, id: enrollment.id ?? freshId() })));
+}
+
+/** The weight that gives the workout's own calories, so that a later edit keeps them in scale. */
+function weightBehind({ totalReps, kcal }: FileSession, presentKg: number): number {
+  if (caloriesFor(totalReps, presentKg) === kcal) return presentKg;
+  return weightKgSchema.safeParse(toTenth((kcal * REFERENCE_KG) / totalReps)).data ?? presentKg;
+}
+
+/** A time with an offset tells its own local date. One in UTC is read in this device's zone. */
+const dateOf = (instant: string): string =>
+  instant.endsWith('Z') ? toLocalDate(Date.parse(instant)) : instant.slice(0, 10);
+
+function marksFromPlan(session: FileSession, plan: Plan | undefined): Pick<Session, 'isTest' | 'endedEarly'> {
+  const day = plan?.days.find((planned) => samePosition(planned, session));
+  return {
+    ...(day?.isTest && { isTest: true }),
+    ...(day && !session.passed && session.sets.length < day.sets.length && { endedEarly: true }),
+  };
+}
+
+function filledSessions(file: FileData, enrollments: Enrollment[]): Session[] {
+  const plans = new Map(file.plans.map((plan) => [plan.id, plan]));
+  const starts = enrollments.map(({ id, planId, startedAt }) => ({ id, planId, at: Date.parse(startedAt) }));
+  const enrollmentOf = ({ planId, startedAt }: FileSession): string | null => {
+    const time = Date.parse(startedAt);
+    return starts.findLast((start) => start.at <= time && start.planId === planId)?.id ?? null;
+  };
+  const turns = new Map<string | null, number>();
+
+  return sortByStart(file.sessions.filter(({ state }) => state !== 'discarded')).map((session) => {
+    const { enrollmentId = enrollmentOf(session) } = session;
+    const counts = enrollmentId !== null && session.state === 'done';
+    const { turn = counts ? (turns.get(enrollmentId) ?? 0) + 1 : 0 } = session;
+    turns.set(enrollmentId, Math.max(turn, turns.get(enrollmentId) ?? 0));
+    return {
+      ...(session.turn === undefined && marksFromPlan(session, plans.get(session.planId))),
+      ...session,
+      enrollmentId,
+      turn,
+      localDate: session.localDate ?? dateOf(session.startedAt),
+      weightKg: session.weightKg ?? weightBehind(session, file.profile?.weightKg ?? REFERENCE_KG),
+      sets: [...session.sets].sort((a, b) => a.index - b.index).map((set, index) => ({ ...set, index })),
+    };
+  });
+}
+
+function withTurns(enrollments: Enrollment[], sessions: Session[]): Enrollment[] {
+  const turns = new Map<string | null, number>(enrollments.map(({ id, turns: count }) => [id, count]));
+  for (const { enrollmentId, turn } of sessions) {
+    turns.set(enrollmentId, Math.max(turn, turns.get(enrollmentId) ?? 0));
+  }
+  return enrollments.map((enrollment) => ({ ...enrollment, turns: turns.get(enrollment.id) ?? 0 }));
+}
+
+/** The latest unfinished session carries on, if it is for the day that is next. */
+function resumable(data: PortableData): LiveWorkout | null {
+  const round = activeRound(data);
+  const session = data.sessions.findLast(({ state }) => state === 'inProgress');
+  if (!round || session?.enrollmentId !== round.enrollment.id) return null;
+  if (!samePosition(round.day, session) || session.sets.length >= round.day.sets.length) return null;
+  return {
+    id: session.id,
+    planId: session.planId,
+    enrollmentId: round.enrollment.id,
+    day: round.day,
+    startedAt: Date.parse(session.startedAt),
+    localDate: session.localDate,
+    weightKg: data.profile?.weightKg ?? session.weightKg,
+    sets: session.sets.map((set) => ({ ...set, loggedAt: endOf(session) })),
+    rest: null,
+  };
+}
+
+/** Any other unfinished session keeps its logged sets, as a workout that ended early. */
+function withoutUnfinished(data: PortableData): PortableData {
+  const liveWorkout = data.liveWorkout ?? resumable(data);
+  const sessions = data.sessions.flatMap((session) => {
+    if (session.state === 'done') return session;
+    if (session.id === liveWorkout?.id || session.sets.length === 0) return [];
+    return scored({ ...session, state: 'done', endedEarly: true });
+  });
+  return { ...data, sessions, liveWorkout };
+}
+
+const inTrainingOrder = (plan: Plan): Plan => ({
+  ...plan,
+  days: [...plan.days].sort((a, b) => a.week - b.week || a.day - b.day),
+});
+
+export function fillIn(file: FileData): PortableData {
+  const enrollments = withIds(file.enrollments);
+  const sessions = filledSessions(file, enrollments);
+  return withoutUnfinished({
+    ...file,
+    plans: file.plans.map(inTrainingOrder),
+    enrollments: withTurns(enrollments, sessions),
+    sessions,
+    tests: sortByTime(file.tests, (test) => test.takenAt),
+  });
+}

@@ -1,0 +1,20 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { toInstant } from '@/training/calendar';
+import { BACKUP_VERSION, type BackupFile, type BackupMeta } from '@/types/backup';
+import type { StoredData } from '@/types/storedData';
+import { mended } from './mend';
+
+/** Secrets never reach `StoredData`, so none can reach the file. */
+export function writeBackup(stored: StoredData, deviceName: string, now: number): BackupFile {
+  const { watchLink, setAsideSeen, security, ...data } = mended(stored);
+  const meta: BackupMeta = {
+    schemaVersion: BACKUP_VERSION,
+    createdAt: toInstant(now),
+    deviceName,
+    counts: { sessions: data.sessions.length, plans: data.plans.length },
+  };
+  return {
+    name: `pull-up-coach-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}.json`,
+    json: JSON.stringify({ meta, ...data, security: { biometricEnabled: security.biometricEnabled } }),
+  };
+}
