@@ -56,7 +56,9 @@ export async function expectAccessible(page: Page) {
     const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
     expect(
       serious.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${colorScheme} ${id}: ${html.slice(0, 200)}`),
+        nodes.map(
+          ({ html, failureSummary }) => `${colorScheme} ${id}: ${html.slice(0, 200)} ${failureSummary}`,
+        ),
       ),
     ).toEqual([]);
   }

@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
 import { useAppSelector } from './useStore';
 
-/** The time, read again at each interval and whenever the app comes back into view. */
-export function useNow(intervalMs: number): number {
-  const isVisible = useAppSelector(({ app }) => app.isVisible);
+/** The time, read again at each interval and whenever the app or its screen comes back into view. */
+export function useNow(intervalMs: number, isShown = true): number {
+  const isVisible = useAppSelector(({ app }) => app.isVisible) && isShown;
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     if (!isVisible) return undefined;

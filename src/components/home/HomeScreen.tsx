@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
@@ -16,7 +16,7 @@ import { NextWorkoutCard } from './NextWorkoutCard';
 import { UnfinishedWorkoutCard } from './UnfinishedWorkoutCard';
 
 export function HomeScreen(): ReactElement {
-  const now = useNow(60_000);
+  const now = useNow(60_000, useIsFocused());
   const today = toLocalDate(now);
   const round = useAppSelector(selectRound);
   const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);

@@ -25,13 +25,13 @@ export function ScreenStack(): ReactElement {
   const hasProfile = useAppSelector(({ data }) => data.profile !== null);
   return (
     <Stack screenOptions={{ headerShown: false }} screenLayout={waitForHistory}>
-      <Stack.Protected guard={hasProfile}>
+      <Stack.Protected guard={hasProfile} redirectTo="/onboarding">
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
         <Stack.Screen name="workout/index" options={{ animation: 'slide_from_bottom' }} />
         <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
       </Stack.Protected>
-      <Stack.Protected guard={!hasProfile}>
+      <Stack.Protected guard={!hasProfile} redirectTo="/">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </Stack>

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -35,8 +34,7 @@ export function Field({
           aria-label={label}
           aria-invalid={error !== undefined}
           maxFontSizeMultiplier={2}
-          placeholderTextColor={usePalette().quiet}
-          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
+          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong placeholder:text-quiet ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
           {...input}
         />
         {suffix !== undefined && <Text tone="second">{suffix}</Text>}
