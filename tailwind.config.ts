@@ -16,6 +16,8 @@ export default {
   theme: {
     colors: {
       transparent: 'transparent',
+      // Tailwind's reset colours an empty field with this.
+      gray: { 400: 'var(--quiet)' },
       scrim: 'rgba(0, 0, 0, 0.5)',
       ...Object.fromEntries(Object.keys(palette.light).map((role) => [role, `var(--${role})`])),
     },

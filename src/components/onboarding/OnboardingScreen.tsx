@@ -66,6 +66,7 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Page
+      key={step}
       footer={
         <Button size="large" label={step < titles.length - 1 ? 'Continue' : 'Start plan'} onPress={advance} />
       }

@@ -14,7 +14,7 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
   return (
     <StatTiles
       stats={[
-        { label: 'Reps', value: String(session.totalReps), note: 'in total' },
+        { label: 'Reps', value: String(session.totalReps), note: 'total' },
         { label: 'Calories', value: kcalText(session.kcal), note: 'estimate' },
         { label: 'Time', value: minutesAndSeconds(durationSec(session)), note: 'min:sec' },
       ]}

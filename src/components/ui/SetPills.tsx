@@ -12,7 +12,7 @@ export function SetPills({ day }: { day: PlanDay }): ReactElement {
   return (
     <View accessible role="img" aria-label={`Sets: ${spoken} or more`} className="flex-row flex-wrap gap-1.5">
       {day.sets.map((reps, index) => (
-        <View key={index} className="min-w-10 grow items-center rounded-input bg-well px-1 py-2">
+        <View key={index} className="grow basis-[2.75rem] items-center rounded-input bg-well px-1 py-2">
           <Text variant="figure">{`${reps}${index === day.sets.length - 1 ? '+' : ''}`}</Text>
           {day.movements && (
             <Text variant="tiny" tone="second">

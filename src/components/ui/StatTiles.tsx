@@ -16,7 +16,7 @@ export function StatTiles({ stats }: { stats: [Stat, Stat, Stat] }): ReactElemen
         <View
           key={label}
           accessible
-          className="max-w-full grow gap-1 rounded-card border border-hairline bg-card p-3"
+          className="max-w-full grow gap-1 rounded-card border border-hairline bg-card px-2.5 py-3"
         >
           <Text variant="eyebrow" tone="quiet">
             {label}

@@ -3,7 +3,7 @@ import { Text as PlainText, type TextProps } from 'react-native';
 import type { Tone } from '@/data/palette';
 
 const variants = {
-  title: 'font-title text-3xl tracking-tight',
+  title: 'font-title text-3xl',
   heading: 'font-title text-xl',
   body: 'font-text text-base',
   label: 'font-label text-base',
@@ -16,12 +16,13 @@ const variants = {
   figure: 'font-figure text-xl',
   largeFigure: 'font-figure text-3xl',
   glyph: 'font-figure text-[18px] leading-[24px]',
+  huge: 'font-figure text-[168px] leading-[190px] tracking-[-8px]',
   giant: 'font-figure text-[104px] leading-[120px]',
   clock: 'font-figure text-[96px] leading-[112px] tracking-[-7px]',
 };
 
 /** These fill a shape or are read from two metres already, so they ignore the system's text size. */
-const fixedSize = ['glyph', 'giant', 'clock'];
+const fixedSize = ['glyph', 'huge', 'giant', 'clock'];
 
 const tones: Record<Tone, string> = {
   strong: 'text-strong',

@@ -51,7 +51,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       {next.index === 0 && (
         <>
           <TooSoonNotice at={workout.startedAt} />
-          <Notice message="Warm up for 90 seconds first: arm circles, a relaxed hang and a few shoulder shrugs on the bar." />
+          <Notice message="Warm up for 90 seconds: arm circles, a relaxed hang and a few shrugs." />
         </>
       )}
       <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
@@ -70,8 +70,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       ) : (
         <>
           {rest && <RestOver />}
-          <RepPad count={count} />
           {next.isMaxEffort && <LikelyReps day={day} count={count} />}
+          <RepPad count={count} />
         </>
       )}
       <MovementHelp workout={workout} isResting={isResting} />

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import type { RepCount } from '@/hooks/useRepCount';
 import { Text } from '../ui/Text';
 
 /** The big figure. It is also the tap area that counts reps one by one. */
 export function RepPad({ count: { reps, tap } }: { count: RepCount }): ReactElement {
+  const isTall = useIsTallScreen();
   return (
     <Pressable
       role="button"
@@ -12,7 +14,11 @@ export function RepPad({ count: { reps, tap } }: { count: RepCount }): ReactElem
       onPress={tap}
       className="grow select-none items-center justify-center rounded-card border border-hairline bg-card px-3 py-3 active:bg-well"
     >
-      <Text variant="giant" tone={reps === undefined ? 'quiet' : 'strong'} aria-live="polite">
+      <Text
+        variant={isTall && (reps ?? 0) < 100 ? 'huge' : 'giant'}
+        tone={reps === undefined ? 'quiet' : 'strong'}
+        aria-live="polite"
+      >
         {reps ?? '–'}
       </Text>
       <Text variant="small" tone="quiet" className="text-center">

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { usePalette } from '@/hooks/usePalette';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { minutesAndSeconds } from '@/training/wording';
@@ -8,13 +9,12 @@ import type { Rest } from '@/types/workout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const RING_SIZE = 260;
-
 /** A screen reader may repeat a label whenever it changes, so this one changes only every ten seconds. */
 const spokenTime = (seconds: number): string => `About ${Math.ceil(seconds / 10) * 10} seconds of rest left`;
 
 export function RestRing({ rest }: { rest: Rest }): ReactElement {
   const { strong, hairline } = usePalette();
+  const size = useIsTallScreen() ? 288 : 244;
   const seconds = useRestLeft(rest, (left) => left);
   const fill = Math.min(100, (100_000 * seconds) / (rest.endsAt - rest.startedAt));
   return (
@@ -25,7 +25,7 @@ export function RestRing({ rest }: { rest: Rest }): ReactElement {
       className="grow items-center justify-center"
     >
       <CircularProgress
-        size={RING_SIZE}
+        size={size}
         width={8}
         rotation={0}
         lineCap="round"

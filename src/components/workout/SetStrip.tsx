@@ -10,7 +10,8 @@ import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { CorrectSetDialog } from './CorrectSetDialog';
 
-const CELL = 'min-h-12 min-w-11 grow flex-row items-center justify-center gap-0.5 rounded-input border px-1';
+const CELL =
+  'min-h-12 grow basis-[3.1rem] flex-row items-center justify-center gap-0.5 rounded-input border px-1';
 
 /** All of the day's sets. A logged one opens for correction. */
 export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): ReactElement {
