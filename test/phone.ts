@@ -31,7 +31,9 @@ export const settle = () => jest.advanceTimersByTimeAsync(0);
 
 /** Starts the app, as after a kill: the last copy's timers and listeners are gone. With `data`, storage holds just that. */
 export async function startApp(data?, services = {}) {
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   appStateListeners.clear();
   centre.listeners.clear();
   if (data) phoneStorage.reset(storageEntries(data));
