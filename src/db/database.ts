@@ -4,6 +4,7 @@ import { JOURNAL_SLOT, readJournal, writeEach, writeTogether, type Write } from 
 import { generationPrefix, HEAD_KEY, headText } from './keys';
 import type { KeyValue } from './keyValue';
 import { emptyData } from './layout';
+import { letScreenDraw } from './letScreenDraw';
 import { setAside } from './setAside';
 import { fromSlots, isSameValue, nameOf, readSlot, toSlots, type Slots } from './slots';
 
@@ -64,7 +65,12 @@ export class Database {
   }
 
   async readOlder(): Promise<OlderData> {
-    const older = await this.read(this.unread);
+    const older: Slots = new Map();
+    for (let start = 0; start < this.unread.length; start += SLOTS_PER_READ) {
+      await letScreenDraw();
+      const batch = await this.read(this.unread.slice(start, start + SLOTS_PER_READ));
+      batch.forEach((value, slot) => older.set(slot, value));
+    }
     this.stored = new Map([...this.stored, ...older]);
     this.unread = [];
     return fromSlots(older);
@@ -120,21 +126,18 @@ export class Database {
 
   private async read(slots: readonly string[]): Promise<Slots> {
     const values: Slots = new Map();
-    // Small batches let a phone handle touches in between.
-    for (let start = 0; start < slots.length; start += SLOTS_PER_READ) {
-      const keys = slots.slice(start, start + SLOTS_PER_READ).map((slot) => this.prefix + slot);
-      for (const [key, storedText] of await this.storage.multiGet(keys)) {
-        const slot = key.slice(this.prefix.length);
-        const pending = this.journaled.get(slot);
-        const text = pending === undefined ? storedText : JSON.stringify(pending);
-        if (text === null || pending === null) continue;
-        const { value, isWhole } = readSlot(slot, text);
-        if (!isWhole) {
-          await setAside(this.storage, key, text);
-          this.unsure.add(slot);
-        }
-        if (value !== undefined) values.set(slot, value);
+    if (slots.length === 0) return values;
+    for (const [key, storedText] of await this.storage.multiGet(slots.map((slot) => this.prefix + slot))) {
+      const slot = key.slice(this.prefix.length);
+      const pending = this.journaled.get(slot);
+      const text = pending === undefined ? storedText : JSON.stringify(pending);
+      if (text === null || pending === null) continue;
+      const { value, isWhole } = readSlot(slot, text);
+      if (!isWhole) {
+        await setAside(this.storage, key, text);
+        this.unsure.add(slot);
       }
+      if (value !== undefined) values.set(slot, value);
     }
     return values;
   }

@@ -1,0 +1,2 @@
+/** On a phone each read leaves the JavaScript thread anyway. */
+export async function letScreenDraw(): Promise<void> {}
