@@ -1,9 +1,8 @@
-import { createServer } from 'node:http';
-import handler from 'serve-handler';
+import { serveFolder } from './static-server.mjs';
 
 const port = Number(process.env.PORT ?? 4173);
 const folder = process.argv[2] ?? 'dist';
 
-createServer((request, response) =>
-  handler(request, response, { public: folder, rewrites: [{ source: '**', destination: '/index.html' }] }),
-).listen(port, '127.0.0.1', () => console.log(`Serving ${folder}/ at http://127.0.0.1:${port}`));
+serveFolder(folder, port).on('listening', () =>
+  console.log(`Serving ${folder}/ at http://127.0.0.1:${port}`),
+);

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 import { Provider } from 'react-redux';
+import { useInstall } from '@/hooks/useInstall';
 import { usePalette } from '@/hooks/usePalette';
 import { useShippedFonts } from '@/hooks/useShippedFonts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -32,6 +33,7 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
 
 function Screens(): ReactElement | null {
   const dispatch = useAppDispatch();
+  useInstall();
   const hasFonts = useShippedFonts();
   const hasData = useAppSelector(({ app }) => app.loaded !== 'nothing');
   const loadError = useAppSelector(({ app }) => app.loadError);

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { useCalmMotion } from '@/hooks/useCalmMotion';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { Spinner } from '../ui/EmptyState';
@@ -23,12 +24,16 @@ export function waitForHistory({
 
 export function ScreenStack(): ReactElement {
   const hasProfile = useAppSelector(({ data }) => data.profile !== null);
+  const isCalm = useCalmMotion();
   return (
-    <Stack screenOptions={{ headerShown: false }} screenLayout={waitForHistory}>
+    <Stack
+      screenOptions={{ headerShown: false, animation: isCalm ? 'fade' : 'default' }}
+      screenLayout={waitForHistory}
+    >
       <Stack.Protected guard={hasProfile} redirectTo="/onboarding">
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
-        <Stack.Screen name="workout/index" options={{ animation: 'slide_from_bottom' }} />
+        <Stack.Screen name="workout/index" options={{ animation: isCalm ? 'fade' : 'slide_from_bottom' }} />
         <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile} redirectTo="/">

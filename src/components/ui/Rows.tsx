@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
+import { onSpaceKey } from './spaceKey';
 import { Text } from './Text';
 
 interface RowProps {
@@ -53,6 +54,7 @@ export function SwitchRow({
       accessibilityHint={row.detail}
       disabled={row.disabled}
       onPress={() => onChange(!value)}
+      {...(!row.disabled && onSpaceKey(() => onChange(!value)))}
       className={ROW}
     >
       <RowText {...row} />

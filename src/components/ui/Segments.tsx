@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { onSpaceKey } from './spaceKey';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -32,6 +33,7 @@ export function Segments<Value extends string | number>({
             role={as}
             {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
             onPress={() => onChange(option.value)}
+            {...onSpaceKey(() => onChange(option.value))}
             className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-3 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
           >
             <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
