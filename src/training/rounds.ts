@@ -39,6 +39,18 @@ export function activeRound({ enrollments, plans }: Pick<Logbook, 'enrollments' 
   return day ? { enrollment, plan, day, dayIndex } : null;
 }
 
+/** Every enrollment in a built-in plan, oldest first. */
+export function builtInRounds({
+  enrollments,
+  plans,
+}: Pick<Logbook, 'enrollments' | 'plans'>): Pick<Round, 'enrollment' | 'plan'>[] {
+  const plansById = new Map(plans.map((plan) => [plan.id, plan]));
+  return enrollments.flatMap((enrollment) => {
+    const plan = plansById.get(enrollment.planId);
+    return plan?.builtIn ? { enrollment, plan } : [];
+  });
+}
+
 /** The workouts that counted toward an enrollment, in the order that they were filed. */
 export const turnsOf = (sessions: readonly Session[], enrollment: Enrollment): Session[] =>
   sessions

@@ -22,6 +22,17 @@ export const planDaySchema = z.object({
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 
+/** What a built-in plan's remaining days were worked out from. */
+export const fitSchema = z.object({
+  /** The tested max that the coach last took into account. */
+  tested: wholeNumber(limits.testReps),
+  /** The max that the targets suit. A chosen level or an accepted offer moves it away from `tested`. */
+  max: wholeNumber(limits.testReps),
+  /** Below 3 reps: week 1's rung on the ladder to a first pull-up. Easing a later week can take it below 0. */
+  stage: wholeNumber({ min: -10, max: 30 }),
+});
+export type Fit = z.infer<typeof fitSchema>;
+
 export const planSchema = z.object({
   id: idSchema,
   name: z.string().min(limits.planNameLength.min).max(limits.planNameLength.max),
@@ -36,8 +47,20 @@ export const planSchema = z.object({
     .max(limits.weeks.max * limits.daysPerWeek.max),
   /** A deleted custom plan stays stored for the history that names it. */
   archived: z.boolean().optional(),
+  fit: fitSchema.optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
+
+export const offerKindSchema = z.enum(['refit', 'return', 'back', 'lighter', 'stuck', 'harder', 'test']);
+export type OfferKind = z.infer<typeof offerKindSchema>;
+
+const answerSchema = z.object({
+  offer: offerKindSchema,
+  accepted: z.boolean(),
+  /** Workouts up to this turn are settled, and lead to no further offer. */
+  turn: z.int().min(0),
+  at: instantSchema,
+});
 
 export const enrollmentSchema = z.object({
   id: idSchema,
@@ -49,5 +72,7 @@ export const enrollmentSchema = z.object({
   completedAt: instantSchema.nullable(),
   /** How many workouts have counted toward it, deleted ones included. */
   turns: z.int().min(0).default(0),
+  /** The trainee's latest answer to the coach. */
+  lastAnswer: answerSchema.optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;

@@ -19,5 +19,7 @@ export const maxTestSchema = z.object({
   reps: wholeNumber(limits.testReps),
   takenAt: instantSchema,
   estimated: z.boolean(),
+  /** The trainee has turned down the prompt to follow this estimate with a real test. */
+  promptDeclined: z.boolean().optional(),
 });
 export type MaxTest = z.infer<typeof maxTestSchema>;

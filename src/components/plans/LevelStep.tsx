@@ -1,10 +1,33 @@
 import type { ReactElement } from 'react';
-import type { Level } from '@/types/plan';
+import { View } from 'react-native';
+import { GOAL_REPS, levels } from '@/data/levels';
+import { unmarked } from '@/training/coach/dayMarks';
+import { fitFor, fitPlan } from '@/training/fitting/fitPlan';
+import { contentText, outlookText } from '@/training/fitting/planWording';
+import { levelFor } from '@/training/maxes';
+import { countOf } from '@/training/wording';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { LevelChoice, type LevelProps } from './LevelChoice';
+import { WeekList } from './WeekList';
 
-export function LevelStep(_props: {
-  reps: number;
-  level: Level;
-  onChange: (level: Level) => void;
-}): ReactElement | null {
-  return null;
+export function LevelStep({ reps, level, onChange }: LevelProps): ReactElement {
+  const firstWeek = fitPlan({ id: level, level, max: reps }).days.filter(({ week }) => week === 1);
+  return (
+    <View className="gap-6">
+      <View className="gap-3">
+        <Text tone="second">
+          {`With ${countOf(reps, 'rep')}, ${levels[levelFor(reps)].name} suits you. ${contentText(fitFor(level, reps).max)}`}
+        </Text>
+        <LevelChoice reps={reps} level={level} onChange={onChange} />
+      </View>
+      <Section label={reps < GOAL_REPS ? `How long to ${GOAL_REPS}?` : `Beyond ${GOAL_REPS}`}>
+        <Text tone="second">{outlookText(reps)}</Text>
+      </Section>
+      <WeekList days={unmarked(firstWeek)} builtIn />
+      <Text variant="small" tone="quiet">
+        Each figure is a set. On the last, marked +, you do as many as you can.
+      </Text>
+    </View>
+  );
 }

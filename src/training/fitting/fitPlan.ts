@@ -1,18 +1,73 @@
-import { GOAL_REPS, levels } from '@/data/levels';
-import { limits } from '@/types/limits';
-import type { Level, Plan, PlanDay } from '@/types/plan';
+import { levels, STRICT_FROM } from '@/data/levels';
+import type { Fit, Level, Plan, PlanDay } from '@/types/plan';
 import { clamp } from '../numbers';
+import { dayLengthSec, indexOfDay, type Position } from '../planDay';
+import { firstStage, ladderTest, ladderWork } from './ladderWork';
+import { DAYS_PER_WEEK, focusOf, WEEKS, type Focus } from './schedule';
+import { strictTest, strictWork } from './strictWork';
 
-const SET_SHARES = [0.5, 0.45, 0.4, 0.35, 0.35];
+const preferredRestSec: Record<Focus, number> = {
+  steady: 105,
+  heavy: 120,
+  brisk: 90,
+  peak: 120,
+  ease: 120,
+  test: 120,
+};
+const LENGTH_SEC = { min: 8 * 60, max: 12 * 60 };
+/** Above this max, cutting rests to fit the length would cost reps. */
+const TIMED_UP_TO = 30;
+const REST_STEP_SEC = 5;
 
-export function fitPlan({ id, level, max }: { id: string; level: Level; max: number }): Plan {
-  const fittedMax = clamp(max, levels[level].band);
-  const days = Array.from({ length: 18 }, (_, index): PlanDay => {
-    const isTest = index === 17;
-    const load = isTest ? 0.5 : 1 + index / 60;
-    const sets = SET_SHARES.map((share) => clamp(Math.round(fittedMax * share * load), limits.targetReps));
-    if (isTest) sets[4] = GOAL_REPS;
-    return { week: Math.floor(index / 3) + 1, day: (index % 3) + 1, sets, restSec: 90, isTest };
+/** The rest nearest to the day's own that keeps it within the length. */
+function timedRestSec(day: PlanDay): number {
+  const workSec = dayLengthSec({ ...day, restSec: 0 });
+  const stepsTo = (lengthSec: number): number =>
+    (lengthSec - workSec) / (day.sets.length - 1) / REST_STEP_SEC;
+  return clamp(day.restSec, {
+    min: Math.ceil(stepsTo(LENGTH_SEC.min)) * REST_STEP_SEC,
+    max: Math.floor(stepsTo(LENGTH_SEC.max)) * REST_STEP_SEC,
   });
-  return { id, name: levels[level].name, builtIn: true, level, weeks: 6, daysPerWeek: 3, days };
+}
+
+export function fitDay(fit: Fit, { week, day }: Position): PlanDay {
+  const focus = focusOf({ week, day });
+  const isStrict = fit.max >= STRICT_FROM;
+  const frame = { week, day, restSec: preferredRestSec[focus], isTest: focus === 'test' };
+  if (focus === 'test') return { ...frame, ...(isStrict ? strictTest(fit.max) : ladderTest(fit)) };
+  const planned = {
+    ...frame,
+    ...(isStrict ? strictWork(fit.max, week, focus) : ladderWork(fit, week, focus)),
+  };
+  return fit.max <= TIMED_UP_TO ? { ...planned, restSec: timedRestSec(planned) } : planned;
+}
+
+/** A level outside the trainee's band is fitted to the nearest max inside it. */
+export function fitFor(level: Level, tested: number, stage?: number): Fit {
+  const max = clamp(tested, levels[level].band);
+  return { tested, max, stage: stage ?? firstStage(max) };
+}
+
+interface Request {
+  id: string;
+  level: Level;
+  /** The tested max. */
+  max: number;
+  /** Where an earlier round left the ladder. */
+  stage?: number;
+}
+
+export function fitPlan({ id, level, max, stage }: Request): Plan {
+  const fit = fitFor(level, max, stage);
+  const days = Array.from({ length: WEEKS * DAYS_PER_WEEK }, (_, index) =>
+    fitDay(fit, { week: Math.floor(index / DAYS_PER_WEEK) + 1, day: (index % DAYS_PER_WEEK) + 1 }),
+  );
+  const { name } = levels[level];
+  return { id, name, builtIn: true, level, weeks: WEEKS, daysPerWeek: DAYS_PER_WEEK, days, fit };
+}
+
+/** Days before `from` keep the targets that they were trained at. */
+export function refitPlan(plan: Plan, fit: Fit, from: Position): Plan {
+  const first = indexOfDay(plan, from);
+  return { ...plan, fit, days: plan.days.map((day, index) => (index < first ? day : fitDay(fit, day))) };
 }

@@ -1,0 +1,1 @@
+export { RetestScreen as default } from '@/components/coach/RetestScreen';

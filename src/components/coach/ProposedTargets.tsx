@@ -1,0 +1,52 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { unmarked } from '@/training/coach/dayMarks';
+import type { Proposal } from '@/training/coach/offers';
+import { targetsText, timingText } from '@/training/fitting/planWording';
+import { indexOfDay, isSameWork } from '@/training/planDay';
+import type { PlanDay } from '@/types/plan';
+import { WeekList } from '../plans/WeekList';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { SetPills } from '../ui/SetPills';
+import { Text } from '../ui/Text';
+
+/** The next workout as it would be, against what it is now, with every later day one tap away. */
+export function ProposedTargets({
+  proposal,
+  current,
+}: {
+  proposal: Proposal;
+  current?: PlanDay;
+}): ReactElement {
+  const { plan, day } = proposal;
+  const [showsAll, setShowsAll] = useState(false);
+  const close = (): void => setShowsAll(false);
+  const isChange = current !== undefined && !isSameWork(day, current);
+  return (
+    <View className="gap-1.5">
+      <Text variant="smallLabel" tone="second">{`Next would be week ${day.week}, day ${day.day}`}</Text>
+      <SetPills day={day} />
+      <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="small" tone="quiet" className="shrink">
+          {isChange ? `Instead of ${targetsText(current)}` : timingText(day)}
+        </Text>
+        <Pressable
+          role="button"
+          onPress={() => setShowsAll(true)}
+          className="min-h-11 justify-center active:opacity-60"
+        >
+          <Text variant="smallLabel" className="underline">
+            See every day
+          </Text>
+        </Pressable>
+      </View>
+      {showsAll && (
+        <Dialog title="The days ahead" onClose={close}>
+          <WeekList days={unmarked(plan.days.slice(indexOfDay(plan, day)))} builtIn={plan.builtIn} />
+          <Button label="Close" kind="secondary" onPress={close} />
+        </Dialog>
+      )}
+    </View>
+  );
+}

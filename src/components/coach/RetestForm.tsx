@@ -1,0 +1,83 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useState, type ReactElement } from 'react';
+import { goBack } from '@/hooks/navigation';
+import { askToConfirm } from '@/hooks/overlays';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { maxTested } from '@/store/coach/rules';
+import { selectCoachBook } from '@/store/coach/selectors';
+import { selectLatestMax } from '@/store/selectors';
+import { correctableTest, looksLikeCorrection } from '@/training/coach/retest';
+import { parseCount } from '@/training/typedInput';
+import { limits } from '@/types/limits';
+import { MaxTestFields } from '../profile/MaxTestFields';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { SwitchRow } from '../ui/Rows';
+
+export interface SavedTest {
+  /** The max before this test. */
+  before: number;
+  corrects: boolean;
+  estimated: boolean;
+}
+
+export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void }): ReactElement {
+  const dispatch = useAppDispatch();
+  const book = useAppSelector(selectCoachBook);
+  const before = useAppSelector(selectLatestMax);
+  const [id] = useState(() => nanoid());
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string>();
+  const [estimated, setEstimated] = useState(false);
+  const [corrects, setCorrects] = useState(() => looksLikeCorrection(book, Date.now()));
+
+  const save = (): void => {
+    const { value: reps, error: fault } = parseCount(text, limits.testReps);
+    setError(fault);
+    if (reps === undefined) return;
+    dispatch(maxTested({ id, reps, estimated, corrects, now: Date.now() }));
+    onSaved({ before, corrects, estimated });
+  };
+  const leave = async (): Promise<void> => {
+    const question = {
+      title: 'Leave without saving?',
+      message: 'Your result is not saved yet.',
+      label: 'Leave',
+    };
+    if (text.trim() === '' || (await askToConfirm(question))) goBack();
+  };
+
+  return (
+    <Page dense footer={<Button label="Save result" onPress={save} />}>
+      <Masthead
+        eyebrow="Retest"
+        title="Test your max"
+        subtitle="One set, as many as you can."
+        onBack={() => void leave()}
+      />
+      <MaxTestFields
+        text={text}
+        estimated={estimated}
+        error={error}
+        onChangeText={(typed) => {
+          setText(typed);
+          setError(undefined);
+        }}
+        onChangeEstimated={setEstimated}
+        onSubmit={save}
+      />
+      {correctableTest(book) && (
+        <Card>
+          <SwitchRow
+            label={`Replace my last result of ${before}`}
+            detail="For a result that was mistyped or guessed."
+            value={corrects}
+            onChange={setCorrects}
+          />
+        </Card>
+      )}
+    </Page>
+  );
+}

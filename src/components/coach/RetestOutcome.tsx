@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { levels } from '@/data/levels';
+import { goBack } from '@/hooks/navigation';
+import { showToast } from '@/hooks/overlays';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { newMaxSettled } from '@/store/coach/rules';
+import { selectCoachBook } from '@/store/coach/selectors';
+import { selectLatestMax, selectRound } from '@/store/selectors';
+import { gainText } from '@/training/coach/results';
+import { fitOf, refittedTo } from '@/training/coach/retest';
+import { levelFor } from '@/training/maxes';
+import type { Level } from '@/types/plan';
+import { FirstPullUpCheer } from '../movements/FirstPullUpCheer';
+import { LevelChoice } from '../plans/LevelChoice';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
+import { NextRound } from './NextRound';
+import { ProposedTargets } from './ProposedTargets';
+import type { SavedTest } from './RetestForm';
+
+export function RetestOutcome({ before, corrects, estimated }: SavedTest): ReactElement {
+  const dispatch = useAppDispatch();
+  const book = useAppSelector(selectCoachBook);
+  const round = useAppSelector(selectRound);
+  const reps = useAppSelector(selectLatestMax);
+  const suggested = levelFor(reps);
+  const [level, setLevel] = useState(suggested);
+
+  const fit = round && fitOf(round.plan, book);
+  const plan = round && fit && refittedTo(round.plan, fit, { reps, level, from: round.day });
+  const day = round && plan?.days[round.dayIndex];
+  const settle = (choice: Level | null): void => {
+    dispatch(newMaxSettled({ level: choice, now: Date.now() }));
+    if (choice) showToast({ message: 'Your plan is updated.' });
+    goBack();
+  };
+
+  const footer = plan ? (
+    <>
+      <Button label="Refit my plan" onPress={() => settle(level)} />
+      <Button label="Keep my targets" kind="quiet" onPress={() => settle(null)} />
+    </>
+  ) : (
+    <Button label="Done" kind="secondary" onPress={goBack} />
+  );
+  return (
+    <Page dense footer={footer}>
+      <Masthead
+        eyebrow="Result saved"
+        title={corrects ? `Your max is ${reps}` : gainText(reps, before)}
+        onBack={goBack}
+      />
+      {before === 0 && reps > 0 && !corrects && !estimated && <FirstPullUpCheer />}
+      {round && plan && day && (
+        <>
+          <Text tone="second">
+            {suggested === round.plan.level
+              ? 'Your remaining days can be refitted to it, and you keep your place.'
+              : `That puts you in the ${levels[suggested].name} band. You can switch level and keep your place.`}
+          </Text>
+          <LevelChoice reps={reps} level={level} onChange={setLevel} />
+          <Card>
+            <ProposedTargets proposal={{ plan, day }} current={round.day} />
+          </Card>
+        </>
+      )}
+      {round && !plan && (
+        <Text tone="second">
+          Your own plan keeps its targets. The next built-in plan will be fitted to this result.
+        </Text>
+      )}
+      {!round && (
+        <Card>
+          <NextRound />
+        </Card>
+      )}
+    </Page>
+  );
+}

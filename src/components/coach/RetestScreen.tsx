@@ -1,0 +1,13 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectProfile } from '@/store/selectors';
+import { RetestForm, type SavedTest } from './RetestForm';
+import { RetestOutcome } from './RetestOutcome';
+
+export function RetestScreen(): ReactElement {
+  const profile = useAppSelector(selectProfile);
+  const [saved, setSaved] = useState<SavedTest | null>(null);
+  if (!profile) return <Redirect href="/onboarding" />;
+  return saved ? <RetestOutcome {...saved} /> : <RetestForm onSaved={setSaved} />;
+}

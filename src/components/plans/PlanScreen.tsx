@@ -1,0 +1,93 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { goBack } from '@/hooks/navigation';
+import { usePlanActivation } from '@/hooks/usePlanActivation';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCoachBook } from '@/store/coach/selectors';
+import { selectRound } from '@/store/selectors';
+import { markedDays, unmarked } from '@/training/coach/dayMarks';
+import { planAtLevel } from '@/training/coach/nextRound';
+import { contentText } from '@/training/fitting/planWording';
+import { sum } from '@/training/numbers';
+import { dayLengthSec } from '@/training/planDay';
+import type { Round } from '@/training/rounds';
+import { groupDigits } from '@/training/wording';
+import type { Logbook } from '@/types/logbook';
+import { levelSchema, type Plan } from '@/types/plan';
+import { GuideList } from '../movements/GuideList';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { StatTiles } from '../ui/StatTiles';
+import { Text } from '../ui/Text';
+import { WeekList } from './WeekList';
+
+/** A level stands for the active plan at that level, or else for the plan that activating it would give. */
+function planFor(id: string, book: Logbook, round: Round | null): Plan | undefined {
+  const level = levelSchema.safeParse(id).data;
+  if (!level) return book.plans.find((plan) => plan.id === id && !plan.archived);
+  return round?.plan.level === level ? round.plan : planAtLevel(book, level);
+}
+
+export function PlanScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const book = useAppSelector(selectCoachBook);
+  const round = useAppSelector(selectRound);
+  const { askToActivate } = usePlanActivation();
+  const plan = book.profile && planFor(id, book, round);
+  if (!plan) {
+    return (
+      <Page>
+        <Masthead eyebrow="Plans" title="No such plan" onBack={goBack} />
+        <EmptyState icon="list" message="This plan is not on this device.">
+          <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+        </EmptyState>
+      </Page>
+    );
+  }
+
+  const active = round?.plan.id === plan.id ? round : null;
+  const { days, weeks, builtIn, fit } = plan;
+  const activate = (): void => void askToActivate(plan);
+  return (
+    <Page footer={!active && <Button label="Activate this plan" onPress={activate} />}>
+      <Masthead
+        eyebrow={active ? 'Active plan' : builtIn ? 'Built-in plan' : 'Your own plan'}
+        title={plan.name}
+        onBack={goBack}
+        actions={
+          !builtIn && (
+            <Button
+              label="Edit"
+              icon="edit-2"
+              kind="secondary"
+              onPress={() => router.push({ pathname: '/plan-editor', params: { id: plan.id } })}
+            />
+          )
+        }
+      />
+      <View className="gap-3">
+        <StatTiles
+          stats={[
+            { label: 'Days', value: active ? `${active.dayIndex}/${days.length}` : String(days.length) },
+            {
+              label: 'Reps',
+              value: groupDigits(
+                sum(days.flatMap(({ sets, isTest }) => (isTest ? sets.slice(0, -1) : sets))),
+              ),
+            },
+            { label: 'A week', value: `${Math.round(sum(days.map(dayLengthSec)) / weeks / 60)} min` },
+          ]}
+        />
+        <Text variant="small" tone="second">
+          {`${fit ? `${contentText(fit.max)} ` : ''}On each day's last set, marked +, do as many as you can.`}
+        </Text>
+      </View>
+      <WeekList days={active ? markedDays(active, book.sessions) : unmarked(days)} builtIn={builtIn} />
+      <GuideList days={days} />
+      {active && <Button label="Restart from day 1" icon="rotate-ccw" kind="secondary" onPress={activate} />}
+    </Page>
+  );
+}

@@ -1,0 +1,72 @@
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { MarkedDay } from '@/training/coach/dayMarks';
+import { focusName, targetsText, timingText } from '@/training/fitting/planWording';
+import { Card, Hairline } from '../ui/Card';
+import { Section } from '../ui/Section';
+import { SetPills } from '../ui/SetPills';
+import { Text } from '../ui/Text';
+import { Tag } from './Tag';
+
+function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boolean }): ReactElement {
+  // Pills name the movements, and make the next day stand out.
+  const hasPills = day.movements !== undefined || status === 'next';
+  return (
+    <View role="listitem" className="gap-1.5">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="label" tone={status === 'done' ? 'second' : 'strong'} className="grow">
+          {builtIn ? `Day ${day.day} · ${focusName(day)}` : `Day ${day.day}`}
+        </Text>
+        {isRepeated && (
+          <Tag icon="repeat" tone="caution">
+            {status === 'done' ? 'Repeated' : 'Repeat'}
+          </Tag>
+        )}
+        {status === 'done' && (
+          <Tag icon="check" tone="passed">
+            Done
+          </Tag>
+        )}
+        {status === 'next' && (
+          <Tag icon="arrow-right" tone="strong">
+            Next
+          </Tag>
+        )}
+      </View>
+      {hasPills && <SetPills day={day} />}
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        {!hasPills && (
+          <Text variant="figure" tone={status === 'done' ? 'quiet' : 'strong'} className="shrink">
+            {targetsText(day)}
+          </Text>
+        )}
+        <Text variant="small" tone="quiet" className="shrink">
+          {timingText(day)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** Days in training order, a card for each week. */
+export function WeekList({ days, builtIn }: { days: MarkedDay[]; builtIn: boolean }): ReactElement {
+  const weeks = [...new Set(days.map(({ day }) => day.week))];
+  return (
+    <>
+      {weeks.map((week) => (
+        <Section key={week} label={`Week ${week}`}>
+          <Card role="list" aria-label={`Week ${week}`}>
+            {days
+              .filter(({ day }) => day.week === week)
+              .map((marked, index) => (
+                <Fragment key={marked.day.day}>
+                  {index > 0 && <Hairline />}
+                  <DayRow {...marked} builtIn={builtIn} />
+                </Fragment>
+              ))}
+          </Card>
+        </Section>
+      ))}
+    </>
+  );
+}

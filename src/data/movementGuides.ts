@@ -1,0 +1,51 @@
+import type { Movement } from '@/types/plan';
+
+export interface Guide {
+  purpose: string;
+  /** A caption for each frame of the drawing. */
+  frames: string[];
+  cues: string[];
+}
+
+export const movementGuides: Record<Movement, Guide> = {
+  pullup: {
+    purpose: 'The real thing, and the only rep that counts in a test.',
+    frames: ['Hang', 'Pull', 'Chin over'],
+    cues: [
+      'Grip just outside your shoulders, palms away, arms straight.',
+      'Draw your shoulders down, then drive your elbows toward your ribs.',
+      'Clear the bar with your chin, without craning, swinging or kicking.',
+      'Lower under control until your arms are straight.',
+    ],
+  },
+  negative: {
+    purpose: 'You can lower more than you can lift, so this builds strength fastest.',
+    frames: ['Step up', 'Lower slowly', 'Arms straight'],
+    cues: [
+      'Step up from a steady box until your chin is over the bar.',
+      'Take your feet off, and lower at one even speed for the whole count.',
+      'Keep control to straight arms, then step up again.',
+      'End the set when you drop rather than lower, or if an elbow hurts.',
+    ],
+  },
+  assisted: {
+    purpose: 'The whole pull-up, with your legs taking the weight that your arms cannot yet.',
+    frames: ['Feet on a box', 'Arms lead', 'Chin over'],
+    cues: [
+      'Set a steady box or chair just in front of the bar, and hang with your feet on it.',
+      'Pull with your arms and back, keeping your hips under your shoulders.',
+      'Push with your legs only as much as you must. The last two reps should be hard.',
+      'Lower slowly, with less help than on the way up.',
+    ],
+  },
+  scapular: {
+    purpose: 'The first few centimetres of every pull-up. It trains your grip too.',
+    frames: ['Shoulders by your ears', 'Shoulders down, body rises'],
+    cues: [
+      'Hang with straight arms, and let your shoulders rise to your ears.',
+      'Without bending your elbows, pull your shoulder blades down.',
+      'Hold for a second, then ease back up.',
+      'If hanging is too much, keep your toes on the floor or a box.',
+    ],
+  },
+};

@@ -1,0 +1,49 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { router } from 'expo-router';
+import { planActivated } from '@/store/coach/rules';
+import { selectIsTraining } from '@/store/coach/selectors';
+import { selectLatestMax, selectRound } from '@/store/selectors';
+import { levelCaution } from '@/training/fitting/planWording';
+import type { Plan } from '@/types/plan';
+import { askToConfirm } from './overlays';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+interface Activation {
+  /** Starts the plan from its first day and goes Home. */
+  activate: (plan: Plan) => void;
+  /** The same, after a confirmation that says what will change. */
+  askToActivate: (plan: Plan) => Promise<void>;
+}
+
+export function usePlanActivation(): Activation {
+  const dispatch = useAppDispatch();
+  const round = useAppSelector(selectRound);
+  const max = useAppSelector(selectLatestMax);
+  const isTraining = useAppSelector(selectIsTraining);
+
+  const activate = ({ id, level }: Plan): void => {
+    const choice = level === 'custom' ? { planId: id } : { level };
+    dispatch(planActivated({ id: nanoid(), now: Date.now(), choice }));
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
+  };
+
+  const askToActivate = async (plan: Plan): Promise<void> => {
+    const isRestart = plan.id === round?.plan.id;
+    const message = [
+      plan.level !== 'custom' &&
+        (levelCaution(plan.level, max) ?? `It will be fitted to your max of ${max}.`),
+      'You start at week 1, day 1.',
+      round && `Your place in ${round.plan.name} is given up, and its workouts stay in History.`,
+      isTraining && 'The workout under way ends, and any logged sets are saved.',
+    ];
+    const isConfirmed = await askToConfirm({
+      title: `${isRestart ? 'Restart' : 'Activate'} ${plan.name}?`,
+      message: message.filter(Boolean).join(' '),
+      label: isRestart ? 'Restart' : 'Activate',
+    });
+    if (isConfirmed) activate(plan);
+  };
+
+  return { activate, askToActivate };
+}

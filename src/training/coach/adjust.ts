@@ -1,0 +1,63 @@
+import { STRICT_FROM } from '@/data/levels';
+import { limits } from '@/types/limits';
+import type { Fit, PlanDay } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { fitDay } from '../fitting/fitPlan';
+import { lowestStage, TOP_STAGE } from '../fitting/ladderWork';
+import { clamp } from '../numbers';
+import { movementAt } from '../planDay';
+import { bestStrictSet, isShort, isStrict } from '../scoring';
+
+// How far each offer moves the targets.
+
+const LIGHTER_SHARE = 0.85;
+const HARDER_SHARE = 1.05;
+/** A max-effort set that follows four working sets shows at most this much of the max. */
+const TIRED_SHARE = 0.8;
+const RUNGS_PER_STEP = 2;
+
+const climbed = (fit: Fit, rungs: number, week: number): Fit => ({
+  ...fit,
+  stage: clamp(fit.stage + rungs, { min: lowestStage(week), max: TOP_STAGE }),
+});
+
+/** No target is above what was done in that set. An easier movement in its place is taken as managed. */
+const wasManaged = (day: PlanDay, { sets }: Session): boolean =>
+  sets.every(({ index, actualReps, movement = 'pullup' }) => {
+    return movementAt(day, index) !== movement || (day.sets[index] ?? 0) <= actualReps;
+  });
+
+function lighterOnLadder(fit: Fit, failure: Session): Fit {
+  const singles = failure.sets.filter(isStrict);
+  const max = !singles.some(isShort) ? fit.max : Math.min(1, bestStrictSet(singles));
+  const oneStep = climbed({ ...fit, max }, -RUNGS_PER_STEP, failure.week);
+  return wasManaged(fitDay(oneStep, failure), failure)
+    ? oneStep
+    : climbed(oneStep, -RUNGS_PER_STEP, failure.week);
+}
+
+/** A clear step down, and further until the failed workout would have passed. */
+export function lighterFit(fit: Fit, failure: Session): Fit {
+  if (fit.max < STRICT_FROM) return lighterOnLadder(fit, failure);
+  // The best set is a floor, so one abandoned set cannot sink the plan. Falling short while fresh makes it the max.
+  const best = bestStrictSet(failure.sets);
+  const [first] = failure.sets;
+  let max = Math.min(Math.floor(fit.max * LIGHTER_SHARE), first && isShort(first) ? best : fit.max);
+  while (max > best && !wasManaged(fitDay({ ...fit, max }, failure), failure)) max -= 1;
+  return { ...fit, max };
+}
+
+/** `maxEffortReps` is the lesser of the two sets that earned the offer. */
+export function harderFit(fit: Fit, maxEffortReps: number, week: number): Fit {
+  if (fit.max < STRICT_FROM) return climbed(fit, RUNGS_PER_STEP, week);
+  const max = Math.max(Math.ceil(fit.max * HARDER_SHARE), Math.floor(maxEffortReps / TIRED_SHARE));
+  return { ...fit, max: clamp(max, limits.testReps) };
+}
+
+/** A tenth lighter after two weeks away, a fifth after four and three tenths after eight. */
+export function returnFit(fit: Fit, daysAway: number, week: number): Fit {
+  const steps = daysAway >= 56 ? 3 : daysAway >= 28 ? 2 : 1;
+  return fit.max < STRICT_FROM
+    ? climbed(fit, -1 - steps, week)
+    : { ...fit, max: Math.floor((fit.max * (10 - steps)) / 10) };
+}

@@ -1,0 +1,23 @@
+import type { PlanDay } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { samePosition } from '../planDay';
+import { turnsOf, type Round } from '../rounds';
+
+export interface MarkedDay {
+  day: PlanDay;
+  status: 'done' | 'next' | 'ahead';
+  /** It took more than one workout, or will. */
+  isRepeated: boolean;
+}
+
+export const unmarked = (days: PlanDay[]): MarkedDay[] =>
+  days.map((day) => ({ day, status: 'ahead', isRepeated: false }));
+
+export function markedDays({ enrollment, plan, dayIndex }: Round, sessions: Session[]): MarkedDay[] {
+  const turns = turnsOf(sessions, enrollment);
+  return plan.days.map((day, index) => {
+    const status = index < dayIndex ? 'done' : index === dayIndex ? 'next' : 'ahead';
+    const tries = turns.filter((session) => samePosition(session, day)).length;
+    return { day, status, isRepeated: tries > (status === 'done' ? 1 : 0) };
+  });
+}

@@ -1,0 +1,45 @@
+import { STRICT_FROM } from '@/data/levels';
+import type { Logbook, LogbookChange } from '@/types/logbook';
+import type { Level, Plan } from '@/types/plan';
+import { fitPlan } from '../fitting/fitPlan';
+import { firstStage, TOP_STAGE } from '../fitting/ladderWork';
+import { weeksBuilt } from '../fitting/schedule';
+import { latestMax } from '../maxes';
+import { clamp } from '../numbers';
+import { builtInRounds, enroll } from '../rounds';
+import { endWorkoutEarly } from '../workoutFlow';
+
+/** The rung that the last round on the ladder reached. */
+function stageReached(book: Logbook, max: number): number | undefined {
+  const last = builtInRounds(book).findLast(({ enrollment }) => enrollment.turns > 0);
+  const fit = last?.plan.fit;
+  if (!last || !fit || fit.max >= STRICT_FROM) return undefined;
+  const lowest = max === 0 ? 0 : firstStage(max);
+  return clamp(fit.stage + weeksBuilt(last.enrollment.currentWeek), { min: lowest, max: TOP_STAGE });
+}
+
+/** A built-in plan as it would be if started now. */
+export function planAtLevel(book: Logbook, level: Level, id: string = level): Plan {
+  const max = latestMax(book);
+  return fitPlan({ id, level, max, stage: stageReached(book, max) });
+}
+
+export const nextRoundNumber = (book: Pick<Logbook, 'enrollments' | 'plans'>): number =>
+  builtInRounds(book).filter(({ enrollment }) => enrollment.status === 'completed').length + 1;
+
+/** A built-in level, or a stored custom plan. */
+export type PlanChoice = { level: Level } | { planId: string };
+
+/** A workout under way belongs to the old plan, so it is saved as it stands. */
+export function activatePlan(
+  book: Logbook,
+  { id, now, choice }: { id: string; now: number; choice: PlanChoice },
+): LogbookChange {
+  const plan =
+    'level' in choice
+      ? planAtLevel(book, choice.level, id)
+      : book.plans.find((stored) => stored.id === choice.planId && !stored.archived);
+  if (!plan || !book.profile || book.enrollments.some((enrollment) => enrollment.id === id)) return {};
+  const ended = { ...endWorkoutEarly(book, now), liveWorkout: null };
+  return { ...ended, ...enroll({ ...book, ...ended }, { id, plan, now }) };
+}

@@ -1,0 +1,59 @@
+import { GOAL_REPS, levels, STRICT_FROM } from '@/data/levels';
+import type { Level, PlanDay } from '@/types/plan';
+import { levelFor } from '../maxes';
+import { clamp } from '../numbers';
+import { dayLengthMin } from '../planDay';
+import { countOf } from '../wording';
+import { personalGoal, roundsToGoal } from './outlook';
+import { focusOf, type Focus } from './schedule';
+
+const focusNames: Record<Focus, string> = {
+  steady: 'Steady',
+  heavy: 'Heavy',
+  brisk: 'Brisk',
+  peak: 'Peak',
+  ease: 'Ease off',
+  test: 'Final test',
+};
+
+export const focusName = (day: PlanDay): string => focusNames[focusOf(day)];
+
+/** "4 3 3 3 3+". */
+export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;
+
+export const timingText = (day: PlanDay): string =>
+  [`${day.restSec} s rest`, `${dayLengthMin(day)} min`, day.lowerSec && `lower for ${day.lowerSec} s`]
+    .filter(Boolean)
+    .join(' · ');
+
+export function bandText(level: Level): string {
+  const { min, max } = levels[level].band;
+  return level === 'advanced' ? `${min} reps or more` : `${min} to ${max} reps`;
+}
+
+/** Null when the level is the trainee's own. */
+export function levelCaution(level: Level, tested: number): string | null {
+  if (level === levelFor(tested)) return null;
+  const { name, band } = levels[level];
+  const fitted = clamp(tested, band);
+  const risk = fitted > tested ? 'Expect missed sets, and stop at any pain.' : 'It may feel too easy.';
+  return `${name} will be fitted to a max of ${fitted}, and yours is ${tested}. ${risk}`;
+}
+
+/** What the sets are made of. */
+export function contentText(max: number): string {
+  if (max >= STRICT_FROM) return `Strict pull-ups, fitted to a max of ${max}.`;
+  return max === 0
+    ? 'A path to your first pull-up: scapular pulls, foot-assisted reps and slow negatives.'
+    : 'Single pull-ups, mixed with foot-assisted reps and slow negatives.';
+}
+
+export function outlookText(tested: number): string {
+  const rounds = roundsToGoal(tested);
+  if (!rounds) return `You are already at ${GOAL_REPS} or more. A good next mark is ${personalGoal(tested)}.`;
+  const pace =
+    tested === 0
+      ? 'A first pull-up often takes a round or two, and after it most people gain 2 to 4 reps a round.'
+      : 'Most people gain 2 to 4 reps in a six-week round.';
+  return `${pace} From ${countOf(tested, 'rep')}, ${GOAL_REPS} is likely to take ${rounds.min} to ${rounds.max} rounds.`;
+}
