@@ -1,16 +1,14 @@
 import { Platform } from 'react-native';
 
 /** `failure` makes every capture reject. */
-export const snapshots = { files: new Set<string>(), taken: 0, failure: null as Error | null };
+export const snapshots = { taken: 0, failure: null as Error | null };
 
 /** iOS answers with a bare path, and Android with a URI. */
 export async function captureRef(view) {
   if (snapshots.failure) throw snapshots.failure;
   if (!view?.current) throw new Error(`findNodeHandle failed to resolve view=${view}`);
   snapshots.taken += 1;
-  const file = `${Platform.OS === 'ios' ? '' : 'file://'}/cache/snapshot-${snapshots.taken}.png`;
-  snapshots.files.add(file);
-  return file;
+  return `${Platform.OS === 'ios' ? '' : 'file://'}/cache/snapshot-${snapshots.taken}.png`;
 }
 
-beforeEach(() => void Object.assign(snapshots, { files: new Set(), taken: 0, failure: null }));
+beforeEach(() => void Object.assign(snapshots, { taken: 0, failure: null }));

@@ -1,11 +1,59 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectPlanNames } from '@/store/history/selectors';
+import { selectSessions } from '@/store/selectors';
+import { countOf } from '@/training/wording';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Masthead } from '../ui/Masthead';
 import { Page } from '../ui/Page';
+import { TickLabel } from '../ui/Section';
+import { LogEntry } from './LogEntry';
+import { TrendPanel } from './TrendPanel';
 
 export function HistoryScreen(): ReactElement {
+  const sessions = useAppSelector(selectSessions);
+  const planNames = useAppSelector(selectPlanNames);
+  const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+  const [thisYear] = useState(() => String(new Date().getFullYear()));
+
+  if (sessions.length === 0) {
+    return (
+      <Page inTabs>
+        <Masthead eyebrow="Logbook" title="History" />
+        <EmptyState icon="bar-chart-2" message="No workouts yet — start your first session.">
+          <Button label="Go to Home" onPress={() => router.navigate('/')} />
+        </EmptyState>
+      </Page>
+    );
+  }
   return (
-    <Page>
-      <Masthead eyebrow="Pull-Up Coach" title="History" />
+    <Page inTabs scrolls={false}>
+      <FlashList
+        data={newestFirst}
+        keyExtractor={({ id }) => id}
+        // It would hold the list still, and push the charts away, when a workout is added at the top.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View className="gap-7 px-4 pb-3 pt-4">
+            <View className="gap-4">
+              <Masthead
+                eyebrow="Logbook"
+                title="History"
+                subtitle={`${countOf(sessions.length, 'workout')} logged`}
+              />
+              <TrendPanel sessions={sessions} />
+            </View>
+            <TickLabel>All workouts</TickLabel>
+          </View>
+        }
+        renderItem={({ item }) => (
+          <LogEntry session={item} planName={planNames.get(item.planId)} thisYear={thisYear} />
+        )}
+      />
     </Page>
   );
 }

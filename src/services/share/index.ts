@@ -1,1 +1,1 @@
-export {};
+export { sendImage, sendText } from './sheet';

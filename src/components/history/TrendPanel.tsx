@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useNow } from '@/hooks/useNow';
+import { toLocalDate } from '@/training/calendar';
+import { allTimeTrend, weekTrend, type Span, type Trend } from '@/training/trends';
+import { groupDigits } from '@/training/wording';
+import type { Session } from '@/types/workout';
+import { Notice } from '../ui/Notice';
+import { Segments } from '../ui/Segments';
+import { StatTiles } from '../ui/StatTiles';
+import { TrendChart } from './TrendChart';
+
+const spans = [
+  { value: 'week', label: 'Week' },
+  { value: 'all', label: 'All time' },
+] as const;
+
+function Totals({ totals, period }: { totals: Trend['totals']; period: string }): ReactElement {
+  const { reps, kcal, bestSet } = totals;
+  return (
+    <StatTiles
+      stats={[
+        { label: 'Reps', value: groupDigits(reps), note: period },
+        {
+          label: 'Calories',
+          value: kcal < 1000 ? kcal.toFixed(1) : groupDigits(Math.round(kcal)),
+          note: 'kcal, est.',
+        },
+        { label: 'Best set', value: String(bestSet), note: 'strict' },
+      ]}
+    />
+  );
+}
+
+export function TrendPanel({ sessions }: { sessions: Session[] }): ReactElement {
+  const today = toLocalDate(useNow(60_000));
+  const week = useMemo(() => weekTrend(sessions, today), [sessions, today]);
+  // After a break, an empty week would be a poor thing to open on.
+  const [span, setSpan] = useState<Span>(week.totals.workouts > 0 ? 'week' : 'all');
+  const trend = useMemo(() => (span === 'week' ? week : allTimeTrend(sessions)), [span, week, sessions]);
+  return (
+    <View className="gap-3">
+      <Segments as="tab" label="Period" options={spans} value={span} onChange={setSpan} />
+      <Totals totals={trend.totals} period={span === 'week' ? '7 days' : 'in total'} />
+      {trend.totals.workouts === 0 ? (
+        <Notice message="No workouts in the last 7 days. Earlier ones are under All time." />
+      ) : (
+        <>
+          <TrendChart trend={trend} measure="reps" />
+          <TrendChart trend={trend} measure="kcal" />
+        </>
+      )}
+    </View>
+  );
+}

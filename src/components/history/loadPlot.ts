@@ -1,0 +1,1 @@
+export const loadPlot = (): Promise<typeof import('./SkiaPlot')> => import('./SkiaPlot');

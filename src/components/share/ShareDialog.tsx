@@ -1,0 +1,70 @@
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { showToast } from '@/hooks/overlays';
+import { useErrand } from '@/hooks/useErrand';
+import { useAppDispatch } from '@/hooks/useStore';
+import type { ShareableView, ShareOutcome } from '@/services/share/types';
+import { shareAsImage, shareAsText } from '@/store/share/thunks';
+import type { AppThunk } from '@/store/types';
+import type { Session } from '@/types/workout';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
+import { WorkoutPoster } from './WorkoutPoster';
+
+export interface ShareDialogProps {
+  session: Session;
+  onClose: () => void;
+}
+
+const confirmations = {
+  copied: 'Copied. Paste it into a message.',
+  downloaded: 'Saved to your downloads.',
+};
+
+export function ShareDialog({ session, onClose }: ShareDialogProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const poster: ShareableView = useRef(null);
+  const { busyWith, failure, run } = useErrand();
+  const isBusy = busyWith !== null;
+
+  const send = (sharing: AppThunk<Promise<ShareOutcome>>): void =>
+    run('Sharing', async () => {
+      const outcome = await dispatch(sharing);
+      if (outcome !== 'offered') showToast({ message: confirmations[outcome] });
+      onClose();
+    });
+
+  return (
+    <Dialog title="Share this workout" onClose={onClose}>
+      <View className="overflow-hidden rounded-card">
+        {/* Android drops a plain wrapper from the view tree, which would leave nothing to capture. */}
+        <View ref={poster} collapsable={false}>
+          <WorkoutPoster session={session} />
+        </View>
+      </View>
+      {failure && (
+        <Notice
+          tone="danger"
+          message={`That could not be shared. Try again, or the other way. (${failure.message})`}
+        />
+      )}
+      <View className="gap-2">
+        <Button
+          label="Share as image"
+          icon="image"
+          disabled={isBusy}
+          onPress={() => send(shareAsImage(session, poster))}
+        />
+        <Button
+          label="Share as text"
+          icon="type"
+          kind="secondary"
+          disabled={isBusy}
+          onPress={() => send(shareAsText(session))}
+        />
+        <Button label="Cancel" kind="quiet" onPress={onClose} />
+      </View>
+    </Dialog>
+  );
+}

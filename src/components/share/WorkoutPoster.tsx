@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { movements } from '@/data/movements';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectPlanNames } from '@/store/history/selectors';
+import { durationSec, isStrict, testResultOf } from '@/training/scoring';
+import { placeInPlan, repNoun } from '@/training/shareText';
+import { dateText, kcalText, minutesAndSeconds } from '@/training/wording';
+import type { Session, SetLog } from '@/types/workout';
+import { Text } from '../ui/Text';
+
+const TALLEST_BAR = 48;
+
+function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
+  const most = Math.max(1, ...sets.map(({ actualReps }) => actualReps));
+  const namesMovements = !sets.every(isStrict);
+  return (
+    <View className="flex-row items-end gap-1">
+      {sets.map(({ actualReps, movement = 'pullup' }, index) => (
+        <View key={index} className="flex-1 items-center gap-1">
+          <Text variant="tab" tone="second" allowFontScaling={false}>
+            {actualReps}
+          </Text>
+          <View
+            className={`w-full rounded-mark ${index === sets.length - 1 ? 'bg-strong' : 'bg-hairline'}`}
+            style={{ height: Math.max(2, (actualReps / most) * TALLEST_BAR) }}
+          />
+          {namesMovements && (
+            <Text variant="tab" tone="quiet" allowFontScaling={false}>
+              {movements[movement].shortName}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The shared image. It is plain views and text, since a browser captures a Skia canvas blank. */
+export function WorkoutPoster({ session }: { session: Session }): ReactElement {
+  const planName = useAppSelector(selectPlanNames).get(session.planId);
+  const testResult = testResultOf(session);
+  const figure = testResult ?? session.totalReps;
+  const noun = `${testResult === null ? repNoun(session) : 'pull-up'}${figure === 1 ? '' : 's'}`;
+  return (
+    <View className="gap-4 bg-page p-5">
+      <View>
+        <Text variant="eyebrow" tone="quiet">
+          {dateText(session.localDate, 'EEE d MMM yyyy')}
+        </Text>
+        <Text variant={figure < 1000 ? 'clock' : 'largeFigure'}>{figure}</Text>
+        <Text variant="heading">{testResult === null ? noun : `${noun} in a row`}</Text>
+        <Text variant="small" tone="second">
+          {placeInPlan(session, planName)}
+        </Text>
+      </View>
+      <SetBars sets={session.sets} />
+      <View className="gap-0.5 border-t border-hairline pt-3">
+        <Text variant="small" tone="second">
+          {`${minutesAndSeconds(durationSec(session))} min · about ${kcalText(session.kcal)}`}
+        </Text>
+        <Text variant="eyebrow">Pull-Up Coach</Text>
+      </View>
+    </View>
+  );
+}
