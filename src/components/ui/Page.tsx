@@ -25,7 +25,7 @@ export function Page({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: top, paddingBottom: inTabs ? 0 : bottom }}>
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {scrolls ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="grow">
             <View className={`w-full max-w-column grow self-center p-4 ${dense ? 'gap-3' : 'gap-7'}`}>
