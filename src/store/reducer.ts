@@ -14,6 +14,7 @@ import { lockRules, lockSlice } from './lock/slice';
 import { musicRules, musicSlice } from './music/slice';
 import { profileRules } from './profile/rules';
 import { reminderRules } from './reminders/rules';
+import { remindersSlice } from './reminders/slice';
 import { watchRules, watchSlice } from './watch/slice';
 import { workoutRules } from './workout/rules';
 
@@ -62,5 +63,6 @@ export const rootReducer = combineSlices(
   backupSlice,
   lockSlice,
   musicSlice,
+  remindersSlice,
   watchSlice,
 );

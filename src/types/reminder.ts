@@ -11,3 +11,12 @@ export const reminderSchema = z.object({
   notificationIds: z.array(z.string()),
 });
 export type Reminder = z.infer<typeof reminderSchema>;
+
+export type TimeOfDay = Pick<Reminder, 'hour' | 'minute'>;
+export type ReminderDraft = Omit<Reminder, 'notificationIds'>;
+
+/** One weekday of one reminder, as the system is asked for it. */
+export interface WeeklyAlert extends TimeOfDay {
+  id: string;
+  weekday: number;
+}

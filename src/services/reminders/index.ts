@@ -1,1 +1,1 @@
-export {};
+export { canSchedule, dismissDelivered, scheduleOnly } from './schedule';

@@ -1,3 +1,40 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { alertsOf, ringing } from '@/training/reminders';
+import { causeOf } from '@/training/wording';
+import { appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
+import { reconcileEnded, reconcileRequested } from './slice';
 
-export const reminderEffects: Effects = () => undefined;
+// Android keeps an alarm's old instant after a change of time zone, so each return renews them all.
+const needsReconciling = isAnyOf(dataOpened, dataReplaced, appShown, reconcileRequested);
+
+/** Keeps the system's weekly notifications in step with the list. */
+export const reminderEffects: Effects = ({ listen, dispatch, getState, services: { reminders } }) => {
+  let queue = Promise.resolve();
+  let isQueued = false;
+
+  async function reconcile(): Promise<void> {
+    isQueued = false;
+    const wanted = ringing(getState().data.reminders).flatMap(alertsOf);
+    const problem = await reminders.scheduleOnly(wanted).then(() => null, causeOf);
+    if (problem !== getState().reminders.problem) dispatch(reconcileEnded(problem));
+  }
+
+  listen({
+    predicate: (action, next, previous) =>
+      next.app.loaded !== 'nothing' &&
+      (needsReconciling(action) ||
+        next.data.reminders !== previous.data.reminders ||
+        (previous.alerts.access !== null && next.alerts.access !== previous.alerts.access)),
+    // One at a time, so that a slow call cannot undo a later one.
+    effect: () => {
+      if (!isQueued) queue = queue.then(reconcile);
+      isQueued = true;
+    },
+  });
+
+  listen({
+    actionCreator: dataReplaced,
+    effect: ({ payload }) => (payload.reason === 'reset' ? reminders.dismissDelivered() : undefined),
+  });
+};
