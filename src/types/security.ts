@@ -1,5 +1,17 @@
 import { z } from 'zod';
+import { instantSchema } from './fields';
 
 /** The part of the lock that is no secret. */
 export const securitySchema = z.object({ biometricEnabled: z.boolean().default(false) });
 export type Security = z.infer<typeof securitySchema>;
+
+export const PASSCODE_LENGTH = 4;
+
+/** The part kept in the keychain, which no backup holds. */
+export const secretSchema = z.object({
+  passcodeHash: z.string(),
+  salt: z.string(),
+  failedAttempts: z.int().min(0),
+  lockedUntil: instantSchema.nullable(),
+});
+export type Secret = z.infer<typeof secretSchema>;

@@ -1,3 +1,39 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+import { wasLongAway } from '@/training/lockout';
+import { storageProblem } from '../app/storage';
+import { appHidden, appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
+import { readPasscode, removePasscode } from './passcode';
+import { selectHasPasscode } from './selectors';
+import { activeChanged, locked, secretNotSaved } from './slice';
 
-export const lockEffects: Effects = () => undefined;
+export const lockEffects: Effects = ({ listen, dispatch, getState, services: { lock } }) => {
+  let left = lock.readClocks();
+  listen({ actionCreator: appHidden, effect: () => void (left = lock.readClocks()) });
+  listen({
+    actionCreator: appShown,
+    effect: () => {
+      if (wasLongAway(left, lock.readClocks())) dispatch(locked());
+    },
+  });
+
+  lock.onActiveChange((isActive) => dispatch(activeChanged(isActive)));
+  listen({
+    predicate: (_action, next, previous) => selectHasPasscode(next) !== selectHasPasscode(previous),
+    effect: () => lock.hideFromRecents(selectHasPasscode(getState())),
+  });
+
+  listen({
+    predicate: (action) => dataReplaced.match(action) && action.payload.reason === 'reset',
+    effect: () =>
+      dispatch(removePasscode()).catch((error) => {
+        dispatch(secretNotSaved(`The passcode could not be removed. ${storageProblem(error)}`));
+      }),
+  });
+
+  void dispatch(readPasscode());
+  listen({
+    matcher: isAnyOf(dataOpened, appShown),
+    effect: () => (getState().lock.status === 'unreadable' ? dispatch(readPasscode()) : undefined),
+  });
+};

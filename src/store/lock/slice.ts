@@ -1,6 +1,54 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Secret } from '@/types/security';
 import { defineRules } from '../defineRules';
 
-export const lockRules = defineRules('lock', {});
+interface LockState {
+  status: 'reading' | 'unreadable' | 'locked' | 'open';
+  secret: Secret | null;
+  /** Why the secret could not be read or written. */
+  problem: string | null;
+  /** False in the app switcher and under a system prompt. */
+  isActive: boolean;
+}
 
-export const lockSlice = createSlice({ name: 'lock', initialState: {}, reducers: {} });
+const initialState: LockState = { status: 'reading', secret: null, problem: null, isActive: true };
+
+export const lockSlice = createSlice({
+  name: 'lock',
+  initialState,
+  reducers: {
+    secretRead: (lock, { payload: secret }: PayloadAction<Secret | null>) =>
+      // A slow second read must not undo what has happened since the first.
+      lock.status === 'reading' || lock.status === 'unreadable'
+        ? { ...lock, status: secret ? 'locked' : 'open', secret, problem: null }
+        : lock,
+    secretUnreadable: (lock, { payload: problem }: PayloadAction<string>) =>
+      lock.secret || lock.status === 'open' ? lock : { ...lock, status: 'unreadable', problem },
+    secretChanged: (lock, { payload: secret }: PayloadAction<Secret | null>) => ({
+      ...lock,
+      secret,
+      status: secret ? lock.status : 'open',
+      problem: null,
+    }),
+    secretNotSaved: (lock, { payload }: PayloadAction<string>) => void (lock.problem = payload),
+    locked: (lock) => (lock.secret ? { ...lock, status: 'locked' } : lock),
+    unlocked: (lock) => ({ ...lock, status: 'open' }),
+    activeChanged: (lock, { payload }: PayloadAction<boolean>) => void (lock.isActive = payload),
+  },
+});
+
+export const lockRules = defineRules('lock', {
+  biometricsSwitched: ({ security }, biometricEnabled: boolean) =>
+    security.biometricEnabled === biometricEnabled ? {} : { security: { biometricEnabled } },
+});
+
+export const {
+  secretRead,
+  secretUnreadable,
+  secretChanged,
+  secretNotSaved,
+  locked,
+  unlocked,
+  activeChanged,
+} = lockSlice.actions;
+export const { biometricsSwitched } = lockRules.actions;

@@ -1,0 +1,1 @@
+export { PasscodeScreen as default } from '@/components/lock/PasscodeScreen';

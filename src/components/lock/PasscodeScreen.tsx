@@ -1,0 +1,67 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { goBack } from '@/hooks/navigation';
+import { showToast } from '@/hooks/overlays';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { checkPasscode } from '@/store/lock/attempts';
+import { removePasscode, setPasscode } from '@/store/lock/passcode';
+import { selectHasPasscode, selectIsLocked } from '@/store/lock/selectors';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
+import { PasscodeEntry, WRONG_PASSCODE } from './PasscodeEntry';
+
+const goals = {
+  set: { title: 'Set passcode', done: 'The passcode is on.' },
+  change: { title: 'Change passcode', done: 'The passcode is changed.' },
+  off: { title: 'Turn off passcode', done: 'The passcode is off.' },
+};
+
+const prompts = {
+  current: 'Enter your current passcode',
+  choose: 'Choose a 4-digit passcode',
+  repeat: 'Enter it once more',
+};
+
+type Step = { name: 'current' | 'choose' } | { name: 'repeat'; chosen: string };
+
+export function PasscodeScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { turn } = useLocalSearchParams<{ turn?: string }>();
+  const hasPasscode = useAppSelector(selectHasPasscode);
+  const isLocked = useAppSelector(selectIsLocked);
+  const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : turn === 'off' ? 'off' : 'change');
+  const [step, setStep] = useState<Step>({ name: hasPasscode ? 'current' : 'choose' });
+
+  async function finish(change: Promise<void>): Promise<undefined> {
+    await change;
+    showToast({ message: goals[goal].done });
+    goBack();
+  }
+
+  async function enter(code: string): Promise<string | undefined> {
+    if (step.name === 'repeat') {
+      if (code === step.chosen) return finish(dispatch(setPasscode(code)));
+      setStep({ name: 'choose' });
+      return 'The two did not match. Start again.';
+    }
+    if (step.name === 'choose') setStep({ name: 'repeat', chosen: code });
+    else if (!(await dispatch(checkPasscode(code)))) return WRONG_PASSCODE;
+    else if (goal === 'off') return finish(dispatch(removePasscode()));
+    else setStep({ name: 'choose' });
+    return undefined;
+  }
+
+  return (
+    <Page dense>
+      <Masthead eyebrow="Settings" title={goals[goal].title} onBack={goBack} />
+      {/* Beneath the lock it would take the digits typed to unlock. */}
+      {!isLocked && <PasscodeEntry prompt={prompts[step.name]} onEntered={enter} />}
+      {goal !== 'off' && (
+        <Text variant="small" tone="quiet" className="text-center">
+          A forgotten passcode cannot be recovered, so keep a backup.
+        </Text>
+      )}
+    </Page>
+  );
+}

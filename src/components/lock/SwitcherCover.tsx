@@ -1,0 +1,1 @@
+export { CoverSheet as SwitcherCover } from './CoverSheet';
