@@ -1,0 +1,55 @@
+import type { Page } from '@playwright/test';
+import { newTrainee } from '@test/logbooks';
+import { dailyReminders, reminder } from '@test/reminders';
+import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+
+const day = (page: Page, name: string) => page.getByRole('checkbox', { name });
+const card = (page: Page, name: string) => page.getByRole('group', { name });
+
+test('a browser keeps the list, and says that it cannot ring', async ({ page }) => {
+  await openApp(page, newTrainee(), { path: '/settings' });
+  await press(page, /Reminders/);
+  await expect(text(page, /A browser cannot schedule reminders/)).toBeVisible();
+  await press(page, 'Add reminder');
+  await press(page, 'Save reminder');
+  await expect(text(page, 'Choose at least one day.')).toBeVisible();
+  await day(page, 'Monday').click();
+  await page.getByLabel('Time').fill('');
+  await press(page, 'Save reminder');
+  await expect(text(page, 'Enter an hour and a minute.')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByLabel('Time').fill('07:00');
+  await press(page, 'Save reminder');
+
+  await press(page, 'Edit reminder, Monday at 07:00');
+  await page.getByLabel('Time').fill('18:30');
+  await day(page, 'Friday').click();
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await press(page, 'Save reminder');
+  const saved = card(page, 'Mon, Fri at 18:30');
+  await saved.getByRole('switch').click();
+  await expectAccessible(page);
+  await page.reload();
+  await expect(saved.getByRole('switch')).not.toBeChecked();
+
+  await press(page, /^Delete reminder/);
+  await expect(text(page, /No reminders yet/)).toBeVisible();
+  await press(page, 'Undo');
+  await expect(saved).toBeVisible();
+});
+
+test('the limit is explained, and a reminder past it is marked', async ({ page }) => {
+  const reminders = [...dailyReminders(9), reminder('last', { hour: 20, weekdays: [1, 2, 3, 4] })];
+  await openApp(page, { ...newTrainee(), reminders }, { path: '/reminders' });
+  await expect(text(page, /60 times a week, which is the limit/)).toBeVisible();
+  await expect(button(page, 'Add reminder')).toBeDisabled();
+  await expect(card(page, 'Every day at 08:00')).toContainText('This one does not ring');
+
+  await card(page, 'Every day at 00:00').getByRole('switch').click();
+  await expect(text(page, /does not ring/)).toHaveCount(0);
+  await press(page, /^Edit reminder.*20:00/);
+  await day(page, 'Friday').click();
+  await press(page, 'Save reminder');
+  await expect(text(page, /needs 5, with room for 4/)).toBeVisible();
+});

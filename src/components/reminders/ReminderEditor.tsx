@@ -1,0 +1,68 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { goBack } from '@/hooks/navigation';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useReminderActions } from '@/hooks/useReminderActions';
+import { useAppSelector } from '@/hooks/useStore';
+import { daysText, timeText } from '@/training/reminderWording';
+import type { ReminderDraft, TimeOfDay } from '@/types/reminder';
+import { Button } from '../ui/Button';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { DayToggles } from './DayToggles';
+import { TimeChooser } from './TimeChooser';
+
+export function ReminderEditor(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const stored = useAppSelector(({ data }) => data.reminders.find((reminder) => reminder.id === id));
+  const [start] = useState<ReminderDraft>(
+    () => stored ?? { id: nanoid(), hour: 7, minute: 0, weekdays: [], enabled: true },
+  );
+  const [time, setTime] = useState<TimeOfDay | null>({ hour: start.hour, minute: start.minute });
+  const [weekdays, setWeekdays] = useState(start.weekdays);
+  const [daysError, setDaysError] = useState<string>();
+  const { save } = useReminderActions();
+  const leave = useDiscardGuard(
+    !time || timeText(time) !== timeText(start) || daysText({ weekdays }) !== daysText(start),
+  );
+
+  function submit(): void {
+    if (!time) return;
+    const problem = save({ ...start, ...time, weekdays });
+    if (problem) setDaysError(problem);
+    else leave(goBack);
+  }
+
+  function chooseDays(chosen: number[]): void {
+    setWeekdays(chosen);
+    setDaysError(undefined);
+  }
+
+  return (
+    <Page footer={<Button label="Save reminder" onPress={submit} />}>
+      <Masthead eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={goBack} />
+      <Section label="Time">
+        <TimeChooser time={time ?? start} onChange={setTime} />
+        {!time && (
+          <Text role="alert" variant="small" tone="danger">
+            Enter an hour and a minute.
+          </Text>
+        )}
+      </Section>
+      <Section label="Days">
+        <DayToggles weekdays={weekdays} onChange={chooseDays} />
+        {daysError !== undefined && (
+          <Text role="alert" variant="small" tone="danger">
+            {daysError}
+          </Text>
+        )}
+        <Text variant="small" tone="quiet">
+          The built-in plans take three days a week, best with a rest day between.
+        </Text>
+      </Section>
+    </Page>
+  );
+}
