@@ -29,6 +29,8 @@ const config: ExpoConfig = {
     },
     permissions: ['SCHEDULE_EXACT_ALARM', 'android.permission.ACCESS_LOCAL_NETWORK'],
   },
+  // Code that two screens share gets a chunk of its own, instead of joining the start-up bundle.
+  experiments: { chunking: { mode: 'granular' } },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
     'expo-router',
