@@ -23,6 +23,7 @@ export interface Services {
   lock: typeof lock;
   reminders: typeof reminders;
   share: typeof share;
+  speaker: audio.Speaker;
   watch: typeof watch;
   wifi: typeof wifi;
 }
@@ -30,5 +31,19 @@ export interface Services {
 /** Thunks and listeners reach the device only through this object, so a test swaps any part in one place. */
 export function deviceServices(): Services {
   const database = new Database(deviceKeyValue);
-  return { database, alerts, audio, dropbox, files, haptics, lifecycle, lock, reminders, share, watch, wifi };
+  return {
+    database,
+    alerts,
+    audio,
+    dropbox,
+    files,
+    haptics,
+    lifecycle,
+    lock,
+    reminders,
+    share,
+    speaker: new audio.Speaker(),
+    watch,
+    wifi,
+  };
 }

@@ -1,5 +1,56 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectCurrentTrack } from '@/store/music/selectors';
+import { Text } from '../ui/Text';
+import { Cover } from './Cover';
+import { PlayButton, SkipButton } from './TransportButtons';
 
-export function MiniPlayer(_props: { placement: 'tabs' | 'workout' }): ReactElement | null {
-  return null;
+const NAME_ROW = 'min-h-11 flex-1 flex-row items-center gap-3';
+
+const frames = {
+  tabs: 'border-b border-hairline py-1.5 pl-4 pr-2',
+  workout: 'rounded-card border border-hairline bg-card py-1 pl-2 pr-1',
+};
+
+export function MiniPlayer({ placement }: { placement: keyof typeof frames }): ReactElement | null {
+  const track = useAppSelector(selectCurrentTrack);
+  const isSolo = useAppSelector(({ music }) => music.soloId !== null);
+  if (!track) return null;
+
+  const note = isSolo ? 'Max-effort track' : track.artist;
+  const name = (
+    <>
+      <Cover track={track} size={36} />
+      {/* It keeps its size under large text, as the tab labels do, so that it stays one row. */}
+      <View className="flex-1">
+        <Text variant="smallLabel" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {track.title}
+        </Text>
+        {note ? (
+          <Text variant="tab" tone="quiet" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {note}
+          </Text>
+        ) : null}
+      </View>
+    </>
+  );
+  return (
+    <View className={`flex-row items-center gap-1 ${frames[placement]}`}>
+      {placement === 'tabs' ? (
+        <Pressable
+          role="link"
+          onPress={() => router.navigate('/music')}
+          className={`${NAME_ROW} active:opacity-60`}
+        >
+          {name}
+        </Pressable>
+      ) : (
+        <View className={NAME_ROW}>{name}</View>
+      )}
+      <PlayButton />
+      <SkipButton direction={1} />
+    </View>
+  );
 }

@@ -1,5 +1,33 @@
 import type { ReactElement } from 'react';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { soundSettingsChanged } from '@/store/music/slice';
+import type { SoundSettings } from '@/types/music';
+import { SwitchRow } from '../ui/Rows';
 
-export function SoundSwitches(): ReactElement | null {
-  return null;
+interface Props {
+  name: Exclude<keyof SoundSettings, 'maxEffort'>;
+  label: string;
+  detail: string;
+}
+
+export function SoundSwitch({ name, ...row }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const isOn = useAppSelector(({ data }) => data.soundSettings[name]);
+  return (
+    <SwitchRow
+      {...row}
+      value={isOn}
+      onChange={(value) => dispatch(soundSettingsChanged({ [name]: value }))}
+    />
+  );
+}
+
+export function SoundSwitches(): ReactElement {
+  return (
+    <>
+      <SoundSwitch name="sound" label="Sound" detail="A 3-2-1 count, and a chime as each rest ends" />
+      <SoundSwitch name="voice" label="Voice" detail="Says the next set: “Set 3, five reps”" />
+      <SoundSwitch name="vibration" label="Vibration" detail="As you count reps, and as each rest ends" />
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { TrainingSoundScreen as default } from '@/components/music/TrainingSoundScreen';

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { askToConfirm } from '@/hooks/overlays';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { deleteUnlistedFiles, removeTracks } from '@/store/music/library';
+import { selectTracks } from '@/store/music/selectors';
+import { musicChanged } from '@/store/music/slice';
+import { sizeText } from '@/training/music/trackText';
+import { countOf } from '@/training/wording';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+/** Where the list and the files disagree, as after a restore, and any failure. */
+export function LibraryNotices(): ReactElement {
+  const dispatch = useAppDispatch();
+  const faults = useAppSelector(({ music }) => music.faults);
+  const missing = useAppSelector(selectTracks).filter(({ id }) => faults[id] === 'missing');
+  const unlisted = useAppSelector(({ music }) => (music.importing ? undefined : music.folder?.unlisted));
+  const problem = useAppSelector(({ music }) => music.problem);
+
+  async function removeMissing(): Promise<void> {
+    const title = `Remove ${countOf(missing.length, 'missing track')}?`;
+    const message = 'They lose their places in the list.';
+    if (await askToConfirm({ title, message, label: 'Remove', kind: 'danger' }))
+      await dispatch(removeTracks(missing));
+  }
+
+  async function deleteUnlisted(): Promise<void> {
+    const title = 'Delete the leftover files?';
+    const message = "Only the app's copies are deleted. Your original files stay where they are.";
+    if (await askToConfirm({ title, message, label: 'Delete', kind: 'danger' }))
+      await dispatch(deleteUnlistedFiles());
+  }
+
+  return (
+    <>
+      {problem !== null && (
+        <Notice tone="danger" message={problem}>
+          <Button kind="secondary" label="Close" onPress={() => dispatch(musicChanged({ problem: null }))} />
+        </Notice>
+      )}
+      {missing.length > 0 && (
+        <Notice
+          tone="caution"
+          message={`This device has no file for ${countOf(missing.length, 'track')}. Add a file again, and its track is back in its place.`}
+        >
+          <Button kind="secondary" label="Remove missing" onPress={removeMissing} />
+        </Notice>
+      )}
+      {unlisted && unlisted.count > 0 && (
+        <Notice
+          message={`Left over from tracks that are no longer listed: ${countOf(unlisted.count, 'file')}, ${sizeText(unlisted.bytes)}.`}
+        >
+          <Button kind="secondary" label="Delete leftovers" onPress={deleteUnlisted} />
+        </Notice>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import Sortable from 'react-native-sortables';
+import { goBack } from '@/hooks/navigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { selectTracks } from '@/store/music/selectors';
+import { trackMoved } from '@/store/music/slice';
+import { groupDigits } from '@/training/wording';
+import type { Track } from '@/types/music';
+import { IconButton } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Icon } from '../ui/Icon';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { Text } from '../ui/Text';
+import { TrackName } from './TrackName';
+import { TrackMenuButton } from './TrackRow';
+
+/** A sortable list draws every row, so a long one comes in stretches. They overlap, to let a track cross. */
+const STRETCH = { size: 50, step: 40 };
+
+const renderTrack = ({ item }: { item: Track }): ReactElement => (
+  <View className="flex-row items-center rounded-button border border-hairline bg-card">
+    <Sortable.Handle>
+      <View testID={`Drag ${item.title}`} className="h-14 w-12 items-center justify-center web:cursor-grab">
+        <Icon name="menu" tone="quiet" />
+      </View>
+    </Sortable.Handle>
+    <TrackName track={item} />
+    <TrackMenuButton track={item} />
+  </View>
+);
+
+export function TrackOrderScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const tracks = useAppSelector(selectTracks);
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const [wantedFirst, setFirst] = useState(0);
+  const first = Math.max(0, Math.min(wantedFirst, tracks.length - STRETCH.size));
+  const shown = useMemo(() => tracks.slice(first, first + STRETCH.size), [tracks, first]);
+  const last = first + shown.length;
+
+  const pager = tracks.length > STRETCH.size && (
+    <View className="flex-row items-center justify-between gap-2">
+      <IconButton
+        kind="secondary"
+        icon="chevron-up"
+        label="Earlier tracks"
+        disabled={first === 0}
+        onPress={() => setFirst(first - STRETCH.step)}
+      />
+      <Text variant="smallLabel" tone="second" className="shrink text-center">
+        {`${groupDigits(first + 1)} to ${groupDigits(last)} of ${groupDigits(tracks.length)}`}
+      </Text>
+      <IconButton
+        kind="secondary"
+        icon="chevron-down"
+        label="Later tracks"
+        disabled={last === tracks.length}
+        onPress={() => setFirst(first + STRETCH.step)}
+      />
+    </View>
+  );
+
+  return (
+    <Page scrolls={false} footer={pager}>
+      <GestureHandlerRootView>
+        <Animated.ScrollView key={first} ref={scroller}>
+          <View className="gap-4 p-4">
+            <Masthead
+              eyebrow="Music"
+              title="Reorder"
+              subtitle="Drag a track by its handle, or use its menu."
+              onBack={goBack}
+            />
+            {tracks.length === 0 && <EmptyState icon="music" message="There are no tracks to reorder yet." />}
+            <Sortable.Grid
+              data={shown}
+              renderItem={renderTrack}
+              columns={1}
+              rowGap={6}
+              customHandle
+              overDrag="vertical"
+              activeItemScale={1.02}
+              dragActivationDelay={0}
+              scrollableRef={scroller}
+              onDragEnd={({ key, fromIndex, toIndex }) => {
+                if (fromIndex !== toIndex) dispatch(trackMoved({ id: key, to: first + toIndex }));
+              }}
+            />
+          </View>
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState, type ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTracks } from '@/store/music/selectors';
+import { searchTracks } from '@/training/music/trackText';
+import { groupDigits } from '@/training/wording';
+import type { Track } from '@/types/music';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Text } from '../ui/Text';
+import { Cover } from './Cover';
+import { TrackName } from './TrackName';
+import { TrackSearchField } from './TrackSearchField';
+
+const SHOWN = 6;
+
+interface Props {
+  onPick: (track: Track) => void;
+  onClose: () => void;
+}
+
+export function TrackPickerDialog({ onPick, onClose }: Props): ReactElement {
+  const [query, setQuery] = useState('');
+  const faults = useAppSelector(({ music }) => music.faults);
+  const playable = useAppSelector(selectTracks).filter(({ id }) => !faults[id]);
+  const found = searchTracks(playable, query);
+  return (
+    <Dialog title="Choose a track" onClose={onClose}>
+      {playable.length > SHOWN && <TrackSearchField value={query} onChangeText={setQuery} />}
+      <View>
+        {found.slice(0, SHOWN).map((track) => (
+          <Pressable
+            key={track.id}
+            role="button"
+            onPress={() => onPick(track)}
+            className="flex-row items-center gap-3 py-1.5 active:opacity-60"
+          >
+            <Cover track={track} size={44} />
+            <TrackName track={track} />
+          </Pressable>
+        ))}
+      </View>
+      {found.length === 0 && <Text tone="second">No track matches.</Text>}
+      {found.length > SHOWN && (
+        <Text
+          variant="small"
+          tone="quiet"
+        >{`Search to reach the other ${groupDigits(found.length - SHOWN)}.`}</Text>
+      )}
+      <Button kind="quiet" label="Cancel" onPress={onClose} />
+    </Dialog>
+  );
+}

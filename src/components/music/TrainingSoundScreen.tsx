@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { goBack } from '@/hooks/navigation';
+import { Card } from '../ui/Card';
+import { Masthead } from '../ui/Masthead';
+import { Page } from '../ui/Page';
+import { Section } from '../ui/Section';
+import { MaxEffortCard } from './MaxEffortCard';
+import { SoundSwitch, SoundSwitches } from './SoundSwitches';
+
+export function TrainingSoundScreen(): ReactElement {
+  return (
+    <Page>
+      <Masthead eyebrow="Music" title="During a workout" onBack={goBack} />
+      <Section label="Max-effort track">
+        <MaxEffortCard />
+      </Section>
+      <Section label="Cues">
+        <Card>
+          <SoundSwitches />
+        </Card>
+      </Section>
+      <Section label="Your tracks">
+        <Card>
+          <SoundSwitch
+            name="startWithWorkout"
+            label="Start with the workout"
+            detail="Music begins when you press Start"
+          />
+          <SoundSwitch name="quieterRests" label="Quieter during rests" detail="Half volume between sets" />
+          <SoundSwitch
+            name="fadeAtSummary"
+            label="Fade out at Summary"
+            detail="Music stops after the last set"
+          />
+        </Card>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { sum } from '@/training/numbers';
+import type { Track } from '@/types/music';
+import { saveData, storageProblem } from '../app/storage';
+import type { AppThunk } from '../types';
+import { musicChanged, tracksRemoved } from './slice';
+
+export const filesOf = ({ fileUri, cover }: Track): string[] => (cover ? [fileUri, cover] : [fileUri]);
+
+/** Of these files, the ones that no track names. */
+export function unlistedOf(names: Iterable<string>, tracks: Track[]): string[] {
+  const listed = new Set(tracks.flatMap(filesOf));
+  return [...names].filter((name) => !listed.has(name));
+}
+
+/** Shows a failure on the Music screen. */
+export const reportProblem =
+  (lead: string, error: unknown): AppThunk =>
+  (dispatch) =>
+    void dispatch(musicChanged({ problem: `${lead} ${storageProblem(error)}` }));
+
+/** Compares the list with the files: marks missing tracks, and measures the space used. */
+export const surveyFiles =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { audio }) => {
+    try {
+      // Only tracks listed before the folder was read can be missing from it.
+      const { tracks } = getState().data;
+      const sizes = await audio.listFiles();
+      const { data, music } = getState();
+      const stillListed = new Set(data.tracks);
+      const missing = tracks.filter((track) => stillListed.has(track) && !sizes.has(track.fileUri));
+      const unlisted = unlistedOf(sizes.keys(), data.tracks);
+      dispatch(
+        musicChanged({
+          faults: Object.fromEntries([
+            ...Object.entries(music.faults).filter(([, fault]) => fault === 'unplayable'),
+            ...missing.map(({ id }) => [id, 'missing']),
+          ]),
+          folder: {
+            usedBytes: sum([...sizes.values()]),
+            unlisted: { count: unlisted.length, bytes: sum(unlisted.map((name) => sizes.get(name) ?? 0)) },
+          },
+        }),
+      );
+    } catch (error) {
+      dispatch(reportProblem('Your music files could not be read.', error));
+    }
+  };
+
+const deleteThenSurvey =
+  (remove: () => Promise<void>): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await remove().catch((error) => dispatch(reportProblem('A file could not be deleted.', error)));
+    await dispatch(surveyFiles());
+  };
+
+/** Files go even if the list cannot be saved, since that is how a full disk gets its room back. */
+export const removeTracks =
+  (tracks: Track[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { audio }) => {
+    dispatch(tracksRemoved(tracks.map(({ id }) => id)));
+    const freed = unlistedOf(tracks.flatMap(filesOf), getState().data.tracks);
+    await dispatch(deleteThenSurvey(() => audio.deleteFiles(freed)));
+    await dispatch(saveData());
+  };
+
+export const deleteUnlistedFiles =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, getState, { audio }) =>
+    dispatch(
+      deleteThenSurvey(async () =>
+        audio.deleteFiles(unlistedOf((await audio.listFiles()).keys(), getState().data.tracks)),
+      ),
+    );
+
+export const deleteAllMusic =
+  (): AppThunk<Promise<void>> =>
+  (dispatch, _getState, { audio }) =>
+    dispatch(deleteThenSurvey(audio.deleteAllFiles));
+
+export const coverUrlOf =
+  (cover: string): AppThunk<Promise<string | null>> =>
+  (_dispatch, _getState, { audio }) =>
+    audio.fileUrl(cover);

@@ -1,0 +1,55 @@
+import { maxEffortPhase } from '@/training/music/mix';
+import type { EffectContext } from '../types';
+import { workoutStarted } from '../workout/rules';
+import type { Jukebox } from './jukebox';
+import { musicChanged } from './slice';
+
+/** The options that tie music to a workout: starting with it, the max-effort track, and fading out. */
+export function followWorkout(
+  { listen, getState, dispatch, services }: EffectContext,
+  jukebox: Jukebox,
+): void {
+  let phase: ReturnType<typeof maxEffortPhase> = 'away';
+  let isSoloOurs = false;
+  /** The workout in which this app's music last played. */
+  let heardIn: string | undefined;
+
+  services.speaker.onPulse(() => {
+    const { data, music, app } = getState();
+    if (music.isPlaying) heardIn = data.liveWorkout?.id;
+    const before = phase;
+    phase = maxEffortPhase(data.liveWorkout, Date.now());
+    if (phase === before) return;
+
+    const { maxEffort } = data.soundSettings;
+    // Music that was paused stays paused, and nothing starts by itself on a silent, locked phone.
+    const isWelcome = music.isPlaying || (app.isVisible && heardIn !== data.liveWorkout?.id);
+    if (maxEffort && isWelcome && before === 'resting' && phase === 'due' && !app.isTabReplaced) {
+      isSoloOurs = true;
+      jukebox.inTurn(() => jukebox.startSolo(maxEffort));
+    } else if (isSoloOurs) {
+      isSoloOurs = false;
+      // A fade ends the track by itself.
+      jukebox.inTurn(() => (getState().music.isFadingOut ? undefined : jukebox.endSolo()));
+    }
+  });
+
+  listen({
+    actionCreator: workoutStarted,
+    effect: (_action, { getOriginalState }) => {
+      const { data } = getState();
+      const hasBegun = data.liveWorkout && !getOriginalState().data.liveWorkout;
+      if (hasBegun && data.soundSettings.startWithWorkout) jukebox.inTurn(() => jukebox.play());
+    },
+  });
+
+  listen({
+    predicate: (_action, next, previous) => next.data.reopenPoint !== previous.data.reopenPoint,
+    effect: (_action, { getOriginalState }) => {
+      const { data, music } = getState();
+      const hasFinished = data.reopenPoint !== null && getOriginalState().data.liveWorkout !== null;
+      const isFadingOut = hasFinished && data.soundSettings.fadeAtSummary && music.isPlaying;
+      if (isFadingOut !== music.isFadingOut) dispatch(musicChanged({ isFadingOut }));
+    },
+  });
+}
