@@ -8,6 +8,9 @@ const aliases = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@assets/(.*)$': '<rootDir>/assets/$1',
   '^@test/(.*)$': '<rootDir>/test/$1',
+  // These export only to `import`, and Jest loads everything with `require`.
+  '^music-metadata$': '<rootDir>/node_modules/music-metadata/lib/core.js',
+  '^file-type$': '<rootDir>/node_modules/file-type/core.js',
 };
 
 // test/fakes/@scope+name.ts stands in for the package @scope/name.
