@@ -1,6 +1,18 @@
 import { newTrainee } from '@test/logbooks';
 import { COVER, listedTracks, wav } from '@test/tunes';
-import { addTracks, currentTitle, file, heard, listedTitles, openMusic, row, slider, song, sounding, storedFiles } from './musicSupport';
+import {
+  addTracks,
+  currentTitle,
+  file,
+  heard,
+  listedTitles,
+  openMusic,
+  row,
+  slider,
+  song,
+  sounding,
+  storedFiles,
+} from './musicSupport';
 import { button, expect, expectAccessible, openTab, press, test, text } from './support/app';
 
 test('files are added with their tags, and each refusal is named', async ({ page }) => {

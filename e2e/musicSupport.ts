@@ -3,9 +3,14 @@ import { newTrainee } from '@test/logbooks';
 import { wav } from '@test/tunes';
 import { button, expect, openApp, press } from './support/app';
 
-export const file = (name: string, buffer: Buffer) => ({ name, mimeType: 'application/octet-stream', buffer });
+export const file = (name: string, buffer: Buffer) => ({
+  name,
+  mimeType: 'application/octet-stream',
+  buffer,
+});
 
-export const song = (title: string, seconds = 120) => file(`${title}.wav`, wav({ title, artist: 'The Bars', seconds }));
+export const song = (title: string, seconds = 120) =>
+  file(`${title}.wav`, wav({ title, artist: 'The Bars', seconds }));
 
 export async function addTracks(page: Page, files) {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Add tracks')]);
@@ -26,7 +31,11 @@ function watchAudio() {
   };
 }
 
-export async function openMusic(page: Page, files = [] as any[], { data = newTrainee(), now = null as number | null } = {}) {
+export async function openMusic(
+  page: Page,
+  files = [] as any[],
+  { data = newTrainee(), now = null as number | null } = {},
+) {
   await page.addInitScript(watchAudio);
   await openApp(page, data, { path: '/music', now });
   if (files.length > 0) await addTracks(page, files);
@@ -45,11 +54,13 @@ export const heard = (page: Page, what: 'currentTime' | 'duration' | 'volume') =
 
 export const noted = (page: Page, what: 'cues' | 'volumes') => page.evaluate((what) => window[what], what);
 
-export const currentTitle = (page: Page) => page.getByRole('group', { name: 'Current track' }).getByRole('heading');
+export const currentTitle = (page: Page) =>
+  page.getByRole('group', { name: 'Current track' }).getByRole('heading');
 
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name });
 
-export const row = (page: Page, title: string) => page.getByRole('button', { name: new RegExp(`^${title} `) });
+export const row = (page: Page, title: string) =>
+  page.getByRole('button', { name: new RegExp(`^${title} `) });
 
 /** As drawn from the top, since a list that reuses rows keeps them in any order in the document. */
 export const listedTitles = (page: Page) =>
@@ -61,7 +72,8 @@ export const listedTitles = (page: Page) =>
 
 export const storedFiles = (page: Page, { clear = false } = {}) =>
   page.evaluate(async (clear) => {
-    const result = (request) => new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const result = (request) =>
+      new Promise<any>((resolve) => (request.onsuccess = () => resolve(request.result)));
     const database = await result(indexedDB.open('pull-up-coach-tracks'));
     const files = database.transaction('files', 'readwrite').objectStore('files');
     if (clear) files.clear();

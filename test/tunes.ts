@@ -28,13 +28,23 @@ function id3({ title, artist, cover }: { title?: string; artist?: string; cover?
     ...(cover ? [frame('APIC', Buffer.concat([Buffer.from('\0image/png\0\x03\0'), cover]))] : []),
   ]);
   const size = [21, 14, 7, 0].map((shift) => (frames.length >> shift) & 0x7f);
-  return frames.length ? [chunk('id3 ', Buffer.concat([Buffer.from('ID3\x03\0\0'), Buffer.from(size), frames]))] : [];
+  return frames.length
+    ? [chunk('id3 ', Buffer.concat([Buffer.from('ID3\x03\0\0'), Buffer.from(size), frames]))]
+    : [];
 }
 
 /** A tone in 8-bit mono. A `codec` other than 1 makes a file that parses but cannot be played. */
-export function wav({ seconds = 1, hertz = 400, codec = 1, ...tags }: Parameters<typeof id3>[0] & { seconds?: number; hertz?: number; codec?: number } = {}) {
+export function wav({
+  seconds = 1,
+  hertz = 400,
+  codec = 1,
+  ...tags
+}: Parameters<typeof id3>[0] & { seconds?: number; hertz?: number; codec?: number } = {}) {
   const format = [0x10000 + codec, RATE, RATE, 0x80001].map((field) => uint32(field, 'LE'));
-  const second = Uint8Array.from({ length: RATE }, (_, at) => 128 + 40 * Math.sin((2 * Math.PI * hertz * at) / RATE));
+  const second = Uint8Array.from(
+    { length: RATE },
+    (_, at) => 128 + 40 * Math.sin((2 * Math.PI * hertz * at) / RATE),
+  );
   return chunk(
     'RIFF',
     Buffer.concat([

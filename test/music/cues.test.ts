@@ -15,7 +15,11 @@ async function resting({ music = true, settings = {} } = {}) {
   return app;
 }
 
-const announcements = () => ({ cues: cuesHeard().length, alerts: restEndAlerts().length, vibrations: vibrations.mock.calls.length });
+const announcements = () => ({
+  cues: cuesHeard().length,
+  alerts: restEndAlerts().length,
+  vibrations: vibrations.mock.calls.length,
+});
 const BY_CUE = { cues: 1, alerts: 0, vibrations: 1 };
 const BY_NOTIFICATION = { cues: 0, alerts: 1, vibrations: 0 };
 
@@ -28,16 +32,19 @@ test("the count is timed so that its chime falls on the rest's end", async () =>
   expect(spoken).toEqual([]);
 });
 
-test.each(['open', 'locked'])('%s, music dips smoothly under the cue and the voice, and comes back', async (phone) => {
-  const app = await resting({ settings: { voice: true } });
-  if (phone === 'locked') await lockPhone();
-  const levels: number[] = [];
-  await app.untilRestEnd(6, () => levels.push(volume()));
-  expect([Math.min(...levels), levels.at(-1)]).toEqual([0.25, 1]);
-  expect(Math.max(...levels.slice(1).map((level, at) => Math.abs(level - levels[at])))).toBeLessThan(0.45);
-  expect(announcements()).toEqual(BY_CUE);
-  expect(spoken).toEqual([`Set 2, ${app.state.data.liveWorkout!.day.sets[1]} reps`]);
-});
+test.each(['open', 'locked'])(
+  '%s, music dips smoothly under the cue and the voice, and comes back',
+  async (phone) => {
+    const app = await resting({ settings: { voice: true } });
+    if (phone === 'locked') await lockPhone();
+    const levels: number[] = [];
+    await app.untilRestEnd(6, () => levels.push(volume()));
+    expect([Math.min(...levels), levels.at(-1)]).toEqual([0.25, 1]);
+    expect(Math.max(...levels.slice(1).map((level, at) => Math.abs(level - levels[at])))).toBeLessThan(0.45);
+    expect(announcements()).toEqual(BY_CUE);
+    expect(spoken).toEqual([`Set 2, ${app.state.data.liveWorkout!.day.sets[1]} reps`]);
+  },
+);
 
 test('a volume chosen during a cue is the one that the music returns to', async () => {
   const app = await resting();

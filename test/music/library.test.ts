@@ -15,7 +15,10 @@ const appFiles = () => [...disk.files.keys()].filter((path) => path.startsWith(d
 const titles = (app) => app.tracks.map(({ title }) => title);
 
 test('tags give the title, artist, length and cover, and an album shares its cover file', async () => {
-  const tagged = (title) => ({ name: 'x.wav', content: wav({ title, artist: '鉄棒', seconds: 3, cover: COVER }) });
+  const tagged = (title) => ({
+    name: 'x.wav',
+    content: wav({ title, artist: '鉄棒', seconds: 3, cover: COVER }),
+  });
   const app = await trainee({ files: [tagged('Двадцать 💪'), tagged('Two')] });
   expect(app.tracks[0]).toMatchObject({ title: 'Двадцать 💪', artist: '鉄棒', durationSec: 3 });
   expect(appFiles()).toHaveLength(3);
@@ -61,7 +64,10 @@ test('each bad file is named with its cause, and the others are added', async ()
 
 test('the same file under another name is added once', async () => {
   const app = await trainee({ files: [song('A', 1)] });
-  expect(await app.add([{ ...song('A', 1), name: 'copy.wav' }])).toMatchObject({ added: 0, alreadyListed: 1 });
+  expect(await app.add([{ ...song('A', 1), name: 'copy.wav' }])).toMatchObject({
+    added: 0,
+    alreadyListed: 1,
+  });
   expect(appFiles()).toHaveLength(1);
 });
 
@@ -99,15 +105,22 @@ test('a stopped import keeps what it has added and leaves nothing in the cache',
 });
 
 test('2,000 tracks with the longest titles keep their order, a move writes little, and one more is refused', async () => {
-  const tracks = listedTracks(2000, (index) => `${index}`.padEnd(200, '懸')).map((track) => ({ ...track, artist: '鉄'.repeat(200) }));
+  const tracks = listedTracks(2000, (index) => `${index}`.padEnd(200, '懸')).map((track) => ({
+    ...track,
+    artist: '鉄'.repeat(200),
+  }));
   const app = await trainee({ data: { ...newTrainee(), tracks } });
-  expect(Math.max(...[...phoneStorage.values.values()].map((value) => Buffer.byteLength(value)))).toBeLessThan(400_000);
+  expect(
+    Math.max(...[...phoneStorage.values.values()].map((value) => Buffer.byteLength(value))),
+  ).toBeLessThan(400_000);
 
   phoneStorage.log = [];
   await app.do(trackMoved({ id: 'track-1999', to: 1 }));
   expect(phoneStorage.log).toHaveLength(1);
   await app.relaunch();
-  expect(app.tracks.map(({ id }) => id)).toEqual([0, 1999, ...Array.from({ length: 1998 }, (_, at) => at + 1)].map((at) => `track-${at}`));
+  expect(app.tracks.map(({ id }) => id)).toEqual(
+    [0, 1999, ...Array.from({ length: 1998 }, (_, at) => at + 1)].map((at) => `track-${at}`),
+  );
   expect((await app.add([song('A', 1)])).refused[0].cause).toBe('The list is full at 2,000 tracks.');
   expect(appFiles()).toEqual([]);
 });

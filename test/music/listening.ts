@@ -30,7 +30,10 @@ export async function listenFor(seconds: number, eachStep = () => {}) {
   }
 }
 
-export const song = (title: string, seconds = 600) => ({ name: `${title}.wav`, content: wav({ title, seconds }) });
+export const song = (title: string, seconds = 600) => ({
+  name: `${title}.wav`,
+  content: wav({ title, seconds }),
+});
 export const songs = (titles: string, seconds?: number) => [...titles].map((title) => song(title, seconds));
 
 export const restEndAlerts = () => centre.delivered.filter(({ content }) => content.title === 'Rest is over');

@@ -17,7 +17,10 @@ test('locked for 20 minutes, every short track is heard in order, with its detai
   await lockPhone();
   await listenFor(1200);
   expect(app.heard.slice(0, 81)).toEqual([...titles, titles[0]]);
-  expect(sound.lockScreen).toMatchObject({ metadata: { title: app.playing[0] }, options: { showNextTrack: true } });
+  expect(sound.lockScreen).toMatchObject({
+    metadata: { title: app.playing[0] },
+    options: { showNextTrack: true },
+  });
 });
 
 test('next and previous move through the list, and previous first restarts a track', async () => {
@@ -128,15 +131,18 @@ test.each([
   expect(app.heard).toEqual([...'ACA']);
 });
 
-test.each(['before', 'during'])('with every file gone %s playback, it stops without looping', async (when) => {
-  const app = await trainee({ files: songs('ABC', 2) });
-  if (when === 'during') await app.play();
-  for (const title of 'ABC') app.file(title).delete();
-  if (when === 'before') await app.play();
-  await listenFor(5);
-  expect([app.playing, app.state.music.isPlaying]).toEqual([[], false]);
-  expect(Object.values(app.state.music.faults)).toEqual(['missing', 'missing', 'missing']);
-});
+test.each(['before', 'during'])(
+  'with every file gone %s playback, it stops without looping',
+  async (when) => {
+    const app = await trainee({ files: songs('ABC', 2) });
+    if (when === 'during') await app.play();
+    for (const title of 'ABC') app.file(title).delete();
+    if (when === 'before') await app.play();
+    await listenFor(5);
+    expect([app.playing, app.state.music.isPlaying]).toEqual([[], false]);
+    expect(Object.values(app.state.music.faults)).toEqual(['missing', 'missing', 'missing']);
+  },
+);
 
 test('a call pauses the music, and it resumes afterwards', async () => {
   const app = await trainee({ files: songs('A') });

@@ -30,7 +30,10 @@ test('by default a workout neither starts, lowers nor stops the music', async ()
 });
 
 test('with the options on, it starts with the workout, is quieter in rests and fades out at Summary', async () => {
-  const app = await trainee({ files: songs('A'), settings: { startWithWorkout: true, quieterRests: true, fadeAtSummary: true } });
+  const app = await trainee({
+    files: songs('A'),
+    settings: { startWithWorkout: true, quieterRests: true, fadeAtSummary: true },
+  });
   await app.reachLastRest();
   await lockPhone();
   await listenFor(5);
@@ -56,23 +59,26 @@ test('Undo on Summary calls the fade off', async () => {
   expect(volume()).toBe(1);
 });
 
-test.each(['open', 'locked'])('%s, the max-effort track comes in at its start point, then the queue goes on', async (phone) => {
-  const app = await inLastRest();
-  if (phone === 'locked') await lockPhone();
-  await app.untilRestEnd(-0.1);
-  expect(app.playing).toEqual(['A']);
-  const leftAt = position();
-  await listenFor(5.1);
-  expect([app.playing, volume(), sound.lockScreen!.metadata.title]).toEqual([['Max'], 1, 'Max']);
-  expect(position()).toBeCloseTo(35, 0);
-  expect(restEndAlerts()).toEqual([]);
+test.each(['open', 'locked'])(
+  '%s, the max-effort track comes in at its start point, then the queue goes on',
+  async (phone) => {
+    const app = await inLastRest();
+    if (phone === 'locked') await lockPhone();
+    await app.untilRestEnd(-0.1);
+    expect(app.playing).toEqual(['A']);
+    const leftAt = position();
+    await listenFor(5.1);
+    expect([app.playing, volume(), sound.lockScreen!.metadata.title]).toEqual([['Max'], 1, 'Max']);
+    expect(position()).toBeCloseTo(35, 0);
+    expect(restEndAlerts()).toEqual([]);
 
-  await app.logSet();
-  expect([app.playing, sound.lockScreen!.metadata.title]).toEqual([['A'], 'A']);
-  expect(position()).toBeCloseTo(leftAt, 0);
-  await listenFor(2);
-  expect(volume()).toBe(1);
-});
+    await app.logSet();
+    expect([app.playing, sound.lockScreen!.metadata.title]).toEqual([['A'], 'A']);
+    expect(position()).toBeCloseTo(leftAt, 0);
+    await listenFor(2);
+    expect(volume()).toBe(1);
+  },
+);
 
 test('if it ends before the set does, the queue goes on, locked or not', async () => {
   const app = await inLastRest();

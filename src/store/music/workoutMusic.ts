@@ -10,6 +10,7 @@ export function followWorkout(
   jukebox: Jukebox,
 ): void {
   let phase: ReturnType<typeof maxEffortPhase> = 'away';
+  let wasVisible = false;
   let isSoloOurs = false;
   /** The workout in which this app's music last played. */
   let heardIn: string | undefined;
@@ -17,13 +18,15 @@ export function followWorkout(
   services.speaker.onPulse(() => {
     const { data, music, app } = getState();
     if (music.isPlaying) heardIn = data.liveWorkout?.id;
+    const isWatched = wasVisible && app.isVisible;
+    wasVisible = app.isVisible;
     const before = phase;
     phase = maxEffortPhase(data.liveWorkout, Date.now());
     if (phase === before) return;
 
     const { maxEffort } = data.soundSettings;
     // Music that was paused stays paused, and nothing starts by itself on a silent, locked phone.
-    const isWelcome = music.isPlaying || (app.isVisible && heardIn !== data.liveWorkout?.id);
+    const isWelcome = music.isPlaying || (isWatched && heardIn !== data.liveWorkout?.id);
     if (maxEffort && isWelcome && before === 'resting' && phase === 'due' && !app.isTabReplaced) {
       isSoloOurs = true;
       jukebox.inTurn(() => jukebox.startSolo(maxEffort));
