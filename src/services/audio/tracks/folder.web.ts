@@ -51,6 +51,8 @@ export async function openPicked<T>(
     size: file.size,
     read: async (position, length) =>
       new Uint8Array(await file.slice(position, position + length).arrayBuffer()),
-    keepAs: (name, mimeType) => put(name, file.slice(0, file.size, mimeType)),
+    // Streamed into a new blob: given the file itself, a private window stores only its path.
+    keepAs: async (name, mimeType) =>
+      put(name, await new Response(file.stream(), { headers: { 'Content-Type': mimeType } }).blob()),
   }));
 }
