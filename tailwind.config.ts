@@ -32,6 +32,8 @@ export default {
       full: '9999px',
     },
     extend: {
+      // On phones NativeWind makes `border-hairline` a width too, which would box in every ruled line.
+      borderWidth: { hairline: null as never },
       fontFamily: {
         title: 'Fraunces',
         text: 'HankenGrotesk',
