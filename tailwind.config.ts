@@ -10,9 +10,13 @@ const steps = [
   0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48, 56, 64,
 ];
 
+// On phones the preset makes `border-hairline` a width too, which would box in every ruled line.
+const preset = require('nativewind/preset');
+delete preset().theme?.extend?.borderWidth?.hairline;
+
 export default {
   content: ['./app/**/*.tsx', './src/components/**/*.tsx'],
-  presets: [require('nativewind/preset')],
+  presets: [preset],
   theme: {
     colors: {
       transparent: 'transparent',
@@ -32,8 +36,6 @@ export default {
       full: '9999px',
     },
     extend: {
-      // On phones NativeWind makes `border-hairline` a width too, which would box in every ruled line.
-      borderWidth: { hairline: null as never },
       fontFamily: {
         title: 'Fraunces',
         text: 'HankenGrotesk',
