@@ -6,6 +6,7 @@ import { lockWording } from '@/services/lock/wording';
 import { unlockWithPasscode } from '@/store/lock/attempts';
 import { readPasscode } from '@/store/lock/passcode';
 import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
 import { Masthead } from '../ui/Masthead';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
@@ -41,8 +42,8 @@ export function LockScreen(): ReactElement {
       ) : (
         <>
           {showsHelp ? (
-            <View className="grow" aria-live="polite">
-              <Notice message={`A passcode cannot be recovered. ${STARTING_OVER}`} />
+            <View className="grow justify-center" aria-live="polite">
+              <EmptyState icon="key" message={`A passcode cannot be recovered. ${STARTING_OVER}`} />
             </View>
           ) : (
             <PasscodeEntry

@@ -41,7 +41,7 @@ export function PasscodeEntry({ prompt, onEntered, corner }: Props): ReactElemen
 
   const tries = secret && error === WRONG_PASSCODE ? triesLeft(secret) : 0;
   const complaint =
-    tries > 0 && tries < 3 ? `${error} ${countOf(tries, 'more mistake')} will pause the keypad.` : error;
+    tries > 0 && tries < 3 ? `${error} ${countOf(tries, 'attempt')} left before a pause.` : error;
   const problem = waitSec > 0 ? 'Too many wrong tries.' : complaint;
   useEffect(() => AccessibilityInfo.announceForAccessibility(problem ?? prompt), [problem, prompt]);
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { goBack } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -32,6 +32,9 @@ export function PasscodeScreen(): ReactElement {
   const isLocked = useAppSelector(selectIsLocked);
   const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : turn === 'off' ? 'off' : 'change');
   const [step, setStep] = useState<Step>({ name: hasPasscode ? 'current' : 'choose' });
+
+  // On a small phone a toast would lie over the keypad.
+  useEffect(() => showToast(null), []);
 
   async function finish(change: Promise<void>): Promise<undefined> {
     await change;

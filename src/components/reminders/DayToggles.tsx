@@ -4,33 +4,41 @@ import { WEEKDAYS } from '@/training/reminders';
 import { shortWeekdayName, weekdayName } from '@/training/reminderWording';
 import { Text } from '../ui/Text';
 
+/** Where one line is too narrow, the week breaks after Thursday rather than stranding Sunday. */
+const HALVES = [WEEKDAYS.slice(0, 4), WEEKDAYS.slice(4)];
+
 interface Props {
   weekdays: number[];
   onChange: (weekdays: number[]) => void;
 }
 
 export function DayToggles({ weekdays, onChange }: Props): ReactElement {
+  function toggle(weekday: number): ReactElement {
+    const isChosen = weekdays.includes(weekday);
+    return (
+      <Pressable
+        key={weekday}
+        role="checkbox"
+        aria-label={weekdayName(weekday)}
+        aria-checked={isChosen}
+        onPress={() =>
+          onChange(isChosen ? weekdays.filter((day) => day !== weekday) : [...weekdays, weekday])
+        }
+        className={`min-h-12 min-w-11 grow items-center justify-center rounded-button border px-1 active:opacity-60 ${isChosen ? 'border-strong bg-strong' : 'border-hairline bg-card'}`}
+      >
+        <Text variant="smallLabel" tone={isChosen ? 'page' : 'second'}>
+          {shortWeekdayName(weekday)}
+        </Text>
+      </Pressable>
+    );
+  }
   return (
     <View role="group" aria-label="Days" className="flex-row flex-wrap gap-1">
-      {WEEKDAYS.map((weekday) => {
-        const isChosen = weekdays.includes(weekday);
-        return (
-          <Pressable
-            key={weekday}
-            role="checkbox"
-            aria-label={weekdayName(weekday)}
-            aria-checked={isChosen}
-            onPress={() =>
-              onChange(isChosen ? weekdays.filter((day) => day !== weekday) : [...weekdays, weekday])
-            }
-            className={`min-h-12 min-w-11 grow items-center justify-center rounded-button border px-1 active:opacity-60 ${isChosen ? 'border-strong bg-strong' : 'border-hairline bg-card'}`}
-          >
-            <Text variant="smallLabel" tone={isChosen ? 'page' : 'second'}>
-              {shortWeekdayName(weekday)}
-            </Text>
-          </Pressable>
-        );
-      })}
+      {HALVES.map((half) => (
+        <View key={half[0]} className="flex-row gap-1" style={{ flexGrow: half.length }}>
+          {half.map(toggle)}
+        </View>
+      ))}
     </View>
   );
 }

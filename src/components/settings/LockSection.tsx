@@ -32,7 +32,7 @@ export function LockSection(): ReactElement {
         <SwitchRow
           icon="lock"
           label="Passcode"
-          detail="Asked at launch and after a minute away"
+          detail="At launch and after 60 s away"
           value={hasPasscode}
           onChange={(isOn) => router.navigate(isOn ? '/passcode' : '/passcode?turn=off')}
         />

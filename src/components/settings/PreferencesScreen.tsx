@@ -43,7 +43,7 @@ export function PreferencesScreen(): ReactElement {
           )}
         </Card>
       </Section>
-      <Section label="Sound">
+      <Section label="Cues">
         <Card>
           <SoundSwitches />
         </Card>

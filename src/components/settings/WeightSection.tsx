@@ -48,7 +48,7 @@ export function WeightSection({ profile: { weightKg, units } }: { profile: Profi
         />
         {draft && <Button label="Save weight" onPress={save} />}
         <Text variant="small" tone="quiet">
-          It sets the calorie estimate from now on. Past workouts keep theirs.
+          Your weight sets the calorie estimate. Past workouts keep theirs.
         </Text>
       </Card>
     </Section>

@@ -2,7 +2,8 @@ import { afterFailure, lockoutEnd, lockoutLeftMs, noFailures } from '@/training/
 import { causeOf } from '@/training/wording';
 import type { Secret } from '@/types/security';
 import type { AppThunk, RootState } from '../types';
-import { secretChanged, secretNotSaved, unlocked } from './slice';
+import { askSensor } from './biometrics';
+import { secretChanged, lockFaulted, unlocked } from './slice';
 
 /** The count holds in memory even if it cannot be stored. */
 const recordAttempts =
@@ -16,7 +17,7 @@ const recordAttempts =
     try {
       await lock.writeSecret(secret);
     } catch (error) {
-      dispatch(secretNotSaved(`The count of wrong tries could not be saved. ${causeOf(error)}`));
+      dispatch(lockFaulted(`The count of wrong tries could not be saved. ${causeOf(error)}`));
     }
   };
 
@@ -45,14 +46,12 @@ export const unlockWithPasscode =
     return isRight;
   };
 
-export const unlockWithBiometrics =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { lock }) => {
-    if (!getState().data.security.biometricEnabled || !secretToTry(getState())) return;
-    if (!(await lock.passesBiometrics('Unlock Pull-Up Coach'))) return;
-    dispatch(unlocked());
-    await dispatch(recordAttempts(noFailures));
-  };
+export const unlockWithBiometrics = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  if (!getState().data.security.biometricEnabled || !secretToTry(getState())) return;
+  if (!(await dispatch(askSensor('Unlock Pull-Up Coach')))) return;
+  dispatch(unlocked());
+  await dispatch(recordAttempts(noFailures));
+};
 
 /** Ends a lockout that is served, and shortens one that a clock set back has stretched. */
 export const reviewLockout = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

@@ -4,8 +4,8 @@ import { storageProblem } from '../app/storage';
 import { appHidden, appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
 import { readPasscode, removePasscode } from './passcode';
-import { selectHasPasscode } from './selectors';
-import { activeChanged, locked, secretNotSaved } from './slice';
+import { selectHasPasscode, selectMayHavePasscode } from './selectors';
+import { activeChanged, locked, lockFaulted } from './slice';
 
 export const lockEffects: Effects = ({ listen, dispatch, getState, services: { lock } }) => {
   let left = lock.readClocks();
@@ -24,10 +24,11 @@ export const lockEffects: Effects = ({ listen, dispatch, getState, services: { l
   });
 
   listen({
-    predicate: (action) => dataReplaced.match(action) && action.payload.reason === 'reset',
+    predicate: (action, state) =>
+      dataReplaced.match(action) && action.payload.reason === 'reset' && selectMayHavePasscode(state),
     effect: () =>
       dispatch(removePasscode()).catch((error) => {
-        dispatch(secretNotSaved(`The passcode could not be removed. ${storageProblem(error)}`));
+        dispatch(lockFaulted(`The passcode could not be removed. ${storageProblem(error)}`));
       }),
   });
 

@@ -176,6 +176,17 @@ describe('biometrics', () => {
     expect(isLocked(store)).toBe(true);
   });
 
+  test('a sensor that fails is reported, and unlocks nothing', async () => {
+    await withPasscode({ biometrics: true });
+    const passesBiometrics = () => Promise.reject(new Error('No activity.'));
+    const store = await startApp(undefined, { lock: { ...lock, passesBiometrics } });
+    await store.dispatch(unlockWithBiometrics());
+    expect(store.getState().lock).toMatchObject({
+      status: 'locked',
+      problem: 'The sensor could not be used. No activity.',
+    });
+  });
+
   test('go off with the passcode, and cannot come on without one', async () => {
     const store = await withPasscode({ biometrics: true });
     await store.dispatch(removePasscode());

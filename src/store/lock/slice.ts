@@ -5,7 +5,7 @@ import { defineRules } from '../defineRules';
 interface LockState {
   status: 'reading' | 'unreadable' | 'locked' | 'open';
   secret: Secret | null;
-  /** Why the secret could not be read or written. */
+  /** What went wrong with the keychain or the sensor. */
   problem: string | null;
   /** False in the app switcher and under a system prompt. */
   isActive: boolean;
@@ -30,7 +30,7 @@ export const lockSlice = createSlice({
       status: secret ? lock.status : 'open',
       problem: null,
     }),
-    secretNotSaved: (lock, { payload }: PayloadAction<string>) => void (lock.problem = payload),
+    lockFaulted: (lock, { payload }: PayloadAction<string>) => void (lock.problem = payload),
     locked: (lock) => (lock.secret ? { ...lock, status: 'locked' } : lock),
     unlocked: (lock) => ({ ...lock, status: 'open' }),
     activeChanged: (lock, { payload }: PayloadAction<boolean>) => void (lock.isActive = payload),
@@ -42,13 +42,6 @@ export const lockRules = defineRules('lock', {
     security.biometricEnabled === biometricEnabled ? {} : { security: { biometricEnabled } },
 });
 
-export const {
-  secretRead,
-  secretUnreadable,
-  secretChanged,
-  secretNotSaved,
-  locked,
-  unlocked,
-  activeChanged,
-} = lockSlice.actions;
+export const { secretRead, secretUnreadable, secretChanged, lockFaulted, locked, unlocked, activeChanged } =
+  lockSlice.actions;
 export const { biometricsSwitched } = lockRules.actions;
