@@ -19,7 +19,7 @@ export const movementGuides: Record<Movement, Guide> = {
     ],
   },
   negative: {
-    purpose: 'You can lower more than you can lift, so this builds strength fastest.',
+    purpose: 'You can lower more than you can lift, so this builds strength quickly.',
     frames: ['Step up', 'Lower slowly', 'Arms straight'],
     cues: [
       'Step up from a steady box until your chin is over the bar.',
@@ -40,7 +40,7 @@ export const movementGuides: Record<Movement, Guide> = {
   },
   scapular: {
     purpose: 'The first few centimetres of every pull-up. It trains your grip too.',
-    frames: ['Shoulders by your ears', 'Shoulders down, body rises'],
+    frames: ['Shoulders up', 'Shoulders down'],
     cues: [
       'Hang with straight arms, and let your shoulders rise to your ears.',
       'Without bending your elbows, pull your shoulder blades down.',

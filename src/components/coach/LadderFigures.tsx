@@ -13,7 +13,8 @@ function Figure({ label, climb, unit = '' }: { label: string; climb: Climb; unit
         {label}
       </Text>
       <Text variant="small" tone="second">
-        <Text variant="figure">{`${climb.best}${unit}`}</Text>
+        <Text variant="figure">{climb.best}</Text>
+        {unit}
         {climb.best > climb.first && `, up from ${climb.first}`}
       </Text>
     </View>

@@ -29,7 +29,12 @@ export function ProposedTargets({
       <SetPills day={day} />
       <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="small" tone="quiet" className="shrink">
-          {isChange ? `Instead of ${targetsText(current)}` : timingText(day)}
+          {isChange ? 'Instead of ' : timingText(day)}
+          {isChange && (
+            <Text variant="smallFigure" tone="quiet">
+              {targetsText(current)}
+            </Text>
+          )}
         </Text>
         <Pressable
           role="button"

@@ -63,7 +63,7 @@ function FromSide({ lift, ink, paper }: Pose & { ink: string; paper: string }): 
         points={pointsOf(hip, jointBetween(hip, heel, LEG_BONE + 1, -1), heel, [72, heel[1]])}
         strokeWidth={7}
       />
-      <Circle cx={shoulder[0] - 3 + 4 * lift} cy={y - 14} r={HEAD_RADIUS} fill={ink} strokeWidth={0} />
+      <Circle cx={shoulder[0] - 6 + 7 * lift} cy={y - 14} r={HEAD_RADIUS} fill={ink} strokeWidth={0} />
       {/* An outline keeps the arm apart from the head and chest behind it. */}
       <Polyline points={arm} stroke={paper} strokeWidth={8} />
       <Polyline points={arm} strokeWidth={5.5} />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { bandText, targetsText } from '@/training/fitting/planWording';
+import { bandText } from '@/training/fitting/planWording';
 import type { Level, Plan, PlanDay } from '@/types/plan';
 import { Card, Hairline } from '../ui/Card';
 import { LinkRow } from '../ui/Rows';
@@ -19,7 +19,7 @@ interface Props {
 
 function startText([first]: PlanDay[]): string {
   return first && !first.movements
-    ? `Starts at ${targetsText(first)}`
+    ? `Starts at ${first.sets.join(', ')}+`
     : 'Starts with assisted reps and negatives';
 }
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GOAL_REPS, levels } from '@/data/levels';
 import { unmarked } from '@/training/coach/dayMarks';
-import { fitFor, fitPlan } from '@/training/fitting/fitPlan';
+import { fitPlan } from '@/training/fitting/fitPlan';
 import { contentText, outlookText } from '@/training/fitting/planWording';
 import { levelFor } from '@/training/maxes';
 import { countOf } from '@/training/wording';
@@ -17,7 +17,8 @@ export function LevelStep({ reps, level, onChange }: LevelProps): ReactElement {
     <View className="gap-6">
       <View className="gap-3">
         <Text tone="second">
-          {`With ${countOf(reps, 'rep')}, ${levels[levelFor(reps)].name} suits you. ${contentText(fitFor(level, reps).max)}`}
+          {`With ${countOf(reps, 'rep')}, ${levels[levelFor(reps)].name} suits you.`}
+          {level === levelFor(reps) && ` ${contentText(reps)}`}
         </Text>
         <LevelChoice reps={reps} level={level} onChange={onChange} />
       </View>

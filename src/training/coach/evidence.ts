@@ -8,7 +8,6 @@ import { endOf, isShort } from '../scoring';
 // What the coach reads from the logbook. `turns` are an enrollment's workouts in order.
 
 const AT_LEAST_OVER = 3;
-const SHARE_OVER = 0.75;
 
 /** Tests prove nothing here, nor does stopping early with every set on target. */
 export const tellingTurns = (turns: Session[]): Session[] =>
@@ -22,10 +21,11 @@ export const failuresInARow = (turns: Session[]): number =>
 
 export const maxEffortOf = (session: Session): number => session.sets.at(-1)?.actualReps ?? 0;
 
+/** Twice the minimum, and at least three over it. */
 export function isWellAbove({ passed, sets }: Session): boolean {
   const last = sets.at(-1);
   if (!passed || !last) return false;
-  return last.actualReps - last.targetReps >= Math.max(AT_LEAST_OVER, last.targetReps * SHARE_OVER);
+  return last.actualReps - last.targetReps >= Math.max(AT_LEAST_OVER, last.targetReps);
 }
 
 /** Whole days since the last workout, test or fresh start. Starting a plan is not training. */

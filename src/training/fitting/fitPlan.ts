@@ -7,7 +7,7 @@ import { DAYS_PER_WEEK, focusOf, WEEKS, type Focus } from './schedule';
 import { strictTest, strictWork } from './strictWork';
 
 const preferredRestSec: Record<Focus, number> = {
-  steady: 105,
+  steady: 120,
   heavy: 120,
   brisk: 90,
   peak: 120,

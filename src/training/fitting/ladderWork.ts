@@ -50,7 +50,8 @@ function movementsFor(max: number, rung: number, focus: TrainingFocus): Movement
   if (max === 0) return withoutSingles[focus];
   const isHeavy = focus === 'heavy' || focus === 'peak';
   if (max === 1) {
-    const third = rung >= (isHeavy ? 6 : 7) ? 'pullup' : isHeavy ? 'negative' : 'assisted';
+    const hasSecond = focus !== 'ease' && rung >= (isHeavy ? 6 : 7);
+    const third = hasSecond ? 'pullup' : isHeavy ? 'negative' : 'assisted';
     return ['pullup', 'scapular', third, 'negative', 'assisted'];
   }
   const hasFourth = rung >= 8 && (focus === 'steady' || focus === 'peak');

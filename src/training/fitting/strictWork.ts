@@ -7,9 +7,9 @@ import { LAST_BUILD, weeksBuilt, type TrainingFocus, type Work } from './schedul
 // the 100/70/55/50/45 of five all-out sets, so someone who gains nothing can still finish.
 const HEAVIEST = [64, 56, 48, 44, 38];
 const shares: Record<TrainingFocus, { first: number[]; last: number[] }> = {
-  steady: { first: [44, 42, 40, 39, 31], last: [56, 52, 47, 43, 36] },
-  heavy: { first: [54, 45, 40, 39, 30], last: HEAVIEST },
-  brisk: { first: [46, 42, 40, 39, 26], last: [54, 49, 45, 41, 33] },
+  steady: { first: [44, 41, 40, 40, 31], last: [56, 52, 47, 43, 36] },
+  heavy: { first: [54, 44, 40, 40, 30], last: HEAVIEST },
+  brisk: { first: [45, 42, 40, 40, 26], last: [54, 49, 45, 41, 33] },
   peak: { first: HEAVIEST, last: HEAVIEST },
   ease: { first: [58, 52, 47, 43, 36], last: [58, 52, 47, 43, 36] },
 };

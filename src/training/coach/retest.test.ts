@@ -1,0 +1,144 @@
+import {
+  afterWorkouts,
+  answered,
+  dayAfter,
+  lastSetOf,
+  offerOf,
+  onTarget,
+  times,
+  traineeAfter,
+} from '@test/coaching';
+import { apply, longHistory, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
+import { DAY_MS } from '../calendar';
+import { latestMax, levelFor } from '../maxes';
+import { activeRound, finishRound } from '../rounds';
+import { settleNewMax } from './answers';
+import { markedDays } from './dayMarks';
+import { beatAt } from './loweringCount';
+import { activatePlan, nextRoundNumber } from './nextRound';
+import { gainText, ladderProgress, maxAtStart } from './results';
+import { looksLikeCorrection, recordTest } from './retest';
+import { MAX_STEPS, roadOf } from './road';
+
+const retested = (data, reps: number, { corrects = false, now = dayAfter(data) } = {}) =>
+  apply(data, recordTest, { id: `test-${now}`, reps, estimated: false, corrects, now });
+const wholeRound = (result: number) => [...times(17, onTarget), lastSetOf(result)];
+
+function nextRound(data) {
+  const now = dayAfter(data);
+  const choice = { level: levelFor(latestMax(data)) };
+  return apply(apply(data, finishRound, now), activatePlan, { id: `round-${now}`, now, choice });
+}
+
+describe('a retest', () => {
+  test('proposes another level when the band changes, and keeps the place', () => {
+    const data = retested(traineeAfter(4, times(4, onTarget)), 7);
+    expect(offerOf(data).reason).toBe('Your max went from 4 to 7, which suits the Intermediate plan.');
+    const { plan, dayIndex } = activeRound(answered(data, true));
+    expect([plan.name, dayIndex]).toEqual(['Intermediate', 4]);
+    expect(plan.days.slice(4)).toEqual(newTrainee({ reps: 7 }).plans[0].days.slice(4));
+  });
+
+  test('changes no target if the refit is declined, and is not raised again', () => {
+    const data = traineeAfter(4, times(4, onTarget));
+    const kept = answered(retested(data, 7), false);
+    expect([activeRound(kept).plan.days, offerOf(kept)]).toEqual([activeRound(data).plan.days, null]);
+  });
+
+  test('mends a mistyped first test', () => {
+    const data = newTrainee({ reps: 40, now: NOW });
+    expect([
+      looksLikeCorrection(data, NOW + 60_000),
+      looksLikeCorrection(trained(data), NOW + 900_000),
+    ]).toEqual([true, false]);
+    const mended = apply(retested(data, 4, { corrects: true }), settleNewMax, {
+      level: 'beginner',
+      now: NOW,
+    });
+    const { profile, tests, plans } = newTrainee({ reps: 4, now: NOW });
+    expect(mended).toMatchObject({ profile, tests, plans });
+  });
+
+  test('is the latest max even if the clock was set back', () => {
+    expect(latestMax(retested(newTrainee(), 3, { now: NOW - 400 * DAY_MS }))).toBe(3);
+  });
+
+  test('of a first pull-up adds singles', () => {
+    const data = answered(retested(traineeAfter(0, times(7, onTarget)), 1), true);
+    expect(activeRound(data).day.movements[0]).toBe('pullup');
+  });
+});
+
+describe('the next round', () => {
+  test('is fitted to the final test, whose gain counts from the start of its round', () => {
+    const first = afterWorkouts(retested(traineeAfter(4, []), 6), wholeRound(9));
+    expect(gainText(9, maxAtStart(first, first.sessions.at(-1)))).toBe('9, up from 4');
+    const second = nextRound(first);
+    expect([nextRoundNumber(second), offerOf(second)]).toEqual([2, null]);
+    expect(activeRound(second).plan.days).toEqual(newTrainee({ reps: 9 }).plans[0].days);
+    const done = afterWorkouts(second, wholeRound(22));
+    expect(maxAtStart(done, done.sessions.at(-1))).toBe(9);
+    expect(activeRound(nextRound(done)).plan.fit.max).toBe(22);
+  });
+
+  test('from 0 starts further on each time, and shows the progress', () => {
+    const second = nextRound(traineeAfter(0, wholeRound(0)));
+    const third = nextRound(afterWorkouts(second, wholeRound(0)));
+    const starts = third.plans.map(({ days: [{ lowerSec, sets }] }) => [lowerSec, sets[1]]);
+    expect(starts).toEqual([
+      [3, 4],
+      [5, 7],
+      [7, 9],
+    ]);
+    expect(ladderProgress(second, second.sessions)).toEqual({
+      lowerSec: { first: 3, best: 5 },
+      assistedReps: { first: 4, best: 8 },
+    });
+  });
+
+  test('started during a workout saves its sets, and abandons the old plan', () => {
+    const training = trained(newTrainee(), { reps: (targets) => targets.slice(0, 2) });
+    const data = apply(training, activatePlan, {
+      id: 'new',
+      now: NOW + 900_000,
+      choice: { level: 'advanced' },
+    });
+    expect([data.liveWorkout, data.sessions[0].sets.length]).toEqual([null, 2]);
+    expect(data.enrollments.map(({ status }) => status)).toEqual(['abandoned', 'active']);
+  });
+});
+
+test('days are marked done, repeated and next', () => {
+  const data = traineeAfter(8, [onTarget, oneShort, onTarget, oneShort]);
+  const marks = markedDays(activeRound(data), data.sessions).map(({ status, isRepeated }) => [
+    status,
+    isRepeated,
+  ]);
+  expect(marks.slice(0, 4)).toEqual([
+    ['done', false],
+    ['done', true],
+    ['next', true],
+    ['ahead', false],
+  ]);
+});
+
+test('the road has tests and best sets across rounds, in a bounded number of steps', () => {
+  const road = roadOf(nextRound(traineeAfter(4, wholeRound(9))));
+  expect(road.tests.map(({ place, reps }) => [place, reps])).toEqual([
+    [0, 4],
+    [0.5, 9],
+  ]);
+  expect([road.bestSets[0], road.bestSets[17], road.rounds[1]]).toEqual([2, 9, { place: 0.5, number: 2 }]);
+  expect(roadOf(longHistory(400)).steps).toBeLessThanOrEqual(MAX_STEPS);
+});
+
+test('the lowering count gives time to climb before each negative', () => {
+  expect([0, 6, 8, 9, 15, 18].map((second) => Object.values(beatAt(second, 2, 3)).join())).toEqual([
+    'climb,1,6',
+    'lower,1,3',
+    'lower,1,1',
+    'climb,2,6',
+    'lower,2,3',
+    'done,2,0',
+  ]);
+});
