@@ -13,10 +13,6 @@ type Path = PropertyKey[];
 const isHarmlessId = (id: string): boolean =>
   !/[\u0000-\u001f\ud800-\udfff/\\?#%]|^\.+$/.test(id) && !(id in Object.prototype);
 
-/** A plain file name, which may start with the tracks folder. An escaped dot or slash counts as one. */
-const isTrackName = (path: string): boolean =>
-  !/[\u0000-\u001f/\\:]|%(2e|2f|5c)|^\.*$/i.test(path.replace(/^tracks\//, ''));
-
 const [EARLIEST, LATEST] = [Date.UTC(1969, 0), Date.UTC(2200, 0)];
 
 function checkTimes(path: Path, times: Record<string, string | number | null | undefined>): void {
@@ -105,8 +101,4 @@ export function checkData(data: FileData): void {
     checkUnfinished(liveWorkout, ['liveWorkout']);
   }
   if (reopenPoint) checkUnfinished(reopenPoint.workout, ['reopenPoint', 'workout']);
-
-  data.tracks.forEach(({ fileUri }, index) => {
-    if (!isTrackName(fileUri)) refuse(['tracks', index], 'points outside the tracks folder');
-  });
 }

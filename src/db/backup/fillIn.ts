@@ -1,13 +1,14 @@
 import { toLocalDate } from '@/training/calendar';
 import { toTenth } from '@/training/numbers';
 import { samePosition } from '@/training/planDay';
-import { sortByStart, sortByTime } from '@/training/records';
+import { sortByStart } from '@/training/records';
 import { activeRound } from '@/training/rounds';
 import { caloriesFor, endOf, scored } from '@/training/scoring';
 import type { PortableData } from '@/types/backup';
 import type { Enrollment, Plan } from '@/types/plan';
 import { weightKgSchema } from '@/types/profile';
 import type { LiveWorkout, Session } from '@/types/workout';
+import { layout } from '../layout';
 import type { FileData, FileSession } from './parseParts';
 
 // Works out what a file with only the basic fields leaves unsaid. A full record passes through as it is.
@@ -116,9 +117,10 @@ export function fillIn(file: FileData): PortableData {
   const sessions = filledSessions(file, enrollments);
   return withoutUnfinished({
     ...file,
+    tests: layout.tests.order?.(file.tests) ?? file.tests,
+    tracks: layout.tracks.order?.(file.tracks) ?? file.tracks,
     plans: file.plans.map(inTrainingOrder),
     enrollments: withTurns(enrollments, sessions),
     sessions,
-    tests: sortByTime(file.tests, (test) => test.takenAt),
   });
 }
