@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectHasPasscode, selectIsLocked } from '@/store/lock/selectors';
+import { concealed } from './concealed';
 import { LockScreen } from './LockScreen';
 import { SwitcherCover } from './SwitcherCover';
 
@@ -15,7 +16,11 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <>
-      {hasOpened && <View style={{ flex: 1, display: isLocked ? 'none' : 'flex' }}>{children}</View>}
+      {hasOpened && (
+        <View style={[{ flex: 1 }, isLocked && concealed]} collapsable={false}>
+          {children}
+        </View>
+      )}
       {isLocked && !isReading && <LockScreen />}
       {!isLocked && needsCover && <SwitcherCover />}
     </>

@@ -2,11 +2,13 @@ import { emptyData } from '@/db/layout';
 import * as lock from '@/services/lock';
 import { phoneStorage } from '@test/fakes/@react-native-async-storage+async-storage';
 import { sensor } from '@test/fakes/expo-local-authentication';
+import { centre, pressButton } from '@test/fakes/expo-notifications';
 import { keychain } from '@test/fakes/expo-secure-store';
 import { newTrainee } from '@test/logbooks';
 import { lockPhone, passSeconds, settle, startApp, unlockPhone } from '@test/phone';
 import { replaceData } from '../app/storage';
 import { launch } from '../launch';
+import { setLogged, workoutStarted } from '../workout/rules';
 import { checkPasscode, unlockWithBiometrics, unlockWithPasscode } from './attempts';
 import { enableBiometrics, findBiometricsProblem } from './biometrics';
 import { readPasscode, removePasscode, setPasscode } from './passcode';
@@ -141,6 +143,18 @@ test('a restore keeps the passcode, and a reset removes it', async () => {
   await settle();
   expect(keychain.values.size).toBe(0);
   expect(isLocked(await startApp())).toBe(false);
+});
+
+test('a rest notification offers no way around the passcode', async () => {
+  const store = await withPasscode();
+  store.dispatch(workoutStarted({ id: 'w', now: Date.now() }));
+  store.dispatch(setLogged({ index: 0, reps: 3, now: Date.now() }));
+  await settle();
+  const relaunched = await startApp();
+  expect(centre.tray.get('resting').content.categoryIdentifier).toBeUndefined();
+  await pressButton('resting', 'log');
+  expect(relaunched.getState().data.liveWorkout.sets).toHaveLength(1);
+  expect(isLocked(relaunched)).toBe(true);
 });
 
 test('Recents is told to hide the app for as long as there is a passcode', async () => {
