@@ -16,6 +16,8 @@ delete preset().theme?.extend?.borderWidth?.hairline;
 
 export default {
   content: ['./app/**/*.tsx', './src/components/**/*.tsx'],
+  // The variables below follow the system. NativeWind's default mode throws in a browser during development.
+  darkMode: 'class',
   presets: [preset],
   theme: {
     colors: {
