@@ -21,7 +21,7 @@ import { Page } from '../ui/Page';
 import { ProgressMarks } from '../ui/ProgressMarks';
 import { Text } from '../ui/Text';
 
-const titles = ['Pull-Up Coach', 'Do as many as you can', 'Your plan'];
+const titles = ['Pull-Up Coach', 'Your max test', 'Your plan'];
 
 export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();

@@ -1,7 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { showToast, useOverlay } from '@/hooks/overlays';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 
@@ -11,9 +12,9 @@ export function ToastHost(): ReactElement | null {
   const toast = useOverlay('toast');
   const { bottom } = useSafeAreaInsets();
 
+  useAnnouncement(toast?.message);
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(() => showToast(null), toast.action ? 12_000 : 5000);
     return () => clearTimeout(timer);
   }, [toast]);

@@ -3,7 +3,8 @@ import { Text as PlainText, type TextProps } from 'react-native';
 import type { Tone } from '@/data/palette';
 
 const variants = {
-  title: 'font-title text-3xl',
+  /** It grows only so far, or one long word would break in two. */
+  title: 'font-title text-3xl web:text-[length:min(1.875rem,12.5vw)] web:leading-[1.2]',
   heading: 'font-title text-xl',
   body: 'font-text text-base',
   label: 'font-label text-base',
@@ -45,7 +46,7 @@ export function Text({ variant = 'body', tone = 'strong', className = '', ...pro
   return (
     <PlainText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={fixedSize.includes(variant) ? 1 : 2}
+      maxFontSizeMultiplier={fixedSize.includes(variant) ? 1 : variant === 'title' ? 1.4 : 2}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { movements } from '@/data/movements';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useRepCount } from '@/hooks/useRepCount';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -29,7 +30,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   const place = `Set ${next.index + 1} of ${day.sets.length}`;
   const spoken = `${isResting ? 'Rest. Next is ' : ''}${setTitle(next, day.sets.length)}`;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(spoken), [spoken]);
+  useAnnouncement(spoken);
 
   const controls = isResting ? (
     <RestControls next={next} />
