@@ -20,7 +20,7 @@ test('acceptance 7: New plan is locked until a built-in plan is completed', asyn
   await expect(field(page, 'Plan name')).toBeVisible();
 });
 
-test('a plan of sixty days is typed once, copied, checked and saved', async ({ page }) => {
+test('a plan of sixty days is typed once, copied, checked, saved and activated', async ({ page }) => {
   await openApp(page, graduate(), { path: '/plans' });
   await press(page, 'New plan');
   await press(page, 'Save plan');
@@ -53,8 +53,12 @@ test('a plan of sixty days is typed once, copied, checked and saved', async ({ p
   await field(page, 'Day 5, rest in seconds').fill('300');
   await press(page, 'Save plan');
   await expect(page.getByRole('heading', { level: 1, name: 'Big block' })).toBeVisible();
+  await press(page, 'Activate this plan');
+  await press(page, 'Activate');
+  await expect(page.getByRole('img', { name: /^Sets: 9 reps, 4 reps/ }).first()).toBeVisible();
+  await expect(button(page, 'Start')).toBeVisible();
   await page.goto('/plans');
-  await expect(button(page, /^Big block/)).toContainText('12 weeks · 5 days a week');
+  await expect(button(page, /^Big block/)).toContainText('Active · 12 weeks · 5 days a week');
 });
 
 test('leaving with unsaved changes asks first', async ({ page }) => {
@@ -64,6 +68,7 @@ test('leaving with unsaved changes asks first', async ({ page }) => {
   await page.goBack();
   await press(page, 'Keep editing');
   await expect(field(page, 'Plan name')).toHaveValue('Half done');
+  await expect(page).toHaveURL('/plan-editor');
   await press(page, 'Back');
   await press(page, 'Discard changes');
   await expect(button(page, 'New plan')).toBeVisible();

@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ReactElement } from 'react';
+import { createContext, lazy, Suspense, use, type ReactElement } from 'react';
 import { View, type TextProps } from 'react-native';
 import { axisTop } from '@/training/trends';
 import { Text } from '../ui/Text';
@@ -6,6 +6,9 @@ import { loadPlot } from './loadPlot';
 import type { PlotProps } from './SkiaPlot';
 
 const Plot = lazy(loadPlot);
+
+/** Starting Skia holds up the main thread, so a screen can put it off until the rest is drawn. */
+export const MayLoadPlots = createContext(true);
 
 /** Up to this many columns, each has room for its own label and value. */
 const MOST_LABELLED = 8;
@@ -43,6 +46,7 @@ export function ChartFrame({
   shape: PlotProps['shape'];
   columns: Column[];
 }): ReactElement {
+  const mayLoad = use(MayLoadPlots);
   const top = axisTop(Math.max(...columns.map(({ value }) => value ?? 0)));
   const heights = columns.map(({ value }) => (value === null ? null : (value / top) * 100));
   return (
@@ -57,9 +61,7 @@ export function ChartFrame({
           <View className="h-px bg-well" />
           <View className="h-px bg-well" />
           <View className="h-px bg-hairline" />
-          <Suspense>
-            <Plot shape={shape} heights={heights} />
-          </Suspense>
+          <Suspense>{mayLoad && <Plot shape={shape} heights={heights} />}</Suspense>
           {columns.length <= MOST_LABELLED && (
             <View className="absolute inset-0 flex-row">
               {columns.map(({ value, valueText }, index) => (

@@ -11,6 +11,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Masthead } from '../ui/Masthead';
 import { Page } from '../ui/Page';
 import { TickLabel } from '../ui/Section';
+import { MayLoadPlots } from './ChartFrame';
 import { LogEntry } from './LogEntry';
 import { TrendPanel } from './TrendPanel';
 
@@ -18,6 +19,7 @@ export function HistoryScreen(): ReactElement {
   const sessions = useAppSelector(selectSessions);
   const planNames = useAppSelector(selectPlanNames);
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
+  const [isListDrawn, setListDrawn] = useState(false);
   const [thisYear] = useState(() => String(new Date().getFullYear()));
 
   if (sessions.length === 0) {
@@ -34,6 +36,7 @@ export function HistoryScreen(): ReactElement {
     <Page inTabs scrolls={false}>
       <FlashList
         data={newestFirst}
+        onLoad={() => setListDrawn(true)}
         keyExtractor={({ id }) => id}
         // It would hold the list still, and push the charts away, when a workout is added at the top.
         maintainVisibleContentPosition={{ disabled: true }}
@@ -45,7 +48,9 @@ export function HistoryScreen(): ReactElement {
                 title="History"
                 subtitle={`${countOf(sessions.length, 'workout')} logged`}
               />
-              <TrendPanel sessions={sessions} />
+              <MayLoadPlots value={isListDrawn}>
+                <TrendPanel sessions={sessions} />
+              </MayLoadPlots>
             </View>
             <TickLabel>All workouts</TickLabel>
           </View>
