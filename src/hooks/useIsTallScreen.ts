@@ -1,3 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useState } from 'react';
+import { Dimensions } from 'react-native';
 
-export const useIsTallScreen = (): boolean => useWindowDimensions().height >= 760;
+/** Measured once: a browser's window shrinks for the keyboard, which must not rearrange the screen. */
+export function useIsTallScreen(): boolean {
+  const [{ height, fontScale }] = useState(() => Dimensions.get('window'));
+  return height / fontScale >= 760;
+}

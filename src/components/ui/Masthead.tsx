@@ -15,7 +15,7 @@ export function Masthead({ eyebrow, title, subtitle, onBack, actions }: Props): 
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2 border-b border-hairline pb-4">
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} className="-ml-3" />}
-      <View className="grow basis-[8rem] gap-0.5">
+      <View className="grow basis-[8rem] web:basis-[min(8rem,196px)] gap-0.5">
         <Text variant="eyebrow" tone="quiet">
           {eyebrow}
         </Text>

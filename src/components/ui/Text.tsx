@@ -3,16 +3,16 @@ import { Text as PlainText, type TextProps } from 'react-native';
 import type { Tone } from '@/data/palette';
 
 const variants = {
-  /** It grows only so far, or one long word would break in two. */
-  title: 'font-title text-3xl web:text-[length:min(1.875rem,12.5vw)] web:leading-[1.2]',
-  heading: 'font-title text-xl',
+  title: 'font-title text-3xl web:text-[length:min(1.875rem,11vw)] web:leading-[1.2]',
+  heading: 'font-title text-xl web:text-[length:min(1.25rem,10vw)] web:leading-[1.4]',
   body: 'font-text text-base',
   label: 'font-label text-base',
   small: 'font-text text-sm',
   tiny: 'font-text text-xs',
   tab: 'font-label text-[12px] leading-[16px]',
   smallLabel: 'font-label text-sm',
-  eyebrow: 'font-label text-xs uppercase tracking-widest',
+  eyebrow:
+    'font-label text-xs uppercase tracking-widest web:text-[length:min(0.75rem,5.5vw)] web:leading-[1.35]',
   smallFigure: 'font-figure text-sm',
   figure: 'font-figure text-xl',
   largeFigure: 'font-figure text-3xl',
@@ -22,8 +22,19 @@ const variants = {
   clock: 'font-figure text-[96px] leading-[112px] tracking-[-7px]',
 };
 
-/** These fill a shape or are read from two metres already, so they ignore the system's text size. */
-const fixedSize = ['glyph', 'huge', 'giant', 'clock'];
+/**
+ * How far each follows the system's text size, where that is not to double. Some fill a shape or are huge
+ * already, and a heading stops before one long word would break. The `web:` sizes do the same in a browser.
+ */
+const maxScale: Partial<Record<keyof typeof variants, number>> = {
+  title: 1.3,
+  heading: 1.6,
+  eyebrow: 1.5,
+  glyph: 1,
+  huge: 1,
+  giant: 1,
+  clock: 1,
+};
 
 const tones: Record<Tone, string> = {
   strong: 'text-strong',
@@ -46,7 +57,7 @@ export function Text({ variant = 'body', tone = 'strong', className = '', ...pro
   return (
     <PlainText
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
-      maxFontSizeMultiplier={fixedSize.includes(variant) ? 1 : variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={maxScale[variant] ?? 2}
       className={`${variants[variant]} ${tones[tone]} ${className}`}
       {...props}
     />

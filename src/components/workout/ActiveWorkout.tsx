@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useRepCount } from '@/hooks/useRepCount';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -24,6 +25,7 @@ import { WorkoutBar } from './WorkoutBar';
 
 export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: UpcomingSet }): ReactElement {
   useScreenAwake();
+  const isTall = useIsTallScreen();
   const { rest, day } = workout;
   const isResting = useRestLeft(rest, (seconds) => seconds > 0);
   const count = useRepCount(next.isMaxEffort ? null : next.targetReps, next.index);
@@ -48,7 +50,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       }
     >
       <WorkoutBar workout={workout} />
-      <SetStrip workout={workout} />
+      {isTall && <SetStrip workout={workout} />}
       {next.index === 0 && (
         <>
           <TooSoonNotice at={workout.startedAt} />
@@ -76,6 +78,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
         </>
       )}
       <MovementHelp workout={workout} isResting={isResting} />
+      {/* A short screen gives its room to the figure first. */}
+      {!isTall && <SetStrip workout={workout} />}
     </Page>
   );
 }

@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 import { CorrectSetDialog } from './CorrectSetDialog';
 
 const CELL =
-  'min-h-12 grow basis-[3.1rem] flex-row items-center justify-center gap-0.5 rounded-input border px-1';
+  'min-h-12 min-w-[17%] grow flex-row items-center justify-center gap-0.5 rounded-input border px-1';
 
 /** All of the day's sets. A logged one opens for correction. */
 export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): ReactElement {

@@ -18,7 +18,12 @@ export function WorkoutBar({ workout }: { workout: LiveWorkout }): ReactElement 
         <Text role="heading" aria-level={1} variant="eyebrow" tone="quiet">
           {dayTitle(workout.day)}
         </Text>
-        <Text variant="small" tone="second">
+        <Text
+          variant="small"
+          tone="second"
+          maxFontSizeMultiplier={1.4}
+          className="web:text-[length:min(0.875rem,5.5vw)] web:leading-[1.4]"
+        >
           {`${countOf(reps, 'rep')} · about ${kcalText(caloriesFor(reps, workout.weightKg))}`}
         </Text>
       </View>
