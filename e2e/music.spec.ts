@@ -1,3 +1,4 @@
+import { mkdirSync, rmSync, writeFileSync } from 'node:fs';
 import { newTrainee } from '@test/logbooks';
 import { COVER, listedTracks, wav } from '@test/tunes';
 import {
@@ -97,7 +98,7 @@ test('tracks are searched, moved, dragged and removed', async ({ page }) => {
     await page.mouse.move(target.x + 20, target.y + 20, { steps: 8 });
     await page.mouse.move(target.x + 20, target.y + 45, { steps: 4 });
     expect(await listedTitles(page)).toEqual(['Chin', 'Bar', 'Él']);
-  }).toPass();
+  }).toPass({ timeout: 20_000 });
   await page.mouse.up();
   await press(page, 'Back');
   await expect(search).toBeVisible();
@@ -129,6 +130,19 @@ test('tracks whose files are gone are marked, and adding one again relinks it', 
   await press(page, 'Remove missing');
   await press(page, 'Remove');
   await expect.poll(() => listedTitles(page)).toEqual(['Two']);
+});
+
+test('a track outlives its original file, and the controls follow a scrolled list', async ({ page }) => {
+  const { outputDir } = test.info();
+  const original = `${outputDir}/Original.wav`;
+  mkdirSync(outputDir, { recursive: true });
+  writeFileSync(original, wav({ seconds: 77 }));
+  await openMusic(page, [original], { data: { ...newTrainee(), tracks: listedTracks(30) } });
+  rmSync(original);
+  await page.getByLabel('Search tracks').fill('original');
+  await row(page, 'Original').click();
+  await heard(page, 'duration').toBe(77);
+  await expect(button(page, 'Pause')).toBeInViewport();
 });
 
 test('a list of 2,000 draws only what is near the screen, and finds its last track', async ({ page }) => {

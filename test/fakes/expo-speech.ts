@@ -9,6 +9,8 @@ beforeEach(() => {
   current = null;
 });
 
+export const getAvailableVoicesAsync = async () => [{ identifier: 'voice', language: 'en-GB' }];
+
 export function speak(text, options) {
   spoken.push(text);
   current = { options, endsAt: Date.now() + SPEAKS_FOR_MS };

@@ -23,7 +23,7 @@ export function MiniPlayer({ placement }: { placement: keyof typeof frames }): R
   const name = (
     <>
       <Cover track={track} size={36} />
-      {/* It keeps its size under large text, as the tab labels do, so that it stays one row. */}
+      {/* Large text grows less here, so that it stays one compact row. */}
       <View className="flex-1">
         <Text variant="smallLabel" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {track.title}

@@ -19,9 +19,13 @@ import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { ImportStatus } from './ImportStatus';
 import { LibraryNotices } from './LibraryNotices';
+import { MiniPlayer } from './MiniPlayer';
 import { PlayerCard } from './PlayerCard';
 import { TrackRow } from './TrackRow';
 import { TrackSearchField } from './TrackSearchField';
+
+/** How much of the overview lies under its Play button. */
+const BELOW_PLAY_BUTTON = 150;
 
 function AddButton(): ReactElement {
   const dispatch = useAppDispatch();
@@ -29,7 +33,7 @@ function AddButton(): ReactElement {
   return <Button icon="plus" label="Add tracks" disabled={isBusy} onPress={() => dispatch(importTracks())} />;
 }
 
-function Overview(): ReactElement {
+function Overview({ isScrolledAway }: { isScrolledAway: boolean }): ReactElement {
   const count = useAppSelector(({ data }) => data.tracks.length);
   const usedBytes = useAppSelector(({ music }) => music.folder?.usedBytes);
   const space = usedBytes === undefined ? '' : ` · ${sizeText(usedBytes)}`;
@@ -42,7 +46,7 @@ function Overview(): ReactElement {
       />
       <ImportStatus />
       <LibraryNotices />
-      <PlayerCard />
+      <PlayerCard isScrolledAway={isScrolledAway} />
       {count === 0 && (
         <EmptyState icon="music" message="Add tracks from your files.">
           <AddButton />
@@ -74,13 +78,14 @@ export function MusicScreen(): ReactElement {
   const found = useMemo(() => searchTracks(tracks, sought), [tracks, sought]);
   const list = useRef<FlashListRef<Track>>(null);
   const overviewHeight = useRef(0);
+  const [isScrolledAway, setIsScrolledAway] = useState(false);
   const { height } = useWindowDimensions();
   useFocusEffect(useCallback(() => void dispatch(surveyFiles()), [dispatch]));
 
   const header = (
     <>
       <View onLayout={({ nativeEvent }) => void (overviewHeight.current = nativeEvent.layout.height)}>
-        <Overview />
+        <Overview isScrolledAway={isScrolledAway} />
       </View>
       {tracks.length > 0 && (
         <View className="gap-1 px-4 pb-2">
@@ -122,7 +127,15 @@ export function MusicScreen(): ReactElement {
         ListFooterComponent={<View style={{ height: sought ? height * 0.7 : 16 }} />}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        onScroll={({ nativeEvent }) =>
+          setIsScrolledAway(nativeEvent.contentOffset.y > overviewHeight.current - BELOW_PLAY_BUTTON)
+        }
       />
+      {isScrolledAway && (
+        <View className="px-4 py-2">
+          <MiniPlayer placement="workout" />
+        </View>
+      )}
     </Page>
   );
 }

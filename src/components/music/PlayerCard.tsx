@@ -45,7 +45,8 @@ function VolumeBar(): ReactElement {
   );
 }
 
-export function PlayerCard(): ReactElement | null {
+/** While it is scrolled away, the mini player has Play and Next instead. */
+export function PlayerCard({ isScrolledAway }: { isScrolledAway: boolean }): ReactElement | null {
   const track = useAppSelector(selectCurrentTrack);
   const status = useAppSelector(({ music }) => {
     if (music.soloId !== null) return 'Max-effort track';
@@ -74,11 +75,11 @@ export function PlayerCard(): ReactElement | null {
       <View className="-mt-2">
         <SeekBar key={track.id} durationSec={track.durationSec} />
       </View>
-      <View className="flex-row items-center justify-between">
+      <View className="h-16 flex-row items-center justify-between">
         <ShuffleButton trackId={track.id} />
         <SkipButton direction={-1} />
-        <PlayButton isMain />
-        <SkipButton direction={1} />
+        {!isScrolledAway && <PlayButton isMain />}
+        {!isScrolledAway && <SkipButton direction={1} />}
         <RepeatButton />
       </View>
       <VolumeBar />

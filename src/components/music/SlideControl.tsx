@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { usePalette } from '@/hooks/usePalette';
 import type { SliderProps } from './sliderProps';
 
@@ -13,6 +13,7 @@ export function SlideControl({
   onSettle,
 }: SliderProps): ReactElement {
   const colors = usePalette();
+  const isHeld = useRef(false);
   return (
     <Slider
       accessibilityLabel={label}
@@ -21,8 +22,13 @@ export function SlideControl({
       maximumValue={max}
       step={step}
       tapToSeek
-      onValueChange={onSlide}
-      onSlidingComplete={onSettle}
+      onSlidingStart={() => void (isHeld.current = true)}
+      // A screen reader moves the thumb without holding it or letting go.
+      onValueChange={(next) => (isHeld.current ? onSlide : (onSettle ?? onSlide))(next)}
+      onSlidingComplete={(next) => {
+        isHeld.current = false;
+        onSettle?.(next);
+      }}
       minimumTrackTintColor={colors.strong}
       maximumTrackTintColor={colors.quiet}
       thumbTintColor={colors.strong}

@@ -85,6 +85,8 @@ export function TrackOrderScreen(): ReactElement {
               overDrag="vertical"
               activeItemScale={1.02}
               dragActivationDelay={0}
+              // A touch on the handle is always a drag, however fast it sets off.
+              dragActivationFailOffset={Infinity}
               scrollableRef={scroller}
               onDragEnd={({ key, fromIndex, toIndex }) => {
                 if (fromIndex !== toIndex) dispatch(trackMoved({ id: key, to: first + toIndex }));

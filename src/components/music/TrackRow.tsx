@@ -17,7 +17,11 @@ const faultNotes = { missing: 'File missing', unplayable: 'Could not be played' 
 export function TrackMenuButton({ track }: { track: Track }): ReactElement {
   const openMenu = useTrackMenu();
   return (
-    <IconButton icon="more-vertical" label={`Options for ${track.title}`} onPress={() => openMenu(track)} />
+    <IconButton
+      icon="more-vertical"
+      label={`Options for ${track.title}`}
+      onPress={() => void openMenu(track)}
+    />
   );
 }
 

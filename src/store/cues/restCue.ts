@@ -36,6 +36,7 @@ export class RestCue {
     private readonly switches: SoundSettings,
   ) {
     this.voice = switches.voice ? 'waiting' : 'done';
+    if (switches.voice) context.services.speaker.findVoice().catch(this.fail);
   }
 
   advance(now: number): void {

@@ -14,6 +14,7 @@ export class Speaker {
   /** A hidden browser tab keeps its timers. A locked phone does not. */
   readonly keepsTimeWhenHidden = Platform.OS === 'web';
   private purpose: 'music' | 'cue' | null = null;
+  private voice: string | undefined;
   private modeSet: Promise<unknown> = Promise.resolve();
   private handBack: ReturnType<typeof setTimeout> | undefined;
   private readonly players = new Map<Clip, AudioPlayer>();
@@ -106,8 +107,23 @@ export class Speaker {
     for (const player of this.players.values()) player.pause();
   }
 
+  /** Some of a browser's voices speak through a server, so one on the device is chosen where it says which. */
+  async findVoice(): Promise<void> {
+    const voices = await Speech.getAvailableVoicesAsync();
+    this.voice = voices.find(
+      (voice) => 'localService' in voice && voice.localService && voice.language.startsWith('en'),
+    )?.identifier;
+  }
+
   speak(text: string, { onStart, onEnd }: { onStart: () => void; onEnd: () => void }): void {
-    Speech.speak(text, { language: 'en', onStart, onDone: onEnd, onStopped: onEnd, onError: onEnd });
+    Speech.speak(text, {
+      language: 'en',
+      voice: this.voice,
+      onStart,
+      onDone: onEnd,
+      onStopped: onEnd,
+      onError: onEnd,
+    });
   }
 
   stopSpeaking(): Promise<void> {
