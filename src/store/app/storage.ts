@@ -62,10 +62,12 @@ export const saveData =
 
 /** Swaps all data at once. It rejects, with nothing changed, if storage cannot take the new data. */
 export const replaceData =
-  (data: StoredData, reason: 'restore' | 'reset'): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { database, lifecycle }) =>
+  (replacement: StoredData, reason: 'restore' | 'reset'): AppThunk<Promise<void>> =>
+  (dispatch, getState, { database, lifecycle }) =>
     database.inTurn(async () => {
       if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
+      // Without it, a late message from the watch would bring back workouts that this erases.
+      const data = { ...replacement, watchLink: getState().data.watchLink };
       try {
         if (reason === 'reset') {
           await clearSetAside(database.storage);
