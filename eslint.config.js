@@ -12,7 +12,7 @@ const layers = [
 const tests = ['**/*.test.*', 'test/**'];
 
 module.exports = defineConfig([
-  { ignores: ['**/dist*/', '**/.expo/', 'android/', 'ios/', 'test-results/'] },
+  { ignores: ['**/dist*/', '**/.expo/', 'android/', 'ios/', 'watch/wear/android/', 'test-results/'] },
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },
