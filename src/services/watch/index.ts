@@ -1,1 +1,1 @@
-export {};
+export { listenToWatch, readPairing, sendToWatch, waitingReports } from './transport';

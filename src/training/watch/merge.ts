@@ -1,0 +1,72 @@
+import type { StoredData } from '@/types/storedData';
+import {
+  doneWorkoutSchema,
+  envelopeSchema,
+  messageLimits,
+  PROTOCOL_VERSION,
+  reportSchema,
+  type DoneWorkout,
+} from '@/types/watchMessages';
+import { toInstant } from '../calendar';
+import { fileSession } from '../progression';
+import { sessionFrom } from './doneWorkout';
+
+export interface Delivery {
+  sentAt: number;
+  workouts: DoneWorkout[];
+}
+
+const KEPT = 'Its workouts stay on the watch.';
+
+/** Takes what can be read of a report. `problem` tells the trainee about the rest. */
+export function readReport(message: unknown): { delivery: Delivery | null; problem: string | null } {
+  const report = reportSchema.safeParse(message).data;
+  if (!report) {
+    const version = envelopeSchema.safeParse(message).data?.version ?? PROTOCOL_VERSION;
+    const problem =
+      version === PROTOCOL_VERSION
+        ? 'The watch sent a message that cannot be read.'
+        : `Update the app on your ${version > PROTOCOL_VERSION ? 'phone' : 'watch'} to sync.`;
+    return { delivery: null, problem: `${problem} ${KEPT}` };
+  }
+  const results = report.workouts.map((workout) => doneWorkoutSchema.safeParse(workout));
+  const fault = results.find(({ error }) => error)?.error?.issues[0];
+  return {
+    delivery: { sentAt: report.sentAt, workouts: results.flatMap(({ data }) => data ?? []) },
+    problem: fault
+      ? `A workout cannot be read, so it stays on the watch (${[...fault.path, fault.message].join(': ')}).`
+      : null,
+  };
+}
+
+function withWorkout(data: StoredData, workout: DoneWorkout): StoredData {
+  const { receivedIds } = data.watchLink;
+  if (receivedIds.includes(workout.id)) return data;
+
+  const session = sessionFrom(workout);
+  const isRoundKnown = data.enrollments.some(({ id }) => id === session.enrollmentId);
+  return {
+    ...data,
+    ...fileSession(data, isRoundKnown ? session : { ...session, enrollmentId: null }),
+    watchLink: {
+      ...data.watchLink,
+      receivedIds: [...receivedIds, workout.id].slice(-messageLimits.storedIds),
+    },
+  };
+}
+
+/** Wear OS hands over its last report again at every launch, so a sync is dated by when it was sent. */
+function withSyncTime(data: StoredData, sentAt: number, now: number): StoredData {
+  const syncedAt = Math.min(sentAt, now);
+  const lastSyncAt = Date.parse(data.watchLink.lastSyncAt ?? '');
+  if (syncedAt <= lastSyncAt && lastSyncAt <= now) return data;
+  return { ...data, watchLink: { ...data.watchLink, lastSyncAt: toInstant(syncedAt) } };
+}
+
+/** Needs the whole history. Before onboarding there is no logbook, so the workouts wait on the watch. */
+export function mergeDelivery(
+  data: StoredData,
+  { sentAt, workouts, now }: Delivery & { now: number },
+): StoredData {
+  return data.profile ? withSyncTime(workouts.reduce(withWorkout, data), sentAt, now) : data;
+}
