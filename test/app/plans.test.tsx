@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { selectRound } from '@/store/selectors';
 import { onTarget, times, traineeAfter } from '../coaching';
+import { spoken } from '../fakes/expo-speech';
 import { newTrainee, NOW, oneShort, trained } from '../logbooks';
 import { passSeconds } from '../phone';
 import { press, renderApp } from '../renderApp';
@@ -23,15 +24,18 @@ test('Home offers to go back a week after two failures', async () => {
   expect(await screen.findByText('Week 2 · Day 1')).toBeTruthy();
 });
 
-test('the lowering count ticks each second of each negative', async () => {
+test('the lowering count ticks and speaks each second of each negative', async () => {
   const haptics = { tick: jest.fn(), confirm: jest.fn() };
   const data = trained(newTrainee({ reps: 0 }), {
     at: NOW - 900_000,
     reps: (targets) => targets.slice(0, 2),
   });
-  await renderApp(data, '/workout', { haptics });
+  const store = await renderApp(data, '/workout', { haptics });
   await press('Count for me');
   for (let second = 0; second < 19; second++) await act(() => passSeconds(1));
   expect(screen.getByText('That is the set')).toBeTruthy();
   expect(haptics.tick).toHaveBeenCalledTimes(6);
+  expect(spoken.join()).toBe('Step up,Ready,3,2,1,Step up,Ready,3,2,1,Done');
+  await press('Close');
+  expect(store.getState().music.isUnderCue).toBe(false);
 });

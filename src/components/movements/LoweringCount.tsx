@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { buzz } from '@/store/coach/feedback';
+import { buzz, countAloud, endCountAloud } from '@/store/coach/feedback';
 import { beatAt } from '@/training/coach/loweringCount';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -27,6 +27,18 @@ export function LoweringCount({ reps, lowerSec, onClose }: Props): ReactElement 
   useEffect(() => {
     if (phase !== 'climb') void dispatch(buzz(phase === 'lower' ? 'tick' : 'confirm'));
   }, [dispatch, phase, secondsLeft]);
+  const words =
+    phase === 'lower'
+      ? String(secondsLeft)
+      : phase === 'done'
+        ? 'Done'
+        : secondsLeft > 1
+          ? 'Step up'
+          : 'Ready';
+  useEffect(() => {
+    void dispatch(countAloud(words));
+  }, [dispatch, words]);
+  useEffect(() => () => dispatch(endCountAloud()), [dispatch]);
 
   const isClimbing = phase === 'climb';
   return (

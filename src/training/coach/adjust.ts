@@ -39,10 +39,11 @@ function lighterOnLadder(fit: Fit, failure: Session): Fit {
 /** A clear step down, and further until the failed workout would have passed. */
 export function lighterFit(fit: Fit, failure: Session): Fit {
   if (fit.max < STRICT_FROM) return lighterOnLadder(fit, failure);
-  // The best set is a floor, so one abandoned set cannot sink the plan. Falling short while fresh makes it the max.
+  // The best set is a floor, so one abandoned set cannot sink the plan.
   const best = bestStrictSet(failure.sets);
-  const [first] = failure.sets;
-  let max = Math.min(Math.floor(fit.max * LIGHTER_SHARE), first && isShort(first) ? best : fit.max);
+  // Short while fresh and short again after it: that first set was the max.
+  const wasAllOut = failure.sets.length > 1 && failure.sets.slice(0, 2).every(isShort);
+  let max = Math.min(Math.floor(fit.max * LIGHTER_SHARE), wasAllOut ? best : fit.max);
   while (max > best && !wasManaged(fitDay({ ...fit, max }, failure), failure)) max -= 1;
   return { ...fit, max };
 }

@@ -55,6 +55,14 @@ describe('after failures', () => {
     expect(nextDay(answered(data, true)).sets).toEqual(nextDay(newTrainee({ reps: 4 })).sets);
   });
 
+  test('one rep missed in the first set takes a single step down', () => {
+    const data = traineeAfter(
+      20,
+      times(2, (targets) => targets.with(0, targets[0] - 1)),
+    );
+    expect(offerOf(data).proposal.plan.fit.max).toBe(17);
+  });
+
   test('one abandoned set does not sink the plan', () => {
     const data = traineeAfter(
       30,
