@@ -23,7 +23,7 @@ export const planDaySchema = z.object({
 export type PlanDay = z.infer<typeof planDaySchema>;
 
 /** What a built-in plan's remaining days were worked out from. */
-export const fitSchema = z.object({
+const fitSchema = z.object({
   /** The tested max that the coach last took into account. */
   tested: wholeNumber(limits.testReps),
   /** The max that the targets suit. A chosen level or an accepted offer moves it away from `tested`. */
@@ -51,7 +51,7 @@ export const planSchema = z.object({
 });
 export type Plan = z.infer<typeof planSchema>;
 
-export const offerKindSchema = z.enum(['refit', 'return', 'back', 'lighter', 'stuck', 'harder', 'test']);
+const offerKindSchema = z.enum(['refit', 'return', 'back', 'lighter', 'stuck', 'harder', 'test']);
 export type OfferKind = z.infer<typeof offerKindSchema>;
 
 const answerSchema = z.object({

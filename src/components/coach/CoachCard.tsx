@@ -52,23 +52,23 @@ function Advice(): ReactElement | null {
       </View>
       {proposal && <ProposedTargets proposal={proposal} current={round.day} />}
       <View className="flex-row flex-wrap gap-2">
-        {proposal && accept && <Button label={accept} onPress={() => answer(true)} className="grow" />}
+        {proposal && accept && <Button label={accept} onPress={() => answer(true)} className="shrink grow" />}
         {(kind === 'return' || kind === 'test') && (
           <Button
             label="Test my max"
             kind="secondary"
             onPress={() => router.push('/retest')}
-            className="grow"
+            className="shrink grow"
           />
         )}
         {kind === 'stuck' && !round.plan.builtIn && (
           <Button
             label="Edit the plan"
             onPress={() => router.push({ pathname: '/plan-editor', params: { id: round.plan.id } })}
-            className="grow"
+            className="shrink grow"
           />
         )}
-        <Button label={decline} kind="quiet" onPress={() => answer(false)} className="grow" />
+        <Button label={decline} kind="quiet" onPress={() => answer(false)} className="shrink grow" />
       </View>
     </Card>
   );

@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 function Figure({ label, climb, unit = '' }: { label: string; climb: Climb; unit?: string }): ReactElement {
   return (
-    <View accessible className="grow basis-[7rem] rounded-button bg-well p-3">
+    <View accessible className="shrink grow basis-[7rem] rounded-button bg-well p-3">
       <Text variant="smallLabel" tone="second">
         {label}
       </Text>

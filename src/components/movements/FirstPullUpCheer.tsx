@@ -16,7 +16,7 @@ export function FirstPullUpCheer(): ReactElement {
       <View className="w-20">
         <PoseDrawing pose={{ view: 'front', lift: 1, isCheered: true }} height={128} />
       </View>
-      <View className="grow basis-[8rem] gap-1">
+      <View className="shrink grow basis-[8rem] gap-1">
         <Icon name="award" tone="passed" size={28} />
         <Text variant="heading" tone="passed">
           Your first pull-up!

@@ -26,7 +26,7 @@ export function MovementGuide({
         className="flex-row flex-wrap justify-center gap-1 rounded-card bg-well p-2"
       >
         {poses[movement].map((pose, index) => (
-          <View key={index} className="grow basis-[4rem] gap-1">
+          <View key={index} className="shrink grow basis-[4rem] gap-1">
             <PoseDrawing pose={pose} height={156} />
             <Text variant="tiny" tone="second" className="text-center">
               {frames[index]}

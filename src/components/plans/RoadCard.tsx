@@ -31,7 +31,7 @@ export function RoadCard(): ReactElement {
       <RoadChart road={road} />
       {max < STRICT_FROM && <LadderFigures sessions={book.sessions} />}
       <View className="flex-row flex-wrap items-center gap-3">
-        <Text variant="small" tone="second" className="grow basis-[8rem]">
+        <Text variant="small" tone="second" className="shrink grow basis-[8rem]">
           {rounds
             ? `${GOAL_REPS - max} to go: likely ${rounds.min} to ${rounds.max} rounds of six weeks.`
             : `You have reached ${GOAL_REPS}. Next mark: ${personalGoal(max)}.`}

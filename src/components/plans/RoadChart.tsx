@@ -39,7 +39,7 @@ function Drawing({
       {Array.from({ length: steps }, (_, index) => {
         // Workouts still to come are stubs.
         const height = Math.max(2, floor - y(bestSets[index] ?? 0));
-        const fill = index < bestSets.length ? colors.hairline : colors.well;
+        const opacity = index < bestSets.length ? 0.4 : 0.2;
         return (
           <Rect
             key={index}
@@ -48,7 +48,8 @@ function Drawing({
             width={step - 2}
             height={height}
             rx={2}
-            fill={fill}
+            fill={colors.quiet}
+            opacity={opacity}
           />
         );
       })}
@@ -123,7 +124,7 @@ export function RoadChart({ road }: { road: Road }): ReactElement {
       </View>
       <View className="flex-row flex-wrap gap-x-4">
         <Key mark="h-2 w-2 rounded-full bg-strong" label="Tested max" />
-        <Key mark="h-3 w-2 bg-hairline" label="Best set in a workout" />
+        <Key mark="h-3 w-2 bg-quiet opacity-40" label="Best set in a workout" />
       </View>
     </View>
   );

@@ -18,7 +18,7 @@ import {
 } from './evidence';
 import { fitOf, refittedTo } from './retest';
 
-export const AWAY_DAYS = 14;
+const AWAY_DAYS = 14;
 /** Workouts without an offer of harder targets, after one was declined or the plan was eased. */
 const HARDER_PAUSE = 6;
 
