@@ -51,7 +51,7 @@ function Overview({ isScrolledAway }: { isScrolledAway: boolean }): ReactElement
         <EmptyState icon="music" message="Add tracks from your files.">
           <AddButton />
           <Text variant="small" tone="quiet" className="max-w-dialog text-center">
-            Streaming from another app works too: it keeps playing, and dips for each cue.
+            Streaming from another app works too: it keeps playing while you train.
           </Text>
         </EmptyState>
       )}

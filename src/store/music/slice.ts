@@ -40,7 +40,7 @@ export interface ImportReport {
   refused: { name: string; cause: string }[];
 }
 
-export interface FolderSurvey {
+interface FolderSurvey {
   usedBytes: number;
   /** Files that no track names, as after a restore. */
   unlisted: { count: number; bytes: number };

@@ -19,7 +19,7 @@ const SAMPLES = { count: 16, bytes: 65_536 };
 /** Some files give their length only when read to the end. Above this size the player is asked instead. */
 const FULL_SCAN_BYTES = 20_000_000;
 
-export interface Tags {
+interface Tags {
   title?: string;
   artist?: string;
   durationSec?: number;
@@ -61,10 +61,12 @@ async function fingerprintOf({ size, read }: IncomingFile): Promise<string> {
   const length = Math.min(SAMPLES.bytes, size);
   const count = Math.min(SAMPLES.count, Math.ceil(size / length));
   const sampled = new Uint8Array(count * length);
-  for (let sample = 0; sample < count; sample++) {
-    const position = Math.floor((sample * (size - length)) / Math.max(1, count - 1));
-    sampled.set(await read(position, length), sample * length);
-  }
+  await Promise.all(
+    Array.from({ length: count }, async (_, sample) => {
+      const position = Math.floor((sample * (size - length)) / Math.max(1, count - 1));
+      sampled.set(await read(position, length), sample * length);
+    }),
+  );
   return `${await hashOf(sampled)}-${size.toString(36)}`;
 }
 
