@@ -74,6 +74,8 @@ test('a real test takes the place of an estimate', async ({ page }) => {
   await press(page, 'Test my max');
   await expect(page.getByRole('switch', { name: 'Replace my last result of 4' })).toBeChecked();
   await page.getByRole('textbox', { name: 'Max reps' }).fill('12');
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
   await press(page, 'Save result');
   await press(page, 'Refit my plan');
   await expect(targetsIn(page)).toHaveAccessibleName('Sets: 5 reps, 5 reps, 5 reps, 5 reps, 4 reps or more');

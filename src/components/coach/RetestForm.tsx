@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
 import { goBack } from '@/hooks/navigation';
-import { askToConfirm } from '@/hooks/overlays';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { maxTested } from '@/store/coach/rules';
 import { selectCoachBook } from '@/store/coach/selectors';
@@ -40,14 +40,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
     dispatch(maxTested({ id, reps, estimated, corrects, now: Date.now() }));
     onSaved({ before, corrects, estimated });
   };
-  const leave = async (): Promise<void> => {
-    const question = {
-      title: 'Leave without saving?',
-      message: 'Your result is not saved yet.',
-      label: 'Leave',
-    };
-    if (text.trim() === '' || (await askToConfirm(question))) goBack();
-  };
+  useDiscardGuard(text.trim() !== '');
 
   return (
     <Page dense footer={<Button label="Save result" onPress={save} />}>
@@ -55,7 +48,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
         eyebrow="Retest"
         title="Test your max"
         subtitle="One set, as many as you can."
-        onBack={() => void leave()}
+        onBack={goBack}
       />
       <MaxTestFields
         text={text}
