@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
-import { enterCode, turnOnPasscode } from './lockSteps';
+import { enterCode, turnOnPasscode } from './support/lock';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
 
 const setVisibility = (page: Page, value: string) =>

@@ -13,7 +13,7 @@ import {
   song,
   sounding,
   storedFiles,
-} from './musicSupport';
+} from './support/music';
 import { button, expect, expectAccessible, openTab, press, test, text } from './support/app';
 
 test('files are added with their tags, and each refusal is named', async ({ page }) => {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { NOW } from '@test/logbooks';
-import { heard, noted, openMusic, slider, song, sounding } from './musicSupport';
+import { heard, noted, openMusic, slider, song, sounding } from './support/music';
 import { button, expect, expectAccessible, openTab, press, test, text } from './support/app';
 import { logMaxEffort, logWorkingSets } from './support/training';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { newTrainee, trained } from '@test/logbooks';
-import { turnOnPasscode } from './lockSteps';
+import { turnOnPasscode } from './support/lock';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
 
 const weight = (page: Page) => page.getByRole('textbox', { name: 'Body weight' });

@@ -10,7 +10,7 @@ import { fromSlots, isSameValue, nameOf, readSlot, toSlots, type Slots } from '.
 
 /** Months of sessions read before the first screen. */
 const RECENT_MONTHS = 2;
-const SLOTS_PER_READ = 24;
+const SLOTS_PER_READ = 8;
 
 export type OlderData = Pick<StoredData, 'sessions' | 'plans'>;
 

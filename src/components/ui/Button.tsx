@@ -45,7 +45,7 @@ export function Button(props: Common & { icon?: IconName; spokenLabel?: string }
       className={`flex-row items-center justify-center gap-2 rounded-button border px-4 py-2 ${size === 'large' ? 'min-h-16' : 'min-h-12'} ${box} ${pressState(disabled)} ${className}`}
     >
       {icon && <Icon name={icon} tone={tone} size={18} />}
-      <Text variant="label" tone={tone} className={`shrink text-center ${size === 'large' ? 'text-xl' : ''}`}>
+      <Text variant={size === 'large' ? 'largeControl' : 'label'} tone={tone} className="shrink text-center">
         {label}
       </Text>
     </Pressable>

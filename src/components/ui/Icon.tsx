@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { Tone } from '@/data/palette';
 import { usePalette } from '@/hooks/usePalette';
 
@@ -12,6 +12,6 @@ interface Props {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ name, size = 20, tone = 'strong' }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'strong' }: Props): ReactElement {
   return <Feather aria-hidden name={name} size={size} color={usePalette()[tone]} />;
-}
+});

@@ -34,7 +34,7 @@ export function Segments<Value extends string | number>({
             {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
             onPress={() => onChange(option.value)}
             {...onSpaceKey(() => onChange(option.value))}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-3 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
+            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1.5 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
           >
             <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
               {option.label}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as PlainText, type TextProps } from 'react-native';
 import type { Tone } from '@/data/palette';
 
@@ -7,6 +7,9 @@ const variants = {
   heading: 'font-title text-xl web:text-[length:min(1.25rem,10vw)] web:leading-[1.4]',
   body: 'font-text text-base',
   label: 'font-label text-base',
+  /** For the controls that stay at the bottom, which must leave room for the screen above them. */
+  control: 'font-label text-base web:text-[length:min(1rem,6.5vw)] web:leading-[1.35]',
+  largeControl: 'font-label text-xl web:text-[length:min(1.25rem,8vw)] web:leading-[1.35]',
   small: 'font-text text-sm',
   tiny: 'font-text text-xs',
   tab: 'font-label text-[12px] leading-[16px]',
@@ -30,6 +33,8 @@ const maxScale: Partial<Record<keyof typeof variants, number>> = {
   title: 1.3,
   heading: 1.6,
   eyebrow: 1.5,
+  control: 1.3,
+  largeControl: 1.3,
   glyph: 1,
   huge: 1,
   giant: 1,
@@ -52,7 +57,12 @@ interface Props extends TextProps {
 }
 
 /** `className` is for placing it. Size and colour come from `variant` and `tone`. */
-export function Text({ variant = 'body', tone = 'strong', className = '', ...props }: Props): ReactElement {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'strong',
+  className = '',
+  ...props
+}: Props): ReactElement {
   const headingLevel = { title: 1, heading: 2 }[variant as string];
   return (
     <PlainText
@@ -62,4 +72,4 @@ export function Text({ variant = 'body', tone = 'strong', className = '', ...pro
       {...props}
     />
   );
-}
+});

@@ -46,7 +46,7 @@ export function SetControls({
   return (
     <>
       <RepStepper count={count} labels={['Remove a rep', 'Add a rep']}>
-        <Text variant="label" tone="second" className="text-center">
+        <Text variant="control" tone="second" className="text-center">
           {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.movement)}`}
         </Text>
         {next.isMaxEffort && <RepField label="Reps done" count={count} onSubmit={logCount} />}
@@ -81,7 +81,7 @@ export function RestControls({ next }: { next: UpcomingSet }): ReactElement {
       </View>
       <BottomRow next={next}>
         <View className="min-h-16 justify-center rounded-button bg-well px-3 py-1">
-          <Text variant="label" className="text-center">{`Next: ${targetOf(next)}`}</Text>
+          <Text variant="control" className="text-center">{`Next: ${targetOf(next)}`}</Text>
         </View>
       </BottomRow>
     </>

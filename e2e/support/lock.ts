@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { press, text } from './support/app';
+import { press, text } from './app';
 
 export async function enterCode(page: Page, code: string) {
   for (const digit of code) await press(page, digit);

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { wav } from '@test/tunes';
-import { button, expect, openApp, press } from './support/app';
+import { button, expect, openApp, press } from './app';
 
 export const file = (name: string, buffer: Buffer) => ({
   name,
