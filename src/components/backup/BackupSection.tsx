@@ -1,10 +1,14 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Card } from '../ui/Card';
+import { useAppSelector } from '@/hooks/useStore';
+import { Card, Hairline } from '../ui/Card';
+import { LinkRow } from '../ui/Rows';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BackupFileButtons } from './BackupFileButtons';
 
 export function BackupSection({ label = 'Backup' }: { label?: string }): ReactElement {
+  const { connected, accountLabel } = useAppSelector(({ data }) => data.cloudLink);
   return (
     <Section label={label}>
       <Card>
@@ -13,6 +17,20 @@ export function BackupSection({ label = 'Backup' }: { label?: string }): ReactEl
           audio.
         </Text>
         <BackupFileButtons />
+        <Hairline />
+        <LinkRow
+          icon="wifi"
+          label="Wi-Fi backup"
+          detail="With a browser on your network"
+          onPress={() => router.push('/backup/wifi')}
+        />
+        <Hairline />
+        <LinkRow
+          icon="cloud"
+          label="Dropbox"
+          detail={connected ? accountLabel : 'Not connected'}
+          onPress={() => router.push('/backup/dropbox')}
+        />
       </Card>
     </Section>
   );

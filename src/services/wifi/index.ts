@@ -1,1 +1,1 @@
-export {};
+export { canServe, serveOnWifi } from './serveOnWifi';

@@ -1,0 +1,1 @@
+export { DropboxScreen as default } from '@/components/backup/DropboxScreen';

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { goBack } from '@/hooks/navigation';
+import { useDropbox } from '@/hooks/useDropbox';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { isDropboxSetUp } from '@/store/backup/dropbox';
+import { selectHasDataToSave } from '@/store/backup/save';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Spinner } from '../ui/EmptyState';
+import { Masthead } from '../ui/Masthead';
+import { Notice } from '../ui/Notice';
+import { Page } from '../ui/Page';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { momentText } from './momentText';
+import { RemoteBackupList } from './RemoteBackupList';
+import { RestoreDialog } from './RestoreDialog';
+import { UseFileInstead } from './UseFileInstead';
+
+function DropboxPage(): ReactElement {
+  const { connected, accountLabel, lastBackupAt } = useAppSelector(({ data }) => data.cloudLink);
+  const hasData = useAppSelector(selectHasDataToSave);
+  const { busyWith, failure, backups, offer, connect, disconnect, backUp, restore } = useDropbox();
+  const disabled = busyWith !== null;
+
+  // In the footer, so that it shows however far down the list the trainee is.
+  const progress = failure ? (
+    <Notice tone="danger" message={failure.message}>
+      {connected && <Button label="Retry" onPress={failure.retry} />}
+    </Notice>
+  ) : (
+    busyWith !== null && !offer && <Spinner label={busyWith} />
+  );
+
+  return (
+    <Page footer={progress}>
+      <Masthead eyebrow="Backup" title="Dropbox" onBack={goBack} />
+      {connected ? (
+        <Card>
+          <View>
+            <Text variant="label">{accountLabel}</Text>
+            <Text variant="small" tone="quiet">
+              {lastBackupAt ? `Last backup: ${momentText(lastBackupAt)}` : 'No backup from this device yet'}
+            </Text>
+          </View>
+          {hasData && <Button icon="upload-cloud" label="Back up now" disabled={disabled} onPress={backUp} />}
+          <Button kind="quiet" label="Disconnect" disabled={disabled} onPress={disconnect} />
+        </Card>
+      ) : (
+        <Card>
+          <Text tone="second">Keep backups in your Dropbox. The app sees only its own folder there.</Text>
+          <Button label="Connect" disabled={disabled} onPress={connect} />
+        </Card>
+      )}
+      {connected && backups && (
+        <Section label="In Dropbox">
+          <RemoteBackupList backups={backups} disabled={disabled} onRestore={restore} />
+        </Section>
+      )}
+      {offer && <RestoreDialog offer={offer} />}
+    </Page>
+  );
+}
+
+export function DropboxScreen(): ReactElement {
+  if (useAppDispatch()(isDropboxSetUp())) return <DropboxPage />;
+  return (
+    <Page>
+      <Masthead eyebrow="Backup" title="Dropbox" onBack={goBack} />
+      <UseFileInstead reason="Dropbox is not set up in this build." />
+    </Page>
+  );
+}
