@@ -13,12 +13,12 @@ type Path = PropertyKey[];
 const isHarmlessId = (id: string): boolean =>
   !/[\u0000-\u001f\ud800-\udfff/\\?#%]|^\.+$/.test(id) && !(id in Object.prototype);
 
-const [EARLIEST, LATEST] = [Date.UTC(1969, 0), Date.UTC(2200, 0)];
+const [EARLIEST, LATEST] = [Date.UTC(1900, 0), Date.UTC(2200, 0)];
 
 function checkTimes(path: Path, times: Record<string, string | number | null | undefined>): void {
   for (const [field, value] of Object.entries(times)) {
     const time = typeof value === 'string' ? Date.parse(value) : (value ?? 0);
-    if (!(time >= EARLIEST && time < LATEST)) refuse([...path, field], 'must be between 1969 and 2199');
+    if (!(time >= EARLIEST && time < LATEST)) refuse([...path, field], 'must be between 1900 and 2199');
   }
 }
 

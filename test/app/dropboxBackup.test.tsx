@@ -1,0 +1,90 @@
+import { act, screen } from 'expo-router/testing-library';
+import { emptyData } from '@/db/layout';
+import * as realDropbox from '@/services/dropbox';
+import { dropboxAccount } from '@/services/dropbox/account';
+import { keepRefreshToken } from '@/services/dropbox/tokens';
+import { replaceData } from '@/store/app/storage';
+import { listDropbox } from '@/store/backup/dropbox';
+import { sessionRemoved } from '@/store/history/rules';
+import { SignedOutError } from '@/types/cloudLink';
+import { threeWorkouts } from '../backups';
+import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
+import { keychain } from '../fakes/expo-secure-store';
+import { MemoryCloud } from '../memoryCloud';
+import { settle, startApp } from '../phone';
+import { press, renderApp } from '../renderApp';
+
+const linked = () => ({
+  ...threeWorkouts(),
+  cloudLink: { ...emptyData.cloudLink, connected: true, accountLabel: 'me' },
+});
+
+const servicesWith = (account) => ({
+  dropbox: { ...realDropbox, isSetUp: () => true, openAccount: async () => account },
+});
+
+async function openWith(cloud, data) {
+  const link = {
+    connect: async () => 'trainee@example.com',
+    resumeConnect: async () => null,
+    disconnect: jest.fn(),
+  };
+  return renderApp(data, '/backup/dropbox', servicesWith({ ...cloud, ...link }));
+}
+
+test('connect, back up, delete a workout and restore', async () => {
+  const store = await openWith(new MemoryCloud(), threeWorkouts());
+  await press('Connect');
+  expect(await screen.findByText('No backups in this Dropbox yet.')).toBeOnTheScreen();
+  await press('Back up now');
+  expect(await screen.findByText(/^Last backup: \d Jan 2027/)).toBeOnTheScreen();
+
+  await act(async () => void store.dispatch(sessionRemoved(store.getState().data.sessions[0].id)));
+  await press(/^Restore the backup of \d Jan 2027/);
+  await press('Replace my data');
+  expect(store.getState().data).toMatchObject({ ...threeWorkouts(), cloudLink: { connected: true } });
+});
+
+test('in airplane mode, Back up now shows the cause with Retry, and the data stays as it is', async () => {
+  globalThis.fetch = jest.fn().mockRejectedValue(new TypeError('Network request failed'));
+  await keepRefreshToken('kept');
+  await renderApp(linked(), '/backup/dropbox', servicesWith(dropboxAccount('key')));
+  const before = new Map(phoneStorage.values);
+  await press('Back up now');
+  expect(await screen.findByText(/could not be reached/)).toBeOnTheScreen();
+  const calls = jest.mocked(fetch).mock.calls.length;
+  await press('Retry');
+  expect(fetch).toHaveBeenCalledTimes(calls + 1);
+  expect(phoneStorage.values).toEqual(before);
+
+  await press('Disconnect');
+  expect(await screen.findByText(/This device is disconnected/)).toBeOnTheScreen();
+  expect(keychain.values.has('dropbox.refreshToken')).toBe(false);
+});
+
+test('Retry finishes a failed backup, and an expired sign-in leads to Connect', async () => {
+  const cloud = new MemoryCloud();
+  await openWith(cloud, linked());
+  cloud.failure = new Error('Your Dropbox is full.');
+  await press('Back up now');
+  Object.assign(cloud, { failure: null, delayMs: 3000 });
+  await press('Retry');
+  expect(screen.getByRole('button', { name: 'Back up now' })).toBeDisabled();
+  await act(() => jest.advanceTimersByTimeAsync(6000));
+  expect(cloud.files.size).toBe(1);
+
+  Object.assign(cloud, { failure: new SignedOutError(), delayMs: 0 });
+  await press('Back up now');
+  expect(await screen.findByText(/sign-in has expired/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Connect' })).toBeEnabled();
+});
+
+test('a token is dropped on a reset, and is not used after a reinstall', async () => {
+  const store = await startApp(linked(), servicesWith(new MemoryCloud()));
+  await keepRefreshToken('kept');
+  await store.dispatch(replaceData(emptyData, 'reset'));
+  await settle();
+  expect(keychain.values.has('dropbox.refreshToken')).toBe(false);
+  await keepRefreshToken('left by the last install');
+  await expect(store.dispatch(listDropbox())).rejects.toThrow(SignedOutError);
+});

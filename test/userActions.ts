@@ -1,0 +1,66 @@
+// What a trainee can do. Each turns the data, an arbitrary number and the time into an action.
+import { maxTested, newMaxSettled, offerAnswered, planActivated } from '@/store/coach/rules';
+import { customPlanDeleted, customPlanSaved } from '@/store/customPlans/rules';
+import { sessionEdited, sessionRemoved } from '@/store/history/rules';
+import {
+  playerChanged,
+  soundSettingsChanged,
+  trackMoved,
+  tracksRemoved,
+  trackStored,
+} from '@/store/music/slice';
+import { profileChanged } from '@/store/profile/rules';
+import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
+import * as workout from '@/store/workout/rules';
+import { currentOffer } from '@/training/coach/offers';
+import { ownPlans } from '@/training/customPlans';
+import { ladders } from './customPlans';
+import { reminder } from './reminders';
+
+const pick = (list, n) => list[n % list.length];
+const levels = ['beginner', 'intermediate', 'advanced'];
+
+function ownPlan(id, weeks) {
+  return {
+    ...ladders,
+    id,
+    name: 'Échelle 💪',
+    weeks,
+    days: ladders.days.filter(({ week }) => week <= weeks),
+  };
+}
+
+export const userActions: Record<string, (data, n: number, now: number) => any> = {
+  train({ liveWorkout }, n, now) {
+    if (!liveWorkout) return workout.workoutStarted({ id: `workout-${now}`, now });
+    const index = liveWorkout.sets.length;
+    return workout.setLogged({ index, reps: liveWorkout.day.sets[index] + pick([0, 0, 0, 2, -1], n), now });
+  },
+  undo: () => workout.setUndone(),
+  end: (_data, _n, now) => workout.workoutEndedEarly(now),
+  reopen: () => workout.workoutReopened(),
+  finishPlan: (_data, _n, now) => workout.planFinished(now),
+  weigh: (_data, n) => profileChanged({ weightKg: 50 + (n % 700) / 10, units: pick(['kg', 'lb'], n) }),
+  edit: ({ sessions }, n) => sessionEdited({ id: pick(sessions, n)?.id, reps: [n % 9, n % 13] }),
+  remove: ({ sessions }, n) => sessionRemoved(pick(sessions, n)?.id),
+  retest: (_data, n, now) =>
+    maxTested({ id: `test-${now}`, reps: n % 25, estimated: n % 2 === 0, corrects: n % 5 === 0, now }),
+  refit: (_data, n, now) => newMaxSettled({ level: pick([...levels, null], n), now }),
+  answer: (data, n, now) =>
+    offerAnswered({ offer: currentOffer(data, now)?.kind ?? 'back', accepted: n % 2 === 0, now }),
+  switchLevel: (_data, n, now) =>
+    planActivated({ id: `round-${now}`, now, choice: { level: pick(levels, n) } }),
+  savePlan: (_data, n) => customPlanSaved(ownPlan(`own-${n % 5}`, 1 + (n % 4))),
+  startOwnPlan: ({ plans }, n, now) =>
+    planActivated({ id: `round-${now}`, now, choice: { planId: pick(ownPlans(plans), n)?.id } }),
+  deletePlan: ({ plans }, n) => customPlanDeleted(pick(ownPlans(plans), n)?.id),
+  remind: (_data, n) =>
+    reminderSaved(reminder(`reminder-${n % 3}`, { hour: n % 24, weekdays: [1 + (n % 7)] })),
+  forget: (_data, n) => reminderDeleted(`reminder-${n % 3}`),
+  addTrack: (_data, n, now) =>
+    trackStored({ id: `track-${now}`, title: `Ça ira ${n}`, fileUri: `${n}.mp3`, durationSec: n / 7 }),
+  moveTrack: ({ tracks }, n) => trackMoved({ id: pick(tracks, n)?.id, to: 0 }),
+  removeTrack: ({ tracks }, n) => tracksRemoved([pick(tracks, n)?.id]),
+  listen: (_data, n) => playerChanged({ volume: (n % 11) / 10, positionSec: n }),
+  mute: (_data, n) => soundSettingsChanged({ sound: n % 2 === 0, voice: n % 3 === 0 }),
+};
