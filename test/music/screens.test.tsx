@@ -11,7 +11,7 @@ const mockDrawn: unknown[] = [];
 
 jest.mock('@/components/ui/Text', () => {
   const { Text } = jest.requireActual('@/components/ui/Text');
-  return { Text: (props) => (mockDrawn.push(props.children), Text(props)) };
+  return { Text: (props) => (mockDrawn.push(props.children), Text.type(props)) };
 });
 jest.mock('@/components/ui/Icon', () => ({ Icon: ({ name }) => (mockDrawn.push(name), null) }));
 
