@@ -149,6 +149,7 @@ const moves = [
   'deliver',
   'repeat',
   'drop',
+  'meet',
   'restartWatch',
   'restartPhone',
   'failWrites',
@@ -174,6 +175,11 @@ test('whatever is dropped, repeated, reordered or restarted, each workout is sto
         }
         if ((move === 'deliver' || move === 'repeat') && underWay[at]) dataLayer.deliver(underWay[at]);
         if ((move === 'deliver' || move === 'drop') && underWay[at]) underWay.splice(at, 1);
+        if (move === 'meet') {
+          dataLayer.comeIntoReach();
+          await settle();
+          dataLayer.inReach = false;
+        }
         if (move === 'restartWatch') await startWatch();
         if (move === 'failWrites') phoneStorage.writesLeft = pick % 5;
         if (move === 'restartPhone') {
@@ -186,6 +192,11 @@ test('whatever is dropped, repeated, reordered or restarted, each workout is sto
           phone.dispatch(sessionRemoved(deleted.at(-1)!));
         }
         await jest.advanceTimersByTimeAsync(1000);
+
+        const kept = [...phoneStorage.values.values(), JSON.stringify(wrist().queue)].join();
+        expect(
+          finished.filter((done) => !kept.includes(`"id":"${done}"`) && !deleted.includes(done)),
+        ).toEqual([]);
       }
 
       phoneStorage.writesLeft = Infinity;
