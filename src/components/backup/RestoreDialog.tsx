@@ -18,7 +18,7 @@ const counts: Record<string, (data: PortableData) => number> = {
 };
 
 const ROW = 'flex-row flex-wrap items-baseline justify-end py-2';
-const CELL = 'w-[4rem] text-right';
+const CELL = 'w-[3.75rem] text-right';
 
 function Comparison({ present, incoming }: Record<'present' | 'incoming', PortableData>): ReactElement {
   return (
