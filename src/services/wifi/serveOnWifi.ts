@@ -20,7 +20,8 @@ function addressOf(state: NetInfoState): string | null {
 
 /** Android 17 blocks connections from the local network until the trainee allows them. */
 async function mayListen(): Promise<boolean> {
-  if (Platform.OS !== 'android' || Platform.Version < 37) return true;
+  const needsPermission = Platform.OS === 'android' && Platform.Version >= 37;
+  if (!needsPermission) return true;
   return (await PermissionsAndroid.request('android.permission.ACCESS_LOCAL_NETWORK')) === 'granted';
 }
 
