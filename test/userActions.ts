@@ -17,7 +17,7 @@ import { ownPlans } from '@/training/customPlans';
 import { ladders } from './customPlans';
 import { reminder } from './reminders';
 
-const pick = (list, n) => list[n % list.length];
+export const pick = (list, n) => list[n % list.length];
 const levels = ['beginner', 'intermediate', 'advanced'];
 
 function ownPlan(id, weeks) {
@@ -37,6 +37,10 @@ export const userActions: Record<string, (data, n: number, now: number) => any> 
     return workout.setLogged({ index, reps: liveWorkout.day.sets[index] + pick([0, 0, 0, 2, -1], n), now });
   },
   undo: () => workout.setUndone(),
+  correct: (_data, n) => workout.setCorrected({ index: n % 5, reps: n % 30 }),
+  skip: (_data, _n, now) => workout.restSkipped(now),
+  shift: (_data, n, now) => workout.restShifted({ seconds: pick([15, -15], n), now }),
+  discard: () => workout.workoutDiscarded(),
   end: (_data, _n, now) => workout.workoutEndedEarly(now),
   reopen: () => workout.workoutReopened(),
   finishPlan: (_data, _n, now) => workout.planFinished(now),

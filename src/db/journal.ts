@@ -13,7 +13,7 @@ export type Write = [slot: string, value: unknown];
 
 const journalSchema = z.array(z.tuple([z.string(), z.unknown()]));
 
-export function toStoredText(value: unknown): string {
+function toStoredText(value: unknown): string {
   const text = JSON.stringify(value);
   if (text.length * 3 > MAX_VALUE_BYTES && new TextEncoder().encode(text).length > MAX_VALUE_BYTES) {
     throw new Error('One part of the data is over the storage limit of 1.9 MB.');

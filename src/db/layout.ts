@@ -19,7 +19,7 @@ interface Single<T> {
 }
 
 /** A list split over keys, so that no write grows with it. */
-export interface Paged<T> {
+interface Paged<T> {
   schema: z.ZodType<T>;
   pageOf(record: T): string;
   /** Restores the list's order after its pages are joined. */

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 /** A reloaded page or a deep link has nothing behind it, so it goes Home. */
-export function goBack(): void {
+export function leaveScreen(): void {
   if (router.canGoBack()) router.back();
   else router.replace('/');
 }

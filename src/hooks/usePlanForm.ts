@@ -16,7 +16,7 @@ import {
 } from '@/training/planDraft';
 import { dayTitle } from '@/training/wording';
 import type { Plan } from '@/types/plan';
-import { goBack } from './navigation';
+import { leaveScreen } from './navigation';
 import { askToConfirm, showToast } from './overlays';
 import { useDiscardGuard } from './useDiscardGuard';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -70,7 +70,7 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
     const plan = checked(id);
     if (!plan) return;
     dispatch(customPlanSaved(plan));
-    leave(stored ? goBack : () => router.replace(`/plan/${id}`));
+    leave(stored ? leaveScreen : () => router.replace(`/plan/${id}`));
   }
 
   /** The copy takes any unsaved changes, and the original stays as it was saved. */

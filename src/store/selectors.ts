@@ -15,7 +15,6 @@ export const selectPlans = part('plans');
 export const selectEnrollments = part('enrollments');
 export const selectSessions = part('sessions');
 export const selectLiveWorkout = part('liveWorkout');
-export const selectSoundSettings = part('soundSettings');
 
 export const selectRound = createSelector([selectEnrollments, selectPlans], (enrollments, plans) =>
   activeRound({ enrollments, plans }),

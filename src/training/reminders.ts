@@ -4,11 +4,11 @@ import { sum } from './numbers';
 /** iOS keeps 64 pending notifications. The others are left for the rest alert. */
 export const MAX_WEEKLY_ALERTS = 60;
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** In order and once each, whatever a backup held. */
 export const daysOf = ({ weekdays }: Pick<Reminder, 'weekdays'>): number[] =>
-  WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
+  ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
 
 export function alertsOf(reminder: ReminderDraft): WeeklyAlert[] {
   const { id, hour, minute, enabled } = reminder;

@@ -4,7 +4,7 @@ import { limits } from './limits';
 import { enrollmentSchema, movementSchema, planDaySchema } from './plan';
 import { weightKgSchema } from './profile';
 
-export const setLogSchema = z.object({
+const setLogSchema = z.object({
   index: wholeNumber({ min: 0, max: limits.setsPerDay.max }),
   targetReps: wholeNumber(limits.targetReps),
   actualReps: wholeNumber(limits.loggedReps),

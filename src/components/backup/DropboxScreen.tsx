@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useDropbox } from '@/hooks/useDropbox';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { isDropboxSetUp } from '@/store/backup/dropbox';
@@ -35,7 +35,7 @@ function DropboxPage(): ReactElement {
 
   return (
     <Page footer={progress}>
-      <Masthead eyebrow="Backup" title="Dropbox" onBack={goBack} />
+      <Masthead eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
       {connected ? (
         <Card>
           <View>
@@ -67,7 +67,7 @@ export function DropboxScreen(): ReactElement {
   if (useAppDispatch()(isDropboxSetUp())) return <DropboxPage />;
   return (
     <Page>
-      <Masthead eyebrow="Backup" title="Dropbox" onBack={goBack} />
+      <Masthead eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
       <UseFileInstead reason="Dropbox is not set up in this build." />
     </Page>
   );

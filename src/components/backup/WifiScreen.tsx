@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useAppDispatch } from '@/hooks/useStore';
 import { useWifiBackup } from '@/hooks/useWifiBackup';
 import { canShareOverWifi } from '@/store/backup/wifi';
@@ -71,7 +71,7 @@ export function WifiScreen(): ReactElement {
   const canShare = useAppDispatch()(canShareOverWifi());
   return (
     <Page>
-      <Masthead eyebrow="Backup" title="Wi-Fi backup" onBack={goBack} />
+      <Masthead eyebrow="Backup" title="Wi-Fi backup" onBack={leaveScreen} />
       {canShare ? (
         <Sharing />
       ) : (

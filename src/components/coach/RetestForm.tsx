@@ -1,6 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useState, type ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { maxTested } from '@/store/coach/rules';
@@ -48,7 +48,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
         eyebrow="Retest"
         title="Test your max"
         subtitle="One set, as many as you can."
-        onBack={goBack}
+        onBack={leaveScreen}
       />
       <MaxTestFields
         text={text}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { levels } from '@/data/levels';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { newMaxSettled } from '@/store/coach/rules';
@@ -35,7 +35,7 @@ export function RetestOutcome({ before, corrects, estimated }: SavedTest): React
   const settle = (choice: Level | null): void => {
     dispatch(newMaxSettled({ level: choice, now: Date.now() }));
     if (choice) showToast({ message: 'Your plan is updated.' });
-    goBack();
+    leaveScreen();
   };
 
   const footer = plan ? (
@@ -44,14 +44,14 @@ export function RetestOutcome({ before, corrects, estimated }: SavedTest): React
       <Button label="Keep my targets" kind="quiet" onPress={() => settle(null)} />
     </>
   ) : (
-    <Button label="Done" kind="secondary" onPress={goBack} />
+    <Button label="Done" kind="secondary" onPress={leaveScreen} />
   );
   return (
     <Page dense footer={footer}>
       <Masthead
         eyebrow="Result saved"
         title={corrects ? `Your max is ${reps}` : gainText(reps, before)}
-        onBack={goBack}
+        onBack={leaveScreen}
       />
       {before === 0 && reps > 0 && !corrects && !estimated && <FirstPullUpCheer />}
       {round && plan && day && (

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { parseCount } from '@/training/typedInput';
 import type { Range } from '@/types/limits';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 
 interface Props {
   label: string;
@@ -28,7 +28,7 @@ export function CountField({
   const isUnfinished = isFocused && text.length < String(range.min).length;
   const error = isUnfinished ? undefined : parseCount(text, range).error;
   return (
-    <Field
+    <LabelledInput
       label={label}
       aria-label={spokenLabel}
       inputMode="numeric"

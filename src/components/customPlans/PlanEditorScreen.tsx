@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCanCreatePlans, selectOwnPlans } from '@/store/customPlans/selectors';
 import { selectProfile } from '@/store/selectors';
@@ -31,7 +31,7 @@ function Editor({ id }: { id: string | undefined }): ReactElement {
   const { title, icon, message } = refusals[id === undefined ? 'locked' : 'missing'];
   return (
     <Page>
-      <Masthead eyebrow="Your own plan" title={title} onBack={goBack} />
+      <Masthead eyebrow="Your own plan" title={title} onBack={leaveScreen} />
       <EmptyState icon={icon} message={message}>
         {hasProfile && <Button label="See the plans" onPress={() => router.dismissTo('/plans')} />}
       </EmptyState>

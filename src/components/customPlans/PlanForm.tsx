@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { usePlanForm } from '@/hooks/usePlanForm';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCanCreatePlans } from '@/store/customPlans/selectors';
@@ -9,7 +9,7 @@ import { limits } from '@/types/limits';
 import type { Plan } from '@/types/plan';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 import { Masthead } from '../ui/Masthead';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
@@ -35,9 +35,9 @@ export function PlanForm({ stored }: { stored: Plan | undefined }): ReactElement
         </>
       }
     >
-      <Masthead eyebrow="Your own plan" title={stored ? 'Edit plan' : 'New plan'} onBack={goBack} />
+      <Masthead eyebrow="Your own plan" title={stored ? 'Edit plan' : 'New plan'} onBack={leaveScreen} />
       <Card>
-        <Field
+        <LabelledInput
           label="Plan name"
           value={draft.name}
           error={form.nameError}

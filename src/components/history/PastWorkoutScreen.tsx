@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { discardSession } from '@/store/history/discardSession';
@@ -79,7 +79,7 @@ export function PastWorkoutScreen(): ReactElement {
   if (session) return <PastWorkout key={session.id} session={session} onDelete={remove} />;
   return (
     <Page>
-      <Masthead eyebrow="Logbook" title="No such workout" onBack={goBack} />
+      <Masthead eyebrow="Logbook" title="No such workout" onBack={leaveScreen} />
       <EmptyState icon="search" message="This workout is not in your history. It may have been deleted.">
         <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
       </EmptyState>

@@ -9,7 +9,7 @@ import { limits } from '@/types/limits';
 import type { Session } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -52,7 +52,7 @@ export function RepsEditor({ session, masthead, onClose }: Props): ReactElement 
       <Section label="Edit reps">
         <Card>
           {session.sets.map(({ targetReps, movement }, index) => (
-            <Field
+            <LabelledInput
               key={index}
               label={`Set ${index + 1}${movement ? ` · ${movements[movement].name}` : ''}`}
               suffix={`of ${targetReps}`}

@@ -12,21 +12,27 @@ import { TickLabel } from '../ui/Section';
 import { StatTiles } from '../ui/StatTiles';
 import { Text } from '../ui/Text';
 
-export const LifetimeFigures = memo(function LifetimeFigures({ today }: { today: string }): ReactElement {
+export const LifetimeFigures = memo(function LifetimeFigures({
+  today,
+}: {
+  today: string;
+}): ReactElement | null {
   const isWhole = useWholeHistory();
   const sessions = useAppSelector(selectSessions);
   const lifetime = useAppSelector(selectLifetime);
+  // Home is usable without these, so they wait for the history rather than delay its first paint.
+  if (!isWhole) return null;
+
   const streak = weekStreak(sessions, today);
   const days = recentDays(sessions, today, 14);
-  const figure = (value: number): string => (isWhole ? groupDigits(value) : '–');
 
   return (
     <>
       <StatTiles
         stats={[
-          { label: 'Streak', value: figure(streak), note: streak === 1 ? 'week' : 'weeks' },
-          { label: 'Total reps', value: figure(lifetime.reps), note: 'all time' },
-          { label: 'Best set', value: figure(lifetime.bestSet), note: 'in a row' },
+          { label: 'Streak', value: groupDigits(streak), note: streak === 1 ? 'week' : 'weeks' },
+          { label: 'Total reps', value: groupDigits(lifetime.reps), note: 'all time' },
+          { label: 'Best set', value: groupDigits(lifetime.bestSet), note: 'in a row' },
         ]}
       />
       <Card>

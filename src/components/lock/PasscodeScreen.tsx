@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { checkPasscode } from '@/store/lock/attempts';
@@ -23,7 +23,7 @@ const prompts = {
   repeat: 'Enter it once more',
 };
 
-type Step = { name: 'current' | 'choose' } | { name: 'repeat'; chosen: string };
+type PasscodeStage = { name: 'current' | 'choose' } | { name: 'repeat'; chosen: string };
 
 export function PasscodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -31,7 +31,7 @@ export function PasscodeScreen(): ReactElement {
   const hasPasscode = useAppSelector(selectHasPasscode);
   const isLocked = useAppSelector(selectIsLocked);
   const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : turn === 'off' ? 'off' : 'change');
-  const [step, setStep] = useState<Step>({ name: hasPasscode ? 'current' : 'choose' });
+  const [step, setStep] = useState<PasscodeStage>({ name: hasPasscode ? 'current' : 'choose' });
 
   // On a small phone a toast would lie over the keypad.
   useEffect(() => showToast(null), []);
@@ -39,7 +39,7 @@ export function PasscodeScreen(): ReactElement {
   async function finish(change: Promise<void>): Promise<undefined> {
     await change;
     showToast({ message: goals[goal].done });
-    goBack();
+    leaveScreen();
   }
 
   async function enter(code: string): Promise<string | undefined> {
@@ -57,7 +57,7 @@ export function PasscodeScreen(): ReactElement {
 
   return (
     <Page dense>
-      <Masthead eyebrow="Settings" title={goals[goal].title} onBack={goBack} />
+      <Masthead eyebrow="Settings" title={goals[goal].title} onBack={leaveScreen} />
       {/* Beneath the lock it would take the digits typed to unlock. */}
       {!isLocked && <PasscodeEntry prompt={prompts[step.name]} onEntered={enter} />}
       {goal !== 'off' && (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectTracks } from '@/store/music/selectors';
 import { trackMoved } from '@/store/music/slice';
@@ -73,7 +73,7 @@ export function TrackOrderScreen(): ReactElement {
               eyebrow="Music"
               title="Reorder"
               subtitle="Drag a track by its handle, or use its menu."
-              onBack={goBack}
+              onBack={leaveScreen}
             />
             {tracks.length === 0 && <EmptyState icon="music" message="There are no tracks to reorder yet." />}
             <Sortable.Grid

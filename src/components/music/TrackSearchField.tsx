@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 
-export function TrackSearchField(props: Omit<ComponentProps<typeof Field>, 'label'>): ReactElement {
+export function TrackSearchField(props: Omit<ComponentProps<typeof LabelledInput>, 'label'>): ReactElement {
   return (
-    <Field
+    <LabelledInput
       hideLabel
       label="Search tracks"
       placeholder="Search by title or artist"

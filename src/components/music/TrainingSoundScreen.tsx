@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { Card } from '../ui/Card';
 import { Masthead } from '../ui/Masthead';
 import { Page } from '../ui/Page';
@@ -10,7 +10,7 @@ import { SoundSwitch, SoundSwitches } from './SoundSwitches';
 export function TrainingSoundScreen(): ReactElement {
   return (
     <Page>
-      <Masthead eyebrow="Music" title="During a workout" onBack={goBack} />
+      <Masthead eyebrow="Music" title="During a workout" onBack={leaveScreen} />
       <Section label="Max-effort track">
         <MaxEffortCard />
       </Section>

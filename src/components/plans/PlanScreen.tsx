@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
@@ -40,7 +40,7 @@ export function PlanScreen(): ReactElement {
   if (!plan) {
     return (
       <Page>
-        <Masthead eyebrow="Plans" title="No such plan" onBack={goBack} />
+        <Masthead eyebrow="Plans" title="No such plan" onBack={leaveScreen} />
         <EmptyState icon="list" message="This plan is not on this device.">
           <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
         </EmptyState>
@@ -56,7 +56,7 @@ export function PlanScreen(): ReactElement {
       <Masthead
         eyebrow={active ? 'Active plan' : builtIn ? 'Built-in plan' : 'Your own plan'}
         title={plan.name}
-        onBack={goBack}
+        onBack={leaveScreen}
         actions={
           !builtIn && (
             <Button

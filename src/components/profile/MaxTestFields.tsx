@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card, Hairline } from '../ui/Card';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 import { Icon, type IconName } from '../ui/Icon';
 import { SwitchRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
@@ -40,7 +40,7 @@ export function MaxTestFields({
         </View>
       ))}
       <Card>
-        <Field
+        <LabelledInput
           label="Max reps"
           inputMode="numeric"
           maxLength={6}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Units } from '@/types/profile';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 import { Segments } from '../ui/Segments';
 
 const unitOptions = [
@@ -28,7 +28,7 @@ export function WeightFields({
 }: Props): ReactElement {
   return (
     <View className="gap-3">
-      <Field
+      <LabelledInput
         label="Body weight"
         inputMode="decimal"
         maxLength={12}

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { WEEKDAYS } from '@/training/reminders';
+import { ISO_WEEKDAYS } from '@/training/reminders';
 import { shortWeekdayName, weekdayName } from '@/training/reminderWording';
 import { Text } from '../ui/Text';
 
 /** Where one line is too narrow, the week breaks after Thursday rather than stranding Sunday. */
-const HALVES = [WEEKDAYS.slice(0, 4), WEEKDAYS.slice(4)];
+const HALVES = [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)];
 
 interface Props {
   weekdays: number[];
@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function DayToggles({ weekdays, onChange }: Props): ReactElement {
-  function toggle(weekday: number): ReactElement {
+  function dayToggle(weekday: number): ReactElement {
     const isChosen = weekdays.includes(weekday);
     return (
       <Pressable
@@ -36,7 +36,7 @@ export function DayToggles({ weekdays, onChange }: Props): ReactElement {
     <View role="group" aria-label="Days" className="flex-row flex-wrap gap-1">
       {HALVES.map((half) => (
         <View key={half[0]} className="flex-row gap-1" style={{ flexGrow: half.length }}>
-          {half.map(toggle)}
+          {half.map(dayToggle)}
         </View>
       ))}
     </View>

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useReminderActions } from '@/hooks/useReminderActions';
 import { useAppSelector } from '@/hooks/useStore';
@@ -33,7 +33,7 @@ export function ReminderEditor(): ReactElement {
     if (!time) return;
     const problem = save({ ...start, ...time, weekdays });
     if (problem) setDaysError(problem);
-    else leave(goBack);
+    else leave(leaveScreen);
   }
 
   function chooseDays(chosen: number[]): void {
@@ -43,7 +43,7 @@ export function ReminderEditor(): ReactElement {
 
   return (
     <Page footer={<Button label="Save reminder" onPress={submit} />}>
-      <Masthead eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={goBack} />
+      <Masthead eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={leaveScreen} />
       <Section label="Time">
         <TimeChooser time={time ?? start} onChange={setTime} />
         {!time && (

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { alertsOf, MAX_WEEKLY_ALERTS, ringing, roomLeft } from '@/training/reminders';
 import { Button } from '../ui/Button';
@@ -28,7 +28,7 @@ export function RemindersScreen(): ReactElement {
         />
       }
     >
-      <Masthead eyebrow="Settings" title="Reminders" onBack={goBack} />
+      <Masthead eyebrow="Settings" title="Reminders" onBack={leaveScreen} />
       <DeliveryNotice />
       {isFull && (
         <Notice

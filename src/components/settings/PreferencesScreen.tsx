@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectProfile } from '@/store/selectors';
 import { BackupSection } from '../backup/BackupSection';
@@ -20,7 +20,7 @@ export function PreferencesScreen(): ReactElement {
   const onCount = useAppSelector(({ data }) => data.reminders.filter(({ enabled }) => enabled).length);
   return (
     <Page>
-      <Masthead eyebrow="Pull-Up Coach" title="Settings" onBack={goBack} />
+      <Masthead eyebrow="Pull-Up Coach" title="Settings" onBack={leaveScreen} />
       {profile && <WeightSection profile={profile} />}
       <Section label="Training">
         <Card>

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RepCount } from '@/hooks/useRepCount';
 import { IconButton } from '../ui/Button';
-import { Field } from '../ui/Field';
+import { LabelledInput } from '../ui/LabelledInput';
 
 export function RepStepper({
   count,
@@ -39,7 +39,7 @@ export function RepField({
   onSubmit: () => void;
 }): ReactElement {
   return (
-    <Field
+    <LabelledInput
       hideLabel
       centred
       label={label}

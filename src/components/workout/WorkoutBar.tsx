@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { goBack } from '@/hooks/navigation';
+import { leaveScreen } from '@/hooks/navigation';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { caloriesFor, repsIn } from '@/training/scoring';
 import { countOf, dayTitle, kcalText } from '@/training/wording';
@@ -13,7 +13,7 @@ export function WorkoutBar({ workout }: { workout: LiveWorkout }): ReactElement 
   const reps = repsIn(workout.sets);
   return (
     <View className="-mx-2 -mt-2 flex-row items-center gap-1">
-      <IconButton icon="chevron-down" label="Back" onPress={goBack} />
+      <IconButton icon="chevron-down" label="Back" onPress={leaveScreen} />
       <View className="flex-1">
         <Text role="heading" aria-level={1} variant="eyebrow" tone="quiet">
           {dayTitle(workout.day)}

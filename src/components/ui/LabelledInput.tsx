@@ -12,7 +12,7 @@ interface Props extends TextInputProps {
   centred?: boolean;
 }
 
-export function Field({
+export function LabelledInput({
   label,
   error,
   suffix,
