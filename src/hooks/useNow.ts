@@ -7,7 +7,9 @@ export function useNow(intervalMs: number, isShown = true): number {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     if (!isVisible) return undefined;
-    const read = (): void => setNow(Date.now());
+    // A moment's difference, as just after mounting, is not worth another render.
+    const read = (): void =>
+      setNow((last) => (Math.abs(Date.now() - last) < intervalMs / 20 ? last : Date.now()));
     read();
     const timer = setInterval(read, intervalMs);
     return () => clearInterval(timer);
