@@ -54,22 +54,32 @@ test('after one visit it can be installed, asks to keep its data, and works with
   expect(failed).toEqual([]);
 });
 
-test('a new version is offered, and is taken at the next visit at the latest', async ({ page, site }) => {
+test('a new version is offered while the app is open, and taken at the next visit otherwise', async ({
+  page,
+  site,
+}) => {
+  /** Publishes a version, and has the browser download it. */
   async function release(name) {
     appendFileSync(`${site.folder}/index.html`, `<p hidden id="${name}"></p>`);
     await writeServiceWorker(site.folder);
-    await page.reload();
-    await expect(text(page, 'A new version is ready.')).toBeVisible({ timeout: 30_000 });
-    await expect(page.locator(`#${name}`)).not.toBeAttached();
+    const isWaiting = async () => {
+      const registration = await navigator.serviceWorker.ready;
+      await registration.update();
+      return registration.waiting !== null;
+    };
+    await expect.poll(() => page.evaluate(isWaiting), { timeout: 60_000 }).toBe(true);
   }
   await install(page);
   await release('second');
+  await expect(text(page, 'A new version is ready.')).toBeVisible();
+  await expect(page.locator('#second')).not.toBeAttached();
   await press(page, 'Reload');
   await expect(page.locator('#second')).toBeAttached();
   await expect(button(page, 'Start')).toBeVisible();
 
+  await page.goto('/icon-192.png');
   await release('third');
-  await page.reload();
+  await page.goto('/', { waitUntil: 'commit' });
   await expect(page.locator('#third')).toBeAttached();
   await expect(text(page, 'Week 1 · Day 1')).toBeVisible();
 });
