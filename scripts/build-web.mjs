@@ -2,10 +2,12 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { expoExport } from './expo-export.mjs';
 import './public-files.mjs';
 import { writeServiceWorker } from './service-worker.mjs';
+import { splitEntry } from './split-entry.mjs';
 
 const rewrite = (path, change) => writeFileSync(path, change(readFileSync(path, 'utf8')));
 
 expoExport('--platform web');
+splitEntry('dist');
 
 // This hint has Chromium compile the app off the main thread as it downloads, not piece by piece as it runs.
 for (const script of globSync('dist/_expo/**/*.js'))
