@@ -4,7 +4,7 @@ import type { Enrollment } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { clamp } from './numbers';
 import { indexOfDay, samePosition } from './planDay';
-import { replaceById, sortByStart, withoutId } from './records';
+import { insertByStart, replaceById, withoutId } from './records';
 import { activeRound, completed, movedTo, turnsOf, type Round } from './rounds';
 import { scored } from './scoring';
 
@@ -31,11 +31,11 @@ export function fileSession(book: Logbook, session: Session): LogbookChange {
 
   const round = activeRound(book);
   if (round?.enrollment.id !== session.enrollmentId || !samePosition(round.day, session)) {
-    return { sessions: sortByStart([...book.sessions, { ...session, turn: 0 }]) };
+    return { sessions: insertByStart(book.sessions, { ...session, turn: 0 }) };
   }
   const turn = round.enrollment.turns + 1;
   return {
-    sessions: sortByStart([...book.sessions, { ...session, turn }]),
+    sessions: insertByStart(book.sessions, { ...session, turn }),
     enrollments: replaceById(book.enrollments, { ...enrollmentAfter(round, session), turns: turn }),
     reopenPoint: null,
   };
@@ -82,7 +82,7 @@ export function undoRemoval(book: Logbook, { session, before, after }: Removal):
   if (book.sessions.some(({ id }) => id === session.id)) return {};
   const isUntouched = before && after && book.enrollments.includes(after);
   return {
-    sessions: sortByStart([...book.sessions, session]),
+    sessions: insertByStart(book.sessions, session),
     deletedSessionIds: book.deletedSessionIds.filter((id) => id !== session.id),
     ...(isUntouched && { enrollments: replaceById(book.enrollments, before) }),
   };

@@ -17,3 +17,12 @@ export function sortByTime<T extends { id: string }>(
 
 export const sortByStart = <T extends { id: string; startedAt: string }>(records: readonly T[]): T[] =>
   sortByTime(records, (record) => record.startedAt);
+
+/** Puts a record in its place in a list sorted by start. It looks from the end, where new ones belong. */
+export function insertByStart<T extends { id: string; startedAt: string }>(
+  records: readonly T[],
+  added: T,
+): T[] {
+  const place = records.findLastIndex((record) => sortByStart([added, record])[0] === record) + 1;
+  return [...records.slice(0, place), added, ...records.slice(place)];
+}

@@ -20,14 +20,15 @@ export function newBestIn(
   sessions: readonly Session[],
   tests: readonly MaxTest[],
 ): number | null {
-  const isEarlier = (instant: string): boolean => Date.parse(instant) <= Date.parse(session.startedAt);
-  const before = bestSet(
-    sessions.filter((other) => other.id !== session.id && isEarlier(other.startedAt)),
-    // An estimate is no record, but a set below it is no news either.
-    tests.filter((test) => isEarlier(test.takenAt)).map((test) => ({ ...test, estimated: false })),
-  );
   const best = bestStrictSet(session.sets);
-  return best > before ? best : null;
+  const isEarlier = (instant: string): boolean => Date.parse(instant) <= Date.parse(session.startedAt);
+  const wasMatched =
+    // An estimate is no record, but a set below it is no news either.
+    tests.some((test) => test.reps >= best && isEarlier(test.takenAt)) ||
+    sessions.some(
+      (other) => other.id !== session.id && bestStrictSet(other.sets) >= best && isEarlier(other.startedAt),
+    );
+  return best > 0 && !wasMatched ? best : null;
 }
 
 /** Consecutive Monday-to-Sunday weeks with a workout. This week cannot break the run until it ends. */
