@@ -1,6 +1,7 @@
 import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { palette, type Palette } from './src/data/palette';
+import { COLUMN_WIDTH } from './src/data/sizes';
 
 const variables = (colors: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(colors).map(([role, value]) => [`--${role}`, value]));
@@ -44,7 +45,7 @@ export default {
         label: 'HankenGroteskBold',
         figure: 'JetBrainsMono',
       },
-      maxWidth: { column: '560px', dialog: '420px' },
+      maxWidth: { column: `${COLUMN_WIDTH}px`, dialog: '420px' },
     },
   },
   plugins: [

@@ -3,11 +3,14 @@ import type { Page } from '@playwright/test';
 import { backupText, bytesOf, portable, threeWorkouts } from '@test/backups';
 import { longHistory } from '@test/logbooks';
 import { reminder } from '@test/reminders';
-import { expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { chooseFiles, expect, expectAccessible, openApp, press, test, text } from './support/app';
 
 async function choose(page: Page, content: string) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Restore from file')]);
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: bytesOf(content) });
+  await chooseFiles(page, 'Restore from file', {
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: bytesOf(content),
+  });
 }
 
 async function save(page: Page) {

@@ -8,7 +8,7 @@ import { removeSession } from '@/training/progression';
 import { bytesOf, threeWorkouts } from '@test/backups';
 import { createServer, tcp } from '@test/fakes/react-native-tcp-socket';
 import { apply, NOW } from '@test/logbooks';
-import { expect, expectAccessible, press, test as base } from './support/app';
+import { chooseFiles, expect, expectAccessible, press, test as base } from './support/app';
 
 const original = {
   ...threeWorkouts(),
@@ -40,8 +40,7 @@ const test = base.extend<{ phone: any }>({
 });
 
 async function upload(page: Page, buffer: Buffer) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Upload a backup')]);
-  await chooser.setFiles({ name: 'backup.json', mimeType: 'application/json', buffer });
+  await chooseFiles(page, 'Upload a backup', { name: 'backup.json', mimeType: 'application/json', buffer });
 }
 
 test('download the backup, delete a workout, upload the file: all three are back', async ({

@@ -44,6 +44,12 @@ export const press = (page: Page, name: string | RegExp) => button(page, name).c
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
 
+/** Presses a button that opens the file picker, and picks `files`. */
+export async function chooseFiles(page: Page, name: string, files) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, name)]);
+  await chooser.setFiles(files);
+}
+
 /** Screens lower in the stack stay in the page, hidden. */
 export const text = (page: Page, content: string | RegExp) =>
   page.getByText(content, { exact: true }).filter({ visible: true });

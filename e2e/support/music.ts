@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { wav } from '@test/tunes';
-import { button, expect, openApp, press } from './app';
+import { button, chooseFiles, expect, openApp } from './app';
 
 export const file = (name: string, buffer: Buffer) => ({
   name,
@@ -13,8 +13,7 @@ export const song = (title: string, seconds = 120) =>
   file(`${title}.wav`, wav({ title, artist: 'The Bars', seconds }));
 
 export async function addTracks(page: Page, files) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, 'Add tracks')]);
-  await chooser.setFiles(files);
+  await chooseFiles(page, 'Add tracks', files);
   await expect(button(page, 'Close report')).toBeVisible();
 }
 

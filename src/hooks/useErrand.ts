@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 import { causeOf } from '@/training/wording';
+import { showToast } from './overlays';
 
 export interface Errand {
   /** The label of the work under way. */
@@ -24,6 +25,8 @@ export function useErrand(): Errand {
       )
       .then((failure) => {
         isBusy.current = false;
+        // News of an earlier success would cover the failure, and contradict it.
+        if (failure) showToast(null);
         setStatus({ busyWith: null, failure });
       });
   }, []);

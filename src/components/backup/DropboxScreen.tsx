@@ -39,7 +39,9 @@ function DropboxPage(): ReactElement {
       {connected ? (
         <Card>
           <View>
-            <Text variant="label">{accountLabel}</Text>
+            <Text variant="label" numberOfLines={1} ellipsizeMode="middle">
+              {accountLabel}
+            </Text>
             <Text variant="small" tone="quiet">
               {lastBackupAt ? `Last backup: ${momentText(lastBackupAt)}` : 'No backup from this device yet'}
             </Text>

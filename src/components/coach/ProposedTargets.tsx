@@ -6,7 +6,6 @@ import { targetsText, timingText } from '@/training/fitting/planWording';
 import { indexOfDay, isSameWork } from '@/training/planDay';
 import type { PlanDay } from '@/types/plan';
 import { WeekList } from '../plans/WeekList';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
@@ -47,9 +46,8 @@ export function ProposedTargets({
         </Pressable>
       </View>
       {showsAll && (
-        <Dialog title="The days ahead" onClose={close}>
+        <Dialog title="The days ahead" onClose={close} hasCloseButton>
           <WeekList days={unmarked(plan.days.slice(indexOfDay(plan, day)))} builtIn={plan.builtIn} />
-          <Button label="Close" kind="secondary" onPress={close} />
         </Dialog>
       )}
     </View>

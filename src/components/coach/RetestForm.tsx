@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInputInstance } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -27,6 +28,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
   const dispatch = useAppDispatch();
   const book = useAppSelector(selectCoachBook);
   const before = useAppSelector(selectLatestMax);
+  const input = useRef<TextInputInstance>(null);
   const [id] = useState(() => nanoid());
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();
@@ -36,7 +38,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
   const save = (): void => {
     const { value: reps, error: fault } = parseCount(text, limits.testReps);
     setError(fault);
-    if (reps === undefined) return;
+    if (reps === undefined) return input.current?.focus();
     dispatch(maxTested({ id, reps, estimated, corrects, now: Date.now() }));
     onSaved({ before, corrects, estimated });
   };
@@ -51,6 +53,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
         onBack={leaveScreen}
       />
       <MaxTestFields
+        inputRef={input}
         text={text}
         estimated={estimated}
         error={error}

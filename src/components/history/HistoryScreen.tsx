@@ -9,7 +9,7 @@ import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Masthead } from '../ui/Masthead';
-import { Page } from '../ui/Page';
+import { column, Page } from '../ui/Page';
 import { TickLabel } from '../ui/Section';
 import { MayLoadPlots } from './ChartFrame';
 import { LogEntry } from './LogEntry';
@@ -36,6 +36,7 @@ export function HistoryScreen(): ReactElement {
     <Page inTabs scrolls={false}>
       <FlashList
         data={newestFirst}
+        contentContainerStyle={column}
         onLoad={() => setListDrawn(true)}
         keyExtractor={({ id }) => id}
         // It would hold the list still, and push the charts away, when a workout is added at the top.

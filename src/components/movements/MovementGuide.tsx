@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { movementGuides } from '@/data/movementGuides';
 import { movements } from '@/data/movements';
 import type { Movement } from '@/types/plan';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 import { PoseDrawing } from './PoseDrawing';
@@ -18,7 +17,7 @@ export function MovementGuide({
 }): ReactElement {
   const { purpose, frames, cues } = movementGuides[movement];
   return (
-    <Dialog title={movements[movement].name} onClose={onClose}>
+    <Dialog title={movements[movement].name} onClose={onClose} hasCloseButton>
       <View
         accessible
         role="img"
@@ -45,7 +44,6 @@ export function MovementGuide({
           </View>
         ))}
       </View>
-      <Button label="Close" kind="secondary" onPress={onClose} />
     </Dialog>
   );
 }

@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Masthead } from '../ui/Masthead';
-import { Page } from '../ui/Page';
+import { column, Page } from '../ui/Page';
 import { LinkRow } from '../ui/Rows';
 import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -120,6 +120,7 @@ export function MusicScreen(): ReactElement {
       <FlashList
         ref={list}
         data={found}
+        contentContainerStyle={column}
         renderItem={renderTrack}
         keyExtractor={idOf}
         ListHeaderComponent={header}
@@ -132,7 +133,7 @@ export function MusicScreen(): ReactElement {
         }
       />
       {isScrolledAway && (
-        <View className="px-4 py-2">
+        <View className="w-full max-w-column self-center px-4 py-2">
           <MiniPlayer placement="workout" />
         </View>
       )}

@@ -13,7 +13,7 @@ import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { Masthead } from '../ui/Masthead';
-import { Page } from '../ui/Page';
+import { column, Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { TrackName } from './TrackName';
 import { TrackMenuButton } from './TrackRow';
@@ -67,7 +67,7 @@ export function TrackOrderScreen(): ReactElement {
   return (
     <Page scrolls={false} footer={pager}>
       <GestureHandlerRootView>
-        <Animated.ScrollView key={first} ref={scroller}>
+        <Animated.ScrollView key={first} ref={scroller} contentContainerStyle={column}>
           <View className="gap-4 p-4">
             <Masthead
               eyebrow="Music"

@@ -1,7 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { View, type TextInputInstance } from 'react-native';
 import { GOAL_REPS } from '@/data/levels';
 import { onHardwareBack } from '@/hooks/hardwareBack';
 import { useAppDispatch } from '@/hooks/useStore';
@@ -25,6 +25,7 @@ const titles = ['Pull-Up Coach', 'Your max test', 'Your plan'];
 
 export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
+  const input = useRef<TextInputInstance>(null);
   const [step, setStep] = useState(0);
   const [refusedStep, setRefusedStep] = useState<number | null>(null);
   const [weightText, setWeightText] = useState('');
@@ -42,8 +43,11 @@ export function OnboardingScreen(): ReactElement {
   useFocusEffect(useCallback(() => (step > 0 ? onHardwareBack(() => setStep(step - 1)) : undefined), [step]));
 
   function advance(): void {
-    if (problem) setRefusedStep(step);
-    else if (step < titles.length - 1) setStep(step + 1);
+    if (problem) {
+      setRefusedStep(step);
+      // On a small screen the field may be out of sight.
+      input.current?.focus();
+    } else if (step < titles.length - 1) setStep(step + 1);
     else if (weight.value !== undefined && reps.value !== undefined) {
       dispatch(
         onboarded({
@@ -86,6 +90,7 @@ export function OnboardingScreen(): ReactElement {
           </Text>
           <Card>
             <WeightFields
+              inputRef={input}
               text={weightText}
               units={units}
               error={error}
@@ -102,6 +107,7 @@ export function OnboardingScreen(): ReactElement {
       )}
       {step === 1 && (
         <MaxTestFields
+          inputRef={input}
           text={repsText}
           estimated={estimated}
           error={error}

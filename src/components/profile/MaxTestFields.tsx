@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInputInstance } from 'react-native';
 import { Card, Hairline } from '../ui/Card';
 import { LabelledInput } from '../ui/LabelledInput';
 import { Icon, type IconName } from '../ui/Icon';
@@ -13,6 +13,7 @@ const advice: [IconName, string][] = [
 ];
 
 interface Props {
+  inputRef: Ref<TextInputInstance>;
   text: string;
   estimated: boolean;
   error: string | undefined;
@@ -22,6 +23,7 @@ interface Props {
 }
 
 export function MaxTestFields({
+  inputRef,
   text,
   estimated,
   error,
@@ -41,6 +43,7 @@ export function MaxTestFields({
       ))}
       <Card>
         <LabelledInput
+          ref={inputRef}
           label="Max reps"
           inputMode="numeric"
           maxLength={6}

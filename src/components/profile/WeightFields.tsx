@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { View, type TextInputInstance } from 'react-native';
 import type { Units } from '@/types/profile';
 import { LabelledInput } from '../ui/LabelledInput';
 import { Segments } from '../ui/Segments';
@@ -10,6 +10,7 @@ const unitOptions = [
 ] as const;
 
 interface Props {
+  inputRef?: Ref<TextInputInstance>;
   text: string;
   units: Units;
   error: string | undefined;
@@ -19,6 +20,7 @@ interface Props {
 }
 
 export function WeightFields({
+  inputRef,
   text,
   units,
   error,
@@ -29,6 +31,7 @@ export function WeightFields({
   return (
     <View className="gap-3">
       <LabelledInput
+        ref={inputRef}
         label="Body weight"
         inputMode="decimal"
         maxLength={12}

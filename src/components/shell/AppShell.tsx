@@ -50,8 +50,9 @@ function Screens(): ReactElement | null {
     return <FailureScreen cause={loadError} onRetry={() => void dispatch(loadHistory())} />;
   return (
     <LockGate>
-      <StorageBanner />
-      <ScreenStack />
+      <StorageBanner>
+        <ScreenStack />
+      </StorageBanner>
       <ToastHost />
       <QuestionHost />
     </LockGate>

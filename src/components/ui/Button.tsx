@@ -42,7 +42,7 @@ export function Button(props: Common & { icon?: IconName; spokenLabel?: string }
       aria-label={spokenLabel ?? label}
       disabled={disabled}
       onPress={onPress}
-      className={`flex-row items-center justify-center gap-2 rounded-button border px-4 py-2 ${size === 'large' ? 'min-h-16' : 'min-h-12'} ${box} ${pressState(disabled)} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-button border px-4 py-2 ${size === 'large' ? 'min-h-16' : 'min-h-12'} ${box} ${pressState(disabled)} ${className}`}
     >
       {icon && <Icon name={icon} tone={tone} size={18} />}
       <Text variant={size === 'large' ? 'largeControl' : 'label'} tone={tone} className="shrink text-center">

@@ -2,16 +2,19 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsLocked } from '@/store/lock/selectors';
+import { IconButton } from './Button';
 import { Text } from './Text';
 
 interface Props {
   title: string;
   onClose: () => void;
+  /** For one that is only read. The button is beside the title, so that it needs no scrolling to reach. */
+  hasCloseButton?: boolean;
   children: ReactNode;
 }
 
 /** Open for as long as it is mounted. For a plain question, call `ask` instead. */
-export function Dialog({ title, onClose, children }: Props): ReactElement | null {
+export function Dialog({ title, onClose, hasCloseButton, children }: Props): ReactElement | null {
   // A modal is drawn above everything, the lock included.
   if (useAppSelector(selectIsLocked)) return null;
   return (
@@ -29,7 +32,12 @@ export function Dialog({ title, onClose, children }: Props): ReactElement | null
           contentContainerClassName="grow justify-center px-4 py-12"
         >
           <View className="w-full max-w-dialog gap-4 self-center rounded-dialog border border-hairline bg-card p-5">
-            <Text variant="heading">{title}</Text>
+            <View className="flex-row items-start gap-2">
+              <Text variant="heading" className="flex-1">
+                {title}
+              </Text>
+              {hasCloseButton && <IconButton icon="x" label="Close" className="-m-2" onPress={onClose} />}
+            </View>
             {children}
           </View>
         </ScrollView>

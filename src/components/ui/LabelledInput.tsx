@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInputInstance>;
   label: string;
   error?: string;
   /** A unit, shown after the value. */

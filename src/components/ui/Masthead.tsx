@@ -11,6 +11,9 @@ interface Props {
   actions?: ReactNode;
 }
 
+/** A longer one, such as a plan's name, is set smaller. */
+const LONGEST_LARGE_TITLE = 20;
+
 export function Masthead({ eyebrow, title, subtitle, onBack, actions }: Props): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2 border-b border-hairline pb-4">
@@ -19,7 +22,9 @@ export function Masthead({ eyebrow, title, subtitle, onBack, actions }: Props): 
         <Text variant="eyebrow" tone="quiet">
           {eyebrow}
         </Text>
-        <Text variant="title">{title}</Text>
+        <Text variant={title.length > LONGEST_LARGE_TITLE ? 'heading' : 'title'} aria-level={1}>
+          {title}
+        </Text>
         {subtitle !== undefined && (
           <Text variant="small" tone="quiet">
             {subtitle}

@@ -12,6 +12,9 @@ interface Props<Value> {
   as?: 'radio' | 'tab';
 }
 
+/** More than this wrap on a small phone, so they line up in columns instead of sharing out each row. */
+const MOST_IN_A_ROW = 5;
+
 export function Segments<Value extends string | number>({
   label,
   options,
@@ -19,11 +22,12 @@ export function Segments<Value extends string | number>({
   onChange,
   as = 'radio',
 }: Props<Value>): ReactElement {
+  const width = options.length > MOST_IN_A_ROW ? 'w-1/6' : 'grow';
   return (
     <View
       role={as === 'tab' ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      className="flex-row flex-wrap gap-1 rounded-button bg-well p-1"
+      className="flex-row flex-wrap rounded-button bg-well p-1"
     >
       {options.map((option) => {
         const isChosen = option.value === value;
@@ -34,7 +38,7 @@ export function Segments<Value extends string | number>({
             {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
             onPress={() => onChange(option.value)}
             {...onSpaceKey(() => onChange(option.value))}
-            className={`min-h-11 min-w-11 grow items-center justify-center rounded-input border px-1.5 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
+            className={`min-h-11 min-w-11 ${width} items-center justify-center rounded-input border px-1.5 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
           >
             <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
               {option.label}

@@ -34,6 +34,17 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
 
   useAnnouncement(spoken);
 
+  const overview = (
+    <>
+      <SetStrip workout={workout} />
+      {next.index === 0 && (
+        <>
+          <TooSoonNotice at={workout.startedAt} />
+          <Notice message="Warm up for 90 seconds: arm circles, a relaxed hang and a few shrugs." />
+        </>
+      )}
+    </>
+  );
   const controls = isResting ? (
     <RestControls next={next} />
   ) : (
@@ -42,6 +53,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   return (
     <Page
       dense
+      step={spoken}
       footer={
         <>
           <MiniPlayer placement="workout" />
@@ -50,13 +62,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       }
     >
       <WorkoutBar workout={workout} />
-      {isTall && <SetStrip workout={workout} />}
-      {next.index === 0 && (
-        <>
-          <TooSoonNotice at={workout.startedAt} />
-          <Notice message="Warm up for 90 seconds: arm circles, a relaxed hang and a few shrugs." />
-        </>
-      )}
+      {isTall && overview}
       <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="heading">{isResting ? 'Rest' : place}</Text>
         <Text variant="label" tone="second">
@@ -79,7 +85,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       )}
       <MovementHelp workout={workout} isResting={isResting} />
       {/* A short screen gives its room to the figure first. */}
-      {!isTall && <SetStrip workout={workout} />}
+      {!isTall && overview}
     </Page>
   );
 }
