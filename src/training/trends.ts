@@ -10,7 +10,7 @@ export type Span = 'week' | 'all';
 export type Measure = 'reps' | 'kcal';
 
 /** A workout, the average of several, or a day without one, whose measures are null. */
-export interface TrendPoint extends Record<Measure, number | null> {
+interface TrendPoint extends Record<Measure, number | null> {
   axisLabel: string;
   name: string;
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentTrack } from '@/store/music/selectors';
@@ -14,7 +14,11 @@ const frames = {
   workout: 'rounded-card border border-hairline bg-card py-1 pl-2 pr-1',
 };
 
-export function MiniPlayer({ placement }: { placement: keyof typeof frames }): ReactElement | null {
+export const MiniPlayer = memo(function MiniPlayer({
+  placement,
+}: {
+  placement: keyof typeof frames;
+}): ReactElement | null {
   const track = useAppSelector(selectCurrentTrack);
   const isSolo = useAppSelector(({ music }) => music.soloId !== null);
   if (!track) return null;
@@ -53,4 +57,4 @@ export function MiniPlayer({ placement }: { placement: keyof typeof frames }): R
       <SkipButton direction={1} />
     </View>
   );
-}
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { GOAL_REPS } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
 import { isShort } from '@/training/scoring';
 import { newBestIn } from '@/training/totals';
@@ -14,7 +15,7 @@ function explanation({ sets, passed, endedEarly, isTest }: Session): string {
   if (endedEarly)
     return `You stopped after ${countOf(sets.length, 'set')}. Those reps count, and this day will be waiting.`;
   if (isTest)
-    return 'Few people reach the goal in one round. Finish the plan to build on this result, or take the test again.';
+    return `Few people reach ${GOAL_REPS} in one round. Finish the plan to build on this result, or take the test again.`;
 
   const short = sets.flatMap((set, index) =>
     isShort(set) ? { number: index + 1, by: set.targetReps - set.actualReps } : [],

@@ -11,7 +11,5 @@ export type WifiStatus =
   | { phase: 'serving'; url: string; code: string }
   | { phase: 'stopped'; reason: string };
 
-export type ReportStatus = (status: WifiStatus) => void;
-
 /** Nothing is reported after the function that it returns has been called. */
-export type ServeOnWifi = (handlers: BackupHandlers, report: ReportStatus) => () => void;
+export type ServeOnWifi = (handlers: BackupHandlers, report: (status: WifiStatus) => void) => () => void;
