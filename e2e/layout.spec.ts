@@ -1,4 +1,4 @@
-import { longHistory, newTrainee } from '@test/logbooks';
+import { longHistory, newTrainee, NOW, trained } from '@test/logbooks';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
 import { expectFits, shrinkScreenAndEnlargeText } from './support/fit';
 import { tours } from './support/tours';
@@ -34,6 +34,14 @@ test.describe('at 320 px and 200% text', () => {
     await expect(page.getByRole('heading', { name: 'Rest' })).toBeInViewport();
     await expect(page.getByRole('timer').getByText(/:/)).toBeInViewport({ ratio: 1 });
   });
+});
+
+test('at 200% text a tall phone also puts the figure above the notices', async ({ page }) => {
+  await shrinkScreenAndEnlargeText(page);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openApp(page, trained(newTrainee(), { at: NOW - 3_600_000 }));
+  await press(page, 'Start');
+  await expect(button(page, /^Count by tapping/)).toBeInViewport({ ratio: 1 });
 });
 
 test('on a desktop, History is a centred column that scrolls from its margins too', async ({ page }) => {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { Dimensions } from 'react-native';
+import { textScale } from './textScale';
 
 /** Measured once: a browser's window shrinks for the keyboard, which must not rearrange the screen. */
 export function useIsTallScreen(): boolean {
-  const [{ height, fontScale }] = useState(() => Dimensions.get('window'));
-  return height / fontScale >= 760;
+  const [isTall] = useState(() => Dimensions.get('window').height / textScale() >= 760);
+  return isTall;
 }
