@@ -22,7 +22,7 @@ function Directions({ url, code }: { url: string; code: string }): ReactElement 
     <View className="gap-3">
       <Card>
         <Text tone="second">1. Open this address in a browser on the same Wi-Fi.</Text>
-        <Text selectable variant="figure">
+        <Text selectable variant="figure" numberOfLines={1} adjustsFontSizeToFit>
           {url}
         </Text>
       </Card>
