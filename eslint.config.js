@@ -5,7 +5,7 @@ const globals = require('globals');
 // Each layer may import only from those after it.
 const layers = [
   'app',
-  ...['components', 'hooks', 'store', 'services', 'db', 'training', 'data', 'types'].map(
+  ...['components', 'hooks', 'store', 'services', 'db', 'training', 'lib', 'data', 'types'].map(
     (name) => `src/${name}`,
   ),
 ];
@@ -37,7 +37,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['src/training/**'],
+    files: ['src/{training,lib}/**'],
     ignores: tests,
     rules: {
       'no-restricted-imports': [
@@ -49,7 +49,7 @@ module.exports = defineConfig([
         {
           selector:
             'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',
-          message: 'Training rules take the time as an argument.',
+          message: 'Pure code takes the time as an argument.',
         },
       ],
     },

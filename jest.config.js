@@ -44,7 +44,7 @@ const esmPackages = [
 ];
 
 // These touch no platform, so they run once. All others run under both phone presets.
-const portableFolders = '<rootDir>/src/(training|db|data|types)/';
+const portableFolders = '<rootDir>/src/(training|lib|db|data|types)/';
 const common = { roots: ['<rootDir>/src', '<rootDir>/test'], moduleNameMapper: { ...fakes, ...aliases } };
 
 module.exports = {

@@ -1,6 +1,6 @@
 import { lastSetOf, onTarget, times, traineeAfter } from '@test/coaching';
 import { newTrainee, NOW, oneShort } from '@test/logbooks';
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
 import { doWorkout, restDays } from './support/training';
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { apply, longHistory, newTrainee, NOW, trained } from '@test/logbooks';
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { editSession } from '@/training/progression';
 import { button, expect, expectAccessible, openApp, openTab, press, test, text } from './support/app';
 import { doWorkout } from './support/training';

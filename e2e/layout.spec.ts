@@ -1,7 +1,7 @@
 import { longHistory, newTrainee, NOW, trained } from '@test/logbooks';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
 import { expectFits, shrinkScreenAndEnlargeText } from './support/fit';
-import { tours } from './support/tours';
+import { tours } from './tours';
 
 test.describe('at 320 px and 200% text', () => {
   test.beforeEach(({ page }) => shrinkScreenAndEnlargeText(page));

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { activeRound } from '@/training/rounds';
+import { activePlanOf } from '@/training/enrollments';
 import { newTrainee, NOW } from '@test/logbooks';
 import { WearDataLayer, type Side } from '@test/wearDataLayer';
 import { button, expect, expectAccessible, openApp, openTab, press, test, text } from './support/app';
@@ -66,7 +66,7 @@ for (const [size, reps] of [
     context,
   }) => {
     const trainee = newTrainee({ reps });
-    const { day } = activeRound(trainee)!;
+    const { day } = activePlanOf(trainee)!;
     const dataLayer = new WearDataLayer();
     dataLayer.reset('app');
     await context.clock.install({ time: NOW });

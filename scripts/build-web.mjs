@@ -2,13 +2,11 @@ import { globSync, readFileSync, writeFileSync } from 'node:fs';
 import { expoExport } from './expo-export.mjs';
 import './public-files.mjs';
 import { writeServiceWorker } from './service-worker.mjs';
-import { splitEntry } from './split-entry.mjs';
 
 const folder = process.argv[2] ?? 'dist';
 const rewrite = (path, change) => writeFileSync(path, change(readFileSync(path, 'utf8')));
 
 expoExport(`--platform web --output-dir ${folder}`);
-splitEntry(folder);
 
 // This hint has Chromium compile the app off the main thread as it downloads, not piece by piece as it runs.
 for (const script of globSync(`${folder}/_expo/**/*.js`))

@@ -1,5 +1,5 @@
 import { writeBackup } from '@/db/backup/writeBackup';
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { deviceParts } from '@/types/backup';
 import { newTrainee, NOW, trained } from './logbooks';
 

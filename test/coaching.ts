@@ -1,5 +1,5 @@
 // Builds rounds in progress, for the coach's tests.
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { apply, newTrainee, NOW, trained } from './logbooks';
 import { answerOffer } from '@/training/coach/answers';
 import { currentOffer } from '@/training/coach/offers';

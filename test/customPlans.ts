@@ -1,11 +1,11 @@
 import { saveCustomPlan } from '@/training/customPlans';
 import { planFrom, starterDraft } from '@/training/planDraft';
-import { completed, enroll } from '@/training/rounds';
+import { completed, enroll } from '@/training/enrollments';
 import { apply, newTrainee, NOW } from './logbooks';
 
 export function graduate() {
   const data = newTrainee();
-  return { ...data, enrollments: data.enrollments.map((round) => completed(round, round.startedAt)) };
+  return { ...data, enrollments: data.enrollments.map((active) => completed(active, active.startedAt)) };
 }
 
 /** Four weeks of three days, each five sets of 4. */

@@ -2,11 +2,11 @@
 import { generationPrefix, HEAD_KEY, headText } from '@/db/keys';
 import { emptyData } from '@/db/layout';
 import { toSlots } from '@/db/slots';
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { fitPlan } from '@/training/fitting/fitPlan';
 import { levelFor } from '@/training/maxes';
 import { onboard } from '@/training/onboarding';
-import { activeRound, enroll, finishRound } from '@/training/rounds';
+import { activePlanOf, enroll, finishPlan } from '@/training/enrollments';
 import { recordSet, startWorkout } from '@/training/workoutFlow';
 import type { StoredData } from '@/types/storedData';
 
@@ -49,7 +49,7 @@ export function longHistory(count: number, now = NOW): StoredData {
   for (let index = 0; index < count; index++) {
     const at = timeOf(index);
     const max = 8 + (Math.floor(index / 18) % 11);
-    const { isTest } = activeRound(data)!.day;
+    const { isTest } = activePlanOf(data)!.day;
     data = trained(data, {
       at,
       reps: (targets) => targets.with(-1, isTest ? max + 1 : targets.at(-1)! + (index % 2)),
@@ -60,7 +60,7 @@ export function longHistory(count: number, now = NOW): StoredData {
     if (isTest) {
       const [id, later] = [`round-${at}`, at + 3_600_000];
       const plan = fitPlan({ id, level: levelFor(max + 1), max: max + 1 });
-      data = apply(apply(data, finishRound, later), enroll, { id, plan, now: later });
+      data = apply(apply(data, finishPlan, later), enroll, { id, plan, now: later });
     }
   }
   return { ...data, sessions };

@@ -40,6 +40,8 @@ export async function openApp(page: Page, data?, { path = '/', now = NOW as numb
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
+export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
+
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();

@@ -1,6 +1,6 @@
 import { apply, longHistory, newTrainee, NOW, storageEntries, trained } from '@test/logbooks';
 import { MemoryStorage } from '@test/memoryStorage';
-import { sortByStart } from '@/training/records';
+import { sortByStart } from '@/lib/records';
 import { recordSet, reopenWorkout, startWorkout } from '@/training/workoutFlow';
 import { Database } from './database';
 import { generationPrefix, HEAD_KEY } from './keys';

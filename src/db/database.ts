@@ -1,3 +1,4 @@
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { StoredData } from '@/types/storedData';
 import { dropOtherGenerations, openHead } from './head';
 import { JOURNAL_SLOT, readJournal, writeEach, writeTogether, type Write } from './journal';
@@ -14,7 +15,7 @@ const SLOTS_PER_READ = 8;
 
 export type OlderData = Pick<StoredData, 'sessions' | 'plans'>;
 
-/** Stores the app's data, writing only what changed. Run each call inside `inTurn`. */
+/** Stores the app's data, writing only what changed. Run each call inside `enqueue`. */
 export class Database {
   private generation = 1;
   /** What storage holds, as far as it has been read. */
@@ -26,18 +27,12 @@ export class Database {
   /** Values from an unfinished journal, which outrank their keys. */
   private journaled = new Map<string, unknown>();
   private mayHaveJournal = false;
-  private queue: Promise<unknown> = Promise.resolve();
+  readonly enqueue = createTaskQueue();
 
   constructor(readonly storage: KeyValue) {}
 
   private get prefix(): string {
     return generationPrefix(this.generation);
-  }
-
-  inTurn<T>(task: () => Promise<T>): Promise<T> {
-    const result = this.queue.then(task);
-    this.queue = Promise.allSettled([result]);
-    return result;
   }
 
   /** Reads what the first screen needs, which does not grow with history. `readOlder` brings the rest. */

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { DATA_PREFIX, FORMAT_VERSION, generationPrefix, HEAD_KEY, headText } from './keys';
 import type { KeyValue } from './keyValue';
 import { setAside } from './setAside';
-import { parseJson } from './slots';
+import { parseJson } from '@/lib/json';
 
 const versionSchema = z.object({ version: z.int() });
 const headSchema = versionSchema.extend({ generation: z.int().min(1) });

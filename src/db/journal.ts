@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { KeyValue } from './keyValue';
 import { setAside } from './setAside';
-import { parseJson } from './slots';
+import { parseJson } from '@/lib/json';
 
 export const JOURNAL_SLOT = 'journal';
 

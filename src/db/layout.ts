@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { pageOfTrack, sortByRank } from '@/training/music/trackOrder';
-import { sortByStart, sortByTime } from '@/training/records';
+import { pageOfTrack, sortByRank } from '@/lib/music/trackOrder';
+import { sortByStart, sortByTime } from '@/lib/records';
 import { cloudLinkSchema } from '@/types/cloudLink';
 import { idSchema } from '@/types/fields';
 import { playerSchema, soundSettingsSchema, trackSchema } from '@/types/music';

@@ -1,3 +1,4 @@
+import { parseJson } from '@/lib/json';
 import type { StoredData } from '@/types/storedData';
 import { parts, type Part } from './layout';
 
@@ -38,15 +39,6 @@ export function fromSlots(slots: Slots): StoredData {
 export const isSameValue = (a: unknown, b: unknown): boolean =>
   a === b ||
   (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((record, i) => record === b[i]));
-
-/** Text that is not JSON gives undefined, which every schema refuses. */
-export function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
 
 /** The valid part of a stored value. One bad record does not cost a page its others. */
 export function readSlot(slot: string, text: string): { value: unknown; isWhole: boolean } {

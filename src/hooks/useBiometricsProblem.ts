@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { findBiometricsProblem } from '@/store/lock/biometrics';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 /** Null if the sensor can be used, and undefined until that is known. Enrolment can change while the app is away. */

@@ -9,11 +9,11 @@ import {
 import type { AppThunk } from '@/store/types';
 import type { RemoteBackup } from '@/types/cloudLink';
 import { showToast } from './overlays';
-import { useErrand, type Errand } from './useErrand';
+import { useAsyncTask, type AsyncTask } from './useAsyncTask';
 import { goHomeIfRestored, useRestoreOffer, type RestoreOffer } from './useRestoreOffer';
 import { useAppDispatch } from './useStore';
 
-interface DropboxControls extends Omit<Errand, 'run'> {
+interface DropboxControls extends Omit<AsyncTask, 'run'> {
   /** Null until they have been listed. */
   backups: RemoteBackup[] | null;
   offer: RestoreOffer | null;
@@ -28,7 +28,7 @@ const listIfConnected = (): AppThunk<Promise<RemoteBackup[] | null>> => async (d
 
 export function useDropbox(): DropboxControls {
   const dispatch = useAppDispatch();
-  const { run, ...errand } = useErrand();
+  const { run, ...task } = useAsyncTask();
   const { offer, confirm } = useRestoreOffer();
   const [backups, setBackups] = useState<RemoteBackup[] | null>(null);
 
@@ -48,7 +48,7 @@ export function useDropbox(): DropboxControls {
   useEffect(() => runThenList('Loading', linkDropbox('resumeConnect')), [runThenList]);
 
   return {
-    ...errand,
+    ...task,
     backups,
     offer,
     connect() {

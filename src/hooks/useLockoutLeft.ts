@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { reviewLockout } from '@/store/lock/attempts';
-import { lockoutLeftMs } from '@/training/lockout';
+import { lockoutLeftMs } from '@/lib/lockout';
 import { useAppDispatch, useAppSelector } from './useStore';
 
 const CHECK_MS = 250;

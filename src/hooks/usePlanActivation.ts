@@ -2,7 +2,7 @@ import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { planActivated } from '@/store/coach/rules';
 import { selectIsTraining } from '@/store/coach/selectors';
-import { selectLatestMax, selectRound } from '@/store/selectors';
+import { selectLatestMax, selectActivePlan } from '@/store/selectors';
 import { levelCaution } from '@/training/fitting/planWording';
 import type { Plan } from '@/types/plan';
 import { askToConfirm } from './overlays';
@@ -17,7 +17,7 @@ interface Activation {
 
 export function usePlanActivation(): Activation {
   const dispatch = useAppDispatch();
-  const round = useAppSelector(selectRound);
+  const active = useAppSelector(selectActivePlan);
   const max = useAppSelector(selectLatestMax);
   const isTraining = useAppSelector(selectIsTraining);
 
@@ -29,12 +29,12 @@ export function usePlanActivation(): Activation {
   };
 
   const askToActivate = async (plan: Plan): Promise<void> => {
-    const isRestart = plan.id === round?.plan.id;
+    const isRestart = plan.id === active?.plan.id;
     const message = [
       plan.level !== 'custom' &&
         (levelCaution(plan.level, max) ?? `It will be fitted to your max of ${max}.`),
       'You start at week 1, day 1.',
-      round && `Your place in ${round.plan.name} is given up, and its workouts stay in History.`,
+      active && `Your place in ${active.plan.name} is given up, and its workouts stay in History.`,
       isTraining && 'The workout under way ends, and any logged sets are saved.',
     ];
     const isConfirmed = await askToConfirm({

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { customPlanDeleted, customPlanSaved } from '@/store/customPlans/rules';
 import { selectOwnPlans } from '@/store/customPlans/selectors';
-import { selectLatestMax, selectRound } from '@/store/selectors';
+import { selectLatestMax, selectActivePlan } from '@/store/selectors';
 import {
   daysOf,
   draftOf,
@@ -51,7 +51,7 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
   const max = useAppSelector(selectLatestMax);
   const plans = useAppSelector(selectOwnPlans);
   const [id] = useState(() => stored?.id ?? nanoid());
-  const isActive = useAppSelector(selectRound)?.plan.id === id;
+  const isActive = useAppSelector(selectActivePlan)?.plan.id === id;
   const [opened] = useState(() => (stored ? draftOf(stored) : starterDraft(max)));
   const [draft, setDraft] = useState(opened);
   const [chosenWeek, setWeek] = useState(1);

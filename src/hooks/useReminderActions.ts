@@ -1,7 +1,7 @@
 import { canSchedule } from '@/services/reminders';
 import { askForAlerts } from '@/store/alerts/access';
 import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
-import { problemWith } from '@/training/reminders';
+import { problemWith } from '@/lib/reminders';
 import type { Reminder, ReminderDraft } from '@/types/reminder';
 import { showToast } from './overlays';
 import { useAppDispatch, useAppSelector } from './useStore';

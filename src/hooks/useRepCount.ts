@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { repCounted } from '@/store/workout/effects';
-import { clamp } from '@/training/numbers';
+import { clamp } from '@/lib/numbers';
 import { parseCount } from '@/training/typedInput';
 import { limits } from '@/types/limits';
 import { useAppDispatch } from './useStore';

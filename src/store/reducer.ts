@@ -1,6 +1,6 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 import { emptyData } from '@/db/layout';
-import { sortByStart } from '@/training/records';
+import { sortByStart } from '@/lib/records';
 import type { StoredData } from '@/types/storedData';
 import { alertsSlice } from './alerts/slice';
 import { appRules, appSlice } from './app/slice';

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { latestMax } from '@/training/maxes';
-import { activeRound } from '@/training/rounds';
+import { activePlanOf } from '@/training/enrollments';
 import type { StoredData } from '@/types/storedData';
 import type { RootState } from './types';
 
@@ -16,8 +16,8 @@ export const selectEnrollments = part('enrollments');
 export const selectSessions = part('sessions');
 export const selectLiveWorkout = part('liveWorkout');
 
-export const selectRound = createSelector([selectEnrollments, selectPlans], (enrollments, plans) =>
-  activeRound({ enrollments, plans }),
+export const selectActivePlan = createSelector([selectEnrollments, selectPlans], (enrollments, plans) =>
+  activePlanOf({ enrollments, plans }),
 );
 
 export const selectLatestMax = createSelector(

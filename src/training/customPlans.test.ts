@@ -3,7 +3,7 @@ import { graduate, ladders, onLadders } from '@test/customPlans';
 import { apply, newTrainee, NOW, trained } from '@test/logbooks';
 import { archiveCustomPlan, canCreatePlans, ownPlans, saveCustomPlan } from './customPlans';
 import { draftOf, planFrom, resized } from './planDraft';
-import { activeRound, positionOf } from './rounds';
+import { activePlanOf, positionOf } from './enrollments';
 import { recordSet, startWorkout } from './workoutFlow';
 
 const afterWorkouts = (count: number) =>
@@ -36,7 +36,7 @@ test.each([
   [1, 5, { week: 1, day: 5 }],
 ])('at week 2 day 3, a plan changed to %i weeks of %i days goes on from %o', (weeks, days, position) => {
   const data = apply(afterWorkouts(5), saveCustomPlan, laddersOf(weeks, days));
-  expect(positionOf(activeRound(data).enrollment)).toEqual(position);
+  expect(positionOf(activePlanOf(data).enrollment)).toEqual(position);
 });
 
 test('any edit, even during a workout, leaves a valid position and all history', () => {
@@ -45,7 +45,7 @@ test('any edit, even during a workout, leaves a valid position and all history',
     fc.property(fc.nat(11), weeks, days, (count, weekCount, dayCount) => {
       const before = apply(afterWorkouts(count), startWorkout, { id: 'live', now: NOW + 2e9 });
       const edited = apply(before, saveCustomPlan, laddersOf(weekCount, dayCount));
-      expect(activeRound(edited)).not.toBeNull();
+      expect(activePlanOf(edited)).not.toBeNull();
       expect(edited.sessions).toBe(before.sessions);
 
       const done = [0, 1, 2, 3, 4].reduce(
@@ -53,7 +53,7 @@ test('any edit, even during a workout, leaves a valid position and all history',
         edited,
       );
       expect(done.sessions).toHaveLength(count + 1);
-      expect(activeRound(done) !== null || done.enrollments[1].status === 'completed').toBe(true);
+      expect(activePlanOf(done) !== null || done.enrollments[1].status === 'completed').toBe(true);
     }),
   );
 });

@@ -1,8 +1,8 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan } from '@/types/plan';
 import { indexOfDay } from './planDay';
-import { replaceById } from './records';
-import { abandonActive, activeRound, movedTo, positionOf } from './rounds';
+import { replaceById } from '@/lib/records';
+import { abandonActive, activePlanOf, movedTo, positionOf } from './enrollments';
 
 export const ownPlans = (plans: readonly Plan[]): Plan[] =>
   plans.filter((plan) => !plan.builtIn && !plan.archived);
@@ -44,7 +44,7 @@ export function archiveCustomPlan(book: Logbook, planId: string): LogbookChange 
   if (!plan) return {};
   return {
     plans: replaceById(book.plans, { ...plan, archived: true }),
-    ...(activeRound(book)?.plan === plan && { enrollments: abandonActive(book.enrollments) }),
+    ...(activePlanOf(book)?.plan === plan && { enrollments: abandonActive(book.enrollments) }),
     ...withoutUndoFor(book, planId),
   };
 }

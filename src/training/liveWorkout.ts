@@ -1,8 +1,8 @@
 import { limits } from '@/types/limits';
 import type { Movement } from '@/types/plan';
 import type { LiveWorkout, Rest, Session } from '@/types/workout';
-import { toInstant, toLocalDate } from './calendar';
-import { clamp } from './numbers';
+import { toInstant, toLocalDate } from '@/lib/calendar';
+import { clamp } from '@/lib/numbers';
 import { movementAt } from './planDay';
 import { scored } from './scoring';
 
@@ -89,7 +89,7 @@ export function toSession(workout: LiveWorkout, source: Session['source']): Sess
     id,
     planId,
     enrollmentId,
-    turn: 0,
+    sequence: 0,
     week: day.week,
     day: day.day,
     startedAt: toInstant(startedAt),

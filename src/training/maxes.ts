@@ -3,8 +3,8 @@ import { limits } from '@/types/limits';
 import type { Logbook } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
-import { clamp } from './numbers';
-import { sortByTime } from './records';
+import { clamp } from '@/lib/numbers';
+import { sortByTime } from '@/lib/records';
 import { testResultOf } from './scoring';
 
 export const levelFor = (reps: number): Level =>

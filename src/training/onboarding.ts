@@ -1,10 +1,10 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { Units } from '@/types/profile';
-import { toInstant } from './calendar';
+import { toInstant } from '@/lib/calendar';
 import { fitPlan } from './fitting/fitPlan';
-import { sortByTime } from './records';
-import { enroll } from './rounds';
+import { sortByTime } from '@/lib/records';
+import { enroll } from './enrollments';
 
 export interface FirstAnswers {
   weightKg: number;

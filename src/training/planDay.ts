@@ -1,5 +1,5 @@
 import type { Movement, Plan, PlanDay } from '@/types/plan';
-import { sum } from './numbers';
+import { sum } from '@/lib/numbers';
 
 const WARM_UP_SEC = 90;
 const SEC_PER_REP = 3;

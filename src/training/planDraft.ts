@@ -1,6 +1,6 @@
 import { limits } from '@/types/limits';
 import { planSchema, type Plan, type PlanDay } from '@/types/plan';
-import { clamp } from './numbers';
+import { clamp } from '@/lib/numbers';
 import type { Position } from './planDay';
 import { parseCount, type Parsed } from './typedInput';
 

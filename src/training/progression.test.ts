@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { apply, longHistory, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
-import { DAY_MS } from './calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { editSession, fileSession, removeSession, undoRemoval } from './progression';
-import { activeRound, enroll, finishRound } from './rounds';
+import { activePlanOf, enroll, finishPlan } from './enrollments';
 import { endWorkoutEarly, reopenWorkout } from './workoutFlow';
 
-const dayIndex = (data) => activeRound(data)?.dayIndex;
+const dayIndex = (data) => activePlanOf(data)?.dayIndex;
 const repsOf = (session) => session.sets.map((set) => set.actualReps);
 const dayOne = trained(newTrainee(), { id: 'first' });
 const dayTwo = trained(dayOne, { id: 'second', at: NOW + 2 * DAY_MS });
@@ -94,13 +94,13 @@ describe('the final test', () => {
       'active',
       17,
     ]);
-    expect(status(apply(tested(11), finishRound, NOW))).toBe('completed');
+    expect(status(apply(tested(11), finishPlan, NOW))).toBe('completed');
   });
 
   test('stays completed through an edit or a deletion, but not through Undo', () => {
     expect(status(apply(tested(20), removeSession, 'test'))).toBe('completed');
     expect(status(apply(tested(20), editSession, { id: 'test', reps: [1, 1, 1, 1, 1] }))).toBe('completed');
-    const reopened = apply(apply(tested(11), finishRound, NOW), reopenWorkout);
+    const reopened = apply(apply(tested(11), finishPlan, NOW), reopenWorkout);
     expect([status(reopened), reopened.sessions.length, reopened.liveWorkout.sets.length]).toEqual([
       'active',
       17,

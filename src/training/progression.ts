@@ -2,26 +2,26 @@ import { limits } from '@/types/limits';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { clamp } from './numbers';
+import { clamp } from '@/lib/numbers';
 import { indexOfDay, samePosition } from './planDay';
-import { insertByStart, replaceById, withoutId } from './records';
-import { activeRound, completed, movedTo, turnsOf, type Round } from './rounds';
+import { insertByStart, replaceById, withoutId } from '@/lib/records';
+import { activePlanOf, completed, movedTo, workoutsOf, type ActivePlan } from './enrollments';
 import { scored } from './scoring';
 
 // How filing, editing and deleting a session move the plan.
 
 /** A passed day leads to the next, or completes the plan. Any other day repeats. */
-function enrollmentAfter({ enrollment, plan }: Round, session: Session): Enrollment {
+function enrollmentAfter({ enrollment, plan }: ActivePlan, session: Session): Enrollment {
   if (!session.passed) return movedTo(enrollment, session);
   const next = plan.days[indexOfDay(plan, session) + 1];
   return next ? movedTo(enrollment, next) : completed(enrollment, session.endedAt ?? session.startedAt);
 }
 
 /** The active round, if this session is its latest and its day is still in the plan. */
-function roundLedBy(book: Logbook, session: Session): Round | null {
-  const round = activeRound(book);
-  const isLatest = round && turnsOf(book.sessions, round.enrollment).at(-1)?.id === session.id;
-  return isLatest && indexOfDay(round.plan, session) >= 0 ? round : null;
+function planLedBy(book: Logbook, session: Session): ActivePlan | null {
+  const active = activePlanOf(book);
+  const isLatest = active && workoutsOf(book.sessions, active.enrollment).at(-1)?.id === session.id;
+  return isLatest && indexOfDay(active.plan, session) >= 0 ? active : null;
 }
 
 /** Adds a session once. Only one for the active round's current day moves the plan. */
@@ -29,14 +29,17 @@ export function fileSession(book: Logbook, session: Session): LogbookChange {
   if (book.sessions.some(({ id }) => id === session.id) || book.deletedSessionIds.includes(session.id))
     return {};
 
-  const round = activeRound(book);
-  if (round?.enrollment.id !== session.enrollmentId || !samePosition(round.day, session)) {
-    return { sessions: insertByStart(book.sessions, { ...session, turn: 0 }) };
+  const active = activePlanOf(book);
+  if (active?.enrollment.id !== session.enrollmentId || !samePosition(active.day, session)) {
+    return { sessions: insertByStart(book.sessions, { ...session, sequence: 0 }) };
   }
-  const turn = round.enrollment.turns + 1;
+  const sequence = active.enrollment.workoutCount + 1;
   return {
-    sessions: insertByStart(book.sessions, { ...session, turn }),
-    enrollments: replaceById(book.enrollments, { ...enrollmentAfter(round, session), turns: turn }),
+    sessions: insertByStart(book.sessions, { ...session, sequence }),
+    enrollments: replaceById(book.enrollments, {
+      ...enrollmentAfter(active, session),
+      workoutCount: sequence,
+    }),
     reopenPoint: null,
   };
 }
@@ -50,23 +53,23 @@ export function editSession(book: Logbook, { id, reps }: { id: string; reps: num
     actualReps: clamp(reps[index] ?? set.actualReps, limits.loggedReps),
   }));
   const session = scored({ ...before, sets });
-  const round = session.passed === before.passed ? null : roundLedBy(book, session);
+  const active = session.passed === before.passed ? null : planLedBy(book, session);
   return {
     sessions: replaceById(book.sessions, session),
     reopenPoint: null,
-    ...(round && { enrollments: replaceById(book.enrollments, enrollmentAfter(round, session)) }),
+    ...(active && { enrollments: replaceById(book.enrollments, enrollmentAfter(active, session)) }),
   };
 }
 
 export function removeSession(book: Logbook, id: string): LogbookChange {
   const session = book.sessions.find((stored) => stored.id === id);
   if (!session) return {};
-  const round = roundLedBy(book, session);
+  const active = planLedBy(book, session);
   return {
     sessions: withoutId(book.sessions, id),
     reopenPoint: null,
     ...(session.source === 'watch' && { deletedSessionIds: [...book.deletedSessionIds, id] }),
-    ...(round && { enrollments: replaceById(book.enrollments, movedTo(round.enrollment, session)) }),
+    ...(active && { enrollments: replaceById(book.enrollments, movedTo(active.enrollment, session)) }),
   };
 }
 

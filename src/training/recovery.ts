@@ -1,6 +1,6 @@
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { DAY_MS, dayNumber, toLocalDate } from './calendar';
+import { DAY_MS, dayNumber, toLocalDate } from '@/lib/calendar';
 import { endOf } from './scoring';
 
 /** Under 24 elapsed hours since the workout, whatever the clocks did. */

@@ -1,5 +1,5 @@
 import type { Session, SetLog } from '@/types/workout';
-import { sum, toTenth } from './numbers';
+import { sum, toTenth } from '@/lib/numbers';
 
 export const caloriesFor = (reps: number, weightKg: number): number => toTenth((reps * weightKg) / 70);
 

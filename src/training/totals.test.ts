@@ -1,6 +1,6 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
 import fc from 'fast-check';
-import { dateOfDay, weekdayInitial, weekNumber } from './calendar';
+import { dateOfDay, weekdayInitial, weekNumber } from '@/lib/calendar';
 import { likelyReps } from './likelyReps';
 import { daysUntilNext } from './recovery';
 import { bestSet, newBestIn, weekStreak } from './totals';

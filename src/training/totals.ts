@@ -1,7 +1,7 @@
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { dateOfDay, dayNumber, weekNumber } from './calendar';
-import { sum } from './numbers';
+import { dateOfDay, dayNumber, weekNumber } from '@/lib/calendar';
+import { sum } from '@/lib/numbers';
 import { bestStrictSet } from './scoring';
 
 export const lifetimeReps = (sessions: readonly Session[]): number =>

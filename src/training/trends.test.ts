@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { newTrainee, trained } from '@test/logbooks';
-import { dateOfDay, dayNumber } from './calendar';
+import { dateOfDay, dayNumber } from '@/lib/calendar';
 import { allTimeTrend, axisTop, MOST_POINTS, weekTrend } from './trends';
 
 const TODAY = '2027-01-06';

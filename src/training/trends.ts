@@ -1,6 +1,6 @@
 import type { Session } from '@/types/workout';
-import { dateOfDay, dayNumber, weekNumber } from './calendar';
-import { sum, toTenth } from './numbers';
+import { dateOfDay, dayNumber, weekNumber } from '@/lib/calendar';
+import { sum, toTenth } from '@/lib/numbers';
 import { bestSet, lifetimeReps } from './totals';
 import { dateText } from './wording';
 

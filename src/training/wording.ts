@@ -30,5 +30,3 @@ export const kcalText = (kcal: number): string => `${kcal.toFixed(1)} kcal`;
 /** A stored local date in a date-fns pattern. Noon keeps it on its day in every time zone. */
 export const dateText = (localDate: string, pattern: string): string =>
   format(new Date(`${localDate}T12:00`), pattern);
-
-export const causeOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));

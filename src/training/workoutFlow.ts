@@ -2,15 +2,15 @@ import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { LiveWorkout } from '@/types/workout';
 import { beginWorkout, logSet, skipRest, toSession, upcomingSet } from './liveWorkout';
 import { fileSession } from './progression';
-import { replaceById, withoutId } from './records';
-import { activeRound } from './rounds';
+import { replaceById, withoutId } from '@/lib/records';
+import { activePlanOf } from './enrollments';
 
 // Where the live workout meets the logbook.
 
 export function startWorkout(book: Logbook, { id, now }: { id: string; now: number }): LogbookChange {
-  const round = activeRound(book);
-  if (book.liveWorkout || !round || !book.profile) return {};
-  const { plan, enrollment, day } = round;
+  const active = activePlanOf(book);
+  if (book.liveWorkout || !active || !book.profile) return {};
+  const { plan, enrollment, day } = active;
   const { weightKg } = book.profile;
   return {
     liveWorkout: beginWorkout({

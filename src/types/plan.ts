@@ -58,7 +58,7 @@ const answerSchema = z.object({
   offer: offerKindSchema,
   accepted: z.boolean(),
   /** Workouts up to this turn are settled, and lead to no further offer. */
-  turn: z.int().min(0),
+  sequence: z.int().min(0),
   at: instantSchema,
 });
 
@@ -71,7 +71,7 @@ export const enrollmentSchema = z.object({
   status: z.enum(['active', 'completed', 'abandoned']),
   completedAt: instantSchema.nullable(),
   /** How many workouts have counted toward it, deleted ones included. */
-  turns: z.int().min(0).default(0),
+  workoutCount: z.int().min(0).default(0),
   /** The trainee's latest answer to the coach. */
   lastAnswer: answerSchema.optional(),
 });

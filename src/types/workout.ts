@@ -30,7 +30,7 @@ export const sessionSchema = z.object({
   state: z.enum(['inProgress', 'done', 'discarded']),
   enrollmentId: idSchema.nullable(),
   /** Its place among its enrollment's workouts, from 1, whatever the clock said. 0 if it did not count. */
-  turn: z.int().min(0),
+  sequence: z.int().min(0),
   localDate: localDateSchema,
   weightKg: weightKgSchema,
   isTest: z.boolean().optional(),

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { graduate, onLadders } from '../customPlans';
 import { newTrainee, trained } from '../logbooks';
 import { startApp } from '../phone';
@@ -54,6 +54,6 @@ test('deleting the active plan asks, and keeps its workouts', async () => {
   await press('Delete plan');
   expect(screen.getByText(/It is your active plan/)).toBeOnTheScreen();
   await press('Delete');
-  expect(selectRound(store.getState())).toBeNull();
+  expect(selectActivePlan(store.getState())).toBeNull();
   expect(store.getState().data.sessions).toHaveLength(1);
 });

@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { replaceData } from '@/store/app/storage';
 import { emptyData } from '@/db/layout';
-import { DAY_MS } from '@/training/calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { editSession } from '@/training/progression';
 import { apply, longHistory, newTrainee, NOW, trained } from '../logbooks';
 import { settle, startApp } from '../phone';

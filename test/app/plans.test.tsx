@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { onTarget, times, traineeAfter } from '../coaching';
 import { spoken } from '../fakes/expo-speech';
 import { newTrainee, NOW, oneShort, trained } from '../logbooks';
@@ -12,9 +12,12 @@ test('Plans draws the road, and activates a plan after a confirmation', async ()
   await fireEvent(road.children[0], 'layout', { nativeEvent: { layout: { width: 320 } } });
 
   await press(/^Advanced/);
-  expect(selectRound(store.getState()).plan.name).toBe('Intermediate');
+  expect(selectActivePlan(store.getState()).plan.name).toBe('Intermediate');
   await press('Activate');
-  expect(selectRound(store.getState()).plan).toMatchObject({ name: 'Advanced', fit: { tested: 8, max: 11 } });
+  expect(selectActivePlan(store.getState()).plan).toMatchObject({
+    name: 'Advanced',
+    fit: { tested: 8, max: 11 },
+  });
   expect(await screen.findByText('Week 1 · Day 1')).toBeTruthy();
 });
 

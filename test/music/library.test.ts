@@ -98,7 +98,7 @@ test('a stopped import keeps what it has added and leaves nothing in the cache',
   const app = await trainee();
   pickNext(songs('ABCDEF', 1));
   const importing = app.do(importTracks());
-  for (let turn = 0; turn < 10_000 && app.tracks.length < 2; turn++) await Promise.resolve();
+  for (let sequence = 0; sequence < 10_000 && app.tracks.length < 2; sequence++) await Promise.resolve();
   await Promise.all([app.do(importStopped()), importing]);
   expect(titles(app)).toEqual(['A', 'B']);
   expect(appFiles()).toHaveLength(2);

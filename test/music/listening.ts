@@ -24,7 +24,7 @@ export async function listenFor(seconds: number, eachStep = () => {}) {
     else jest.setSystemTime(Date.now() + STEP_MS);
     reportAudio();
     reportSpeech();
-    for (let turn = 0; turn < 40; turn++) await Promise.resolve();
+    for (let sequence = 0; sequence < 40; sequence++) await Promise.resolve();
     await deliverDue();
     eachStep();
   }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { emptyData } from '@/db/layout';
 import { replaceData, saveData } from '@/store/app/storage';
 import { sessionRemoved } from '@/store/history/rules';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { logSet, skipRest } from '@/training/liveWorkout';
 import { nextAssignment, startOnWrist, stepWorkout } from '@/training/watch/wrist';
 import { WristStore } from '../../watch/wear/src/wristStore';
@@ -206,10 +206,10 @@ test('whatever is dropped, repeated, reordered or restarted, each workout is sto
       expect(wrist().queue).toEqual([]);
 
       phone = await startApp();
-      const round = selectRound(phone.getState())!;
+      const active = selectActivePlan(phone.getState())!;
       expect(storedIds()).toEqual(finished.filter((id) => !deleted.includes(id)));
-      expect(nextAssignment(wrist())!.day).toEqual(round.day);
-      if (deleted.length === 0) expect(round.dayIndex).toBe(passes.length);
+      expect(nextAssignment(wrist())!.day).toEqual(active.day);
+      if (deleted.length === 0) expect(active.dayIndex).toBe(passes.length);
     }),
     { numRuns: 100 },
   );

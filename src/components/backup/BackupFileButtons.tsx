@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useErrand } from '@/hooks/useErrand';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { goHomeIfRestored, useRestoreOffer } from '@/hooks/useRestoreOffer';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { restoreFromFile } from '@/store/backup/restore';
@@ -15,7 +15,7 @@ export function BackupFileButtons(): ReactElement {
   const dispatch = useAppDispatch();
   const hasData = useAppSelector(selectHasDataToSave);
   const { offer, confirm } = useRestoreOffer();
-  const { busyWith, failure, run } = useErrand();
+  const { busyWith, failure, run } = useAsyncTask();
   const restore = (): void =>
     run('Restoring', () => dispatch(restoreFromFile(confirm)).then(goHomeIfRestored));
   return (

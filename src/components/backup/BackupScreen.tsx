@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { BackupSection } from './BackupSection';
 
 export function BackupScreen(): ReactElement {
   return (
     <Page>
-      <Masthead eyebrow="Pull-Up Coach" title="Restore a backup" onBack={leaveScreen} />
+      <Header eyebrow="Pull-Up Coach" title="Restore a backup" onBack={leaveScreen} />
       <BackupSection label="Where is it?" />
     </Page>
   );

@@ -8,7 +8,7 @@ import { selectHasDataToSave } from '@/store/backup/save';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Spinner } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
@@ -35,7 +35,7 @@ function DropboxPage(): ReactElement {
 
   return (
     <Page footer={progress}>
-      <Masthead eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
+      <Header eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
       {connected ? (
         <Card>
           <View>
@@ -69,7 +69,7 @@ export function DropboxScreen(): ReactElement {
   if (useAppDispatch()(isDropboxSetUp())) return <DropboxPage />;
   return (
     <Page>
-      <Masthead eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
+      <Header eyebrow="Backup" title="Dropbox" onBack={leaveScreen} />
       <UseFileInstead reason="Dropbox is not set up in this build." />
     </Page>
   );

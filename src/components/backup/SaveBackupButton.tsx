@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useErrand } from '@/hooks/useErrand';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useAppDispatch } from '@/hooks/useStore';
 import { saveBackupFile } from '@/store/backup/save';
 import { Button } from '../ui/Button';
@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 /** It shows its own failure, since the crash screen has no toasts. */
 export function SaveBackupButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const { failure, run } = useErrand();
+  const { failure, run } = useAsyncTask();
   return (
     <>
       <Button

@@ -8,7 +8,7 @@ import { canShareOverWifi } from '@/store/backup/wifi';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState, Spinner } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
@@ -71,7 +71,7 @@ export function WifiScreen(): ReactElement {
   const canShare = useAppDispatch()(canShareOverWifi());
   return (
     <Page>
-      <Masthead eyebrow="Backup" title="Wi-Fi backup" onBack={leaveScreen} />
+      <Header eyebrow="Backup" title="Wi-Fi backup" onBack={leaveScreen} />
       {canShare ? (
         <Sharing />
       ) : (

@@ -7,8 +7,8 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { offerAnswered } from '@/store/coach/rules';
 import { selectCoachBook, selectIsTraining } from '@/store/coach/selectors';
-import { selectRound } from '@/store/selectors';
-import { HOUR_MS } from '@/training/calendar';
+import { selectActivePlan } from '@/store/selectors';
+import { HOUR_MS } from '@/lib/calendar';
 import { currentOffer } from '@/training/coach/offers';
 import type { OfferKind } from '@/types/plan';
 import { Button } from '../ui/Button';
@@ -31,10 +31,10 @@ const wording: Record<OfferKind, { title: string; accept?: string; decline: stri
 function Advice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const book = useAppSelector(selectCoachBook);
-  const round = useAppSelector(selectRound);
+  const active = useAppSelector(selectActivePlan);
   const now = useNow(HOUR_MS, useIsFocused());
   const offer = useMemo(() => currentOffer(book, now), [book, now]);
-  if (!offer || !round) return null;
+  if (!offer || !active) return null;
 
   const { kind, reason, proposal } = offer;
   const { title, accept, decline } = wording[kind];
@@ -50,7 +50,7 @@ function Advice(): ReactElement | null {
         <Text variant="heading">{title}</Text>
         <Text tone="second">{reason}</Text>
       </View>
-      {proposal && <ProposedTargets proposal={proposal} current={round.day} />}
+      {proposal && <ProposedTargets proposal={proposal} current={active.day} />}
       <View className="flex-row flex-wrap gap-2">
         {proposal && accept && <Button label={accept} onPress={() => answer(true)} className="shrink grow" />}
         {(kind === 'return' || kind === 'test') && (
@@ -61,10 +61,10 @@ function Advice(): ReactElement | null {
             className="shrink grow"
           />
         )}
-        {kind === 'stuck' && !round.plan.builtIn && (
+        {kind === 'stuck' && !active.plan.builtIn && (
           <Button
             label="Edit the plan"
-            onPress={() => router.push({ pathname: '/plan-editor', params: { id: round.plan.id } })}
+            onPress={() => router.push({ pathname: '/plan-editor', params: { id: active.plan.id } })}
             className="shrink grow"
           />
         )}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { gainText, maxAtStart } from '@/training/coach/results';
 import { personalGoal } from '@/training/fitting/outlook';
 import { testResultOf } from '@/training/scoring';
@@ -28,7 +28,7 @@ function verdictOn(reps: number, before: number): string {
 
 export function FinalTestResult({ session }: { session: Session }): ReactElement | null {
   const book = useAppSelector(selectCoachBook);
-  const hasActivePlan = useAppSelector(selectRound) !== null;
+  const hasActivePlan = useAppSelector(selectActivePlan) !== null;
   const reps = testResultOf(session);
   if (reps === null) return null;
   const before = maxAtStart(book, session);

@@ -13,7 +13,7 @@ import { limits } from '@/types/limits';
 import { MaxTestFields } from '../profile/MaxTestFields';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { SwitchRow } from '../ui/Rows';
 
@@ -46,7 +46,7 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
 
   return (
     <Page dense footer={<Button label="Save result" onPress={save} />}>
-      <Masthead
+      <Header
         eyebrow="Retest"
         title="Test your max"
         subtitle="One set, as many as you can."

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCanCreatePlans, selectOwnPlans } from '@/store/customPlans/selectors';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { Card, Hairline } from '../ui/Card';
@@ -14,7 +14,7 @@ import { LOCK_REASON } from './lockReason';
 export function CustomPlanSection(): ReactElement {
   const plans = useAppSelector(selectOwnPlans);
   const canCreate = useAppSelector(selectCanCreatePlans);
-  const activeId = useAppSelector(selectRound)?.plan.id;
+  const activeId = useAppSelector(selectActivePlan)?.plan.id;
   return (
     <Section label="Your own plans">
       {plans.length > 0 && (

@@ -6,7 +6,7 @@ import { selectCanCreatePlans, selectOwnPlans } from '@/store/customPlans/select
 import { selectProfile } from '@/store/selectors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { LOCK_REASON } from './lockReason';
 import { PlanForm } from './PlanForm';
@@ -31,7 +31,7 @@ function Editor({ id }: { id: string | undefined }): ReactElement {
   const { title, icon, message } = refusals[id === undefined ? 'locked' : 'missing'];
   return (
     <Page>
-      <Masthead eyebrow="Your own plan" title={title} onBack={leaveScreen} />
+      <Header eyebrow="Your own plan" title={title} onBack={leaveScreen} />
       <EmptyState icon={icon} message={message}>
         {hasProfile && <Button label="See the plans" onPress={() => router.dismissTo('/plans')} />}
       </EmptyState>

@@ -10,7 +10,7 @@ import type { Plan } from '@/types/plan';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LabelledInput } from '../ui/LabelledInput';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { CountField } from './CountField';
@@ -35,7 +35,7 @@ export function PlanForm({ stored }: { stored: Plan | undefined }): ReactElement
         </>
       }
     >
-      <Masthead eyebrow="Your own plan" title={stored ? 'Edit plan' : 'New plan'} onBack={leaveScreen} />
+      <Header eyebrow="Your own plan" title={stored ? 'Edit plan' : 'New plan'} onBack={leaveScreen} />
       <Card>
         <LabelledInput
           label="Plan name"

@@ -8,7 +8,7 @@ import { selectSessions } from '@/store/selectors';
 import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { column, Page } from '../ui/Page';
 import { TickLabel } from '../ui/Section';
 import { MayLoadPlots } from './ChartFrame';
@@ -25,7 +25,7 @@ export function HistoryScreen(): ReactElement {
   if (sessions.length === 0) {
     return (
       <Page inTabs>
-        <Masthead eyebrow="Logbook" title="History" />
+        <Header eyebrow="Logbook" title="History" />
         <EmptyState icon="bar-chart-2" message="No workouts yet — start your first session.">
           <Button label="Go to Home" onPress={() => router.navigate('/')} />
         </EmptyState>
@@ -44,7 +44,7 @@ export function HistoryScreen(): ReactElement {
         ListHeaderComponent={
           <View className="gap-7 px-4 pb-3 pt-4">
             <View className="gap-4">
-              <Masthead
+              <Header
                 eyebrow="Logbook"
                 title="History"
                 subtitle={`${countOf(sessions.length, 'workout')} logged`}

@@ -13,7 +13,7 @@ import { ShareButton } from '../share/ShareButton';
 import { SessionFigures, SetResults } from '../summary/SessionReport';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { RepsEditor } from './RepsEditor';
 import { SessionMarks } from './SessionMarks';
@@ -24,7 +24,7 @@ function PastWorkout({ session, onDelete }: { session: Session; onDelete: () => 
   const planName = useAppSelector(selectPlanNames).get(session.planId);
   const [isEditing, setEditing] = useState(false);
   const masthead = (
-    <Masthead
+    <Header
       eyebrow={dateText(session.localDate, 'EEEE d MMM yyyy')}
       title={dayTitle(session)}
       subtitle={planName}
@@ -79,7 +79,7 @@ export function PastWorkoutScreen(): ReactElement {
   if (session) return <PastWorkout key={session.id} session={session} onDelete={remove} />;
   return (
     <Page>
-      <Masthead eyebrow="Logbook" title="No such workout" onBack={leaveScreen} />
+      <Header eyebrow="Logbook" title="No such workout" onBack={leaveScreen} />
       <EmptyState icon="search" message="This workout is not in your history. It may have been deleted.">
         <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
       </EmptyState>

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
-import { toLocalDate } from '@/training/calendar';
+import { toLocalDate } from '@/lib/calendar';
 import { allTimeTrend, weekTrend, type Span, type Trend } from '@/training/trends';
 import { groupDigits } from '@/training/wording';
 import type { Session } from '@/types/workout';

@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
-import { selectRound } from '@/store/selectors';
-import { toLocalDate } from '@/training/calendar';
+import { selectActivePlan } from '@/store/selectors';
+import { toLocalDate } from '@/lib/calendar';
 import { dateText } from '@/training/wording';
 import { CoachCard } from '../coach/CoachCard';
 import { NoPlanCard } from '../coach/NoPlanCard';
 import { Button, IconButton } from '../ui/Button';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { LifetimeFigures } from './LifetimeFigures';
 import { NextWorkoutCard } from './NextWorkoutCard';
@@ -18,7 +18,7 @@ import { UnfinishedWorkoutCard } from './UnfinishedWorkoutCard';
 export function HomeScreen(): ReactElement {
   const now = useNow(60_000, useIsFocused());
   const today = toLocalDate(now);
-  const round = useAppSelector(selectRound);
+  const active = useAppSelector(selectActivePlan);
   const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
   const { open } = useWorkoutControls();
 
@@ -27,12 +27,12 @@ export function HomeScreen(): ReactElement {
       inTabs
       dense
       footer={
-        (round || isTraining) && (
+        (active || isTraining) && (
           <Button size="large" label={isTraining ? 'Resume' : 'Start'} onPress={open} />
         )
       }
     >
-      <Masthead
+      <Header
         eyebrow={dateText(today, 'EEEE d MMMM')}
         title="Pull-Up Coach"
         actions={<IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />}
@@ -42,7 +42,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <>
           <CoachCard />
-          {round ? <NextWorkoutCard round={round} now={now} /> : <NoPlanCard />}
+          {active ? <NextWorkoutCard active={active} now={now} /> : <NoPlanCard />}
         </>
       )}
       <LifetimeFigures today={today} />

@@ -4,7 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { selectSessions } from '@/store/selectors';
 import { selectLifetime } from '@/store/workout/selectors';
-import { weekdayInitial } from '@/training/calendar';
+import { weekdayInitial } from '@/lib/calendar';
 import { recentDays, weekStreak } from '@/training/totals';
 import { countOf, groupDigits } from '@/training/wording';
 import { Card } from '../ui/Card';

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLastSession } from '@/store/workout/selectors';
-import { dateOfDay, dayNumber, toLocalDate } from '@/training/calendar';
+import { dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
 import { dayLengthMin } from '@/training/planDay';
 import { daysUntilNext, isTooSoon, testedToday } from '@/training/recovery';
-import type { Round } from '@/training/rounds';
+import type { ActivePlan } from '@/training/enrollments';
 import { dateText, dayTitle } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -17,10 +17,10 @@ import { Text } from '../ui/Text';
 import { TooSoonNotice } from '../workout/TooSoonNotice';
 
 export function NextWorkoutCard({
-  round: { plan, day, dayIndex },
+  active: { plan, day, dayIndex },
   now,
 }: {
-  round: Round;
+  active: ActivePlan;
   now: number;
 }): ReactElement {
   const last = useAppSelector(selectLastSession);

@@ -7,7 +7,7 @@ import { unlockWithPasscode } from '@/store/lock/attempts';
 import { readPasscode } from '@/store/lock/passcode';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { BiometricKey } from './BiometricKey';
@@ -31,7 +31,7 @@ export function LockScreen(): ReactElement {
 
   return (
     <Page dense>
-      <Masthead eyebrow="Pull-Up Coach" title="Locked" actions={<RestCountdown />} />
+      <Header eyebrow="Pull-Up Coach" title="Locked" actions={<RestCountdown />} />
       {problem !== null && <Notice tone="danger" message={problem} />}
       {isUnreadable ? (
         <>

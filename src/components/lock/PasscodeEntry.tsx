@@ -3,7 +3,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { onKeypadKey } from '@/hooks/keypadKeys';
 import { useLockoutLeft } from '@/hooks/useLockoutLeft';
 import { useAppSelector } from '@/hooks/useStore';
-import { triesLeft } from '@/training/lockout';
+import { triesLeft } from '@/lib/lockout';
 import { countOf, minutesAndSeconds } from '@/training/wording';
 import { PASSCODE_LENGTH } from '@/types/security';
 import { storageProblem } from '@/store/app/storage';

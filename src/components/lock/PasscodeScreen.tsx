@@ -6,7 +6,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { checkPasscode } from '@/store/lock/attempts';
 import { removePasscode, setPasscode } from '@/store/lock/passcode';
 import { selectHasPasscode, selectIsLocked } from '@/store/lock/selectors';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { PasscodeEntry, WRONG_PASSCODE } from './PasscodeEntry';
@@ -27,10 +27,10 @@ type PasscodeStage = { name: 'current' | 'choose' } | { name: 'repeat'; chosen: 
 
 export function PasscodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { turn } = useLocalSearchParams<{ turn?: string }>();
+  const { action } = useLocalSearchParams<{ action?: string }>();
   const hasPasscode = useAppSelector(selectHasPasscode);
   const isLocked = useAppSelector(selectIsLocked);
-  const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : turn === 'off' ? 'off' : 'change');
+  const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : action === 'off' ? 'off' : 'change');
   const [step, setStep] = useState<PasscodeStage>({ name: hasPasscode ? 'current' : 'choose' });
 
   // On a small phone a toast would lie over the keypad.
@@ -57,7 +57,7 @@ export function PasscodeScreen(): ReactElement {
 
   return (
     <Page dense>
-      <Masthead eyebrow="Settings" title={goals[goal].title} onBack={leaveScreen} />
+      <Header eyebrow="Settings" title={goals[goal].title} onBack={leaveScreen} />
       {/* Beneath the lock it would take the digits typed to unlock. */}
       {!isLocked && <PasscodeEntry prompt={prompts[step.name]} onEntered={enter} />}
       {goal !== 'off' && (

@@ -50,7 +50,7 @@ export function LoweringCount({ reps, lowerSec, onClose }: Props): ReactElement 
             height={156}
           />
         </View>
-        <Text variant="giant" tone={isClimbing ? 'quiet' : 'strong'} className="flex-1 text-center">
+        <Text variant="counter" tone={isClimbing ? 'quiet' : 'strong'} className="flex-1 text-center">
           {secondsLeft}
         </Text>
       </View>

@@ -3,7 +3,7 @@ import { Pressable, View } from 'react-native';
 import { GOAL_REPS } from '@/data/levels';
 import { movements } from '@/data/movements';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectLatestMax, selectRound } from '@/store/selectors';
+import { selectLatestMax, selectActivePlan } from '@/store/selectors';
 import { personalGoal } from '@/training/fitting/outlook';
 import { upcomingSet } from '@/training/liveWorkout';
 import type { LiveWorkout } from '@/types/workout';
@@ -49,7 +49,7 @@ export function MovementHelp({
   isResting: boolean;
 }): ReactElement | null {
   const [open, setOpen] = useState<'guide' | 'count' | 'first' | null>(null);
-  const tested = useAppSelector((state) => selectRound(state)?.plan.fit?.tested);
+  const tested = useAppSelector((state) => selectActivePlan(state)?.plan.fit?.tested);
   const awaitsFirstRep = useAppSelector((state) => tested === 0 && selectLatestMax(state) === 0);
   const set = upcomingSet(workout);
   if (!set) return null;

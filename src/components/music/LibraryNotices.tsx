@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { deleteUnlistedFiles, removeTracks } from '@/store/music/library';
 import { selectTracks } from '@/store/music/selectors';
 import { musicChanged } from '@/store/music/slice';
-import { sizeText } from '@/training/music/trackText';
+import { sizeText } from '@/lib/music/trackText';
 import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

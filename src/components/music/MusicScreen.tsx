@@ -6,13 +6,13 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { importTracks } from '@/store/music/importTracks';
 import { surveyFiles } from '@/store/music/library';
 import { selectTracks } from '@/store/music/selectors';
-import { searchTracks, sizeText } from '@/training/music/trackText';
+import { searchTracks, sizeText } from '@/lib/music/trackText';
 import { countOf } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { column, Page } from '../ui/Page';
 import { LinkRow } from '../ui/Rows';
 import { TickLabel } from '../ui/Section';
@@ -39,7 +39,7 @@ function Overview({ isScrolledAway }: { isScrolledAway: boolean }): ReactElement
   const space = usedBytes === undefined ? '' : ` · ${sizeText(usedBytes)}`;
   return (
     <View className="gap-3 p-4">
-      <Masthead
+      <Header
         eyebrow="Train by ear"
         title="Music"
         {...(count > 0 && { subtitle: countOf(count, 'track') + space, actions: <AddButton /> })}

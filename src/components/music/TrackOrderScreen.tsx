@@ -12,7 +12,7 @@ import type { Track } from '@/types/music';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { column, Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { TrackName } from './TrackName';
@@ -69,7 +69,7 @@ export function TrackOrderScreen(): ReactElement {
       <GestureHandlerRootView>
         <Animated.ScrollView key={first} ref={scroller} contentContainerStyle={column}>
           <View className="gap-4 p-4">
-            <Masthead
+            <Header
               eyebrow="Music"
               title="Reorder"
               subtitle="Drag a track by its handle, or use its menu."

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTracks } from '@/store/music/selectors';
-import { searchTracks } from '@/training/music/trackText';
+import { searchTracks } from '@/lib/music/trackText';
 import { groupDigits } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { Button } from '../ui/Button';

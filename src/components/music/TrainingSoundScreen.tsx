@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
 import { Card } from '../ui/Card';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { MaxEffortCard } from './MaxEffortCard';
@@ -10,7 +10,7 @@ import { SoundSwitch, SoundSwitches } from './SoundSwitches';
 export function TrainingSoundScreen(): ReactElement {
   return (
     <Page>
-      <Masthead eyebrow="Music" title="During a workout" onBack={leaveScreen} />
+      <Header eyebrow="Music" title="During a workout" onBack={leaveScreen} />
       <Section label="Max-effort track">
         <MaxEffortCard />
       </Section>

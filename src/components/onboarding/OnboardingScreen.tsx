@@ -16,7 +16,7 @@ import { MaxTestFields } from '../profile/MaxTestFields';
 import { WeightFields } from '../profile/WeightFields';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { ProgressMarks } from '../ui/ProgressMarks';
 import { Text } from '../ui/Text';
@@ -77,7 +77,7 @@ export function OnboardingScreen(): ReactElement {
     >
       <View className="gap-4">
         <ProgressMarks label="Set-up" count={titles.length} current={step} groupSize={1} />
-        <Masthead
+        <Header
           eyebrow={`Step ${step + 1} of ${titles.length}`}
           title={titles[step] ?? ''}
           onBack={step > 0 ? () => setStep(step - 1) : undefined}

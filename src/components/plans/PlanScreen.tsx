@@ -5,42 +5,42 @@ import { leaveScreen } from '@/hooks/navigation';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { markedDays, unmarked } from '@/training/coach/dayMarks';
 import { planAtLevel } from '@/training/coach/nextRound';
 import { contentText } from '@/training/fitting/planWording';
-import { sum } from '@/training/numbers';
+import { sum } from '@/lib/numbers';
 import { dayLengthSec } from '@/training/planDay';
-import type { Round } from '@/training/rounds';
+import type { ActivePlan } from '@/training/enrollments';
 import { groupDigits } from '@/training/wording';
 import type { Logbook } from '@/types/logbook';
 import { levelSchema, type Plan } from '@/types/plan';
 import { GuideList } from '../movements/GuideList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { StatTiles } from '../ui/StatTiles';
 import { Text } from '../ui/Text';
 import { WeekList } from './WeekList';
 
 /** A level stands for the active plan at that level, or else for the plan that activating it would give. */
-function planFor(id: string, book: Logbook, round: Round | null): Plan | undefined {
+function planFor(id: string, book: Logbook, active: ActivePlan | null): Plan | undefined {
   const level = levelSchema.safeParse(id).data;
   if (!level) return book.plans.find((plan) => plan.id === id && !plan.archived);
-  return round?.plan.level === level ? round.plan : planAtLevel(book, level);
+  return active?.plan.level === level ? active.plan : planAtLevel(book, level);
 }
 
 export function PlanScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const book = useAppSelector(selectCoachBook);
-  const round = useAppSelector(selectRound);
+  const current = useAppSelector(selectActivePlan);
   const { askToActivate } = usePlanActivation();
-  const plan = book.profile && planFor(id, book, round);
+  const plan = book.profile && planFor(id, book, current);
   if (!plan) {
     return (
       <Page>
-        <Masthead eyebrow="Plans" title="No such plan" onBack={leaveScreen} />
+        <Header eyebrow="Plans" title="No such plan" onBack={leaveScreen} />
         <EmptyState icon="list" message="This plan is not on this device.">
           <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
         </EmptyState>
@@ -48,12 +48,12 @@ export function PlanScreen(): ReactElement {
     );
   }
 
-  const active = round?.plan.id === plan.id ? round : null;
+  const active = current?.plan.id === plan.id ? current : null;
   const { days, weeks, builtIn, fit } = plan;
   const activate = (): void => void askToActivate(plan);
   return (
     <Page footer={!active && <Button label="Activate this plan" onPress={activate} />}>
-      <Masthead
+      <Header
         eyebrow={active ? 'Active plan' : builtIn ? 'Built-in plan' : 'Your own plan'}
         title={plan.name}
         onBack={leaveScreen}

@@ -2,12 +2,12 @@ import { useMemo, type ReactElement } from 'react';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
-import { selectLatestMax, selectRound } from '@/store/selectors';
+import { selectLatestMax, selectActivePlan } from '@/store/selectors';
 import { planAtLevel } from '@/training/coach/nextRound';
 import { levelFor } from '@/training/maxes';
 import { levelSchema } from '@/types/plan';
 import { CustomPlanSection } from '../customPlans/CustomPlanSection';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { LevelCard } from './LevelCard';
@@ -15,7 +15,7 @@ import { RoadCard } from './RoadCard';
 
 export function PlansScreen(): ReactElement {
   const book = useAppSelector(selectCoachBook);
-  const round = useAppSelector(selectRound);
+  const active = useAppSelector(selectActivePlan);
   const max = useAppSelector(selectLatestMax);
   const { askToActivate } = usePlanActivation();
   const choices = useMemo(
@@ -24,7 +24,7 @@ export function PlansScreen(): ReactElement {
   );
   return (
     <Page inTabs>
-      <Masthead eyebrow="Six weeks, three days a week" title="Plans" />
+      <Header eyebrow="Six weeks, three days a week" title="Plans" />
       <RoadCard />
       <Section label="Built-in plans">
         {choices.map(({ level, plan }) => (
@@ -32,7 +32,7 @@ export function PlansScreen(): ReactElement {
             key={level}
             level={level}
             plan={plan}
-            nextDay={round?.plan.level === level ? round.day : null}
+            nextDay={active?.plan.level === level ? active.day : null}
             isSuggested={level === levelFor(max)}
             onActivate={() => void askToActivate(plan)}
           />

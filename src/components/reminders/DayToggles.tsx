@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { ISO_WEEKDAYS } from '@/training/reminders';
-import { shortWeekdayName, weekdayName } from '@/training/reminderWording';
+import { ISO_WEEKDAYS } from '@/lib/reminders';
+import { shortWeekdayName, weekdayName } from '@/lib/reminderWording';
 import { Text } from '../ui/Text';
 
 /** Where one line is too narrow, the week breaks after Thursday rather than stranding Sunday. */

@@ -5,10 +5,10 @@ import { leaveScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useReminderActions } from '@/hooks/useReminderActions';
 import { useAppSelector } from '@/hooks/useStore';
-import { daysText, timeText } from '@/training/reminderWording';
+import { daysText, timeText } from '@/lib/reminderWording';
 import type { ReminderDraft, TimeOfDay } from '@/types/reminder';
 import { Button } from '../ui/Button';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -43,7 +43,7 @@ export function ReminderEditor(): ReactElement {
 
   return (
     <Page footer={<Button label="Save reminder" onPress={submit} />}>
-      <Masthead eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={leaveScreen} />
+      <Header eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={leaveScreen} />
       <Section label="Time">
         <TimeChooser time={time ?? start} onChange={setTime} />
         {!time && (

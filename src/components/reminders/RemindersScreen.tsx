@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
-import { alertsOf, MAX_WEEKLY_ALERTS, ringing, roomLeft } from '@/training/reminders';
+import { alertsOf, MAX_WEEKLY_ALERTS, ringing, roomLeft } from '@/lib/reminders';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { DeliveryNotice } from './DeliveryNotice';
@@ -28,7 +28,7 @@ export function RemindersScreen(): ReactElement {
         />
       }
     >
-      <Masthead eyebrow="Settings" title="Reminders" onBack={leaveScreen} />
+      <Header eyebrow="Settings" title="Reminders" onBack={leaveScreen} />
       <DeliveryNotice />
       {isFull && (
         <Notice

@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { Pressable } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsLocked } from '@/store/lock/selectors';
-import { timeText } from '@/training/reminderWording';
+import { timeText } from '@/lib/reminderWording';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { pickerProps, type TimeChooserProps } from './timePicking';

@@ -34,7 +34,7 @@ export function LockSection(): ReactElement {
           label="Passcode"
           detail="At launch and after 60 s away"
           value={hasPasscode}
-          onChange={(isOn) => router.navigate(isOn ? '/passcode' : '/passcode?turn=off')}
+          onChange={(isOn) => router.navigate(isOn ? '/passcode' : '/passcode?action=off')}
         />
         <Hairline />
         {hasPasscode && (

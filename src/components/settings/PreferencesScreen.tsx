@@ -6,7 +6,7 @@ import { selectProfile } from '@/store/selectors';
 import { BackupSection } from '../backup/BackupSection';
 import { SoundSwitches } from '../music/SoundSwitches';
 import { Card, Hairline } from '../ui/Card';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { LinkRow } from '../ui/Rows';
 import { Section } from '../ui/Section';
@@ -20,7 +20,7 @@ export function PreferencesScreen(): ReactElement {
   const onCount = useAppSelector(({ data }) => data.reminders.filter(({ enabled }) => enabled).length);
   return (
     <Page>
-      <Masthead eyebrow="Pull-Up Coach" title="Settings" onBack={leaveScreen} />
+      <Header eyebrow="Pull-Up Coach" title="Settings" onBack={leaveScreen} />
       {profile && <WeightSection profile={profile} />}
       <Section label="Training">
         <Card>

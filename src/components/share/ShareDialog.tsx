@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { showToast } from '@/hooks/overlays';
-import { useErrand } from '@/hooks/useErrand';
+import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useAppDispatch } from '@/hooks/useStore';
 import type { ShareableView, ShareOutcome } from '@/services/share/types';
 import { shareAsImage, shareAsText } from '@/store/share/thunks';
@@ -25,7 +25,7 @@ const confirmations = {
 export function ShareDialog({ session, onClose }: ShareDialogProps): ReactElement {
   const dispatch = useAppDispatch();
   const poster: ShareableView = useRef(null);
-  const { busyWith, failure, run } = useErrand();
+  const { busyWith, failure, run } = useAsyncTask();
   const isBusy = busyWith !== null;
 
   const send = (sharing: AppThunk<Promise<ShareOutcome>>): void =>

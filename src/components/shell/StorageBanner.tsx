@@ -5,7 +5,7 @@ import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { setAsideNoticed } from '@/store/app/slice';
 import { saveData, saveSetAside } from '@/store/app/storage';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { SaveBackupButton } from '../backup/SaveBackupButton';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';

@@ -6,7 +6,7 @@ import { retakeTab } from '@/store/app/storage';
 import { selectIsLocked } from '@/store/lock/selectors';
 import { SaveBackupButton } from '../backup/SaveBackupButton';
 import { Button } from '../ui/Button';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ function TroublePage({
 }: Record<'actions' | 'children', ReactNode> & { title: string }): ReactElement {
   return (
     <Page>
-      <Masthead eyebrow="Pull-Up Coach" title={title} />
+      <Header eyebrow="Pull-Up Coach" title={title} />
       {children}
       <View className="mt-auto gap-2">{actions}</View>
     </Page>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
-import { selectRound } from '@/store/selectors';
+import { selectActivePlan } from '@/store/selectors';
 import { workoutReopened } from '@/store/workout/rules';
 import { testResultOf } from '@/training/scoring';
 import { dayTitle } from '@/training/wording';
@@ -13,7 +13,7 @@ import { CoachCard } from '../coach/CoachCard';
 import { FinalTestResult } from '../coach/FinalTestResult';
 import { ShareButton } from '../share/ShareButton';
 import { Button } from '../ui/Button';
-import { Masthead } from '../ui/Masthead';
+import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { SessionFigures, SetResults } from './SessionReport';
 import { Verdict } from './Verdict';
@@ -24,13 +24,13 @@ function Summary({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();
   const { finishPlan } = useWorkoutControls();
   const guard = useSecondTapGuard();
-  const round = useAppSelector(selectRound);
+  const active = useAppSelector(selectActivePlan);
   const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
   const isPlanOver = useAppSelector(({ data }) =>
     data.enrollments.some(({ id, status }) => id === session.enrollmentId && status === 'completed'),
   );
   const isFinalTest = testResultOf(session) !== null;
-  const mustChoose = isFinalTest && round?.enrollment.id === session.enrollmentId && round.day.isTest;
+  const mustChoose = isFinalTest && active?.enrollment.id === session.enrollmentId && active.day.isTest;
 
   return (
     <Page
@@ -55,7 +55,7 @@ function Summary({ session }: { session: Session }): ReactElement {
         </>
       }
     >
-      <Masthead
+      <Header
         eyebrow={dayTitle(session)}
         title="Summary"
         actions={

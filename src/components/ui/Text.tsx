@@ -20,8 +20,8 @@ const variants = {
   figure: 'font-figure text-xl',
   largeFigure: 'font-figure text-3xl',
   glyph: 'font-figure text-[18px] leading-[24px]',
-  huge: 'font-figure text-[168px] leading-[190px] tracking-[-8px]',
-  giant: 'font-figure text-[104px] leading-[120px]',
+  counterLarge: 'font-figure text-[168px] leading-[190px] tracking-[-8px]',
+  counter: 'font-figure text-[104px] leading-[120px]',
   clock: 'font-figure text-[96px] leading-[112px] tracking-[-7px]',
 };
 
@@ -36,8 +36,8 @@ const maxScale: Partial<Record<keyof typeof variants, number>> = {
   control: 1.3,
   largeControl: 1.3,
   glyph: 1,
-  huge: 1,
-  giant: 1,
+  counterLarge: 1,
+  counter: 1,
   clock: 1,
 };
 

@@ -15,7 +15,7 @@ export function RepPad({ count: { reps, tap } }: { count: RepCount }): ReactElem
       className="grow select-none items-center justify-center rounded-card border border-hairline bg-card px-3 py-3 active:bg-well"
     >
       <Text
-        variant={isTall && reps !== undefined && reps < 100 ? 'huge' : 'giant'}
+        variant={isTall && reps !== undefined && reps < 100 ? 'counterLarge' : 'counter'}
         tone={reps === undefined ? 'quiet' : 'strong'}
         aria-live="polite"
       >

@@ -1,6 +1,6 @@
 import { latestMax } from '@/training/maxes';
 import { removeSession } from '@/training/progression';
-import { activeRound } from '@/training/rounds';
+import { activePlanOf } from '@/training/enrollments';
 import { backupOf, bytesOf, threeWorkouts } from '@test/backups';
 import { apply, longHistory } from '@test/logbooks';
 import { readBackup } from './readBackup';
@@ -32,17 +32,17 @@ const restored = (file): any => readBackup(bytesOf(file)).data;
 test('a file with only the basic fields gets the rest back as the app had them', () => {
   const data = longHistory(40);
   const { sessions, enrollments } = restored(basicFile(data));
-  const sameRound = (id) => enrollments[data.enrollments.findIndex((round) => round.id === id)].id;
+  const sameRound = (id) => enrollments[data.enrollments.findIndex((active) => active.id === id)].id;
   expect(sessions).toEqual(
     data.sessions.map((session) => ({ ...session, enrollmentId: sameRound(session.enrollmentId) })),
   );
-  expect(enrollments.map(({ turns }) => turns)).toEqual([18, 18, 4]);
+  expect(enrollments.map(({ workoutCount }) => workoutCount)).toEqual([18, 18, 4]);
 });
 
 test('after such a restore the max is known, and deleting the latest workout moves the plan back', () => {
   const data = restored(basicFile(threeWorkouts()));
   expect(latestMax(data)).toBe(8);
-  expect(activeRound(apply(data, removeSession, data.sessions[2].id))?.day).toMatchObject({
+  expect(activePlanOf(apply(data, removeSession, data.sessions[2].id))?.day).toMatchObject({
     week: 1,
     day: 3,
   });

@@ -1,8 +1,8 @@
-import { toLocalDate } from '@/training/calendar';
-import { toTenth } from '@/training/numbers';
+import { toLocalDate } from '@/lib/calendar';
+import { toTenth } from '@/lib/numbers';
 import { samePosition } from '@/training/planDay';
-import { sortByStart } from '@/training/records';
-import { activeRound } from '@/training/rounds';
+import { sortByStart } from '@/lib/records';
+import { activePlanOf } from '@/training/enrollments';
 import { caloriesFor, endOf, scored } from '@/training/scoring';
 import type { PortableData } from '@/types/backup';
 import type { Enrollment, Plan } from '@/types/plan';
@@ -50,18 +50,18 @@ function filledSessions(file: FileData, enrollments: Enrollment[]): Session[] {
     const time = Date.parse(startedAt);
     return starts.findLast((start) => start.at <= time && start.planId === planId)?.id ?? null;
   };
-  const turns = new Map<string | null, number>();
+  const lastSequence = new Map<string | null, number>();
 
   return sortByStart(file.sessions.filter(({ state }) => state !== 'discarded')).map((session) => {
     const { enrollmentId = enrollmentOf(session) } = session;
     const counts = enrollmentId !== null && session.state === 'done';
-    const { turn = counts ? (turns.get(enrollmentId) ?? 0) + 1 : 0 } = session;
-    turns.set(enrollmentId, Math.max(turn, turns.get(enrollmentId) ?? 0));
+    const { sequence = counts ? (lastSequence.get(enrollmentId) ?? 0) + 1 : 0 } = session;
+    lastSequence.set(enrollmentId, Math.max(sequence, lastSequence.get(enrollmentId) ?? 0));
     return {
-      ...(session.turn === undefined && marksFromPlan(session, plans.get(session.planId))),
+      ...(session.sequence === undefined && marksFromPlan(session, plans.get(session.planId))),
       ...session,
       enrollmentId,
-      turn,
+      sequence,
       localDate: session.localDate ?? dateOf(session.startedAt),
       weightKg: session.weightKg ?? weightBehind(session, file.profile?.weightKg ?? REFERENCE_KG),
       sets: [...session.sets].sort((a, b) => a.index - b.index).map((set, index) => ({ ...set, index })),
@@ -69,25 +69,30 @@ function filledSessions(file: FileData, enrollments: Enrollment[]): Session[] {
   });
 }
 
-function withTurns(enrollments: Enrollment[], sessions: Session[]): Enrollment[] {
-  const turns = new Map<string | null, number>(enrollments.map(({ id, turns: count }) => [id, count]));
-  for (const { enrollmentId, turn } of sessions) {
-    turns.set(enrollmentId, Math.max(turn, turns.get(enrollmentId) ?? 0));
+function withWorkoutCounts(enrollments: Enrollment[], sessions: Session[]): Enrollment[] {
+  const lastSequence = new Map<string | null, number>(
+    enrollments.map(({ id, workoutCount: count }) => [id, count]),
+  );
+  for (const { enrollmentId, sequence } of sessions) {
+    lastSequence.set(enrollmentId, Math.max(sequence, lastSequence.get(enrollmentId) ?? 0));
   }
-  return enrollments.map((enrollment) => ({ ...enrollment, turns: turns.get(enrollment.id) ?? 0 }));
+  return enrollments.map((enrollment) => ({
+    ...enrollment,
+    workoutCount: lastSequence.get(enrollment.id) ?? 0,
+  }));
 }
 
 /** The latest unfinished session carries on, if it is for the day that is next. */
 function resumable(data: PortableData): LiveWorkout | null {
-  const round = activeRound(data);
+  const active = activePlanOf(data);
   const session = data.sessions.findLast(({ state }) => state === 'inProgress');
-  if (!round || session?.enrollmentId !== round.enrollment.id) return null;
-  if (!samePosition(round.day, session) || session.sets.length >= round.day.sets.length) return null;
+  if (!active || session?.enrollmentId !== active.enrollment.id) return null;
+  if (!samePosition(active.day, session) || session.sets.length >= active.day.sets.length) return null;
   return {
     id: session.id,
     planId: session.planId,
-    enrollmentId: round.enrollment.id,
-    day: round.day,
+    enrollmentId: active.enrollment.id,
+    day: active.day,
     startedAt: Date.parse(session.startedAt),
     localDate: session.localDate,
     weightKg: data.profile?.weightKg ?? session.weightKg,
@@ -120,7 +125,7 @@ export function fillIn(file: FileData): PortableData {
     tests: layout.tests.order?.(file.tests) ?? file.tests,
     tracks: layout.tracks.order?.(file.tracks) ?? file.tracks,
     plans: file.plans.map(inTrainingOrder),
-    enrollments: withTurns(enrollments, sessions),
+    enrollments: withWorkoutCounts(enrollments, sessions),
     sessions,
   });
 }

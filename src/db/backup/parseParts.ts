@@ -9,7 +9,7 @@ import { faultOf, refuse } from './faults';
 const fileEnrollmentSchema = enrollmentSchema.partial({ id: true });
 const fileSessionSchema = sessionSchema.partial({
   enrollmentId: true,
-  turn: true,
+  sequence: true,
   localDate: true,
   weightKg: true,
 });

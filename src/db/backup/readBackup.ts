@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BACKUP_VERSION, MAX_BACKUP_BYTES, TOO_LARGE, type Backup } from '@/types/backup';
-import { parseJson } from '../slots';
+import { parseJson } from '@/lib/json';
 import { checkData } from './checkData';
 import { fillIn } from './fillIn';
 import { parseMeta, parseParts } from './parseParts';

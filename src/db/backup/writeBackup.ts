@@ -1,12 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
-import { toInstant } from '@/training/calendar';
+import { toInstant } from '@/lib/calendar';
 import { BACKUP_VERSION, type BackupFile, type BackupMeta } from '@/types/backup';
 import type { StoredData } from '@/types/storedData';
-import { mended } from './mend';
+import { withLinksRepaired } from './repairLinks';
 
 /** Secrets never reach `StoredData`, so none can reach the file. */
 export function writeBackup(stored: StoredData, deviceName: string, now: number): BackupFile {
-  const { watchLink, setAsideSeen, security, ...data } = mended(stored);
+  const { watchLink, setAsideSeen, security, ...data } = withLinksRepaired(stored);
   const meta: BackupMeta = {
     schemaVersion: BACKUP_VERSION,
     createdAt: toInstant(now),

@@ -13,7 +13,7 @@ import {
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { parseJson } from '@/db/slots';
+import { parseJson } from '@/lib/json';
 import { REST_SOUND, restEndChannel, restingChannel } from './channels';
 import { REST_END_ID, RESTING_ID } from './ids';
 import type { RestAlerts, RestButtonPress } from './types';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseJson } from '@/db/slots';
+import { parseJson } from '@/lib/json';
 import { countOf } from '@/training/wording';
 import { MAX_BACKUP_BYTES, TOO_LARGE } from '@/types/backup';
 

@@ -1,4 +1,4 @@
-import { parseJson } from '@/db/slots';
+import { parseJson } from '@/lib/json';
 import { secretSchema, type Secret } from '@/types/security';
 import { vault } from './vault';
 

@@ -1,6 +1,6 @@
 import { requireOptionalNativeModule } from 'expo';
 import { AppState } from 'react-native';
-import type { Moment } from '@/training/lockout';
+import type { Moment } from '@/lib/lockout';
 
 export const readClocks = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 

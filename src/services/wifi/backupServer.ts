@@ -1,5 +1,5 @@
 import type TcpSocket from 'react-native-tcp-socket';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { Connection } from './connection';
 import { backupRoutes, TOO_MANY_CODES } from './routes';
 import type { BackupHandlers } from './types';

@@ -1,7 +1,7 @@
 import { Buffer } from 'buffer';
 import { HTTPParser, type OnHeadersCompleteParser } from 'http-parser-js';
 import type TcpSocket from 'react-native-tcp-socket';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { MAX_BACKUP_BYTES, TOO_LARGE } from '@/types/backup';
 import { bytesOfReply, type Reply } from './reply';
 

@@ -1,4 +1,5 @@
-import { causeOf, countOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
+import { countOf } from '@/training/wording';
 import type { RequestHead, Route } from './connection';
 import { PAGE } from './page';
 import type { Reply } from './reply';

@@ -2,7 +2,7 @@ import NetInfo, { type NetInfoState } from '@react-native-community/netinfo';
 import { getRandomValues } from 'expo-crypto';
 import { PermissionsAndroid, Platform } from 'react-native';
 import TcpSocket from 'react-native-tcp-socket';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { startBackupServer } from './backupServer';
 import type { ServeOnWifi, WifiStatus } from './types';
 

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { createTaskQueue } from '@/lib/taskQueue';
 import type { RestAlerts, RestButtonPress } from '@/services/alerts/types';
 import { upcomingSet } from '@/training/liveWorkout';
 import { setTitle } from '@/training/wording';
@@ -32,7 +33,7 @@ const fingerprint = (state: RootState): string => JSON.stringify([wantedAlerts(s
 
 /** Keeps the system's rest notifications in step with the live workout. */
 export const alertEffects: Effects = ({ listen, dispatch, getState, services: { alerts } }) => {
-  let scheduling = Promise.resolve();
+  const enqueue = createTaskQueue();
 
   async function schedule(): Promise<void> {
     const wanted = wantedAlerts(getState());
@@ -59,7 +60,8 @@ export const alertEffects: Effects = ({ listen, dispatch, getState, services: { 
     if (button === 'more') dispatch(restShifted({ seconds: 30, now }));
     else if (!next.isMaxEffort) dispatch(setLogged({ index: next.index, reps: next.targetReps, now }));
     await dispatch(saveData());
-    await scheduling;
+    // The system may suspend the app as soon as this returns, so the new alert must be set by then.
+    await enqueue(() => undefined);
   }
 
   alerts.showWhileOpen();
@@ -70,6 +72,6 @@ export const alertEffects: Effects = ({ listen, dispatch, getState, services: { 
     predicate: (_action, next, previous) =>
       next.app.loaded !== 'nothing' && fingerprint(next) !== fingerprint(previous),
     // One at a time, so that a slow call cannot undo a later one.
-    effect: () => void (scheduling = scheduling.then(schedule)),
+    effect: () => void enqueue(schedule),
   });
 };

@@ -1,5 +1,5 @@
 import { clearSetAside, countSetAside, readSetAside } from '@/db/setAside';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import type { StoredData } from '@/types/storedData';
 import { dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
 import type { AppThunk } from '../types';
@@ -15,7 +15,7 @@ export const storageProblem = (error: unknown): string =>
 export const openData =
   (): AppThunk<Promise<boolean>> =>
   (dispatch, getState, { database, lifecycle }) =>
-    database.inTurn(async () => {
+    database.enqueue(async () => {
       if (getState().app.loaded !== 'nothing') return true;
       try {
         lifecycle.claimStorage(() => dispatch(tabReplaced()));
@@ -33,7 +33,7 @@ export const loadHistory =
   async (dispatch, getState, { database }) => {
     if (getState().app.loaded === 'all') return true;
     if (!(await dispatch(openData()))) return false;
-    return database.inTurn(async () => {
+    return database.enqueue(async () => {
       if (getState().app.loaded === 'all') return true;
       try {
         await database.dropLeftovers();
@@ -52,7 +52,7 @@ export const saveData =
   (): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, { database, lifecycle }) => {
     if (!(await dispatch(loadHistory()))) return false;
-    return database.inTurn(async () => {
+    return database.enqueue(async () => {
       if (!lifecycle.holdsStorage()) return false;
       const problem = await database.save(getState().data).then(() => null, storageProblem);
       if (problem !== getState().app.saveError) dispatch(saveEnded(problem));
@@ -64,7 +64,7 @@ export const saveData =
 export const replaceData =
   (replacement: StoredData, reason: 'restore' | 'reset'): AppThunk<Promise<void>> =>
   (dispatch, getState, { database, lifecycle }) =>
-    database.inTurn(async () => {
+    database.enqueue(async () => {
       if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
       // Without it, a late message from the watch would bring back workouts that this erases.
       const data = { ...replacement, watchLink: getState().data.watchLink };

@@ -1,5 +1,5 @@
-import { toInstant } from '@/training/calendar';
-import { causeOf } from '@/training/wording';
+import { toInstant } from '@/lib/calendar';
+import { causeOf } from '@/lib/errors';
 import { SignedOutError, type CloudBackup, type RemoteBackup } from '@/types/cloudLink';
 import { saveData } from '../app/storage';
 import type { AppThunk } from '../types';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { readBackup } from '@/db/backup/readBackup';
-import { HOUR_MS } from '@/training/calendar';
+import { HOUR_MS } from '@/lib/calendar';
 import { backupText, bytesOf, portable } from '@test/backups';
 import { onLadders } from '@test/customPlans';
 import { centre } from '@test/fakes/expo-notifications';

@@ -1,5 +1,5 @@
 import type { Session } from '@/types/workout';
-import { selectRound } from '../selectors';
+import { selectActivePlan } from '../selectors';
 import type { AppThunk } from '../types';
 import { removalUndone, sessionRemoved } from './rules';
 
@@ -8,9 +8,9 @@ export const discardSession =
   (session: Session): AppThunk<() => void> =>
   (dispatch, getState) => {
     const logbookStart = getState().data.profile?.createdAt;
-    const before = selectRound(getState())?.enrollment;
+    const before = selectActivePlan(getState())?.enrollment;
     dispatch(sessionRemoved(session.id));
-    const after = selectRound(getState())?.enrollment;
+    const after = selectActivePlan(getState())?.enrollment;
     return () => {
       // After a reset, or a restore of another logbook, the workout has no place to go back to.
       if (getState().data.profile?.createdAt === logbookStart)

@@ -1,5 +1,5 @@
-import { afterFailure, lockoutEnd, lockoutLeftMs, noFailures } from '@/training/lockout';
-import { causeOf } from '@/training/wording';
+import { afterFailure, lockoutEnd, lockoutLeftMs, noFailures } from '@/lib/lockout';
+import { causeOf } from '@/lib/errors';
 import type { Secret } from '@/types/security';
 import type { AppThunk, RootState } from '../types';
 import { askSensor } from './biometrics';

@@ -1,4 +1,4 @@
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import type { AppThunk } from '../types';
 import { selectHasPasscode } from './selectors';
 import { biometricsSwitched, lockFaulted } from './slice';

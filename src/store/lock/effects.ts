@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { wasLongAway } from '@/training/lockout';
+import { wasLongAway } from '@/lib/lockout';
 import { storageProblem } from '../app/storage';
 import { appHidden, appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';

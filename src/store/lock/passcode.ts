@@ -1,6 +1,6 @@
 import { hasInstallMarker, removeInstallMarker, writeInstallMarker } from '@/db/installMarker';
-import { noFailures } from '@/training/lockout';
-import { causeOf } from '@/training/wording';
+import { noFailures } from '@/lib/lockout';
+import { causeOf } from '@/lib/errors';
 import type { AppThunk } from '../types';
 import { biometricsSwitched, secretChanged, secretRead, secretUnreadable } from './slice';
 

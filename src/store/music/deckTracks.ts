@@ -1,5 +1,5 @@
 import type { DeckTrack } from '@/services/audio/sound/deck';
-import { QUEUE_WINDOW, tracksFrom } from '@/training/music/queue';
+import { QUEUE_WINDOW, tracksFrom } from '@/lib/music/queue';
 import type { Track } from '@/types/music';
 import type { AppThunk, RootState } from '../types';
 import { surveyFiles } from './library';

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { playableFrom } from '@/training/music/queue';
+import { playableFrom } from '@/lib/music/queue';
 import { appHidden, dataReplaced, tabReplaced } from '../events';
 import type { Effects, RootState } from '../types';
 import {
@@ -40,7 +40,7 @@ const onChangeOf =
 export const musicEffects: Effects = (context) => {
   const { listen, dispatch, getState, services } = context;
   const jukebox = new Jukebox(context);
-  const run = (task: () => Promise<void> | void): void => jukebox.inTurn(task);
+  const run = (task: () => Promise<void> | void): void => jukebox.enqueue(task);
   followWorkout(context, jukebox);
 
   listen({

@@ -1,5 +1,5 @@
 import type { IncomingFile, PickedAudio } from '@/services/audio/tracks/types';
-import { sizeText, tidyTag, titleFor } from '@/training/music/trackText';
+import { sizeText, tidyTag, titleFor } from '@/lib/music/trackText';
 import { groupDigits } from '@/training/wording';
 import { musicLimits, type Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';

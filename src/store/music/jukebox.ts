@@ -1,5 +1,5 @@
 import type { Deck, DeckReport } from '@/services/audio/sound/deck';
-import { tracksFrom } from '@/training/music/queue';
+import { tracksFrom } from '@/lib/music/queue';
 import type { EffectContext } from '../types';
 import { checkedTracks } from './deckTracks';
 import { reportProblem, surveyFiles } from './library';
@@ -13,14 +13,14 @@ export class Jukebox implements DeckHost {
   readonly queue: QueuePlayer;
   private readonly mixer: Mixer;
   private solo: { deck: Deck; resumesQueue: boolean } | null = null;
-  private turn = Promise.resolve();
+  private sequence = Promise.resolve();
 
   constructor(private readonly context: EffectContext) {
     this.queue = new QueuePlayer(context, this);
     this.mixer = new Mixer(
       context,
       () => this.heard,
-      () => this.inTurn(() => this.silence()),
+      () => this.enqueue(() => this.silence()),
     );
   }
 
@@ -33,8 +33,8 @@ export class Jukebox implements DeckHost {
   }
 
   /** One command at a time, so that quick taps cannot leave two decks playing. */
-  inTurn(task: () => Promise<void> | void): void {
-    this.turn = this.turn
+  enqueue(task: () => Promise<void> | void): void {
+    this.sequence = this.sequence
       .then(task)
       .catch((error) => this.context.dispatch(reportProblem('The music could not be played.', error)))
       .then(() => {
@@ -99,7 +99,7 @@ export class Jukebox implements DeckHost {
       if (resumes) await this.queue.play();
     } finally {
       solo.deck.close();
-      if (!resumes) this.context.services.speaker.letGo();
+      if (!resumes) this.context.services.speaker.releaseFocus();
     }
   }
 
@@ -114,21 +114,21 @@ export class Jukebox implements DeckHost {
     const wasLoaded = this.heard !== null;
     this.dropSolo();
     this.queue.close();
-    if (wasLoaded) this.context.services.speaker.letGo();
+    if (wasLoaded) this.context.services.speaker.releaseFocus();
   }
 
   onReport(deck: Deck, { trackId, positionSec, state }: DeckReport): void {
     if (deck !== this.heard) return;
     if (state === 'ended' || state === 'failed') {
       const wasPlaying = this.isPlaying;
-      return this.inTurn(() => this.moveOn(deck, trackId, state === 'failed', wasPlaying));
+      return this.enqueue(() => this.moveOn(deck, trackId, state === 'failed', wasPlaying));
     }
     const { speaker } = this.context.services;
     const isPlaying = state === 'playing';
     // The lock screen can start the music behind the app's back.
-    if (isPlaying && !this.isPlaying) this.inTurn(() => speaker.claim('music'));
+    if (isPlaying && !this.isPlaying) this.enqueue(() => speaker.claim('music'));
     // At the very start of a track, iOS may only be loading it.
-    if (!isPlaying && this.isPlaying && positionSec > 0) speaker.letGo();
+    if (!isPlaying && this.isPlaying && positionSec > 0) speaker.releaseFocus();
     this.show({ isPlaying, positionSec: Math.floor(positionSec) });
   }
 
@@ -144,7 +144,7 @@ export class Jukebox implements DeckHost {
     const [next] = tracksFrom(selectQueue(getState()), trackId, { direction: 1, count: 1, wraps });
     // At the end of the list it goes back to the top and waits.
     await this.queue.goTo(next?.id ?? null, { plays: wasPlaying && next !== undefined });
-    if (!this.heard) this.context.services.speaker.letGo();
+    if (!this.heard) this.context.services.speaker.releaseFocus();
   }
 
   private async silence(): Promise<void> {

@@ -1,4 +1,4 @@
-import { sum } from '@/training/numbers';
+import { sum } from '@/lib/numbers';
 import type { Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk } from '../types';

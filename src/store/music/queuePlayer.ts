@@ -1,5 +1,5 @@
 import type { Deck, DeckReport } from '@/services/audio/sound/deck';
-import { playableFrom, tracksFrom } from '@/training/music/queue';
+import { playableFrom, tracksFrom } from '@/lib/music/queue';
 import type { EffectContext } from '../types';
 import { checkedTracks, tracksAhead, tracksBehind } from './deckTracks';
 import { selectQueue } from './selectors';
@@ -14,7 +14,7 @@ export interface DeckHost {
   /** Sets the audio mode and volume, then plays. */
   start(deck: Deck): Promise<void>;
   onReport(deck: Deck, report: DeckReport): void;
-  inTurn(task: () => Promise<void> | void): void;
+  enqueue(task: () => Promise<void> | void): void;
 }
 
 /** Keeps a deck loaded with the right stretch of the queue, and remembers the place in it. */
@@ -46,7 +46,7 @@ export class QueuePlayer {
   ): Promise<void> {
     const { getState, dispatch, services } = this.context;
     // The second round knows which files are gone.
-    for (let round = 0; round < 2; round++) {
+    for (let active = 0; active < 2; active++) {
       const track = playableFrom(selectQueue(getState()), id);
       if (!track) break;
       const startSec = track.id === id ? positionSec : 0;
@@ -129,7 +129,7 @@ export class QueuePlayer {
     this.positionSec = positionSec;
     if (isNewTrack || state === 'paused' || Math.abs(positionSec - saved.positionSec) >= SAVE_EVERY_SEC)
       this.remember(trackId, positionSec);
-    if (isNewTrack || hasRestarted) this.host.inTurn(() => this.refill());
+    if (isNewTrack || hasRestarted) this.host.enqueue(() => this.refill());
     if (this.outgoing && state === 'playing' && positionSec !== saved.positionSec) {
       this.outgoing.close();
       this.outgoing = null;

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { playableFrom, playOrder, type Queue } from '@/training/music/queue';
+import { playableFrom, playOrder, type Queue } from '@/lib/music/queue';
 import type { Track } from '@/types/music';
 import type { RootState } from '../types';
 

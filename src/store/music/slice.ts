@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { placeTrack } from '@/training/music/trackOrder';
-import { replaceById } from '@/training/records';
+import { placeTrack } from '@/lib/music/trackOrder';
+import { replaceById } from '@/lib/records';
 import type { PlayerMemory, SoundSettings, Track } from '@/types/music';
 import { defineRules } from '../defineRules';
 import { dataReplaced } from '../events';

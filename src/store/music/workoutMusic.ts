@@ -29,11 +29,11 @@ export function followWorkout(
     const isWelcome = music.isPlaying || (isWatched && heardIn !== data.liveWorkout?.id);
     if (maxEffort && isWelcome && before === 'resting' && phase === 'due' && !app.isTabReplaced) {
       isSoloOurs = true;
-      jukebox.inTurn(() => jukebox.startSolo(maxEffort));
+      jukebox.enqueue(() => jukebox.startSolo(maxEffort));
     } else if (isSoloOurs) {
       isSoloOurs = false;
       // A fade ends the track by itself.
-      jukebox.inTurn(() => (getState().music.isFadingOut ? undefined : jukebox.endSolo()));
+      jukebox.enqueue(() => (getState().music.isFadingOut ? undefined : jukebox.endSolo()));
     }
   });
 
@@ -42,7 +42,7 @@ export function followWorkout(
     effect: (_action, { getOriginalState }) => {
       const { data } = getState();
       const hasBegun = data.liveWorkout && !getOriginalState().data.liveWorkout;
-      if (hasBegun && data.soundSettings.startWithWorkout) jukebox.inTurn(() => jukebox.play());
+      if (hasBegun && data.soundSettings.startWithWorkout) jukebox.enqueue(() => jukebox.play());
     },
   });
 

@@ -1,6 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { alertsOf, ringing } from '@/training/reminders';
-import { causeOf } from '@/training/wording';
+import { alertsOf, ringing } from '@/lib/reminders';
+import { causeOf } from '@/lib/errors';
+import { createTaskQueue } from '@/lib/taskQueue';
 import { appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
 import { reconcileEnded, reconcileRequested } from './slice';
@@ -10,7 +11,7 @@ const needsReconciling = isAnyOf(dataOpened, dataReplaced, appShown, reconcileRe
 
 /** Keeps the system's weekly notifications in step with the list. */
 export const reminderEffects: Effects = ({ listen, dispatch, getState, services: { reminders } }) => {
-  let queue = Promise.resolve();
+  const enqueue = createTaskQueue();
   let isQueued = false;
 
   async function reconcile(): Promise<void> {
@@ -28,7 +29,7 @@ export const reminderEffects: Effects = ({ listen, dispatch, getState, services:
         (previous.alerts.access !== null && next.alerts.access !== previous.alerts.access)),
     // One at a time, so that a slow call cannot undo a later one.
     effect: () => {
-      if (!isQueued) queue = queue.then(reconcile);
+      if (!isQueued) void enqueue(reconcile);
       isQueued = true;
     },
   });

@@ -1,4 +1,4 @@
-import { withReminder } from '@/training/reminders';
+import { withReminder } from '@/lib/reminders';
 import type { ReminderDraft } from '@/types/reminder';
 import { defineRules } from '../defineRules';
 

@@ -1,8 +1,8 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { parseJson } from '@/db/slots';
+import { parseJson } from '@/lib/json';
 import { briefingFrom } from '@/training/watch/briefing';
 import { readReport } from '@/training/watch/merge';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { messageLimits, PROTOCOL_VERSION } from '@/types/watchMessages';
 import { loadHistory, saveData } from '../app/storage';
 import { appShown, dataOpened } from '../events';

@@ -1,5 +1,5 @@
 import { correctSet, shiftRest, skipRest, undoSet } from '@/training/liveWorkout';
-import { finishRound } from '@/training/rounds';
+import { finishPlan } from '@/training/enrollments';
 import { endWorkoutEarly, recordSet, reopenWorkout, startWorkout } from '@/training/workoutFlow';
 import type { LiveWorkout } from '@/types/workout';
 import { defineRules, type DataRule } from '../defineRules';
@@ -27,7 +27,7 @@ export const workoutRules = defineRules('workout', {
   workoutEndedEarly: endWorkoutEarly,
   workoutDiscarded: () => ({ liveWorkout: null }),
   workoutReopened: reopenWorkout,
-  planFinished: finishRound,
+  planFinished: finishPlan,
 });
 
 export const {

@@ -4,7 +4,7 @@ import type { Fit, PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { fitDay } from '../fitting/fitPlan';
 import { lowestStage, TOP_STAGE } from '../fitting/ladderWork';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { movementAt } from '../planDay';
 import { bestStrictSet, isShort, isStrict } from '../scoring';
 

@@ -1,9 +1,9 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Level, OfferKind } from '@/types/plan';
-import { toInstant } from '../calendar';
+import { toInstant } from '@/lib/calendar';
 import { latestMax } from '../maxes';
-import { replaceById } from '../records';
-import { activeRound, movedTo } from '../rounds';
+import { replaceById } from '@/lib/records';
+import { activePlanOf, movedTo } from '../enrollments';
 import { currentOffer } from './offers';
 import { fitOf, refittedTo } from './retest';
 
@@ -15,7 +15,7 @@ interface Answer {
 
 const answered = (enrollment: Enrollment, { offer, accepted, now }: Answer): Enrollment => ({
   ...enrollment,
-  lastAnswer: { offer, accepted, turn: enrollment.turns, at: toInstant(now) },
+  lastAnswer: { offer, accepted, sequence: enrollment.workoutCount, at: toInstant(now) },
 });
 
 /** Refits the remaining days to the latest max at `level`. With no level the targets stay, and the coach lets it be. */
@@ -23,16 +23,16 @@ export function settleNewMax(
   book: Logbook,
   { level, now }: { level: Level | null; now: number },
 ): LogbookChange {
-  const round = activeRound(book);
-  const fit = round && fitOf(round.plan, book);
-  if (!round || !fit) return {};
+  const active = activePlanOf(book);
+  const fit = active && fitOf(active.plan, book);
+  if (!active || !fit) return {};
   const reps = latestMax(book);
-  if (!level) return { plans: replaceById(book.plans, { ...round.plan, fit: { ...fit, tested: reps } }) };
+  if (!level) return { plans: replaceById(book.plans, { ...active.plan, fit: { ...fit, tested: reps } }) };
   return {
-    plans: replaceById(book.plans, refittedTo(round.plan, fit, { reps, level, from: round.day })),
+    plans: replaceById(book.plans, refittedTo(active.plan, fit, { reps, level, from: active.day })),
     enrollments: replaceById(
       book.enrollments,
-      answered(round.enrollment, { offer: 'refit', accepted: true, now }),
+      answered(active.enrollment, { offer: 'refit', accepted: true, now }),
     ),
     reopenPoint: null,
   };
@@ -40,9 +40,9 @@ export function settleNewMax(
 
 /** Applies only while that offer stands, so a second tap does nothing. */
 export function answerOffer(book: Logbook, answer: Answer): LogbookChange {
-  const round = activeRound(book);
+  const active = activePlanOf(book);
   const offer = currentOffer(book, answer.now);
-  if (!round || offer?.kind !== answer.offer) return {};
+  if (!active || offer?.kind !== answer.offer) return {};
 
   if (offer.kind === 'test') {
     const estimate = book.tests.at(-1);
@@ -50,7 +50,7 @@ export function answerOffer(book: Logbook, answer: Answer): LogbookChange {
   }
   if (offer.kind === 'refit' && !answer.accepted) return settleNewMax(book, { level: null, now: answer.now });
 
-  const enrollment = answered(round.enrollment, answer);
+  const enrollment = answered(active.enrollment, answer);
   if (!answer.accepted || !offer.proposal) return { enrollments: replaceById(book.enrollments, enrollment) };
   return {
     plans: replaceById(book.plans, offer.proposal.plan),

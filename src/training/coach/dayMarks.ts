@@ -1,7 +1,7 @@
 import type { PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { samePosition } from '../planDay';
-import { turnsOf, type Round } from '../rounds';
+import { workoutsOf, type ActivePlan } from '../enrollments';
 
 export interface MarkedDay {
   day: PlanDay;
@@ -13,11 +13,11 @@ export interface MarkedDay {
 export const unmarked = (days: PlanDay[]): MarkedDay[] =>
   days.map((day) => ({ day, status: 'ahead', isRepeated: false }));
 
-export function markedDays({ enrollment, plan, dayIndex }: Round, sessions: Session[]): MarkedDay[] {
-  const turns = turnsOf(sessions, enrollment);
+export function markedDays({ enrollment, plan, dayIndex }: ActivePlan, sessions: Session[]): MarkedDay[] {
+  const workouts = workoutsOf(sessions, enrollment);
   return plan.days.map((day, index) => {
     const status = index < dayIndex ? 'done' : index === dayIndex ? 'next' : 'ahead';
-    const tries = turns.filter((session) => samePosition(session, day)).length;
+    const tries = workouts.filter((session) => samePosition(session, day)).length;
     return { day, status, isRepeated: tries > (status === 'done' ? 1 : 0) };
   });
 }

@@ -2,7 +2,7 @@ import type { Logbook } from '@/types/logbook';
 import type { Enrollment } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { DAY_MS } from '../calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { endOf, isShort } from '../scoring';
 
 // What the coach reads from the logbook. `turns` are an enrollment's workouts in order.
@@ -10,14 +10,14 @@ import { endOf, isShort } from '../scoring';
 const AT_LEAST_OVER = 3;
 
 /** Tests prove nothing here, nor does stopping early with every set on target. */
-export const tellingTurns = (turns: Session[]): Session[] =>
-  turns.filter((session) => !session.isTest && (session.passed || session.sets.some(isShort)));
+export const countedWorkouts = (workouts: Session[]): Session[] =>
+  workouts.filter((session) => !session.isTest && (session.passed || session.sets.some(isShort)));
 
-export const sinceLastAnswer = (turns: Session[], { lastAnswer }: Enrollment): Session[] =>
-  turns.filter(({ turn }) => turn > (lastAnswer?.turn ?? 0));
+export const sinceLastAnswer = (workouts: Session[], { lastAnswer }: Enrollment): Session[] =>
+  workouts.filter(({ sequence }) => sequence > (lastAnswer?.sequence ?? 0));
 
-export const failuresInARow = (turns: Session[]): number =>
-  turns.length - 1 - turns.findLastIndex(({ passed }) => passed);
+export const failuresInARow = (workouts: Session[]): number =>
+  workouts.length - 1 - workouts.findLastIndex(({ passed }) => passed);
 
 export const maxEffortOf = (session: Session): number => session.sets.at(-1)?.actualReps ?? 0;
 

@@ -5,13 +5,13 @@ import { fitPlan } from '../fitting/fitPlan';
 import { firstStage, TOP_STAGE } from '../fitting/ladderWork';
 import { weeksBuilt } from '../fitting/schedule';
 import { latestMax } from '../maxes';
-import { clamp } from '../numbers';
-import { builtInRounds, enroll } from '../rounds';
+import { clamp } from '@/lib/numbers';
+import { builtInEnrollments, enroll } from '../enrollments';
 import { endWorkoutEarly } from '../workoutFlow';
 
 /** The rung that the last round on the ladder reached. */
 function stageReached(book: Logbook, max: number): number | undefined {
-  const last = builtInRounds(book).findLast(({ enrollment }) => enrollment.turns > 0);
+  const last = builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0);
   const fit = last?.plan.fit;
   if (!last || !fit || fit.max >= STRICT_FROM) return undefined;
   const lowest = max === 0 ? 0 : firstStage(max);
@@ -25,7 +25,7 @@ export function planAtLevel(book: Logbook, level: Level, id: string = level): Pl
 }
 
 export const nextRoundNumber = (book: Pick<Logbook, 'enrollments' | 'plans'>): number =>
-  builtInRounds(book).filter(({ enrollment }) => enrollment.status === 'completed').length + 1;
+  builtInEnrollments(book).filter(({ enrollment }) => enrollment.status === 'completed').length + 1;
 
 /** A built-in level, or a stored custom plan. */
 export type PlanChoice = { level: Level } | { planId: string };

@@ -9,15 +9,15 @@ import {
   traineeAfter,
 } from '@test/coaching';
 import { apply, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
-import { DAY_MS } from '../calendar';
-import { sum } from '../numbers';
+import { DAY_MS } from '@/lib/calendar';
+import { sum } from '@/lib/numbers';
 import { editSession } from '../progression';
-import { activeRound, enroll } from '../rounds';
+import { activePlanOf, enroll } from '../enrollments';
 import { endWorkoutEarly, reopenWorkout, startWorkout } from '../workoutFlow';
 import { answerOffer } from './answers';
 import { recordTest } from './retest';
 
-const nextDay = (data) => activeRound(data).day;
+const nextDay = (data) => activePlanOf(data).day;
 const placeOf = (data) => [nextDay(data).week, nextDay(data).day];
 const loadOf = (data) => sum(nextDay(data).sets);
 const stuckInWeek3 = () => traineeAfter(12, [...times(7, onTarget), oneShort, oneShort]);
@@ -119,7 +119,7 @@ describe('after failures', () => {
     const start = apply(newTrainee(), enroll, { id: 'own-1', plan, now: NOW });
     expect(offerOf(afterWorkouts(start, [oneShort, oneShort])).kind).toBe('stuck');
     const back = answered(afterWorkouts(start, [onTarget, oneShort, oneShort]), true);
-    expect([placeOf(back), activeRound(back).plan]).toEqual([[1, 1], plan]);
+    expect([placeOf(back), activePlanOf(back).plan]).toEqual([[1, 1], plan]);
   });
 });
 
@@ -128,7 +128,7 @@ describe('after easy days', () => {
 
   test('it takes two running, and only the remaining days change', () => {
     expect(offerOf(traineeAfter(8, [lastSetOf(8), onTarget, lastSetOf(8)]))).toBeNull();
-    const [before, after] = [easy(), answered(easy(), true)].map((data) => activeRound(data).plan.days);
+    const [before, after] = [easy(), answered(easy(), true)].map((data) => activePlanOf(data).plan.days);
     expect(after.slice(0, 2)).toEqual(before.slice(0, 2));
     for (let index = 2; index < 17; index++)
       expect(sum(after[index].sets)).toBeGreaterThan(sum(before[index].sets));

@@ -5,7 +5,7 @@ import type { Session } from '@/types/workout';
 import { refitPlan } from '../fitting/fitPlan';
 import { levelFor, testedMaxes } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
-import { activeRound, turnsOf, type Round } from '../rounds';
+import { activePlanOf, workoutsOf, type ActivePlan } from '../enrollments';
 import { countOf } from '../wording';
 import { harderFit, lighterFit, returnFit } from './adjust';
 import {
@@ -14,7 +14,7 @@ import {
   isWellAbove,
   maxEffortOf,
   sinceLastAnswer,
-  tellingTurns,
+  countedWorkouts,
 } from './evidence';
 import { fitOf, refittedTo } from './retest';
 
@@ -36,14 +36,14 @@ export interface Offer {
   proposal: Proposal | null;
 }
 
-interface Case extends Round {
+interface Case extends ActivePlan {
   book: Logbook;
   now: number;
   /** Null for a custom plan, whose targets are the trainee's own. */
   fit: Fit | null;
   latestTest: MaxTest | undefined;
   /** The workouts that tell something, and those among them that no answer has settled. */
-  turns: Session[];
+  workouts: Session[];
   unsettled: Session[];
 }
 
@@ -58,8 +58,9 @@ const proposalFor = ({ plan, day }: Case, fit: Fit | null, from: Position = day)
 
 function afterBreak(coaching: Case): Offer | null {
   const { book, enrollment, latestTest, now, fit, day } = coaching;
-  const { lastAnswer, turns } = enrollment;
-  const isDeclined = lastAnswer?.offer === 'return' && !lastAnswer.accepted && lastAnswer.turn === turns;
+  const { lastAnswer, workoutCount } = enrollment;
+  const isDeclined =
+    lastAnswer?.offer === 'return' && !lastAnswer.accepted && lastAnswer.sequence === workoutCount;
   const days = daysAway(book, enrollment, latestTest, now);
   if (days < AWAY_DAYS || isDeclined) return null;
   const proposal = fit
@@ -80,14 +81,14 @@ function afterNewMax({ plan, day, fit, latestTest }: Case): Offer | null {
 }
 
 function afterFailures(coaching: Case): Offer | null {
-  const { enrollment, fit, day, turns, unsettled } = coaching;
+  const { enrollment, fit, day, workouts, unsettled } = coaching;
   const inARow = failuresInARow(unsettled);
   const failure = unsettled.at(-1);
   if (!failure || inARow === 0 || day.isTest) return null;
 
   const eased = enrollment.lastAnswer?.accepted ? enrollment.lastAnswer.offer : null;
   const isFirstSinceBack = eased === 'back' && unsettled.filter(({ passed }) => !passed).length === inARow;
-  const isStillFailing = eased === 'lighter' && failuresInARow(turns) > inARow;
+  const isStillFailing = eased === 'lighter' && failuresInARow(workouts) > inARow;
   const needsLighter = fit !== null && (isFirstSinceBack || isStillFailing);
   if (inARow < 2 && !needsLighter) return null;
 
@@ -108,11 +109,11 @@ function afterFailures(coaching: Case): Offer | null {
 
 function afterEasyDays(coaching: Case): Offer | null {
   const { enrollment, fit, day, unsettled } = coaching;
-  const { lastAnswer, turns } = enrollment;
+  const { lastAnswer, workoutCount } = enrollment;
   const lastTwo = unsettled.slice(-2);
   if (!fit || day.isTest || lastTwo.length < 2 || !lastTwo.every(isWellAbove)) return null;
   const pausedBy: OfferKind[] = lastAnswer?.accepted ? ['back', 'lighter'] : ['harder'];
-  if (lastAnswer && pausedBy.includes(lastAnswer.offer) && turns - lastAnswer.turn < HARDER_PAUSE)
+  if (lastAnswer && pausedBy.includes(lastAnswer.offer) && workoutCount - lastAnswer.sequence < HARDER_PAUSE)
     return null;
 
   const reps = lastTwo.map(maxEffortOf);
@@ -131,12 +132,12 @@ function afterEstimate({ latestTest, fit }: Case): Offer | null {
 
 /** The one thing that the coach has to say now. It needs the whole history, and keeps quiet during a workout. */
 export function currentOffer(book: Logbook, now: number): Offer | null {
-  const round = activeRound(book);
-  if (!round || book.liveWorkout) return null;
+  const active = activePlanOf(book);
+  if (!active || book.liveWorkout) return null;
   const latestTest = testedMaxes(book).at(-1);
-  const turns = tellingTurns(turnsOf(book.sessions, round.enrollment));
-  const unsettled = sinceLastAnswer(turns, round.enrollment);
-  const coaching = { ...round, book, now, fit: fitOf(round.plan, book), latestTest, turns, unsettled };
+  const workouts = countedWorkouts(workoutsOf(book.sessions, active.enrollment));
+  const unsettled = sinceLastAnswer(workouts, active.enrollment);
+  const coaching = { ...active, book, now, fit: fitOf(active.plan, book), latestTest, workouts, unsettled };
   return (
     afterBreak(coaching) ??
     afterNewMax(coaching) ??

@@ -9,9 +9,9 @@ import {
   traineeAfter,
 } from '@test/coaching';
 import { apply, longHistory, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
-import { DAY_MS } from '../calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { latestMax, levelFor } from '../maxes';
-import { activeRound, finishRound } from '../rounds';
+import { activePlanOf, finishPlan } from '../enrollments';
 import { settleNewMax } from './answers';
 import { markedDays } from './dayMarks';
 import { beatAt } from './loweringCount';
@@ -27,14 +27,14 @@ const wholeRound = (result: number) => [...times(17, onTarget), lastSetOf(result
 function nextRound(data) {
   const now = dayAfter(data);
   const choice = { level: levelFor(latestMax(data)) };
-  return apply(apply(data, finishRound, now), activatePlan, { id: `round-${now}`, now, choice });
+  return apply(apply(data, finishPlan, now), activatePlan, { id: `round-${now}`, now, choice });
 }
 
 describe('a retest', () => {
   test('proposes another level when the band changes, and keeps the place', () => {
     const data = retested(traineeAfter(4, times(4, onTarget)), 7);
     expect(offerOf(data).reason).toBe('Your max went from 4 to 7, which suits the Intermediate plan.');
-    const { plan, dayIndex } = activeRound(answered(data, true));
+    const { plan, dayIndex } = activePlanOf(answered(data, true));
     expect([plan.name, dayIndex]).toEqual(['Intermediate', 4]);
     expect(plan.days.slice(4)).toEqual(newTrainee({ reps: 7 }).plans[0].days.slice(4));
   });
@@ -42,7 +42,7 @@ describe('a retest', () => {
   test('changes no target if the refit is declined, and is not raised again', () => {
     const data = traineeAfter(4, times(4, onTarget));
     const kept = answered(retested(data, 7), false);
-    expect([activeRound(kept).plan.days, offerOf(kept)]).toEqual([activeRound(data).plan.days, null]);
+    expect([activePlanOf(kept).plan.days, offerOf(kept)]).toEqual([activePlanOf(data).plan.days, null]);
   });
 
   test('mends a mistyped first test', () => {
@@ -51,12 +51,12 @@ describe('a retest', () => {
       looksLikeCorrection(data, NOW + 60_000),
       looksLikeCorrection(trained(data), NOW + 900_000),
     ]).toEqual([true, false]);
-    const mended = apply(retested(data, 4, { corrects: true }), settleNewMax, {
+    const withLinksRepaired = apply(retested(data, 4, { corrects: true }), settleNewMax, {
       level: 'beginner',
       now: NOW,
     });
     const { profile, tests, plans } = newTrainee({ reps: 4, now: NOW });
-    expect(mended).toMatchObject({ profile, tests, plans });
+    expect(withLinksRepaired).toMatchObject({ profile, tests, plans });
   });
 
   test('is the latest max even if the clock was set back', () => {
@@ -65,7 +65,7 @@ describe('a retest', () => {
 
   test('of a first pull-up adds singles', () => {
     const data = answered(retested(traineeAfter(0, times(7, onTarget)), 1), true);
-    expect(activeRound(data).day.movements[0]).toBe('pullup');
+    expect(activePlanOf(data).day.movements[0]).toBe('pullup');
   });
 });
 
@@ -75,10 +75,10 @@ describe('the next round', () => {
     expect(gainText(9, maxAtStart(first, first.sessions.at(-1)))).toBe('9, up from 4');
     const second = nextRound(first);
     expect([nextRoundNumber(second), offerOf(second)]).toEqual([2, null]);
-    expect(activeRound(second).plan.days).toEqual(newTrainee({ reps: 9 }).plans[0].days);
+    expect(activePlanOf(second).plan.days).toEqual(newTrainee({ reps: 9 }).plans[0].days);
     const done = afterWorkouts(second, wholeRound(22));
     expect(maxAtStart(done, done.sessions.at(-1))).toBe(9);
-    expect(activeRound(nextRound(done)).plan.fit.max).toBe(22);
+    expect(activePlanOf(nextRound(done)).plan.fit.max).toBe(22);
   });
 
   test('from 0 starts further on each time, and shows the progress', () => {
@@ -110,7 +110,7 @@ describe('the next round', () => {
 
 test('days are marked done, repeated and next', () => {
   const data = traineeAfter(8, [onTarget, oneShort, onTarget, oneShort]);
-  const marks = markedDays(activeRound(data), data.sessions).map(({ status, isRepeated }) => [
+  const marks = markedDays(activePlanOf(data), data.sessions).map(({ status, isRepeated }) => [
     status,
     isRepeated,
   ]);

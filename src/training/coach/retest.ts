@@ -2,13 +2,13 @@ import { levels, STRICT_FROM } from '@/data/levels';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Fit, Level, Plan } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
-import { DAY_MS, toInstant } from '../calendar';
+import { DAY_MS, toInstant } from '@/lib/calendar';
 import { fitFor, refitPlan } from '../fitting/fitPlan';
 import { firstStage } from '../fitting/ladderWork';
 import { DAYS_PER_WEEK, WEEKS } from '../fitting/schedule';
 import { latestMax, testedMaxes } from '../maxes';
 import type { Position } from '../planDay';
-import { replaceById } from '../records';
+import { replaceById } from '@/lib/records';
 import { endOf } from '../scoring';
 
 /** Null for a plan that the coach may not refit. A restored built-in plan may lack its fit. */

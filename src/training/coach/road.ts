@@ -1,6 +1,6 @@
 import type { Logbook } from '@/types/logbook';
 import { testedMaxes } from '../maxes';
-import { activeRound, builtInRounds } from '../rounds';
+import { activePlanOf, builtInEnrollments } from '../enrollments';
 import { bestStrictSet, endOf } from '../scoring';
 
 /** However long the history, the picture has this many steps at most. */
@@ -29,10 +29,10 @@ function countUpTo(times: number[], time: number): number {
 }
 
 export function roadOf(book: Logbook): Road {
-  const round = activeRound(book);
+  const active = activePlanOf(book);
   const length = Math.max(
     MIN_STEPS,
-    book.sessions.length + (round ? round.plan.days.length - round.dayIndex : 0),
+    book.sessions.length + (active ? active.plan.days.length - active.dayIndex : 0),
   );
   const perStep = Math.ceil(length / MAX_STEPS);
   const steps = Math.ceil(length / perStep);
@@ -50,7 +50,7 @@ export function roadOf(book: Logbook): Road {
     .map(({ takenAt, reps, estimated }) => ({ place: placeOf(takenAt), reps, estimated }))
     .filter(({ place }, index, all) => place !== all[index + 1]?.place);
 
-  const enrollments = builtInRounds(book).map(({ enrollment }) => enrollment);
+  const enrollments = builtInEnrollments(book).map(({ enrollment }) => enrollment);
   const rounds = enrollments
     .filter((_, index) => index === 0 || enrollments[index - 1]?.status === 'completed')
     .map(({ startedAt }, index) => ({ place: placeOf(startedAt), number: index + 1 }));

@@ -2,12 +2,12 @@ import fc from 'fast-check';
 import { apply, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
 import { enrollmentSchema, levelSchema, planSchema } from '@/types/plan';
 import { maxTestSchema } from '@/types/profile';
-import { DAY_MS } from '../calendar';
+import { DAY_MS } from '@/lib/calendar';
 import { latestMax, levelFor } from '../maxes';
-import { sum } from '../numbers';
+import { sum } from '@/lib/numbers';
 import { dayLengthSec, indexOfDay, movementAt } from '../planDay';
 import { editSession, removeSession } from '../progression';
-import { activeRound, finishRound } from '../rounds';
+import { activePlanOf, finishPlan } from '../enrollments';
 import { answerOffer, settleNewMax } from './answers';
 import { activatePlan } from './nextRound';
 import { currentOffer } from './offers';
@@ -32,7 +32,7 @@ const anyStep = fc.oneof(
     weight: 8,
     arbitrary: fc.tuple(anyWorkout, fc.integer({ min: 1, max: 4 })).map(([reps, count]) => (data, now) => {
       let next = data;
-      for (let done = 0; done < count && activeRound(next); done++)
+      for (let done = 0; done < count && activePlanOf(next); done++)
         next = trained(next, { at: now + done * 1e6, reps });
       return next;
     }),
@@ -47,13 +47,13 @@ const anyStep = fc.oneof(
     .record({ reps: anyMax, estimated: fc.boolean(), corrects: fc.boolean() })
     .map((result) => (data, now) => apply(data, recordTest, { ...result, id: `test-${now}`, now })),
   fc.option(anyLevel).map((level) => (data, now) => apply(data, settleNewMax, { level, now })),
-  fc.constant((data, now) => apply(data, finishRound, now)),
+  fc.constant((data, now) => apply(data, finishPlan, now)),
 );
 
 const strictReps = (day) => sum(day.sets.filter((_, index) => movementAt(day, index) === 'pullup'));
 
 function expectSound(data) {
-  const { plan, enrollment } = activeRound(data);
+  const { plan, enrollment } = activePlanOf(data);
   planSchema.parse(plan);
   enrollmentSchema.parse(enrollment);
   maxTestSchema.array().parse(data.tests);
@@ -65,7 +65,7 @@ function expectSound(data) {
 }
 
 function expectKept(offer, before, after) {
-  const [old, { plan, day, dayIndex }] = [activeRound(before), activeRound(after)];
+  const [old, { plan, day, dayIndex }] = [activePlanOf(before), activePlanOf(after)];
   expect({ plan, day }).toEqual(offer.proposal);
   expect(plan.days.slice(0, dayIndex)).toEqual(old.plan.days.slice(0, dayIndex));
   const was = old.plan.days[indexOfDay(old.plan, day)];
@@ -78,32 +78,37 @@ test('any run of workouts, edits, tests, breaks and answers leaves a sound plan 
   const kindsSeen = new Set();
   const anyTurn = fc.tuple(anyStep, fc.constantFrom(1, 2, 2, 3, 20, 70), fc.option(fc.boolean()));
   fc.assert(
-    fc.property(anyMax, anyLevel, fc.array(anyTurn, { maxLength: 40, size: 'max' }), (reps, level, turns) => {
-      let [data, now] = [newTrainee({ reps, level }), NOW];
-      for (const [step, days, accepted] of turns) {
-        data = step(data, now);
-        now += days * DAY_MS;
-        if (!activeRound(data)) {
-          data = apply(data, activatePlan, {
-            id: `round-${now}`,
-            now,
-            choice: { level: levelFor(latestMax(data)) },
-          });
-        }
-        expectSound(data);
+    fc.property(
+      anyMax,
+      anyLevel,
+      fc.array(anyTurn, { maxLength: 40, size: 'max' }),
+      (reps, level, workoutCount) => {
+        let [data, now] = [newTrainee({ reps, level }), NOW];
+        for (const [step, days, accepted] of workoutCount) {
+          data = step(data, now);
+          now += days * DAY_MS;
+          if (!activePlanOf(data)) {
+            data = apply(data, activatePlan, {
+              id: `round-${now}`,
+              now,
+              choice: { level: levelFor(latestMax(data)) },
+            });
+          }
+          expectSound(data);
 
-        const offer = currentOffer(data, now);
-        if (!offer || accepted === null) continue;
-        kindsSeen.add(offer.kind);
-        expect(offer.reason).toMatch(/^[^.]+\.$/);
-        const before = data;
-        data = apply(data, answerOffer, { offer: offer.kind, accepted, now });
-        expectSound(data);
-        expect(currentOffer(data, now)?.kind).not.toBe(offer.kind);
-        if (accepted && offer.proposal) expectKept(offer, before, data);
-        else expect(activeRound(data).day).toBe(activeRound(before).day);
-      }
-    }),
+          const offer = currentOffer(data, now);
+          if (!offer || accepted === null) continue;
+          kindsSeen.add(offer.kind);
+          expect(offer.reason).toMatch(/^[^.]+\.$/);
+          const before = data;
+          data = apply(data, answerOffer, { offer: offer.kind, accepted, now });
+          expectSound(data);
+          expect(currentOffer(data, now)?.kind).not.toBe(offer.kind);
+          if (accepted && offer.proposal) expectKept(offer, before, data);
+          else expect(activePlanOf(data).day).toBe(activePlanOf(before).day);
+        }
+      },
+    ),
     { numRuns: 200 },
   );
   expect([...kindsSeen]).toEqual(

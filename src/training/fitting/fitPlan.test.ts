@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { levels } from '@/data/levels';
 import { levelSchema, planSchema } from '@/types/plan';
 import { levelFor } from '../maxes';
-import { clamp, sum } from '../numbers';
+import { clamp, sum } from '@/lib/numbers';
 import { dayLengthSec, movementAt } from '../planDay';
 import { fitPlan, refitPlan } from './fitPlan';
 import { TOP_STAGE } from './ladderWork';

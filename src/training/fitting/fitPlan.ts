@@ -1,6 +1,6 @@
 import { levels, STRICT_FROM } from '@/data/levels';
 import type { Fit, Level, Plan, PlanDay } from '@/types/plan';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { dayLengthSec, indexOfDay, type Position } from '../planDay';
 import { firstStage, ladderTest, ladderWork } from './ladderWork';
 import { DAYS_PER_WEEK, focusOf, WEEKS, type Focus } from './schedule';

@@ -1,6 +1,6 @@
 import { GOAL_REPS } from '@/data/levels';
 import type { Fit, Movement } from '@/types/plan';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { LAST_BUILD, weeksBuilt, type TrainingFocus, type Work } from './schedule';
 
 // The path below 3 reps: a ladder of easier movements, climbed one rung a week.

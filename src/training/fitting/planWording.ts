@@ -1,7 +1,7 @@
 import { GOAL_REPS, levels, STRICT_FROM } from '@/data/levels';
 import type { Level, PlanDay } from '@/types/plan';
 import { levelFor } from '../maxes';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { dayLengthMin } from '../planDay';
 import { countOf } from '../wording';
 import { personalGoal, roundsToGoal } from './outlook';

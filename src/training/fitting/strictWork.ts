@@ -1,6 +1,6 @@
 import { GOAL_REPS } from '@/data/levels';
 import { limits } from '@/types/limits';
-import { clamp, sum } from '../numbers';
+import { clamp, sum } from '@/lib/numbers';
 import { LAST_BUILD, weeksBuilt, type TrainingFocus, type Work } from './schedule';
 
 // Each set as a percentage of the max, in week 1 and in week 5. Even the heaviest stay under

@@ -1,6 +1,6 @@
 import type { LiveWorkout } from '@/types/workout';
 import { upcomingSet, type UpcomingSet } from '../liveWorkout';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { repsOf } from '../wording';
 
 // A level is the share of the trainee's volume that is heard, so their own setting is never overwritten.

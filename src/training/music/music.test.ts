@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import { listedTracks } from '@test/tunes';
 import { trackSchema } from '@/types/music';
 import { levelAfter, targetLevel } from './mix';
-import { playableFrom, playOrder, tracksFrom } from './queue';
-import { pageOfTrack, placeTrack, sortByRank } from './trackOrder';
-import { searchTracks, sizeText, tidyTag, titleFor } from './trackText';
+import { playableFrom, playOrder, tracksFrom } from '@/lib/music/queue';
+import { pageOfTrack, placeTrack, sortByRank } from '@/lib/music/trackOrder';
+import { searchTracks, sizeText, tidyTag, titleFor } from '@/lib/music/trackText';
 
 const ids = (tracks) => tracks.map(({ id }) => id);
 

@@ -7,7 +7,7 @@ import {
   reportSchema,
   type DoneWorkout,
 } from '@/types/watchMessages';
-import { toInstant } from '../calendar';
+import { toInstant } from '@/lib/calendar';
 import { fileSession } from '../progression';
 import { sessionFrom } from './doneWorkout';
 
@@ -44,10 +44,10 @@ function withWorkout(data: StoredData, workout: DoneWorkout): StoredData {
   if (receivedIds.includes(workout.id)) return data;
 
   const session = sessionFrom(workout);
-  const isRoundKnown = data.enrollments.some(({ id }) => id === session.enrollmentId);
+  const isEnrollmentKnown = data.enrollments.some(({ id }) => id === session.enrollmentId);
   return {
     ...data,
-    ...fileSession(data, isRoundKnown ? session : { ...session, enrollmentId: null }),
+    ...fileSession(data, isEnrollmentKnown ? session : { ...session, enrollmentId: null }),
     watchLink: {
       ...data.watchLink,
       receivedIds: [...receivedIds, workout.id].slice(-messageLimits.storedIds),

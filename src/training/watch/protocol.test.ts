@@ -8,7 +8,7 @@ import * as messages from '@/types/watchMessages';
 import { apply, newTrainee, NOW, oneShort, trained } from '@test/logbooks';
 import { briefedWrist, briefingAt, trainedOnWrist } from '@test/watch/wristSteps';
 import { removeSession } from '../progression';
-import { activeRound } from '../rounds';
+import { activePlanOf } from '../enrollments';
 import { wristSetLabel } from './briefing';
 import { mergeDelivery, readReport } from './merge';
 import { nextAssignment, reportFrom, takeBriefing } from './wrist';
@@ -17,15 +17,20 @@ const merged = (data, wrist) => {
   const { delivery } = readReport(JSON.parse(JSON.stringify(reportFrom(wrist, NOW))));
   return mergeDelivery(data, { ...delivery!, now: NOW });
 };
-const dayIndex = (data) => activeRound(data)!.dayIndex;
+const dayIndex = (data) => activePlanOf(data)!.dayIndex;
 const trainee = newTrainee();
 const oneDone = trainedOnWrist(briefedWrist(trainee), 'w-1');
 
 test('the phone works out passing and calories, with the movements and rests as done', () => {
   const beginner = newTrainee({ reps: 0, weightKg: 105 });
-  const { day } = activeRound(beginner)!;
+  const { day } = activePlanOf(beginner)!;
   const [session] = merged(beginner, trainedOnWrist(briefedWrist(beginner), 'w-1')).sessions;
-  expect(session).toMatchObject({ source: 'watch', passed: true, turn: 1, kcal: session.totalReps * 1.5 });
+  expect(session).toMatchObject({
+    source: 'watch',
+    passed: true,
+    sequence: 1,
+    kcal: session.totalReps * 1.5,
+  });
   expect(session.sets.map((set) => set.movement ?? 'pullup')).toEqual(day.movements);
   expect(session.sets.map((set) => set.restTakenSec)).toEqual([...Array(4).fill(day.restSec), 0]);
 });
@@ -41,7 +46,7 @@ test('out of reach, a failed or unfinished day repeats, and the phone ends where
     '2 false',
     '2 true',
   ]);
-  expect(activeRound(data)!.day).toEqual(nextAssignment(wrist)!.day);
+  expect(activePlanOf(data)!.day).toEqual(nextAssignment(wrist)!.day);
 });
 
 test('a repeated report changes nothing, nor brings back a deleted workout', () => {
@@ -53,7 +58,7 @@ test('a repeated report changes nothing, nor brings back a deleted workout', () 
 
 test('a day trained on both advances once, and the next day from the watch still counts', () => {
   const data = merged(trained(trainee, { at: NOW - 1e6 }), trainedOnWrist(oneDone, 'w-2', { at: NOW + 1e8 }));
-  expect(data.sessions.map(({ turn }) => turn)).toEqual([1, 0, 2]);
+  expect(data.sessions.map(({ sequence }) => sequence)).toEqual([1, 0, 2]);
   expect(dayIndex(data)).toBe(2);
 });
 
@@ -62,7 +67,7 @@ test('a workout from a plan that is gone moves nothing, and a backup with it res
   const assignment = { ...done.assignment, planId: 'lost-plan', enrollmentId: 'lost-round' };
   const data = merged(trainee, { ...oneDone, queue: [{ ...done, assignment }] });
   expect(data.enrollments).toBe(trainee.enrollments);
-  expect(data.sessions).toMatchObject([{ id: 'w-1', enrollmentId: null, turn: 0 }]);
+  expect(data.sessions).toMatchObject([{ id: 'w-1', enrollmentId: null, sequence: 0 }]);
   const file = Buffer.from(writeBackup(data, 'Phone', NOW).json);
   expect(readBackup(file).data.sessions).toEqual(data.sessions);
 });
@@ -106,7 +111,7 @@ test('the watch ignores a late briefing, but not one sent after the clock was se
 });
 
 test('a set is labelled with its movement, target and lowering time', () => {
-  const day = { ...activeRound(trainee)!.day, sets: [3, 6], movements: ['negative', 'pullup'], lowerSec: 5 };
+  const day = { ...activePlanOf(trainee)!.day, sets: [3, 6], movements: ['negative', 'pullup'], lowerSec: 5 };
   expect([0, 1].map((index) => wristSetLabel(day, index))).toEqual(['Negative × 3 · 5 s', 'Pull-up × 6+']);
 });
 

@@ -12,7 +12,7 @@ import {
 } from '@/types/watchMessages';
 import { liveWorkoutSchema, type LiveWorkout } from '@/types/workout';
 import { beginWorkout, skipRest, upcomingSet } from '../liveWorkout';
-import { clamp } from '../numbers';
+import { clamp } from '@/lib/numbers';
 import { samePosition } from '../planDay';
 import { sessionFrom, toDoneWorkout } from './doneWorkout';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { sum } from '@/training/numbers';
+import { sum } from '@/lib/numbers';
 import { nextAssignment, startOnWrist, type Wrist } from '@/training/watch/wrist';
 import { countOf, dayTitle } from '@/training/wording';
 import { Face, Key, Line } from './kit';

@@ -1,7 +1,7 @@
 import type { KeyValue } from '@/db/keyValue';
-import { parseJson } from '@/db/slots';
+import { parseJson } from '@/lib/json';
 import { emptyWrist, reportFrom, takeBriefing, wristSchema, type Wrist } from '@/training/watch/wrist';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { briefingSchema } from '@/types/watchMessages';
 import type { WearLink } from '@modules/wear-link/types';
 import type { WorkoutTimer } from '../modules/workout-timer/types';

@@ -71,7 +71,7 @@ export class Speaker {
   }
 
   /** iOS keeps the audio after a playlist pauses, but gives it up when a plain player does. */
-  letGo(): void {
+  releaseFocus(): void {
     if (Platform.OS === 'ios' && !this.isSounding('hush')) this.prepare('hush').pause();
   }
 

@@ -14,7 +14,7 @@ interface Props {
 /** A longer one, such as a plan's name, is set smaller. */
 const LONGEST_LARGE_TITLE = 20;
 
-export function Masthead({ eyebrow, title, subtitle, onBack, actions }: Props): ReactElement {
+export function Header({ eyebrow, title, subtitle, onBack, actions }: Props): ReactElement {
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2 border-b border-hairline pb-4">
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} className="-ml-3" />}

@@ -1,12 +1,12 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan, PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { toInstant } from './calendar';
+import { toInstant } from '@/lib/calendar';
 import { indexOfDay, type Position } from './planDay';
-import { replaceById, sortByStart } from './records';
+import { replaceById, sortByStart } from '@/lib/records';
 
 /** An enrollment with its plan and the day that is next. */
-export interface Round {
+export interface ActivePlan {
   enrollment: Enrollment;
   plan: Plan;
   day: PlanDay;
@@ -30,7 +30,10 @@ export const completed = (enrollment: Enrollment, completedAt: string): Enrollme
   completedAt,
 });
 
-export function activeRound({ enrollments, plans }: Pick<Logbook, 'enrollments' | 'plans'>): Round | null {
+export function activePlanOf({
+  enrollments,
+  plans,
+}: Pick<Logbook, 'enrollments' | 'plans'>): ActivePlan | null {
   const enrollment = enrollments.findLast(({ status }) => status === 'active');
   const plan = enrollment && plans.find(({ id }) => id === enrollment.planId);
   if (!enrollment || !plan) return null;
@@ -40,10 +43,10 @@ export function activeRound({ enrollments, plans }: Pick<Logbook, 'enrollments' 
 }
 
 /** Every enrollment in a built-in plan, oldest first. */
-export function builtInRounds({
+export function builtInEnrollments({
   enrollments,
   plans,
-}: Pick<Logbook, 'enrollments' | 'plans'>): Pick<Round, 'enrollment' | 'plan'>[] {
+}: Pick<Logbook, 'enrollments' | 'plans'>): Pick<ActivePlan, 'enrollment' | 'plan'>[] {
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));
   return enrollments.flatMap((enrollment) => {
     const plan = plansById.get(enrollment.planId);
@@ -52,10 +55,10 @@ export function builtInRounds({
 }
 
 /** The workouts that counted toward an enrollment, in the order that they were filed. */
-export const turnsOf = (sessions: readonly Session[], enrollment: Enrollment): Session[] =>
+export const workoutsOf = (sessions: readonly Session[], enrollment: Enrollment): Session[] =>
   sessions
-    .filter((session) => session.enrollmentId === enrollment.id && session.turn > 0)
-    .sort((a, b) => a.turn - b.turn);
+    .filter((session) => session.enrollmentId === enrollment.id && session.sequence > 0)
+    .sort((a, b) => a.sequence - b.sequence);
 
 export const abandonActive = (enrollments: readonly Enrollment[]): Enrollment[] =>
   enrollments.map((old) => (old.status === 'active' ? { ...old, status: 'abandoned' } : old));
@@ -73,7 +76,7 @@ export function enroll(
     currentDay: 1,
     status: 'active',
     completedAt: null,
-    turns: 0,
+    workoutCount: 0,
   };
   const isStored = book.plans.some((stored) => stored.id === plan.id);
   return {
@@ -84,8 +87,8 @@ export function enroll(
 }
 
 /** "Finish plan", after a final test below its goal. */
-export function finishRound(book: Logbook, now: number): LogbookChange {
-  const round = activeRound(book);
-  if (!round?.day.isTest) return {};
-  return { enrollments: replaceById(book.enrollments, completed(round.enrollment, toInstant(now))) };
+export function finishPlan(book: Logbook, now: number): LogbookChange {
+  const active = activePlanOf(book);
+  if (!active?.day.isTest) return {};
+  return { enrollments: replaceById(book.enrollments, completed(active.enrollment, toInstant(now))) };
 }

@@ -3,7 +3,7 @@ import type { Track } from '@/types/music';
 const PAGES = 16;
 
 /** FNV-1a, stirred at the end so that similar ids land far apart. */
-export function scatter(text: string, seed = 0): number {
+export function hashOf(text: string, seed = 0): number {
   let hash = 0x811c9dc5 ^ seed;
   for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
   hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
@@ -12,7 +12,7 @@ export function scatter(text: string, seed = 0): number {
 
 /** Unranked tracks share a page, since nothing else would keep their order. */
 export const pageOfTrack = ({ id, rank }: Track): string =>
-  rank === undefined ? 'unranked' : String(scatter(id) % PAGES);
+  rank === undefined ? 'unranked' : String(hashOf(id) % PAGES);
 
 const rankOf = ({ rank }: Track): number => rank ?? Number.MIN_SAFE_INTEGER;
 

@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
-import { causeOf } from '@/training/wording';
+import { causeOf } from '@/lib/errors';
 import { showToast } from './overlays';
 
-export interface Errand {
+export interface AsyncTask {
   /** The label of the work under way. */
   busyWith: string | null;
   failure: { message: string; retry: () => void } | null;
@@ -10,8 +10,8 @@ export interface Errand {
 }
 
 /** Runs one piece of slow work at a time, and keeps its failure for the screen to show. */
-export function useErrand(): Errand {
-  const [status, setStatus] = useState<Omit<Errand, 'run'>>({ busyWith: null, failure: null });
+export function useAsyncTask(): AsyncTask {
+  const [status, setStatus] = useState<Omit<AsyncTask, 'run'>>({ busyWith: null, failure: null });
   const isBusy = useRef(false);
 
   const run = useCallback(function start(label: string, work: () => Promise<unknown>): void {

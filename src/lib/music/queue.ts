@@ -1,5 +1,5 @@
 import type { PlayerMemory, Track } from '@/types/music';
-import { scatter } from './trackOrder';
+import { hashOf } from './trackOrder';
 
 /** How many tracks the system's player holds, so that it goes on without JavaScript. */
 export const QUEUE_WINDOW = { behind: 5, ahead: 30 };
@@ -8,7 +8,7 @@ export const QUEUE_WINDOW = { behind: 5, ahead: 30 };
 export function playOrder(tracks: readonly Track[], shuffle: PlayerMemory['shuffle']): readonly Track[] {
   if (!shuffle) return tracks;
   return tracks
-    .map((track) => ({ track, key: track.id === shuffle.firstId ? -1 : scatter(track.id, shuffle.seed) }))
+    .map((track) => ({ track, key: track.id === shuffle.firstId ? -1 : hashOf(track.id, shuffle.seed) }))
     .sort((a, b) => a.key - b.key)
     .map(({ track }) => track);
 }

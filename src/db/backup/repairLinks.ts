@@ -1,4 +1,4 @@
-import { activeRound } from '@/training/rounds';
+import { activePlanOf } from '@/training/enrollments';
 import { limits } from '@/types/limits';
 import type { Enrollment, Plan } from '@/types/plan';
 import type { StoredData } from '@/types/storedData';
@@ -20,11 +20,11 @@ const idsOf = (records: readonly { id: string }[]): Set<string> => new Set(recor
  * Once damaged storage has been set aside, a record can name another that is gone.
  * A restore refuses that, so the links are repaired here and no workout is left out.
  */
-export function mended(data: StoredData): StoredData {
+export function withLinksRepaired(data: StoredData): StoredData {
   const { plans, enrollments, sessions, liveWorkout } = data;
   const [planIds, enrollmentIds] = [idsOf(plans), idsOf(enrollments)];
   const named = new Set([...enrollments, ...sessions, liveWorkout ?? []].flat().map(({ planId }) => planId));
-  const usable = activeRound(data)?.enrollment;
+  const usable = activePlanOf(data)?.enrollment;
   return {
     ...data,
     plans: [...plans, ...[...named].filter((id) => !planIds.has(id)).map(lostPlan)],
@@ -36,7 +36,7 @@ export function mended(data: StoredData): StoredData {
     sessions: sessions.map((session) =>
       session.enrollmentId === null || enrollmentIds.has(session.enrollmentId)
         ? session
-        : { ...session, enrollmentId: null, turn: 0 },
+        : { ...session, enrollmentId: null, sequence: 0 },
     ),
   };
 }

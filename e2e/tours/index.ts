@@ -1,0 +1,16 @@
+import { coachTours } from './coach';
+import { levelsTours } from './levels';
+import { musicTours } from './music';
+import { settingsTours } from './settings';
+import { storageTours } from './storage';
+import { workoutTours } from './workout';
+
+/** Walks that between them open every screen and dialog. Each calls `look` where there is something to see. */
+export const tours = {
+  ...coachTours,
+  ...levelsTours,
+  ...musicTours,
+  ...settingsTours,
+  ...storageTours,
+  ...workoutTours,
+};
