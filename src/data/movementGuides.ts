@@ -38,6 +38,26 @@ export const movementGuides: Record<Movement, Guide> = {
       'Lower slowly, with less help than on the way up.',
     ],
   },
+  band: {
+    purpose: 'The whole pull-up, with a band carrying part of your weight. A thinner band carries less.',
+    frames: ['Foot in the band', 'Pull', 'Chin over'],
+    cues: [
+      'Check the band for nicks. Loop it over the bar and through itself, and pull it tight.',
+      'From a steady box, put one foot in the loop, under the arch, and cross the other over it.',
+      'Pull until your chin is over the bar, without bouncing off the band.',
+      'Lower to straight arms. Stand on the box again before you ease your foot out.',
+    ],
+  },
+  row: {
+    purpose: 'It builds your back and arms while your feet stay on the floor.',
+    frames: ['Arms straight', 'Chest to the bar'],
+    cues: [
+      'Lie under a low bar, or a sturdy table that cannot tip, and grip it at shoulder width.',
+      'Lift your hips until your body is straight from heels to head.',
+      'Pull your chest to the bar, then lower until your arms are straight.',
+      'Bend your knees and put your feet flat to make it easier.',
+    ],
+  },
   scapular: {
     purpose: 'The first few centimetres of every pull-up. It trains your grip too.',
     frames: ['Shoulders up', 'Shoulders down'],

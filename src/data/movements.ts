@@ -1,9 +1,17 @@
-import type { Movement } from '@/types/plan';
+import type { Band, Movement } from '@/types/plan';
 
-/** `unit` follows a count: "3 negatives". */
+/** `shortName` fits under a set's figure. `unit` follows a count: "3 negatives". */
 export const movements: Record<Movement, { name: string; shortName: string; unit: string }> = {
   pullup: { name: 'Pull-up', shortName: 'strict', unit: 'rep' },
-  negative: { name: 'Negative', shortName: 'neg', unit: 'negative' },
-  assisted: { name: 'Foot-assisted', shortName: 'assist', unit: 'assisted rep' },
-  scapular: { name: 'Scapular pull', shortName: 'scap', unit: 'scapular pull' },
+  negative: { name: 'Negative', shortName: 'negative', unit: 'negative' },
+  band: { name: 'Band-assisted', shortName: 'band', unit: 'band-assisted rep' },
+  assisted: { name: 'Foot-assisted', shortName: 'assisted', unit: 'assisted rep' },
+  row: { name: 'Row', shortName: 'row', unit: 'row' },
+  scapular: { name: 'Scapular pull', shortName: 'scapular', unit: 'scapular pull' },
 };
+
+export const bandNames: Record<Band, string> = { thick: 'Thick', medium: 'Medium', thin: 'Thin' };
+
+/** "Band-assisted, thin band", or the movement's plain name. */
+export const movementName = (movement: Movement, band?: Band): string =>
+  movement === 'band' && band ? `${movements.band.name}, ${band} band` : movements[movement].name;

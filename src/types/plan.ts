@@ -2,11 +2,32 @@ import { z } from 'zod';
 import { idSchema, instantSchema, wholeNumber } from './fields';
 import { limits } from './limits';
 
-export const movementSchema = z.enum(['pullup', 'negative', 'assisted', 'scapular']);
+/** `assisted` is with the feet on a box, and `band` is with a resistance band. */
+export const movementSchema = z.enum(['pullup', 'negative', 'band', 'assisted', 'row', 'scapular']);
 export type Movement = z.infer<typeof movementSchema>;
+
+/** From the most help to the least. */
+export const bandSchema = z.enum(['thick', 'medium', 'thin']);
+export type Band = z.infer<typeof bandSchema>;
+
+/** What the trainee has to train with, and has said that they can do. */
+export const setupSchema = z.object({
+  bands: z.array(bandSchema).max(bandSchema.options.length),
+  /** A low bar or a sturdy table, for rows. */
+  hasLowBar: z.boolean(),
+  canHang: z.boolean(),
+  canLower: z.boolean(),
+});
+export type Setup = z.infer<typeof setupSchema>;
+
+/** How a round's weeks are laid out. `upkeep` holds a max with less work. */
+export const patternSchema = z.enum(['standard', 'even', 'topSet', 'upkeep']);
+export type Pattern = z.infer<typeof patternSchema>;
 
 export const levelSchema = z.enum(['beginner', 'intermediate', 'advanced']);
 export type Level = z.infer<typeof levelSchema>;
+
+export const lowerSecSchema = wholeNumber({ min: 1, max: 30 });
 
 export const planDaySchema = z.object({
   week: wholeNumber(limits.weeks),
@@ -18,7 +39,11 @@ export const planDaySchema = z.object({
   /** One for each set. Absent when all are pull-ups. */
   movements: z.array(movementSchema).max(limits.setsPerDay.max).optional(),
   /** How long each of the day's negatives takes to lower. */
-  lowerSec: wholeNumber({ min: 1, max: 30 }).optional(),
+  lowerSec: lowerSecSchema.optional(),
+  /** The band for the day's band-assisted sets. */
+  band: bandSchema.optional(),
+  /** Four light sets, then a max-effort set that is nearly fresh. It passes like any training day. */
+  isCheckIn: z.boolean().optional(),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
 
@@ -30,6 +55,8 @@ const fitSchema = z.object({
   max: wholeNumber(limits.testReps),
   /** Below 3 reps: week 1's rung on the ladder to a first pull-up. Easing a later week can take it below 0. */
   stage: wholeNumber({ min: -10, max: 30 }),
+  /** Absent for `standard`. */
+  pattern: patternSchema.optional(),
 });
 export type Fit = z.infer<typeof fitSchema>;
 

@@ -1,14 +1,25 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, wholeNumber } from './fields';
 import { limits } from './limits';
+import { setupSchema } from './plan';
 
 export const weightKgSchema = z.number().min(limits.weightKg.min).max(limits.weightKg.max);
+
+/** What the trainee chose after reaching 20: a number to reach, or one to keep with less work. */
+export const chosenGoalSchema = z.object({
+  kind: z.enum(['reach', 'keep']),
+  reps: wholeNumber(limits.testReps),
+});
+export type ChosenGoal = z.infer<typeof chosenGoalSchema>;
 
 export const profileSchema = z.object({
   weightKg: weightKgSchema,
   units: z.enum(['kg', 'lb']),
   initialTestReps: wholeNumber(limits.testReps),
   createdAt: instantSchema,
+  /** Absent until asked, which happens below 3 reps. */
+  setup: setupSchema.optional(),
+  goal: chosenGoalSchema.optional(),
 });
 export type Profile = z.infer<typeof profileSchema>;
 export type Units = Profile['units'];

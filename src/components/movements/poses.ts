@@ -47,6 +47,15 @@ export const poses: Record<Movement, Pose[]> = {
     { view: 'side', lift: 0.5, hasBox: true, arrow: 'up' },
     { view: 'side', lift: 1, hasBox: true },
   ],
+  band: [
+    { view: 'front', lift: 0 },
+    { view: 'front', lift: 0.5, arrow: 'up' },
+    { view: 'front', lift: 1 },
+  ],
+  row: [
+    { view: 'side', lift: 0 },
+    { view: 'side', lift: 1, arrow: 'up' },
+  ],
   scapular: [
     { view: 'front', lift: 0, sink: 8 },
     { view: 'front', lift: 0, sink: -2, arrow: 'up' },

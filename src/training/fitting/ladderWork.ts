@@ -72,6 +72,8 @@ export function ladderWork({ max, stage }: Fit, week: number, focus: TrainingFoc
   const [scapular, assisted, negatives, lowerSec] = ladder[rung] ?? LOWEST_RUNG;
   const firstSet: Record<Movement, number> = {
     pullup: 1,
+    band: assisted,
+    row: assisted,
     scapular,
     assisted: assisted + (focus === 'brisk' && rung > 0 ? 1 : 0),
     negative: negatives + (focus === 'heavy' && max > 0 ? 1 : 0),
