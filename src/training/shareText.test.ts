@@ -17,8 +17,10 @@ const workout = (reps: number[], movements = [], more = {}) =>
     })),
   });
 
-test('the text gives the total, the date, the sets, the time and the calories', () => {
-  expect(shareText(workout([10, 8, 8, 7, 7]), 'Advanced').split('\n')).toEqual([
+test('the text gives the total, the date, the sets, the time and, if asked, the calories', () => {
+  expect(
+    shareText(workout([10, 8, 8, 7, 7]), { planName: 'Advanced', withCalories: true }).split('\n'),
+  ).toEqual([
     'I did 40 pull-ups on Wednesday 6 January 2027.',
     'Advanced · Week 1 · Day 1',
     'Sets: 10, 8, 8, 7, 7',
@@ -27,10 +29,13 @@ test('the text gives the total, the date, the sets, the time and the calories', 
   ]);
 });
 
+test('without calories, body weight leaves no trace in the text', () => {
+  const textAt = (weightKg) => shareText(workout([8, 8], [], { weightKg }), { withCalories: false });
+  expect(textAt(93)).toBe(textAt(55));
+});
+
 test('a final test leads with its result', () => {
-  expect(shareText(workout([2, 9], [], { isTest: true }), undefined)).toContain(
-    'Final test: 9 in a row.\nWeek 1',
-  );
+  expect(shareText(workout([2, 9], [], { isTest: true }), {})).toContain('Final test: 9 in a row.\nWeek 1');
 });
 
 test('only strict reps are called pull-ups', () => {
@@ -42,7 +47,7 @@ test('only strict reps are called pull-ups', () => {
         sets.map(([, movement]) => movement),
       );
       const noun = sets.every(([, movement = 'pullup']) => movement === 'pullup') ? 'pull-up' : 'rep';
-      expect(shareText(session, 'Beginner')).toContain(`I did ${session.totalReps} ${noun}`);
+      expect(shareText(session, {})).toContain(`I did ${session.totalReps} ${noun}`);
     }),
   );
 });

@@ -2,6 +2,11 @@ import type { Session } from '@/types/workout';
 import { durationSec, isStrict, testResultOf } from './scoring';
 import { countOf, dateText, dayTitle, kcalText, minutesAndSeconds, repsOf } from './wording';
 
+export interface ShareDetails {
+  planName: string | undefined;
+  withCalories: boolean;
+}
+
 /** The plan, if it is still known, and the day in it. */
 export const placeInPlan = (session: Session, planName: string | undefined): string =>
   planName === undefined ? dayTitle(session) : `${planName} · ${dayTitle(session)}`;
@@ -9,9 +14,14 @@ export const placeInPlan = (session: Session, planName: string | undefined): str
 /** Only strict reps are called pull-ups. */
 export const repNoun = ({ sets }: Session): string => (sets.every(isStrict) ? 'pull-up' : 'rep');
 
+export function effortText(session: Session, withCalories: boolean): string {
+  const time = `${minutesAndSeconds(durationSec(session))} min`;
+  return withCalories ? `${time} · about ${kcalText(session.kcal)}` : time;
+}
+
 /** A workout as a message to a friend. */
-export function shareText(session: Session, planName: string | undefined): string {
-  const { totalReps, sets, kcal, localDate } = session;
+export function shareText(session: Session, { planName, withCalories }: ShareDetails): string {
+  const { totalReps, sets, localDate } = session;
   const testResult = testResultOf(session);
   const setList = sets.map((set) => (isStrict(set) ? set.actualReps : repsOf(set.actualReps, set.movement)));
   return [
@@ -19,7 +29,7 @@ export function shareText(session: Session, planName: string | undefined): strin
     ...(testResult === null ? [] : [`Final test: ${testResult} in a row.`]),
     placeInPlan(session, planName),
     `Sets: ${setList.join(', ')}`,
-    `${minutesAndSeconds(durationSec(session))} min · about ${kcalText(kcal)}`,
+    effortText(session, withCalories),
     'Logged with Pull-Up Coach',
   ].join('\n');
 }

@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 import { shareSheet } from '../fakes/expo-sharing';
 import { snapshots } from '../fakes/react-native-view-shot';
@@ -28,4 +28,20 @@ test('the image goes as a local file, and a failed capture can be tried again', 
   snapshots.failure = null;
   await press('Share as image');
   expect(shareSheet.files).toMatchObject([{ url: 'file:///cache/snapshot-1.png', mimeType: 'image/png' }]);
+});
+
+test('calories are left out of the card and the text, unless switched on for that share', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const sharedText = async () => {
+    await press('Share as text');
+    return share.mock.lastCall[0].message;
+  };
+  await openSharing();
+  expect(screen.queryByText(/about .* kcal/)).toBeNull();
+  await fireEvent.press(screen.getByRole('switch', { name: 'Include calories' }));
+  expect(screen.getByText(/about .* kcal/)).toBeOnTheScreen();
+  expect(await sharedText()).toContain('kcal');
+
+  await press('Share');
+  expect(await sharedText()).not.toContain('kcal');
 });

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showToast } from '@/hooks/overlays';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
@@ -6,15 +6,23 @@ import { useAppDispatch } from '@/hooks/useStore';
 import type { ShareableView, ShareOutcome } from '@/services/share/types';
 import { shareAsImage, shareAsText } from '@/store/share/thunks';
 import type { AppThunk } from '@/store/types';
-import type { Session } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
-import { WorkoutPoster } from './WorkoutPoster';
 
-export interface ShareDialogProps {
-  session: Session;
+export interface Shareable {
+  title: string;
+  /** The image. Use plain views and text on a solid ground, since a browser captures a Skia canvas blank. */
+  card: ReactElement;
+  text: string;
+  /** Without its extension. */
+  imageName: string;
+}
+
+interface Props extends Shareable {
   onClose: () => void;
+  /** Controls for what is shared. */
+  children?: ReactNode;
 }
 
 const confirmations = {
@@ -22,7 +30,7 @@ const confirmations = {
   downloaded: 'Saved to your downloads.',
 };
 
-export function ShareDialog({ session, onClose }: ShareDialogProps): ReactElement {
+export function ShareDialog({ title, card, text, imageName, onClose, children }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const poster: ShareableView = useRef(null);
   const { busyWith, failure, run } = useAsyncTask();
@@ -36,13 +44,14 @@ export function ShareDialog({ session, onClose }: ShareDialogProps): ReactElemen
     });
 
   return (
-    <Dialog title="Share this workout" onClose={onClose}>
+    <Dialog title={title} onClose={onClose}>
       <View className="overflow-hidden rounded-card">
         {/* Android drops a plain wrapper from the view tree, which would leave nothing to capture. */}
         <View ref={poster} collapsable={false}>
-          <WorkoutPoster session={session} />
+          {card}
         </View>
       </View>
+      {children}
       {failure && (
         <Notice
           tone="danger"
@@ -54,14 +63,14 @@ export function ShareDialog({ session, onClose }: ShareDialogProps): ReactElemen
           label="Share as image"
           icon="image"
           disabled={isBusy}
-          onPress={() => send(shareAsImage(session, poster))}
+          onPress={() => send(shareAsImage(poster, imageName))}
         />
         <Button
           label="Share as text"
           icon="type"
           kind="secondary"
           disabled={isBusy}
-          onPress={() => send(shareAsText(session))}
+          onPress={() => send(shareAsText(text))}
         />
         <Button label="Cancel" kind="quiet" onPress={onClose} />
       </View>

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectPlanNames } from '@/store/history/selectors';
-import { durationSec, isStrict, testResultOf } from '@/training/scoring';
-import { placeInPlan, repNoun } from '@/training/shareText';
-import { dateText, kcalText, minutesAndSeconds } from '@/training/wording';
+import { isStrict, testResultOf } from '@/training/scoring';
+import { effortText, placeInPlan, repNoun, type ShareDetails } from '@/training/shareText';
+import { dateText } from '@/training/wording';
 import type { Session, SetLog } from '@/types/workout';
 import { Text } from '../ui/Text';
 
@@ -36,9 +34,11 @@ function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
   );
 }
 
-/** The shared image. It is plain views and text, since a browser captures a Skia canvas blank. */
-export function WorkoutPoster({ session }: { session: Session }): ReactElement {
-  const planName = useAppSelector(selectPlanNames).get(session.planId);
+export function WorkoutPoster({
+  session,
+  planName,
+  withCalories,
+}: ShareDetails & { session: Session }): ReactElement {
   const testResult = testResultOf(session);
   const figure = testResult ?? session.totalReps;
   const noun = `${testResult === null ? repNoun(session) : 'pull-up'}${figure === 1 ? '' : 's'}`;
@@ -57,7 +57,7 @@ export function WorkoutPoster({ session }: { session: Session }): ReactElement {
       <SetBars sets={session.sets} />
       <View className="gap-0.5 border-t border-hairline pt-3">
         <Text variant="small" tone="second">
-          {`${minutesAndSeconds(durationSec(session))} min · about ${kcalText(session.kcal)}`}
+          {effortText(session, withCalories)}
         </Text>
         <Text variant="eyebrow">Pull-Up Coach</Text>
       </View>

@@ -1,0 +1,36 @@
+import { useState, type ReactElement } from 'react';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectPlanNames } from '@/store/history/selectors';
+import { shareText } from '@/training/shareText';
+import type { Session } from '@/types/workout';
+import { SwitchRow } from '../ui/Rows';
+import { ShareDialog } from './ShareDialog';
+import { WorkoutPoster } from './WorkoutPoster';
+
+interface Props {
+  session: Session;
+  onClose: () => void;
+}
+
+/** Reps and calories together give away body weight, so every share starts without calories. */
+export function WorkoutShareDialog({ session, onClose }: Props): ReactElement {
+  const planName = useAppSelector(selectPlanNames).get(session.planId);
+  const [withCalories, setWithCalories] = useState(false);
+  const details = { planName, withCalories };
+  return (
+    <ShareDialog
+      title="Share this workout"
+      card={<WorkoutPoster session={session} {...details} />}
+      text={shareText(session, details)}
+      imageName={`pull-ups-${session.localDate}`}
+      onClose={onClose}
+    >
+      <SwitchRow
+        label="Include calories"
+        detail="Your body weight can be worked out from them."
+        value={withCalories}
+        onChange={setWithCalories}
+      />
+    </ShareDialog>
+  );
+}
