@@ -11,6 +11,7 @@
     <meta name="theme-color" content="#f4f2ee" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#171613" media="(prefers-color-scheme: dark)" />
     <title>Pull-Up Coach</title>
+    <link rel="stylesheet" href="/fonts/fonts.css" />
     <link rel="manifest" href="/manifest.json" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
     <style>

@@ -1,7 +1,6 @@
-import { loadAsync } from 'expo-font';
-import { fontFiles } from '@/data/fontFiles';
+import Feather from '@expo/vector-icons/Feather';
 
-// A browser redraws text when its font arrives, so nothing waits. If one fails, the system's stands in.
-void Promise.allSettled([loadAsync(fontFiles)]);
+// The page links the text fonts itself. A browser redraws when one arrives, so nothing waits.
+void Promise.allSettled([Feather.loadFont()]);
 
 export const useShippedFonts = (): boolean => true;

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useIsFocused, type Href } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -7,11 +7,11 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { waitForHistory } from './ScreenStack';
 
-const tabs: { name: string; label: string; icon: IconName }[] = [
-  { name: 'index', label: 'Home', icon: 'home' },
-  { name: 'plans', label: 'Plans', icon: 'calendar' },
-  { name: 'history', label: 'History', icon: 'bar-chart-2' },
-  { name: 'music', label: 'Music', icon: 'music' },
+const tabs: { name: string; href: Href; label: string; icon: IconName }[] = [
+  { name: 'index', href: '/', label: 'Home', icon: 'home' },
+  { name: 'plans', href: '/plans', label: 'Plans', icon: 'calendar' },
+  { name: 'history', href: '/history', label: 'History', icon: 'bar-chart-2' },
+  { name: 'music', href: '/music', label: 'Music', icon: 'music' },
 ];
 
 function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
@@ -21,7 +21,7 @@ function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
       <View className="w-full max-w-column">
         {current !== 'music' && <MiniPlayer placement="tabs" />}
         <View role="tablist" className="flex-row">
-          {tabs.map(({ name, label, icon }) => {
+          {tabs.map(({ name, href, label, icon }) => {
             const tone = name === current ? 'strong' : 'quiet';
             return (
               <Pressable
@@ -29,7 +29,7 @@ function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
                 role="tab"
                 aria-label={label}
                 aria-selected={name === current}
-                onPress={() => router.navigate(name === 'index' ? '/' : `/${name}`)}
+                onPress={() => router.navigate(href)}
                 className="min-h-14 flex-1 items-center gap-1 pb-2 active:opacity-60"
               >
                 <View
