@@ -1,27 +1,9 @@
 import { apply, longHistory, newTrainee, NOW, storageEntries, trained } from '@test/logbooks';
 import { MemoryStorage } from '@test/memoryStorage';
-import { sortByStart } from '@/lib/records';
+import { comparable, openStore } from '@test/stores';
 import { recordSet, reopenWorkout, startWorkout } from '@/training/workoutFlow';
 import { Database } from './database';
 import { generationPrefix, HEAD_KEY } from './keys';
-import { readSetAside } from './setAside';
-
-const byId = (a, b) => a.id.localeCompare(b.id);
-const comparable = (data) => ({ ...data, plans: data.plans.toSorted(byId) });
-
-async function launch(entries) {
-  const storage = new MemoryStorage(entries);
-  const database = new Database(storage);
-  const recent = await database.open();
-  const older = await database.readOlder();
-  const sessions = sortByStart([...older.sessions, ...recent.sessions]);
-  return {
-    storage,
-    database,
-    recent,
-    data: comparable({ ...recent, sessions, plans: [...older.plans, ...recent.plans] }),
-  };
-}
 
 const workoutSteps = [
   (data) => apply(data, startWorkout, { id: 'today', now: NOW }),
@@ -33,7 +15,7 @@ const workoutSteps = [
 test('killed between any two writes of a workout, it keeps each saved set and never advances a day twice', async () => {
   let kills = 0;
   for (let wasKilled = true; wasKilled; kills++) {
-    const { storage, database, data } = await launch(storageEntries(longHistory(3)));
+    const { storage, database, data } = await openStore(storageEntries(longHistory(3)));
     storage.writesLeft = kills;
     let [saved, attempted] = [data, data];
     wasKilled = false;
@@ -47,13 +29,13 @@ test('killed between any two writes of a workout, it keeps each saved set and ne
       saved = attempted;
     }
 
-    const relaunched = await launch(storage.values);
+    const relaunched = await openStore(storage.values);
     expect([saved, attempted]).toContainEqual(relaunched.data);
     const finished = workoutSteps
       .slice(relaunched.data.sessions.length > 3 ? 6 : 0)
       .reduce((next, step) => step(next), relaunched.data);
     await relaunched.database.save(finished);
-    const { sessions, enrollments } = (await launch(relaunched.storage.values)).data;
+    const { sessions, enrollments } = (await openStore(relaunched.storage.values)).data;
     expect([sessions.length, enrollments[0].currentWeek, enrollments[0].currentDay]).toEqual([4, 2, 2]);
   }
   expect(kills).toBeGreaterThan(20);
@@ -63,28 +45,28 @@ test('killed between any two writes of a restore, it opens as all old or all new
   const [before, after] = [trained(newTrainee()), longHistory(40)].map(comparable);
   let isDone = false;
   for (let writes = 0; !isDone; writes++) {
-    const { storage, database } = await launch(storageEntries(before));
+    const { storage, database } = await openStore(storageEntries(before));
     storage.writesLeft = writes;
     isDone = await database.replace(after).then(
       () => true,
       () => false,
     );
-    expect((await launch(storage.values)).data).toEqual(isDone ? after : before);
+    expect((await openStore(storage.values)).data).toEqual(isDone ? after : before);
   }
 });
 
 test('a save that failed halfway is mended by the next, even if the change was taken back', async () => {
-  const { storage, database, data } = await launch(storageEntries(longHistory(3)));
+  const { storage, database, data } = await openStore(storageEntries(longHistory(3)));
   storage.writesLeft = 2;
   await expect(database.save(trained(data))).rejects.toThrow('full');
   storage.writesLeft = Infinity;
   await database.save(data);
-  expect((await launch(storage.values)).data).toEqual(data);
+  expect((await openStore(storage.values)).data).toEqual(data);
 });
 
 test('neither start-up nor any write grows with history', async () => {
   const measure = async (count) => {
-    const { storage, database, recent, data } = await launch(storageEntries(longHistory(count)));
+    const { storage, database, recent, data } = await openStore(storageEntries(longHistory(count)));
     expect(data).toEqual(comparable(longHistory(count)));
     const bytes = [];
     let next = data;
@@ -105,32 +87,32 @@ test('a damaged record is set aside with its page, once, and the others are kept
   const entries = new Map(storageEntries(longHistory(10)));
   const key = `${generationPrefix(1)}sessions/2026-12`;
   const damaged = entries.get(key).replace(/"kcal":\d+/, '"kcal":"many"');
-  const { storage, database, data } = await launch(entries.set(key, damaged));
+  const { storage, database, data } = await openStore(entries.set(key, damaged));
   expect(data.sessions).toHaveLength(9);
   await database.save(data);
-  const relaunched = await launch(storage.values);
+  const relaunched = await openStore(storage.values);
   expect(relaunched.data).toEqual(data);
-  expect(Object.values(JSON.parse(await readSetAside(relaunched.storage)))).toEqual([damaged]);
+  expect(Object.values(JSON.parse(await relaunched.database.damaged.toJson()))).toEqual([damaged]);
 });
 
 test('any one value can be garbage, and the app still opens without losing it', async () => {
   const entries = storageEntries(trained(longHistory(20), { reps: (targets) => targets.slice(0, 2) }));
-  for (const key of [...entries.map(([name]) => name), `${generationPrefix(1)}journal`]) {
-    const { storage, database, data } = await launch([...entries, [key, '{"cut sho']]);
+  for (const key of entries.map(([name]) => name.replace(/format$/, 'journal'))) {
+    const { database, data } = await openStore([...entries, [key, '{"cut sho']]);
     await database.save(data);
-    expect(Object.values(JSON.parse(await readSetAside(storage)))).toEqual(['{"cut sho']);
+    expect(Object.values(JSON.parse(await database.damaged.toJson()))).toEqual(['{"cut sho']);
     expect(data.sessions.length === 20 || key.includes('sessions')).toBe(true);
   }
 });
 
 test('data from a newer version is refused and left as it is', async () => {
-  const storage = new MemoryStorage([...storageEntries(newTrainee()), [HEAD_KEY, '{"version":2}']]);
+  const storage = new MemoryStorage([...storageEntries(newTrainee()), [HEAD_KEY, '{"version":3}']]);
   await expect(new Database(storage).open()).rejects.toThrow('newer version');
   expect(storage.log).toEqual([]);
 });
 
 test('a value that Android could not read back is never written', async () => {
-  const { database, data } = await launch(storageEntries(newTrainee()));
+  const { database, data } = await openStore(storageEntries(newTrainee()));
   const deletedSessionIds = Array.from({ length: 12_000 }, (_, index) => String(index).padEnd(180, 'x'));
   await expect(database.save({ ...data, deletedSessionIds })).rejects.toThrow('1.9 MB');
 });

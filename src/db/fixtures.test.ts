@@ -1,34 +1,39 @@
 import { createHash } from 'node:crypto';
-import { bytesOf } from '@test/backups';
-import { MemoryStorage } from '@test/memoryStorage';
-import backup from './__fixtures__/backup-v1.json';
-import store from './__fixtures__/store-v1.json';
+import { bytesOf, portable } from '@test/backups';
+import { comparable, openStore } from '@test/stores';
+import backupV1 from './__fixtures__/backup-v1.json';
+import storeV1 from './__fixtures__/store-v1.json';
 import { readBackup } from './backup/readBackup';
-import { Database } from './database';
-import { countSetAside } from './setAside';
 
-// Both fixtures hold the same trainee. A new format gets new fixtures, and these must still open.
-const { meta, security, cloudLink, ...carried } = backup;
+// A format's two fixtures hold the same trainee. A new format gets new ones, and these must still open.
 
 test.each([
-  ['backup', backup, '6128ec7bd006e60cb04ef2a84e8ed62189dcb0aa43244e701372ee901ee2a6b1'],
-  ['store', store, 'fdfcd022b56bc12c49ae7882725a0496a937e9397c1dbd42e6e26d0c6c482497'],
-])('the version 1 %s never changes', (_name, fixture, checksum) => {
+  ['backup-v1', backupV1, '6128ec7bd006e60cb04ef2a84e8ed62189dcb0aa43244e701372ee901ee2a6b1'],
+  ['store-v1', storeV1, 'fdfcd022b56bc12c49ae7882725a0496a937e9397c1dbd42e6e26d0c6c482497'],
+])('%s never changes', (_name, fixture, checksum) => {
   expect(createHash('sha256').update(JSON.stringify(fixture)).digest('hex')).toBe(checksum);
 });
 
-test('the version 1 backup restores whole', () => {
-  expect(readBackup(bytesOf(backup))).toMatchObject({ meta, data: carried });
+test('the format 1 store and backup open as the same trainee, with nothing set aside', async () => {
+  const { data, database } = await openStore(Object.entries(storeV1));
+  expect(await database.damaged.count()).toBe(0);
+  expect(comparable(readBackup(bytesOf(backupV1)).data)).toEqual(portable(data));
+  expect(data).toMatchObject({ security: backupV1.security, cloudLink: backupV1.cloudLink });
 });
 
-test('the version 1 store opens whole', async () => {
-  const database = new Database(new MemoryStorage(Object.entries(store)));
-  const [recent, older] = [await database.open(), await database.readOlder()];
-  const byId = (plans) => Object.fromEntries(plans.map((plan) => [plan.id, plan]));
-  expect({
-    ...recent,
-    sessions: [...older.sessions, ...recent.sessions],
-    plans: byId([...older.plans, ...recent.plans]),
-  }).toMatchObject({ ...carried, plans: byId(carried.plans), security, cloudLink });
-  expect(await countSetAside(database.storage)).toBe(0);
+test('format 1 keeps each workout, test, reminder and track, and its place in the plan', () => {
+  const { data } = readBackup(bytesOf(backupV1));
+  const { profile, tests, reminders, tracks, deletedSessionIds } = backupV1;
+  expect(data).toMatchObject({ profile, tests, reminders, tracks, deletedSessionIds });
+  expect(data.sessions).toMatchObject(
+    backupV1.sessions.map(({ turn, ...session }) => ({ ...session, sequence: turn })),
+  );
+  expect(data.enrollments).toMatchObject(
+    backupV1.enrollments.map(({ turns, lastAnswer, ...rest }) => ({ ...rest, workoutCount: turns })),
+  );
+  expect(data.plans.map(({ id, days }) => [id, days.map(({ sets }) => sets)])).toEqual(
+    backupV1.plans.map(({ id, days }) => [id, days.map(({ sets }) => sets)]),
+  );
+  expect(data.liveWorkout?.sets).toMatchObject(backupV1.liveWorkout.sets);
+  expect(data.reopenPoint?.enrollment?.workoutCount).toBe(backupV1.reopenPoint.enrollment.turns);
 });

@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import type { KeyValue } from './keyValue';
-import { setAside } from './setAside';
 import { parseJson } from '@/lib/json';
-
-export const JOURNAL_SLOT = 'journal';
+import { JOURNAL_SLOT } from './keys';
+import type { KeyValue } from './keyValue';
+import type { DamagedValues } from './setAside';
 
 /** Android writes a value of over 2 MB and then cannot read it. */
 const MAX_VALUE_BYTES = 1_900_000;
@@ -38,10 +37,14 @@ export async function writeTogether(
 }
 
 /** The writes of an unfinished journal, if there is one. */
-export async function readJournal(storage: KeyValue, prefix: string): Promise<Write[] | null> {
+export async function readJournal(
+  storage: KeyValue,
+  prefix: string,
+  damaged: DamagedValues,
+): Promise<Write[] | null> {
   const text = await storage.getItem(prefix + JOURNAL_SLOT);
   if (text === null) return null;
   const writes = journalSchema.safeParse(parseJson(text)).data;
-  if (!writes) await setAside(storage, prefix + JOURNAL_SLOT, text);
+  if (!writes) await damaged.add(prefix + JOURNAL_SLOT, text);
   return writes ?? [];
 }

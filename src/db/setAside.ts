@@ -4,18 +4,45 @@ import type { KeyValue } from './keyValue';
 const setAsideKeys = async (storage: KeyValue): Promise<string[]> =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(SET_ASIDE_PREFIX));
 
-/** Keeps a copy of a value that cannot be read. Nothing but Reset all data removes it. */
-export async function setAside(storage: KeyValue, key: string, text: string): Promise<void> {
-  const { length } = await setAsideKeys(storage);
-  await storage.setItem(`${SET_ASIDE_PREFIX}${length}/${key}`, text);
-}
+/** Copies of values that cannot be read. Nothing but Reset all data removes one. */
+export class DamagedValues {
+  /** Those that storage had no room to copy. Their own keys must stay as they are until it has. */
+  private uncopied = new Map<string, string>();
 
-export const countSetAside = async (storage: KeyValue): Promise<number> =>
-  (await setAsideKeys(storage)).length;
+  constructor(private readonly storage: KeyValue) {}
 
-export const readSetAside = async (storage: KeyValue): Promise<string> =>
-  JSON.stringify(Object.fromEntries(await storage.multiGet(await setAsideKeys(storage))), null, 2);
+  /** Never rejects, so that a full store still opens. */
+  async add(key: string, text: string): Promise<void> {
+    this.uncopied.set(key, text);
+    await Promise.allSettled([this.copyAll()]);
+  }
 
-export async function clearSetAside(storage: KeyValue): Promise<void> {
-  for (const key of await setAsideKeys(storage)) await storage.removeItem(key);
+  async copyAll(): Promise<void> {
+    for (const [key, text] of this.uncopied) {
+      const copies = await setAsideKeys(this.storage);
+      const earlier = await this.readCopies(copies.filter((copy) => copy.endsWith(`/${key}`)));
+      if (!earlier.some(([, copied]) => copied === text)) {
+        await this.storage.setItem(`${SET_ASIDE_PREFIX}${copies.length}/${key}`, text);
+      }
+      this.uncopied.delete(key);
+    }
+  }
+
+  async count(): Promise<number> {
+    return (await setAsideKeys(this.storage)).length + this.uncopied.size;
+  }
+
+  async toJson(): Promise<string> {
+    const copies = await this.readCopies(await setAsideKeys(this.storage));
+    return JSON.stringify(Object.fromEntries([...copies, ...this.uncopied]), null, 2);
+  }
+
+  async clear(): Promise<void> {
+    this.uncopied.clear();
+    for (const key of await setAsideKeys(this.storage)) await this.storage.removeItem(key);
+  }
+
+  private async readCopies(keys: string[]): ReturnType<KeyValue['multiGet']> {
+    return keys.length > 0 ? this.storage.multiGet(keys) : [];
+  }
 }

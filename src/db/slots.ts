@@ -1,4 +1,3 @@
-import { parseJson } from '@/lib/json';
 import type { StoredData } from '@/types/storedData';
 import { parts, type Part } from './layout';
 
@@ -41,9 +40,8 @@ export const isSameValue = (a: unknown, b: unknown): boolean =>
   (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((record, i) => record === b[i]));
 
 /** The valid part of a stored value. One bad record does not cost a page its others. */
-export function readSlot(slot: string, text: string): { value: unknown; isWhole: boolean } {
+export function validateSlot(slot: string, stored: unknown): { value: unknown; isWhole: boolean } {
   const part = parts.find(([name]) => name === nameOf(slot))?.[1];
-  const stored = parseJson(text);
   if (part && !('pageOf' in part)) {
     const { data, success } = part.schema.safeParse(stored);
     return { value: data, isWhole: success };

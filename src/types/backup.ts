@@ -2,9 +2,6 @@ import { z } from 'zod';
 import { instantSchema } from './fields';
 import type { StoredData } from './storedData';
 
-/** Raise it, with a migration and a frozen fixture, whenever the file changes shape. */
-export const BACKUP_VERSION = 1;
-
 export const MAX_BACKUP_BYTES = 50_000_000;
 export const TOO_LARGE = `This file is over ${MAX_BACKUP_BYTES / 1e6} MB, which is the limit for a backup.`;
 

@@ -5,7 +5,6 @@ import { apply, NOW, storageEntries } from '@test/logbooks';
 import { MemoryStorage } from '@test/memoryStorage';
 import { Database } from '../database';
 import { emptyData } from '../layout';
-import { countSetAside } from '../setAside';
 import { readBackup } from './readBackup';
 
 const data = {
@@ -37,7 +36,7 @@ test.each([
 test('the file names its date, device and counts, and of the lock only the biometric switch', () => {
   const file = backupOf({ ...data, security: { biometricEnabled: true, passcodeHash: 'secret' } });
   expect(file.meta).toEqual({
-    schemaVersion: 1,
+    schemaVersion: 2,
     createdAt: '2027-01-06T17:00:00.000Z',
     deviceName: 'Zoë’s phone',
     counts: { sessions: 3, plans: 1 },
@@ -54,7 +53,7 @@ test.each([
   ["another app's JSON", bytesOf({ workouts: [] }), 'not a backup from this app'],
   ['deep nesting', bytesOf('['.repeat(200_000) + ']'.repeat(200_000)), 'not a backup from this app'],
   ['a file over the limit', new Uint8Array(50_000_001), 'over 50 MB'],
-  ['a newer version', bytesOf({ meta: { schemaVersion: 2 } }), /^This backup needs a newer app version\.$/],
+  ['a newer version', bytesOf({ meta: { schemaVersion: 3 } }), /^This backup needs a newer app version\.$/],
 ])('%s is refused with its cause', (_name, bytes, cause) => {
   expect(() => readBackup(bytes)).toThrow(cause);
 });
@@ -140,7 +139,7 @@ test('any damage is either refused in plain words, or leaves data that storage l
       const database = new Database(new MemoryStorage(storageEntries(restored)));
       await database.open();
       await database.readOlder();
-      expect(await countSetAside(database.storage)).toBe(0);
+      expect(await database.damaged.count()).toBe(0);
       expect(readBackup(bytesOf(backupText(restored))).data).toEqual(portable(restored));
     }),
     { numRuns: 1000 },

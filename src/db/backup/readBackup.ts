@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { BACKUP_VERSION, MAX_BACKUP_BYTES, TOO_LARGE, type Backup } from '@/types/backup';
+import { MAX_BACKUP_BYTES, TOO_LARGE, type Backup } from '@/types/backup';
 import { parseJson } from '@/lib/json';
+import { FORMAT_VERSION } from '../keys';
+import { migrate } from '../migrations';
 import { checkData } from './checkData';
 import { fillIn } from './fillIn';
 import { parseMeta, parseParts } from './parseParts';
@@ -34,11 +36,11 @@ export function readBackup(bytes: Uint8Array): Backup {
 
   // A newer file may differ in any other way, so this comes first.
   const { schemaVersion } = file.meta;
-  if (typeof schemaVersion === 'number' && schemaVersion > BACKUP_VERSION) {
+  if (typeof schemaVersion === 'number' && schemaVersion > FORMAT_VERSION) {
     throw new Error('This backup needs a newer app version.');
   }
   const meta = parseMeta(file.meta);
-  const data = parseParts(file);
+  const data = parseParts(migrate(file, meta.schemaVersion));
   checkData(data);
   return { meta, data: fillIn(data) };
 }

@@ -1,14 +1,15 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { toInstant } from '@/lib/calendar';
-import { BACKUP_VERSION, type BackupFile, type BackupMeta } from '@/types/backup';
+import { type BackupFile, type BackupMeta } from '@/types/backup';
 import type { StoredData } from '@/types/storedData';
+import { FORMAT_VERSION } from '../keys';
 import { withLinksRepaired } from './repairLinks';
 
 /** Secrets never reach `StoredData`, so none can reach the file. */
 export function writeBackup(stored: StoredData, deviceName: string, now: number): BackupFile {
   const { watchLink, setAsideSeen, security, ...data } = withLinksRepaired(stored);
   const meta: BackupMeta = {
-    schemaVersion: BACKUP_VERSION,
+    schemaVersion: FORMAT_VERSION,
     createdAt: toInstant(now),
     deviceName,
     counts: { sessions: data.sessions.length, plans: data.plans.length },

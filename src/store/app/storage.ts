@@ -1,4 +1,3 @@
-import { clearSetAside, countSetAside, readSetAside } from '@/db/setAside';
 import { causeOf } from '@/lib/errors';
 import type { StoredData } from '@/types/storedData';
 import { dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
@@ -36,9 +35,10 @@ export const loadHistory =
     return database.enqueue(async () => {
       if (getState().app.loaded === 'all') return true;
       try {
-        await database.dropLeftovers();
+        await Promise.allSettled([database.dropLeftovers()]);
         dispatch(historyLoaded(await database.readOlder()));
-        dispatch(setAsideCounted(await countSetAside(database.storage)));
+        dispatch(setAsideCounted(await database.damaged.count()));
+        if (database.isOutdated) void dispatch(saveData());
         return true;
       } catch (error) {
         dispatch(loadFailed(storageProblem(error)));
@@ -68,23 +68,18 @@ export const replaceData =
       if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
       // Without it, a late message from the watch would bring back workouts that this erases.
       const data = { ...replacement, watchLink: getState().data.watchLink };
-      try {
-        if (reason === 'reset') {
-          await clearSetAside(database.storage);
-          dispatch(setAsideCounted(0));
-        }
-        await database.replace(data);
-        dispatch(dataReplaced({ data, reason }));
-      } finally {
-        // The outcome is settled. If this fails, the next launch does it.
-        await Promise.allSettled([database.dropLeftovers()]);
+      if (reason === 'reset') {
+        await database.damaged.clear();
+        dispatch(setAsideCounted(0));
       }
+      await database.replace(data);
+      dispatch(dataReplaced({ data, reason }));
     });
 
 export const saveSetAside =
   (): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, { database, files }) =>
-    files.saveTextFile('pull-up-coach-unreadable-data.json', await readSetAside(database.storage));
+    files.saveTextFile('pull-up-coach-unreadable-data.json', await database.damaged.toJson());
 
 export const retakeTab =
   (): AppThunk =>

@@ -1,0 +1,36 @@
+import { nameOf, type Slots } from '../slots';
+import { applyStep, type RawData, type Step } from './step';
+import { v2Names } from './v2Names';
+
+/** The steps that lead to each format, in order. Those of a released format never change. */
+const chain: { to: number; step: Step }[] = [
+  // Names come first, so that the other steps read today's.
+  { to: 2, step: v2Names },
+];
+
+/** Brings data in format `from` up to date. It checks nothing: validation follows. */
+export const migrate = (data: RawData, from: number): RawData =>
+  chain.filter(({ to }) => to > from).reduce((next, { step }) => applyStep(next, step), data);
+
+/** The same for storage, whose lists are split into pages. */
+export function migrateSlots(slots: Slots, from: number): Slots {
+  const isPage = (slot: string, value: unknown): value is unknown[] =>
+    slot !== nameOf(slot) && Array.isArray(value);
+
+  const joined = new Map<string, unknown[]>();
+  for (const [slot, value] of slots) {
+    if (isPage(slot, value)) joined.set(nameOf(slot), (joined.get(nameOf(slot)) ?? []).concat(value));
+  }
+  const data = migrate(Object.fromEntries([...slots, ...joined]), from);
+
+  const taken = new Map<string, number>();
+  return new Map(
+    [...slots].map(([slot, value]) => {
+      if (!isPage(slot, value)) return [slot, data[slot]];
+      const name = nameOf(slot);
+      const start = taken.get(name) ?? 0;
+      taken.set(name, start + value.length);
+      return [slot, (data[name] as unknown[]).slice(start, start + value.length)];
+    }),
+  );
+}
