@@ -54,7 +54,16 @@ module.exports = {
       ...common,
       displayName: 'node',
       testMatch: [`${portableFolders}**/*.test.ts`, '**/*.node.test.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          {
+            configFile: false,
+            presets: ['babel-preset-expo'],
+            plugins: ['@babel/plugin-transform-dynamic-import'],
+          },
+        ],
+      },
       setupFiles: ['<rootDir>/test/setup/seed.js'],
     },
     ...['ios', 'android'].map((platform) => ({

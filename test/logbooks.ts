@@ -1,5 +1,5 @@
 // Builds data through the real rules, for Jest, Playwright and the benchmarks alike.
-import { generationPrefix, HEAD_KEY, headText } from '@/db/keys';
+import { FORMAT_SLOT, FORMAT_VERSION, generationPrefix, HEAD_KEY, headText } from '@/db/keys';
 import { emptyData } from '@/db/layout';
 import { toSlots } from '@/db/slots';
 import { DAY_MS } from '@/lib/calendar';
@@ -69,6 +69,7 @@ export function longHistory(count: number, now = NOW): StoredData {
 /** The keys and values that storage holds for this data. */
 export const storageEntries = (data: StoredData): [string, string][] => [
   [HEAD_KEY, headText(1)],
+  [generationPrefix(1) + FORMAT_SLOT, String(FORMAT_VERSION)],
   ...[...toSlots(data)].map(([slot, value]): [string, string] => [
     generationPrefix(1) + slot,
     JSON.stringify(value),
