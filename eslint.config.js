@@ -37,6 +37,26 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/{components,hooks}/**'],
+    ignores: [...tests, 'src/components/ui/Touchable.tsx'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: [
+            'Pressable',
+            'Button',
+            'TouchableOpacity',
+            'TouchableHighlight',
+            'TouchableWithoutFeedback',
+          ],
+          message: 'Use Touchable from the kit, which ignores stray taps.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/{training,lib}/**'],
     ignores: tests,
     rules: {

@@ -28,6 +28,14 @@
       #root {
         display: flex;
       }
+      /* Catches a stray tap: see strayTaps.web.ts. */
+      .tap-shield {
+        position: fixed;
+        z-index: 10000;
+        cursor: pointer;
+        touch-action: none;
+        -webkit-tap-highlight-color: transparent;
+      }
     </style>
   </head>
   <body>

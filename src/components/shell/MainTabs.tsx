@@ -1,10 +1,11 @@
 import { router, useIsFocused, type Href } from 'expo-router';
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { MiniPlayer } from '../music/MiniPlayer';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { waitForHistory } from './ScreenStack';
 
 const tabs: { name: string; href: Href; label: string; icon: IconName }[] = [
@@ -24,7 +25,7 @@ function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
           {tabs.map(({ name, href, label, icon }) => {
             const tone = name === current ? 'strong' : 'quiet';
             return (
-              <Pressable
+              <Touchable
                 key={name}
                 role="tab"
                 aria-label={label}
@@ -39,7 +40,7 @@ function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
                 <Text variant="tab" tone={tone} maxFontSizeMultiplier={1.4}>
                   {label}
                 </Text>
-              </Pressable>
+              </Touchable>
             );
           })}
         </View>

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, type GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent } from 'react-native';
 import type { Tone } from '@/data/palette';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable, type TapBehaviour } from './Touchable';
 
 const kinds = {
   primary: { box: 'border-strong bg-strong', tone: 'page' },
@@ -11,7 +12,7 @@ const kinds = {
   danger: { box: 'border-hairline bg-card', tone: 'danger' },
 } satisfies Record<string, { box: string; tone: Tone }>;
 
-interface Common {
+interface Common extends TapBehaviour {
   label: string;
   onPress: (event: GestureResponderEvent) => void;
   kind?: keyof typeof kinds;
@@ -37,18 +38,20 @@ export function Button(props: Common & { icon?: IconName; spokenLabel?: string }
   } = props;
   const { box, tone } = kinds[kind];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={spokenLabel ?? label}
       disabled={disabled}
       onPress={onPress}
+      repeatable={props.repeatable}
+      fleeting={props.fleeting}
       className={`max-w-full flex-row items-center justify-center gap-2 rounded-button border px-4 py-2 ${size === 'large' ? 'min-h-16' : 'min-h-12'} ${box} ${pressState(disabled)} ${className}`}
     >
       {icon && <Icon name={icon} tone={tone} size={18} />}
       <Text variant={size === 'large' ? 'largeControl' : 'label'} tone={tone} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -56,11 +59,13 @@ export function IconButton(props: Common & { icon: IconName | { text: string } }
   const { label, icon, onPress, kind = 'quiet', size, disabled = false, className = '' } = props;
   const { box, tone } = kinds[kind];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
+      repeatable={props.repeatable}
+      fleeting={props.fleeting}
       className={`items-center justify-center rounded-full border ${size === 'large' ? 'h-16 w-16' : 'h-11 w-11'} ${box} ${pressState(disabled)} ${className}`}
     >
       {typeof icon === 'string' ? (
@@ -70,6 +75,6 @@ export function IconButton(props: Common & { icon: IconName | { text: string } }
           {icon.text}
         </Text>
       )}
-    </Pressable>
+    </Touchable>
   );
 }

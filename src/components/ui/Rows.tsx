@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { onSpaceKey } from './spaceKey';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface RowProps {
   label: string;
@@ -33,10 +34,10 @@ function RowText({ label, detail, icon, disabled }: RowProps): ReactElement {
 
 export function LinkRow({ onPress, ...row }: RowProps & { onPress: () => void }): ReactElement {
   return (
-    <Pressable role="button" disabled={row.disabled} onPress={onPress} className={ROW}>
+    <Touchable role="button" disabled={row.disabled} onPress={onPress} className={ROW}>
       <RowText {...row} />
       <Icon name="chevron-right" tone="quiet" />
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -47,7 +48,7 @@ export function SwitchRow({
   ...row
 }: RowProps & { value: boolean; onChange: (value: boolean) => void }): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="switch"
       aria-label={row.label}
       aria-checked={value}
@@ -63,6 +64,6 @@ export function SwitchRow({
       >
         <View className={`h-5 w-5 rounded-full ${value ? 'bg-page' : 'bg-quiet'}`} />
       </View>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { onSpaceKey } from './spaceKey';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props<Value> {
   label: string;
@@ -32,7 +33,7 @@ export function Segments<Value extends string | number>({
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
-          <Pressable
+          <Touchable
             key={option.value}
             role={as}
             {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
@@ -43,7 +44,7 @@ export function Segments<Value extends string | number>({
             <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
               {option.label}
             </Text>
-          </Pressable>
+          </Touchable>
         );
       })}
     </View>
