@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { unmarked } from '@/training/coach/dayMarks';
 import type { Proposal } from '@/training/coach/offers';
 import { targetsText, timingText } from '@/training/fitting/planWording';
@@ -9,6 +9,7 @@ import { WeekList } from '../plans/WeekList';
 import { Dialog } from '../ui/Dialog';
 import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** The next workout as it would be, against what it is now, with every later day one tap away. */
 export function ProposedTargets({
@@ -35,7 +36,7 @@ export function ProposedTargets({
             </Text>
           )}
         </Text>
-        <Pressable
+        <Touchable
           role="button"
           onPress={() => setShowsAll(true)}
           className="min-h-11 justify-center active:opacity-60"
@@ -43,7 +44,7 @@ export function ProposedTargets({
           <Text variant="smallLabel" className="underline">
             See every day
           </Text>
-        </Pressable>
+        </Touchable>
       </View>
       {showsAll && (
         <Dialog title="The days ahead" onClose={close} hasCloseButton>

@@ -68,6 +68,7 @@ export function DayFields({ day, onChange, onCopy }: Props): ReactElement {
           <Text variant="smallLabel" tone="second">{`Sets (${min} to ${max})`}</Text>
           <View className="min-h-12 flex-row items-center gap-1">
             <IconButton
+              repeatable
               label={`Remove a set from day ${day.day}`}
               icon="minus"
               kind="secondary"
@@ -78,6 +79,7 @@ export function DayFields({ day, onChange, onCopy }: Props): ReactElement {
               {sets.length}
             </Text>
             <IconButton
+              repeatable
               label={`Add a set to day ${day.day}`}
               icon="plus"
               kind="secondary"

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { dateText, dayTitle, kcalText, repsOf } from '@/training/wording';
 import type { Session } from '@/types/workout';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { marksOf, SessionMarks } from './SessionMarks';
 
 interface Props {
@@ -23,7 +24,7 @@ export const LogEntry = memo(function LogEntry({ session, planName, thisYear }: 
     ...marksOf(session).map(({ label }) => label),
   ];
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={spoken.join(', ')}
       onPress={() => router.navigate({ pathname: '/session/[id]', params: { id } })}
@@ -65,6 +66,6 @@ export const LogEntry = memo(function LogEntry({ session, planName, thisYear }: 
           </Text>
         </View>
       </View>
-    </Pressable>
+    </Touchable>
   );
 });

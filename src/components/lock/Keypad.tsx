@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 export const ERASE_KEY = 'Backspace';
 
@@ -17,8 +18,9 @@ interface Props {
 
 export function Keypad({ onKey, disabled, corner }: Props): ReactElement {
   const digitKey = (digit: string): ReactElement => (
-    <Pressable
+    <Touchable
       key={digit}
+      repeatable
       role="button"
       aria-label={digit}
       disabled={disabled}
@@ -26,7 +28,7 @@ export function Keypad({ onKey, disabled, corner }: Props): ReactElement {
       className={`h-16 w-16 items-center justify-center rounded-full border border-hairline bg-card ${disabled ? 'opacity-40' : 'opacity-100 active:bg-hairline'}`}
     >
       <Text variant="figure">{digit}</Text>
-    </Pressable>
+    </Touchable>
   );
   return (
     <View role="group" aria-label="Keypad" className="gap-3">
@@ -39,6 +41,7 @@ export function Keypad({ onKey, disabled, corner }: Props): ReactElement {
         <View className="w-16">{corner}</View>
         {digitKey('0')}
         <IconButton
+          repeatable
           size="large"
           icon="delete"
           label="Erase digit"

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { GOAL_REPS } from '@/data/levels';
 import { movements } from '@/data/movements';
 import { useAppSelector } from '@/hooks/useStore';
@@ -9,6 +9,7 @@ import { upcomingSet } from '@/training/liveWorkout';
 import type { LiveWorkout } from '@/types/workout';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { FirstPullUp } from './FirstPullUp';
 import { LoweringCount } from './LoweringCount';
 import { MovementGuide } from './MovementGuide';
@@ -22,7 +23,7 @@ interface LinkProps {
 
 function HelpLink({ icon, label, spokenLabel = label, onPress }: LinkProps): ReactElement {
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={spokenLabel}
       onPress={onPress}
@@ -32,7 +33,7 @@ function HelpLink({ icon, label, spokenLabel = label, onPress }: LinkProps): Rea
       <Text variant="smallLabel" tone="second" className="shrink">
         {label}
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }
 

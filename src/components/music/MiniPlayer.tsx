@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentTrack } from '@/store/music/selectors';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Cover } from './Cover';
 import { PlayButton, SkipButton } from './TransportButtons';
 
@@ -43,13 +44,13 @@ export const MiniPlayer = memo(function MiniPlayer({
   return (
     <View className={`flex-row items-center gap-1 ${frames[placement]}`}>
       {placement === 'tabs' ? (
-        <Pressable
+        <Touchable
           role="link"
           onPress={() => router.navigate('/music')}
           className={`${NAME_ROW} active:opacity-60`}
         >
           {name}
-        </Pressable>
+        </Touchable>
       ) : (
         <View className={NAME_ROW}>{name}</View>
       )}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { Pressable, View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { playerChanged } from '@/store/music/slice';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable, type TouchableProps } from '../ui/Touchable';
 
 const NEXT_REPEAT = { off: 'all', all: 'one', one: 'off' } as const;
 
@@ -12,10 +13,10 @@ function ModeButton({
   icon,
   mode,
   ...press
-}: PressableProps & { icon: IconName; mode: string }): ReactElement {
+}: TouchableProps & { icon: IconName; mode: string }): ReactElement {
   const isOn = mode !== 'off';
   return (
-    <Pressable {...press} className="min-h-12 w-11 active:opacity-60">
+    <Touchable {...press} className="min-h-12 w-11 active:opacity-60">
       <View
         className={`grow items-center justify-center rounded-button py-1 ${isOn ? 'bg-well' : 'bg-transparent'}`}
       >
@@ -24,7 +25,7 @@ function ModeButton({
           {mode}
         </Text>
       </View>
-    </Pressable>
+    </Touchable>
   );
 }
 
@@ -50,6 +51,7 @@ export function RepeatButton(): ReactElement {
   const repeat = useAppSelector(({ data }) => data.player.repeat);
   return (
     <ModeButton
+      repeatable
       role="button"
       aria-label={`Repeat: ${repeat}`}
       icon="repeat"

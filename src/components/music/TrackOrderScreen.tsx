@@ -45,6 +45,7 @@ export function TrackOrderScreen(): ReactElement {
   const pager = tracks.length > STRETCH.size && (
     <View className="flex-row items-center justify-between gap-2">
       <IconButton
+        repeatable
         kind="secondary"
         icon="chevron-up"
         label="Earlier tracks"
@@ -55,6 +56,7 @@ export function TrackOrderScreen(): ReactElement {
         {`${groupDigits(first + 1)} to ${groupDigits(last)} of ${groupDigits(tracks.length)}`}
       </Text>
       <IconButton
+        repeatable
         kind="secondary"
         icon="chevron-down"
         label="Later tracks"

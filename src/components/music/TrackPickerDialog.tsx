@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTracks } from '@/store/music/selectors';
 import { searchTracks } from '@/lib/music/trackText';
@@ -8,6 +8,7 @@ import type { Track } from '@/types/music';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Cover } from './Cover';
 import { TrackName } from './TrackName';
 import { TrackSearchField } from './TrackSearchField';
@@ -29,7 +30,7 @@ export function TrackPickerDialog({ onPick, onClose }: Props): ReactElement {
       {playable.length > SHOWN && <TrackSearchField value={query} onChangeText={setQuery} />}
       <View>
         {found.slice(0, SHOWN).map((track) => (
-          <Pressable
+          <Touchable
             key={track.id}
             role="button"
             onPress={() => onPick(track)}
@@ -37,7 +38,7 @@ export function TrackPickerDialog({ onPick, onClose }: Props): ReactElement {
           >
             <Cover track={track} size={44} />
             <TrackName track={track} />
-          </Pressable>
+          </Touchable>
         ))}
       </View>
       {found.length === 0 && <Text tone="second">No track matches.</Text>}

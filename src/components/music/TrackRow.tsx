@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTrackMenu } from '@/hooks/useTrackMenu';
 import { trackChosen } from '@/store/music/commands';
@@ -9,6 +9,7 @@ import { minutesAndSeconds } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Cover } from './Cover';
 import { TrackName } from './TrackName';
 
@@ -35,7 +36,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }): Rea
     <View
       className={`mx-2 flex-row items-center rounded-button pl-2 ${isCurrent ? 'bg-card' : 'bg-transparent'}`}
     >
-      <Pressable
+      <Touchable
         role="button"
         aria-current={isCurrent}
         accessibilityHint={fault === 'missing' ? 'Opens your files, to add it again' : 'Plays this track'}
@@ -47,7 +48,7 @@ export const TrackRow = memo(function TrackRow({ track }: { track: Track }): Rea
         <Text variant="tab" tone="quiet" maxFontSizeMultiplier={1.4}>
           {minutesAndSeconds(Math.round(track.durationSec))}
         </Text>
-      </Pressable>
+      </Touchable>
       <TrackMenuButton track={track} />
     </View>
   );

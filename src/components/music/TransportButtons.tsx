@@ -23,6 +23,7 @@ export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <IconButton
+      repeatable
       label={direction === 1 ? 'Next track' : 'Previous track'}
       icon={direction === 1 ? 'skip-forward' : 'skip-back'}
       onPress={() => dispatch(skipPressed(direction))}

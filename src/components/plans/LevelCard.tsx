@@ -1,11 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { bandText } from '@/training/fitting/planWording';
 import type { Level, Plan, PlanDay } from '@/types/plan';
 import { Card, Hairline } from '../ui/Card';
 import { LinkRow } from '../ui/Rows';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { Tag } from './Tag';
 
 interface Props {
@@ -27,7 +28,7 @@ export function LevelCard({ level, plan, nextDay, isSuggested, onActivate }: Pro
   const open = (): void => router.push(`/plan/${level}`);
   return (
     <Card role="group" aria-label={plan.name} className={nextDay ? 'border-strong' : ''}>
-      <Pressable
+      <Touchable
         role="button"
         onPress={nextDay ? open : onActivate}
         className="flex-row flex-wrap items-center gap-3 active:opacity-60"
@@ -57,7 +58,7 @@ export function LevelCard({ level, plan, nextDay, isSuggested, onActivate }: Pro
             Activate
           </Text>
         )}
-      </Pressable>
+      </Touchable>
       <Hairline />
       <View className="-my-2">
         <LinkRow label={`See all ${plan.days.length} days`} onPress={open} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { ISO_WEEKDAYS } from '@/lib/reminders';
 import { shortWeekdayName, weekdayName } from '@/lib/reminderWording';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** Where one line is too narrow, the week breaks after Thursday rather than stranding Sunday. */
 const HALVES = [ISO_WEEKDAYS.slice(0, 4), ISO_WEEKDAYS.slice(4)];
@@ -16,7 +17,7 @@ export function DayToggles({ weekdays, onChange }: Props): ReactElement {
   function dayToggle(weekday: number): ReactElement {
     const isChosen = weekdays.includes(weekday);
     return (
-      <Pressable
+      <Touchable
         key={weekday}
         role="checkbox"
         aria-label={weekdayName(weekday)}
@@ -29,7 +30,7 @@ export function DayToggles({ weekdays, onChange }: Props): ReactElement {
         <Text variant="smallLabel" tone={isChosen ? 'page' : 'second'}>
           {shortWeekdayName(weekday)}
         </Text>
-      </Pressable>
+      </Touchable>
     );
   }
   return (

@@ -1,11 +1,11 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, type ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsLocked } from '@/store/lock/selectors';
 import { timeText } from '@/lib/reminderWording';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { pickerProps, type TimeChooserProps } from './timePicking';
 
 export function TimeChooser(props: TimeChooserProps): ReactElement {
@@ -16,7 +16,7 @@ export function TimeChooser(props: TimeChooserProps): ReactElement {
   }, [isLocked]);
 
   return (
-    <Pressable
+    <Touchable
       role="button"
       aria-label={`Time, ${timeText(props.time)}`}
       onPress={() => DateTimePickerAndroid.open({ ...pickerProps(props), is24Hour: true })}
@@ -24,6 +24,6 @@ export function TimeChooser(props: TimeChooserProps): ReactElement {
     >
       <Text variant="largeFigure">{timeText(props.time)}</Text>
       <Icon name="clock" tone="second" />
-    </Pressable>
+    </Touchable>
   );
 }

@@ -1,7 +1,6 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useSecondTapGuard } from '@/hooks/useSecondTapGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectActivePlan } from '@/store/selectors';
@@ -23,7 +22,6 @@ const goHome = (): void => router.dismissTo('/');
 function Summary({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();
   const { finishPlan } = useWorkoutControls();
-  const guard = useSecondTapGuard();
   const active = useAppSelector(selectActivePlan);
   const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
   const isPlanOver = useAppSelector(({ data }) =>
@@ -39,8 +37,8 @@ function Summary({ session }: { session: Session }): ReactElement {
         <>
           {mustChoose && (
             <View className="flex-row flex-wrap gap-2">
-              <Button kind="secondary" label="Repeat test" className="grow" onPress={guard(goHome)} />
-              <Button label="Finish plan" className="grow" onPress={guard(finishPlan)} />
+              <Button kind="secondary" label="Repeat test" className="grow" onPress={goHome} />
+              <Button label="Finish plan" className="grow" onPress={finishPlan} />
             </View>
           )}
           <View className="flex-row flex-wrap gap-2">
@@ -49,7 +47,7 @@ function Summary({ session }: { session: Session }): ReactElement {
               kind={mustChoose ? 'secondary' : 'primary'}
               label="Done"
               className="grow"
-              onPress={guard(goHome)}
+              onPress={goHome}
             />
           </View>
         </>

@@ -8,8 +8,6 @@ import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { RepField, RepStepper } from './RepStepper';
 
-// "Log set" and "Skip rest" each give way to plain text, so the second half of a double tap does nothing.
-
 const REST_STEP_SEC = 15;
 
 function BottomRow({ next, children }: { next: UpcomingSet; children: ReactNode }): ReactElement {
@@ -66,14 +64,18 @@ export function RestControls({ next }: { next: UpcomingSet }): ReactElement {
         <IconButton
           size="large"
           kind="secondary"
+          repeatable
+          fleeting
           icon={{ text: `−${REST_STEP_SEC}` }}
           label={`${REST_STEP_SEC} seconds less`}
           onPress={() => shiftRest(-REST_STEP_SEC)}
         />
-        <Button size="large" label="Skip rest" className="flex-1" onPress={skipRest} />
+        <Button size="large" fleeting label="Skip rest" className="flex-1" onPress={skipRest} />
         <IconButton
           size="large"
           kind="secondary"
+          repeatable
+          fleeting
           icon={{ text: `+${REST_STEP_SEC}` }}
           label={`${REST_STEP_SEC} seconds more`}
           onPress={() => shiftRest(REST_STEP_SEC)}

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import type { RepCount } from '@/hooks/useRepCount';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 /** The big figure. It is also the tap area that counts reps one by one. */
 export function RepPad({ count: { reps, tap } }: { count: RepCount }): ReactElement {
   const isTall = useIsTallScreen();
   return (
-    <Pressable
+    <Touchable
+      repeatable
       role="button"
       aria-label={`Count by tapping. ${reps === undefined ? 'Nothing counted' : `Counter at ${reps}`}`}
       onPress={tap}
@@ -24,6 +25,6 @@ export function RepPad({ count: { reps, tap } }: { count: RepCount }): ReactElem
       <Text variant="small" tone="quiet" className="text-center">
         Tap here to count each rep
       </Text>
-    </Pressable>
+    </Touchable>
   );
 }

@@ -16,6 +16,7 @@ export function RepStepper({
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
+        repeatable
         size="large"
         kind="secondary"
         icon="minus"
@@ -24,7 +25,14 @@ export function RepStepper({
         onPress={() => count.step(-1)}
       />
       <View className="flex-1 gap-0.5">{children}</View>
-      <IconButton size="large" kind="secondary" icon="plus" label={labels[1]} onPress={() => count.step(1)} />
+      <IconButton
+        repeatable
+        size="large"
+        kind="secondary"
+        icon="plus"
+        label={labels[1]}
+        onPress={() => count.step(1)}
+      />
     </View>
   );
 }

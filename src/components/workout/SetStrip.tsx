@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLastSession } from '@/store/workout/selectors';
 import { movementAt } from '@/training/planDay';
@@ -8,6 +8,7 @@ import { repsOf } from '@/training/wording';
 import type { LiveWorkout, SetLog } from '@/types/workout';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { CorrectSetDialog } from './CorrectSetDialog';
 
 const CELL =
@@ -24,7 +25,7 @@ export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): 
           const set = sets[index];
           const planned = repsOf(target, movementAt(day, index));
           return set ? (
-            <Pressable
+            <Touchable
               key={index}
               role="button"
               aria-label={`Correct set ${index + 1}: ${set.actualReps} of ${planned}`}
@@ -37,7 +38,7 @@ export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): 
                 tone={isShort(set) ? 'caution' : 'passed'}
               />
               <Text variant="figure">{set.actualReps}</Text>
-            </Pressable>
+            </Touchable>
           ) : (
             <View
               key={index}
