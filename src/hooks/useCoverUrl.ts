@@ -1,12 +1,12 @@
 import { useEffect, useState } from 'react';
-import { coverUrlOf } from '@/store/music/library';
+import { coverUrlOf } from '@/store/library/files';
 import { useAppDispatch, useAppSelector } from './useStore';
 import type { Track } from '@/types/music';
 
 /** Null for a track with no cover, or whose files are gone. */
 export function useCoverUrl({ id, cover }: Track): string | null {
   const dispatch = useAppDispatch();
-  const name = useAppSelector(({ music }) => (music.faults[id] === 'missing' ? undefined : cover));
+  const name = useAppSelector(({ library }) => (library.faults[id] === 'missing' ? undefined : cover));
   const [found, setFound] = useState<{ name: string; url: string | null }>();
   useEffect(() => {
     let isCurrent = true;

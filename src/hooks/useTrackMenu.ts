@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
-import { removeTracks } from '@/store/music/library';
-import { soundSettingsChanged, trackMoved } from '@/store/music/slice';
+import { removeTracks } from '@/store/library/files';
+import { maxEffortChosen, trackMoved } from '@/store/library/rules';
 import type { RootState } from '@/store/types';
 import { groupDigits } from '@/training/wording';
 import type { Track } from '@/types/music';
@@ -16,7 +16,7 @@ export function useTrackMenu(): (track: Track) => Promise<void> {
 
   return useCallback(
     async (track) => {
-      const { data, music } = store.getState();
+      const { data, library } = store.getState();
       const { id, title } = track;
       const at = data.tracks.findIndex((each) => each.id === id);
       const last = data.tracks.length - 1;
@@ -32,7 +32,7 @@ export function useTrackMenu(): (track: Track) => Promise<void> {
         message: track.artist,
         choices: [
           ...moves.map(({ label }) => offer(label)),
-          ...(music.faults[id] ? [] : [offer('Use for max effort', 'maxEffort')]),
+          ...(library.faults[id] ? [] : [offer('Use for max effort', 'maxEffort')]),
           { value: 'remove', label: 'Remove', kind: 'danger' },
         ],
       });
@@ -42,8 +42,8 @@ export function useTrackMenu(): (track: Track) => Promise<void> {
         dispatch(trackMoved({ id, to: move.to }));
         showToast({ message: `Moved to place ${groupDigits(move.to + 1)} of ${groupDigits(last + 1)}.` });
       } else if (choice === 'maxEffort') {
-        if (data.soundSettings.maxEffort?.trackId !== id)
-          dispatch(soundSettingsChanged({ maxEffort: { trackId: id, startSec: 0 } }));
+        if (!data.soundSettings.maxEffortTracks.some(({ trackId }) => trackId === id))
+          dispatch(maxEffortChosen({ trackId: id, startSec: 0 }));
         router.push('/music/options');
       } else if (choice === 'remove') {
         const isSure = await askToConfirm({

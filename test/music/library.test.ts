@@ -1,9 +1,10 @@
 import { Platform } from 'react-native';
 import { emptyData } from '@/db/layout';
 import { replaceData } from '@/store/app/storage';
-import { importTracks } from '@/store/music/importTracks';
-import { deleteUnlistedFiles, removeTracks } from '@/store/music/library';
-import { importStopped, trackMoved } from '@/store/music/slice';
+import { importTracks } from '@/store/library/importTracks';
+import { deleteUnlistedFiles, removeTracks } from '@/store/library/files';
+import { trackMoved } from '@/store/library/rules';
+import { importStopped } from '@/store/library/slice';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
 import { pickNext } from '../fakes/expo-document-picker';
 import { disk, moveContainer } from '../fakes/expo-file-system';
@@ -139,10 +140,10 @@ test('a restore stops the music, marks missing tracks and keeps unlisted files u
   await app.play();
   await app.do(replaceData({ ...newTrainee(), tracks: [specOnly, app.track('A')] }, 'restore'));
   expect(app.playing).toEqual([]);
-  expect(app.state.music).toMatchObject({ faults: { old: 'missing' }, folder: { unlisted: { count: 1 } } });
+  expect(app.state.library).toMatchObject({ faults: { old: 'missing' }, folder: { unlisted: { count: 1 } } });
 
   expect(await app.add([song('C', 5)])).toMatchObject({ added: 0, relinked: 1 });
-  expect([titles(app), app.state.music.faults]).toEqual([['C', 'A'], {}]);
+  expect([titles(app), app.state.library.faults]).toEqual([['C', 'A'], {}]);
   await app.do(deleteUnlistedFiles());
   expect(appFiles()).toHaveLength(2);
   await app.play();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { importStopped, musicChanged, type ImportReport } from '@/store/music/slice';
+import { importReportClosed, importStopped, type ImportReport } from '@/store/library/slice';
 import { countOf, groupDigits } from '@/training/wording';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -41,11 +41,7 @@ function Outcome({ report }: { report: ImportReport }): ReactElement {
           <Text key={cause} variant="small" tone="second">{`${namesFor(cause)}: ${cause}`}</Text>
         ))}
       </View>
-      <IconButton
-        icon="x"
-        label="Close report"
-        onPress={() => dispatch(musicChanged({ importReport: null }))}
-      />
+      <IconButton icon="x" label="Close report" onPress={() => dispatch(importReportClosed())} />
     </View>
   );
 }
@@ -53,8 +49,8 @@ function Outcome({ report }: { report: ImportReport }): ReactElement {
 /** An import's progress, and then what became of each file. */
 export function ImportStatus(): ReactElement | null {
   const dispatch = useAppDispatch();
-  const importing = useAppSelector(({ music }) => music.importing);
-  const report = useAppSelector(({ music }) => music.importReport);
+  const importing = useAppSelector(({ library }) => library.importing);
+  const report = useAppSelector(({ library }) => library.importReport);
   if (!importing) return report && <Outcome report={report} />;
 
   const { done, total, name, isStopping } = importing;

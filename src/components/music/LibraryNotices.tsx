@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { askToConfirm } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { deleteUnlistedFiles, removeTracks } from '@/store/music/library';
-import { selectTracks } from '@/store/music/selectors';
-import { musicChanged } from '@/store/music/slice';
+import { deleteUnlistedFiles, removeTracks } from '@/store/library/files';
+import { selectTracks } from '@/store/library/selectors';
+import { problemDismissed } from '@/store/library/slice';
 import { sizeText } from '@/lib/music/trackText';
 import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
@@ -12,10 +12,12 @@ import { Notice } from '../ui/Notice';
 /** Where the list and the files disagree, as after a restore, and any failure. */
 export function LibraryNotices(): ReactElement {
   const dispatch = useAppDispatch();
-  const faults = useAppSelector(({ music }) => music.faults);
+  const faults = useAppSelector(({ library }) => library.faults);
   const missing = useAppSelector(selectTracks).filter(({ id }) => faults[id] === 'missing');
-  const unlisted = useAppSelector(({ music }) => (music.importing ? undefined : music.folder?.unlisted));
-  const problem = useAppSelector(({ music }) => music.problem);
+  const unlisted = useAppSelector(({ library }) =>
+    library.importing ? undefined : library.folder?.unlisted,
+  );
+  const problem = useAppSelector(({ library }) => library.problem);
 
   async function removeMissing(): Promise<void> {
     const title = `Remove ${countOf(missing.length, 'missing track')}?`;
@@ -35,7 +37,7 @@ export function LibraryNotices(): ReactElement {
     <>
       {problem !== null && (
         <Notice tone="danger" message={problem}>
-          <Button kind="secondary" label="Close" onPress={() => dispatch(musicChanged({ problem: null }))} />
+          <Button kind="secondary" label="Close" onPress={() => dispatch(problemDismissed())} />
         </Notice>
       )}
       {missing.length > 0 && (

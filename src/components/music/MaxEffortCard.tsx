@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { previewAsked } from '@/store/music/commands';
 import { selectCurrentTrack } from '@/store/music/selectors';
-import { soundSettingsChanged } from '@/store/music/slice';
-import type { SoundSettings, Track } from '@/types/music';
+import { maxEffortChosen, maxEffortDropped } from '@/store/library/rules';
+import type { MaxEffortTrack, Track } from '@/types/music';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ import { TrackName } from './TrackName';
 import { TrackPickerDialog } from './TrackPickerDialog';
 
 /** Lasts as long as it is mounted, and follows the start point. */
-function Preview({ trackId, startSec }: NonNullable<SoundSettings['maxEffort']>): null {
+function Preview({ trackId, startSec }: MaxEffortTrack): null {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(previewAsked({ trackId, startSec })), [dispatch, trackId, startSec]);
   useEffect(() => () => void dispatch(previewAsked(null)), [dispatch]);
@@ -32,16 +32,20 @@ function ChosenTrack({
 }): ReactElement {
   const dispatch = useAppDispatch();
   const [previews, setPreviews] = useState(0);
-  const isFaulty = useAppSelector(({ music }) => track.id in music.faults);
+  const isFaulty = useAppSelector(({ library }) => track.id in library.faults);
   const isHeard = useAppSelector(({ music }) => music.soloId === track.id) && previews > 0;
-  const save = (maxEffort: SoundSettings['maxEffort']): void =>
-    void dispatch(soundSettingsChanged({ maxEffort }));
+  const save = (maxEffort: MaxEffortTrack): void => void dispatch(maxEffortChosen(maxEffort));
   return (
     <>
       <View className="flex-row items-center gap-3">
         <Cover track={track} size={56} />
         <TrackName track={track} {...(isFaulty && { note: 'Add its file again', noteTone: 'caution' })} />
-        <IconButton icon="x" label="Use no max-effort track" className="-mr-2" onPress={() => save(null)} />
+        <IconButton
+          icon="x"
+          label="Use no max-effort track"
+          className="-mr-2"
+          onPress={() => dispatch(maxEffortDropped(track.id))}
+        />
       </View>
       <View>
         <Text variant="smallLabel" tone="second">
@@ -78,7 +82,7 @@ function ChosenTrack({
 export function MaxEffortCard(): ReactElement {
   const dispatch = useAppDispatch();
   const [isPicking, setIsPicking] = useState(false);
-  const maxEffort = useAppSelector(({ data }) => data.soundSettings.maxEffort);
+  const maxEffort = useAppSelector(({ data }) => data.soundSettings.maxEffortTracks.at(-1));
   const track = useAppSelector(({ data }) => data.tracks.find(({ id }) => id === maxEffort?.trackId));
   const hasTracks = useAppSelector((state) => selectCurrentTrack(state) !== undefined);
   return (
@@ -108,7 +112,7 @@ export function MaxEffortCard(): ReactElement {
           onClose={() => setIsPicking(false)}
           onPick={({ id }) => {
             setIsPicking(false);
-            if (id !== track?.id) dispatch(soundSettingsChanged({ maxEffort: { trackId: id, startSec: 0 } }));
+            if (id !== track?.id) dispatch(maxEffortChosen({ trackId: id, startSec: 0 }));
           }}
         />
       )}

@@ -3,9 +3,9 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { importTracks } from '@/store/music/importTracks';
-import { surveyFiles } from '@/store/music/library';
-import { selectTracks } from '@/store/music/selectors';
+import { importTracks } from '@/store/library/importTracks';
+import { surveyFiles } from '@/store/library/files';
+import { selectTracks } from '@/store/library/selectors';
 import { searchTracks, sizeText } from '@/lib/music/trackText';
 import { countOf } from '@/training/wording';
 import type { Track } from '@/types/music';
@@ -29,13 +29,13 @@ const BELOW_PLAY_BUTTON = 150;
 
 function AddButton(): ReactElement {
   const dispatch = useAppDispatch();
-  const isBusy = useAppSelector(({ music }) => music.importing !== null);
+  const isBusy = useAppSelector(({ library }) => library.importing !== null);
   return <Button icon="plus" label="Add tracks" disabled={isBusy} onPress={() => dispatch(importTracks())} />;
 }
 
 function Overview({ isScrolledAway }: { isScrolledAway: boolean }): ReactElement {
   const count = useAppSelector(({ data }) => data.tracks.length);
-  const usedBytes = useAppSelector(({ music }) => music.folder?.usedBytes);
+  const usedBytes = useAppSelector(({ library }) => library.folder?.usedBytes);
   const space = usedBytes === undefined ? '' : ` · ${sizeText(usedBytes)}`;
   return (
     <View className="gap-3 p-4">

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectTracks } from '@/store/music/selectors';
+import { selectTracks } from '@/store/library/selectors';
 import { searchTracks } from '@/lib/music/trackText';
 import { groupDigits } from '@/training/wording';
 import type { Track } from '@/types/music';
@@ -22,7 +22,7 @@ interface Props {
 
 export function TrackPickerDialog({ onPick, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const faults = useAppSelector(({ music }) => music.faults);
+  const faults = useAppSelector(({ library }) => library.faults);
   const playable = useAppSelector(selectTracks).filter(({ id }) => !faults[id]);
   const found = searchTracks(playable, query);
   return (

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useTrackMenu } from '@/hooks/useTrackMenu';
 import { trackChosen } from '@/store/music/commands';
-import { importTracks } from '@/store/music/importTracks';
+import { importTracks } from '@/store/library/importTracks';
 import { selectCurrentTrack } from '@/store/music/selectors';
 import { minutesAndSeconds } from '@/training/wording';
 import type { Track } from '@/types/music';
@@ -28,7 +28,7 @@ export function TrackMenuButton({ track }: { track: Track }): ReactElement {
 
 export const TrackRow = memo(function TrackRow({ track }: { track: Track }): ReactElement {
   const dispatch = useAppDispatch();
-  const fault = useAppSelector(({ music }) => music.faults[track.id]);
+  const fault = useAppSelector(({ library }) => library.faults[track.id]);
   const isCurrent = useAppSelector((state) => selectCurrentTrack(state)?.id === track.id);
   const isHeard = useAppSelector(({ music }) => isCurrent && music.isPlaying);
   const stateIcon = fault ? 'alert-triangle' : 'volume-2';

@@ -2,7 +2,8 @@ import { sum } from '@/lib/numbers';
 import type { Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk } from '../types';
-import { musicChanged, tracksRemoved } from './slice';
+import { tracksRemoved } from './rules';
+import { folderSurveyed, problemMet } from './slice';
 
 export const filesOf = ({ fileUri, cover }: Track): string[] => (cover ? [fileUri, cover] : [fileUri]);
 
@@ -16,7 +17,7 @@ export function unlistedOf(names: Iterable<string>, tracks: Track[]): string[] {
 export const reportProblem =
   (lead: string, error: unknown): AppThunk =>
   (dispatch) =>
-    void dispatch(musicChanged({ problem: `${lead} ${storageProblem(error)}` }));
+    void dispatch(problemMet(`${lead} ${storageProblem(error)}`));
 
 /** Compares the list with the files: marks missing tracks, and measures the space used. */
 export const surveyFiles =
@@ -26,20 +27,15 @@ export const surveyFiles =
       // Only tracks listed before the folder was read can be missing from it.
       const { tracks } = getState().data;
       const sizes = await audio.listFiles();
-      const { data, music } = getState();
+      const { data } = getState();
       const stillListed = new Set(data.tracks);
       const missing = tracks.filter((track) => stillListed.has(track) && !sizes.has(track.fileUri));
       const unlisted = unlistedOf(sizes.keys(), data.tracks);
       dispatch(
-        musicChanged({
-          faults: Object.fromEntries([
-            ...Object.entries(music.faults).filter(([, fault]) => fault === 'unplayable'),
-            ...missing.map(({ id }) => [id, 'missing']),
-          ]),
-          folder: {
-            usedBytes: sum([...sizes.values()]),
-            unlisted: { count: unlisted.length, bytes: sum(unlisted.map((name) => sizes.get(name) ?? 0)) },
-          },
+        folderSurveyed({
+          missingIds: missing.map(({ id }) => id),
+          usedBytes: sum([...sizes.values()]),
+          unlisted: { count: unlisted.length, bytes: sum(unlisted.map((name) => sizes.get(name) ?? 0)) },
         }),
       );
     } catch (error) {

@@ -4,8 +4,9 @@ import { groupDigits } from '@/training/wording';
 import { musicLimits, type Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk, RootState } from '../types';
-import { filesOf, reportProblem, surveyFiles, unlistedOf } from './library';
-import { musicChanged, tracksRemoved, trackStored, type ImportReport } from './slice';
+import { filesOf, reportProblem, surveyFiles, unlistedOf } from './files';
+import { tracksRemoved, trackStored } from './rules';
+import { importEnded, importProgressed, importStarted, type ImportReport } from './slice';
 
 type Outcome = 'added' | 'relinked' | 'alreadyListed';
 
@@ -18,11 +19,11 @@ function checkSize(bytes: number): void {
 }
 
 /** The listed track that this one stands in for: the same file, or the same song with its file gone. */
-const listedAs = ({ data, music }: RootState, track: Track): Track | undefined =>
+const listedAs = ({ data, library }: RootState, track: Track): Track | undefined =>
   data.tracks.find(({ id, fileUri }) => fileUri === track.fileUri || id === track.id) ??
   data.tracks.find(
     ({ id, title, artist = track.artist, durationSec }) =>
-      music.faults[id] === 'missing' &&
+      library.faults[id] === 'missing' &&
       title === track.title &&
       artist === track.artist &&
       Math.abs(durationSec - track.durationSec) <= SAME_LENGTH_SEC,
@@ -51,8 +52,9 @@ const importFile =
     const stored = await identify(file, pickedName);
     if (!stored) throw new Error('It is not an mp3, m4a, aac, wav, flac, ogg or opus file.');
     const { name, mimeType } = stored;
-    const { data, music } = getState();
-    if (data.tracks.some(({ id, fileUri }) => fileUri === name && !music.faults[id])) return 'alreadyListed';
+    const { data, library } = getState();
+    if (data.tracks.some(({ id, fileUri }) => fileUri === name && !library.faults[id]))
+      return 'alreadyListed';
 
     const { title, artist, durationSec, cover } = await readTags(file, name);
     const track: Track = {
@@ -89,10 +91,11 @@ const importAll =
       refused: [],
     };
     // A reset or a restore clears `importing`, which stops the import too.
-    const isStopped = (): boolean => !getState().music.importing || !!getState().music.importing?.isStopping;
+    const isStopped = (): boolean =>
+      !getState().library.importing || !!getState().library.importing?.isStopping;
     for (const [done, picked] of files.entries()) {
       const { name, size } = picked;
-      if (!isStopped()) dispatch(musicChanged({ importing: { done, total: files.length, name } }));
+      if (!isStopped()) dispatch(importProgressed({ done, total: files.length, name }));
       try {
         await audio.openPicked(picked, async (open) => {
           if (isStopped()) return;
@@ -113,13 +116,12 @@ export const importTracks =
   async (dispatch, getState, { audio }) => {
     try {
       const files = await audio.pickAudioFiles();
-      if (files.length === 0 || getState().music.importing) return;
-      const importing = { done: 0, total: files.length, name: '' };
-      dispatch(musicChanged({ importing, importReport: null, problem: null }));
+      if (files.length === 0 || getState().library.importing) return;
+      dispatch(importStarted());
       await dispatch(surveyFiles());
       const importReport = await dispatch(importAll(files));
       await dispatch(surveyFiles());
-      dispatch(musicChanged({ importing: null, importReport }));
+      dispatch(importEnded(importReport));
     } catch (error) {
       dispatch(reportProblem('The files could not be opened.', error));
     }

@@ -1,0 +1,93 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+import type { TrackFault } from '@/types/music';
+import { dataReplaced } from '../events';
+import { trackStored } from './rules';
+
+export interface ImportReport {
+  total: number;
+  added: number;
+  relinked: number;
+  alreadyListed: number;
+  refused: { name: string; cause: string }[];
+}
+
+interface ImportProgress {
+  done: number;
+  total: number;
+  name: string;
+}
+
+interface FolderSurvey {
+  usedBytes: number;
+  /** Files that no track names, as after a restore. */
+  unlisted: { count: number; bytes: number };
+}
+
+interface LibraryStatus {
+  faults: Record<string, TrackFault>;
+  folder: FolderSurvey | null;
+  importing: (ImportProgress & { isStopping: boolean }) | null;
+  importReport: ImportReport | null;
+  problem: string | null;
+}
+
+const initialState: LibraryStatus = {
+  faults: {},
+  folder: null,
+  importing: null,
+  importReport: null,
+  problem: null,
+};
+
+export const librarySlice = createSlice({
+  name: 'library',
+  initialState,
+  reducers: {
+    folderSurveyed(library, { payload }: PayloadAction<FolderSurvey & { missingIds: string[] }>) {
+      const { missingIds, ...folder } = payload;
+      const faults: LibraryStatus['faults'] = Object.fromEntries([
+        ...Object.entries(library.faults).filter(([, fault]) => fault === 'unplayable'),
+        ...missingIds.map((id) => [id, 'missing']),
+      ]);
+      library.folder = folder;
+      // The player reloads its queue whenever the faults change.
+      if (!shallowEqual(faults, library.faults)) library.faults = faults;
+    },
+    trackFaulted: (library, { payload: id }: PayloadAction<string>) =>
+      void (library.faults[id] = 'unplayable'),
+    trackRetried: (library, { payload: id }: PayloadAction<string>) => void delete library.faults[id],
+    importStarted(library) {
+      library.importing = { done: 0, total: 0, name: '', isStopping: false };
+      library.importReport = null;
+      library.problem = null;
+    },
+    importProgressed: ({ importing }, { payload }: PayloadAction<ImportProgress>) =>
+      void (importing && Object.assign(importing, payload)),
+    importStopped: ({ importing }) => void (importing && (importing.isStopping = true)),
+    importEnded(library, { payload }: PayloadAction<ImportReport | null>) {
+      library.importing = null;
+      library.importReport = payload;
+    },
+    importReportClosed: (library) => void (library.importReport = null),
+    problemMet: (library, { payload }: PayloadAction<string>) => void (library.problem = payload),
+    problemDismissed: (library) => void (library.problem = null),
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(trackStored, (library, { payload }) => void delete library.faults[payload.id])
+      .addCase(dataReplaced, () => initialState),
+});
+
+export const {
+  folderSurveyed,
+  trackFaulted,
+  trackRetried,
+  importStarted,
+  importProgressed,
+  importStopped,
+  importEnded,
+  importReportClosed,
+  problemMet,
+  problemDismissed,
+} = librarySlice.actions;
