@@ -2,13 +2,8 @@
 import { maxTested, newMaxSettled, offerAnswered, planActivated } from '@/store/coach/rules';
 import { customPlanDeleted, customPlanSaved } from '@/store/customPlans/rules';
 import { sessionEdited, sessionRemoved } from '@/store/history/rules';
-import {
-  playerChanged,
-  soundSettingsChanged,
-  trackMoved,
-  tracksRemoved,
-  trackStored,
-} from '@/store/music/slice';
+import { trackMoved, tracksRemoved, trackStored } from '@/store/library/rules';
+import { playerChanged, soundSettingsChanged } from '@/store/music/slice';
 import { profileChanged } from '@/store/profile/rules';
 import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
 import * as workout from '@/store/workout/rules';

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { sortMixes } from '@/lib/music/mixes';
 import { pageOfTrack, sortByRank } from '@/lib/music/trackOrder';
 import { sortByStart, sortByTime } from '@/lib/records';
 import { cloudLinkSchema } from '@/types/cloudLink';
 import { idSchema } from '@/types/fields';
-import { playerSchema, soundSettingsSchema, trackSchema } from '@/types/music';
+import { mixSchema, playerSchema, soundSettingsSchema, trackSchema } from '@/types/music';
 import { enrollmentSchema, planSchema } from '@/types/plan';
 import { maxTestSchema, profileSchema } from '@/types/profile';
 import { reminderSchema } from '@/types/reminder';
@@ -52,6 +53,7 @@ export const layout: Layout = {
   deletedSessionIds: { schema: idSchema, pageOf: () => 'all' },
   reminders: { schema: reminderSchema, pageOf: () => 'all' },
   tracks: { schema: trackSchema, pageOf: pageOfTrack, order: sortByRank },
+  mixes: { schema: mixSchema, pageOf: ({ id }) => id, order: sortMixes },
   liveWorkout: { schema: liveWorkoutSchema, empty: null },
   reopenPoint: { schema: reopenPointSchema, empty: null },
   player: withDefaults(playerSchema),

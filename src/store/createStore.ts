@@ -4,6 +4,7 @@ import { alertEffects } from './alerts/effects';
 import { appEffects } from './app/effects';
 import { backupEffects } from './backup/effects';
 import { cueEffects } from './cues/effects';
+import { libraryEffects } from './library/effects';
 import { lockEffects } from './lock/effects';
 import { musicEffects } from './music/effects';
 import { rootReducer } from './reducer';
@@ -21,6 +22,7 @@ const effects = [
   alertEffects,
   cueEffects,
   musicEffects,
+  libraryEffects,
   reminderEffects,
   backupEffects,
   watchEffects,

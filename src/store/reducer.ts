@@ -10,6 +10,8 @@ import { customPlanRules } from './customPlans/rules';
 import type { DataRule } from './defineRules';
 import { dataOpened, dataReplaced, historyLoaded } from './events';
 import { historyRules } from './history/rules';
+import { libraryRules } from './library/rules';
+import { librarySlice } from './library/slice';
 import { lockRules, lockSlice } from './lock/slice';
 import { musicRules, musicSlice } from './music/slice';
 import { profileRules } from './profile/rules';
@@ -24,6 +26,7 @@ const ruleSets = [
   coachRules,
   customPlanRules,
   historyRules,
+  libraryRules,
   lockRules,
   musicRules,
   profileRules,
@@ -61,6 +64,7 @@ export const rootReducer = combineSlices(
   appSlice,
   alertsSlice,
   backupSlice,
+  librarySlice,
   lockSlice,
   musicSlice,
   remindersSlice,

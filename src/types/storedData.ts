@@ -1,6 +1,6 @@
 import type { CloudLink } from './cloudLink';
 import type { Logbook } from './logbook';
-import type { PlayerMemory, SoundSettings, Track } from './music';
+import type { Mix, PlayerMemory, SoundSettings, Track } from './music';
 import type { Reminder } from './reminder';
 import type { Security } from './security';
 import type { WatchLink } from './watch';
@@ -9,6 +9,7 @@ import type { WatchLink } from './watch';
 export interface StoredData extends Logbook {
   reminders: Reminder[];
   tracks: Track[];
+  mixes: Mix[];
   player: PlayerMemory;
   soundSettings: SoundSettings;
   security: Security;

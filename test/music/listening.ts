@@ -1,6 +1,6 @@
 import { AppState, Vibration } from 'react-native';
 import { playPressed } from '@/store/music/commands';
-import { importTracks } from '@/store/music/importTracks';
+import { importTracks } from '@/store/library/importTracks';
 import { soundSettingsChanged } from '@/store/music/slice';
 import { restSkipped, setLogged, workoutStarted } from '@/store/workout/rules';
 import { killAudio, playingQueues, reportAudio, sound } from '../fakes/expo-audio';
@@ -68,7 +68,7 @@ export async function trainee({ files = [] as any[], settings = {}, data = newTr
     async add(picked) {
       pickNext(picked);
       await app.do(importTracks());
-      return app.state.music.importReport!;
+      return app.state.library.importReport!;
     },
     play: () => app.do(playPressed()),
     async relaunch() {

@@ -1,7 +1,8 @@
 import { tabReplaced } from '@/store/events';
 import { pausePressed, positionChosen, skipPressed, trackChosen } from '@/store/music/commands';
-import { removeTracks } from '@/store/music/library';
-import { playerChanged, trackMoved } from '@/store/music/slice';
+import { removeTracks } from '@/store/library/files';
+import { trackMoved } from '@/store/library/rules';
+import { playerChanged } from '@/store/music/slice';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
 import { endCall, playingQueues, sound, startCall } from '../fakes/expo-audio';
 import { lockPhone, unlockPhone } from '../phone';
@@ -113,7 +114,7 @@ test('a track whose file is gone is marked and skipped, and adding the file agai
   await app.play();
   await listenFor(3);
   expect(app.heard).toEqual([...'AC']);
-  expect(app.state.music.faults).toEqual({ [app.track('B').id]: 'missing' });
+  expect(app.state.library.faults).toEqual({ [app.track('B').id]: 'missing' });
   expect(await app.add([song('B', 2)])).toMatchObject({ relinked: 1 });
   await listenFor(4);
   expect(app.heard).toEqual([...'ACAB']);
@@ -140,7 +141,7 @@ test.each(['before', 'during'])(
     if (when === 'before') await app.play();
     await listenFor(5);
     expect([app.playing, app.state.music.isPlaying]).toEqual([[], false]);
-    expect(Object.values(app.state.music.faults)).toEqual(['missing', 'missing', 'missing']);
+    expect(Object.values(app.state.library.faults)).toEqual(['missing', 'missing', 'missing']);
   },
 );
 

@@ -1,5 +1,5 @@
 import { pausePressed, previewAsked } from '@/store/music/commands';
-import { removeTracks } from '@/store/music/library';
+import { removeTracks } from '@/store/library/files';
 import { soundSettingsChanged } from '@/store/music/slice';
 import { restSkipped, setUndone, workoutReopened, workoutStarted } from '@/store/workout/rules';
 import { playingQueues, sound, unplugHeadphones } from '../fakes/expo-audio';
@@ -10,7 +10,7 @@ const position = () => playingQueues()[0].currentTime;
 
 async function inLastRest({ music = true, settings = {} } = {}) {
   const app = await trainee({ files: [song('A'), song('Max', 60)], settings });
-  await app.do(soundSettingsChanged({ maxEffort: { trackId: app.track('Max').id, startSec: 30 } }));
+  await app.do(soundSettingsChanged({ maxEffortTracks: [{ trackId: app.track('Max').id, startSec: 30 }] }));
   if (music) await app.play();
   await app.reachLastRest();
   return app;
@@ -145,8 +145,8 @@ test('it fades out at Summary too', async () => {
 
 test('a preview interrupts the queue, and removing the track ends both the preview and the choice', async () => {
   const app = await inLastRest();
-  await app.do(previewAsked(app.state.data.soundSettings.maxEffort));
+  await app.do(previewAsked(app.state.data.soundSettings.maxEffortTracks[0]));
   expect(app.playing).toEqual(['Max']);
   await app.do(removeTracks([app.track('Max')]));
-  expect([app.playing, app.state.data.soundSettings.maxEffort]).toEqual([['A'], null]);
+  expect([app.playing, app.state.data.soundSettings.maxEffortTracks]).toEqual([['A'], []]);
 });

@@ -5,7 +5,7 @@ import type { SoundSettings } from '@/types/music';
 import { SwitchRow } from '../ui/Rows';
 
 interface Props {
-  name: Exclude<keyof SoundSettings, 'maxEffort'>;
+  name: Exclude<keyof SoundSettings, 'maxEffortTracks'>;
   label: string;
   detail: string;
 }

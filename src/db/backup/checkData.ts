@@ -64,7 +64,7 @@ function checkUnfinished({ id, startedAt, localDate, sets, rest, day }: LiveWork
 
 export function checkData(data: FileData): void {
   const { profile, plans, enrollments, sessions, liveWorkout, reopenPoint } = data;
-  for (const name of ['plans', 'sessions', 'tests', 'reminders', 'tracks'] as const)
+  for (const name of ['plans', 'sessions', 'tests', 'reminders', 'tracks', 'mixes'] as const)
     checkIds(name, data[name]);
   const enrollmentIds = checkIds('enrollments', enrollments);
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));

@@ -1,11 +1,13 @@
 import { nameOf, type Slots } from '../slots';
 import { applyStep, type RawData, type Step } from './step';
+import { v2Music } from './v2Music';
 import { v2Names } from './v2Names';
 
 /** The steps that lead to each format, in order. Those of a released format never change. */
 const chain: { to: number; step: Step }[] = [
   // Names come first, so that the other steps read today's.
   { to: 2, step: v2Names },
+  { to: 2, step: v2Music },
 ];
 
 /** Brings data in format `from` up to date. It checks nothing: validation follows. */

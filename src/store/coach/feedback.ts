@@ -1,4 +1,4 @@
-import { reportProblem } from '../music/library';
+import { reportProblem } from '../library/files';
 import { musicChanged } from '../music/slice';
 import type { AppThunk } from '../types';
 

@@ -1,6 +1,6 @@
 import type { Clip } from '@/services/audio/sound/clips';
 import type { SoundSettings } from '@/types/music';
-import { reportProblem } from '../music/library';
+import { reportProblem } from '../library/files';
 import { musicChanged } from '../music/slice';
 import type { EffectContext } from '../types';
 import { restAnnounced } from '../workout/rules';

@@ -2,8 +2,8 @@ import type { DeckTrack } from '@/services/audio/sound/deck';
 import { QUEUE_WINDOW, tracksFrom } from '@/lib/music/queue';
 import type { Track } from '@/types/music';
 import type { AppThunk, RootState } from '../types';
-import { surveyFiles } from './library';
-import { selectQueue } from './selectors';
+import { surveyFiles } from '../library/files';
+import { selectQueue } from '../library/selectors';
 
 export const tracksAhead = (state: RootState, id: string): Track[] =>
   tracksFrom(selectQueue(state), id, {

@@ -11,19 +11,15 @@ import {
   trackChosen,
 } from './commands';
 import { Jukebox } from './jukebox';
-import { deleteAllMusic, surveyFiles } from './library';
-import { selectQueue } from './selectors';
-import { musicChanged, playerChanged, tracksRemoved } from './slice';
+import { tracksRemoved } from '../library/rules';
+import { problemDismissed, trackRetried } from '../library/slice';
+import { selectQueue } from '../library/selectors';
+import { musicChanged, playerChanged } from './slice';
 import { followWorkout } from './workoutMusic';
 
 type Inputs = (state: RootState) => unknown[];
 
-const queueInputs: Inputs = ({ data, music }) => [
-  data.tracks,
-  data.player.shuffle,
-  data.player.repeat,
-  music.faults,
-];
+const queueInputs: Inputs = (state) => [selectQueue(state), state.data.player.repeat];
 
 const pulseInputs: Inputs = ({ data, music, app }) => [
   ...[data.liveWorkout, data.soundSettings, data.player.volume],
@@ -45,7 +41,10 @@ export const musicEffects: Effects = (context) => {
 
   listen({
     matcher: isAnyOf(playPressed, skipPressed, trackChosen),
-    effect: () => void dispatch(musicChanged({ isFadingOut: false, problem: null })),
+    effect: () => {
+      dispatch(musicChanged({ isFadingOut: false }));
+      dispatch(problemDismissed());
+    },
   });
   listen({ actionCreator: playPressed, effect: () => run(() => jukebox.play()) });
   listen({ actionCreator: pausePressed, effect: () => run(() => jukebox.pause()) });
@@ -58,10 +57,9 @@ export const musicEffects: Effects = (context) => {
   listen({
     actionCreator: trackChosen,
     effect: ({ payload: id }) => {
-      const { data, music } = getState();
+      const { data } = getState();
       // Choosing a track that failed tries it again, and under shuffle starts a new round from it.
-      const { [id]: fault, ...faults } = music.faults;
-      if (fault) dispatch(musicChanged({ faults }));
+      dispatch(trackRetried(id));
       if (data.player.shuffle) dispatch(playerChanged({ shuffle: { seed: Date.now(), firstId: id } }));
       run(() => jukebox.choose(id));
     },
@@ -84,12 +82,10 @@ export const musicEffects: Effects = (context) => {
   listen({ actionCreator: appHidden, effect: () => jukebox.queue.savePlace() });
   listen({
     matcher: isAnyOf(tabReplaced, dataReplaced),
-    effect: (action) => {
+    effect: () => {
       // At once, so that no report writes the old place into new data, and again after any pending command.
       jukebox.stop();
       run(() => jukebox.stop());
-      if (dataReplaced.match(action))
-        run(() => dispatch(action.payload.reason === 'reset' ? deleteAllMusic() : surveyFiles()));
     },
   });
 };

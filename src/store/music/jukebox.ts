@@ -2,11 +2,12 @@ import type { Deck, DeckReport } from '@/services/audio/sound/deck';
 import { tracksFrom } from '@/lib/music/queue';
 import type { EffectContext } from '../types';
 import { checkedTracks } from './deckTracks';
-import { reportProblem, surveyFiles } from './library';
+import { reportProblem, surveyFiles } from '../library/files';
 import { Mixer } from './mixer';
 import { QueuePlayer, type DeckHost } from './queuePlayer';
-import { selectQueue } from './selectors';
-import { musicChanged, trackFaulted } from './slice';
+import { selectQueue } from '../library/selectors';
+import { trackFaulted } from '../library/slice';
+import { musicChanged } from './slice';
 
 /** The app's one player: the queue, and a second deck for a single track that the queue waits for. */
 export class Jukebox implements DeckHost {
@@ -73,7 +74,7 @@ export class Jukebox implements DeckHost {
   /** Plays one track on the second deck. If its file is gone, the queue just plays on. */
   async startSolo({ trackId, startSec }: { trackId: string; startSec: number }): Promise<void> {
     const { getState, dispatch, services } = this.context;
-    const track = getState().data.tracks.filter(({ id }) => id === trackId && !getState().music.faults[id]);
+    const track = getState().data.tracks.filter(({ id }) => id === trackId && !getState().library.faults[id]);
     const tracks = await dispatch(checkedTracks(track));
     if (!tracks?.length) return;
 

@@ -2,7 +2,7 @@ import type { Deck, DeckReport } from '@/services/audio/sound/deck';
 import { playableFrom, tracksFrom } from '@/lib/music/queue';
 import type { EffectContext } from '../types';
 import { checkedTracks, tracksAhead, tracksBehind } from './deckTracks';
-import { selectQueue } from './selectors';
+import { selectQueue } from '../library/selectors';
 import { playerChanged } from './slice';
 
 const SAVE_EVERY_SEC = 15;

@@ -1,22 +1,16 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { playableFrom, playOrder, type Queue } from '@/lib/music/queue';
-import type { Track } from '@/types/music';
+import { playableFrom } from '@/lib/music/queue';
+import { selectQueue, selectTrack } from '../library/selectors';
 import type { RootState } from '../types';
-
-export const selectTracks = ({ data }: RootState): Track[] => data.tracks;
-
-export const selectQueue = createSelector(
-  [selectTracks, ({ data }: RootState) => data.player.shuffle, ({ music }: RootState) => music.faults],
-  (tracks, shuffle, faults): Queue => ({
-    order: playOrder(tracks, shuffle),
-    skipped: new Set(Object.keys(faults)),
-  }),
-);
 
 /** What is playing, or would be on Play. Undefined when no track can be. */
 export const selectCurrentTrack = createSelector(
-  [selectQueue, ({ music, data }: RootState) => music.soloId ?? data.player.trackId],
-  playableFrom,
+  [
+    selectQueue,
+    ({ data }: RootState) => data.player.trackId,
+    (state: RootState) => selectTrack(state, state.music.soloId),
+  ],
+  (queue, trackId, solo) => solo ?? playableFrom(queue, trackId),
 );
 
 export function selectPositionSec(state: RootState): number {

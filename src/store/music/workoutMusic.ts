@@ -1,4 +1,5 @@
 import { maxEffortPhase } from '@/training/music/mix';
+import { selectMaxEffortInTurn } from '../library/selectors';
 import type { EffectContext } from '../types';
 import { workoutStarted } from '../workout/rules';
 import type { Jukebox } from './jukebox';
@@ -24,7 +25,7 @@ export function followWorkout(
     phase = maxEffortPhase(data.liveWorkout, Date.now());
     if (phase === before) return;
 
-    const { maxEffort } = data.soundSettings;
+    const maxEffort = selectMaxEffortInTurn(getState());
     // Music that was paused stays paused, and nothing starts by itself on a silent, locked phone.
     const isWelcome = music.isPlaying || (isWatched && heardIn !== data.liveWorkout?.id);
     if (maxEffort && isWelcome && before === 'resting' && phase === 'due' && !app.isTabReplaced) {
