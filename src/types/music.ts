@@ -93,6 +93,7 @@ export const soundSettingsSchema = z.object({
   quieterRests: z.boolean().default(false),
   fadeAtSummary: z.boolean().default(false),
   evenLoudness: z.boolean().default(true),
+  hasTriedHandsFree: z.boolean().default(false),
   /** Taken in turn, one a workout. */
   maxEffortTracks: z.array(maxEffortTrackSchema).max(musicLimits.maxEffortTracks).default([]),
 });
