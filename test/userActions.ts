@@ -31,7 +31,7 @@ export const userActions: Record<string, (data, n: number, now: number) => any> 
     const index = liveWorkout.sets.length;
     return workout.setLogged({ index, reps: liveWorkout.day.sets[index] + pick([0, 0, 0, 2, -1], n), now });
   },
-  undo: () => workout.setUndone(),
+  undo: (_data, _n, now) => workout.setUndone(now),
   correct: (_data, n) => workout.setCorrected({ index: n % 5, reps: n % 30 }),
   skip: (_data, _n, now) => workout.restSkipped(now),
   shift: (_data, n, now) => workout.restShifted({ seconds: pick([15, -15], n), now }),

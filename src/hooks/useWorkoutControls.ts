@@ -37,7 +37,7 @@ const controlsFor = (dispatch: AppDispatch): WorkoutControls => ({
     router.navigate('/workout');
   },
   log: (index, reps) => dispatch(setLogged({ index, reps, now: Date.now() })),
-  undo: () => dispatch(setUndone()),
+  undo: () => dispatch(setUndone(Date.now())),
   skipRest: () => dispatch(restSkipped(Date.now())),
   shiftRest: (seconds) => dispatch(restShifted({ seconds, now: Date.now() })),
   finishPlan: () => dispatch(planFinished(Date.now())),

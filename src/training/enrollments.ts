@@ -4,6 +4,7 @@ import type { Session } from '@/types/workout';
 import { toInstant } from '@/lib/calendar';
 import { indexOfDay, type Position } from './planDay';
 import { replaceById, sortByStart } from '@/lib/records';
+import { testResultOf } from './scoring';
 
 /** An enrollment with its plan and the day that is next. */
 export interface ActivePlan {
@@ -63,7 +64,39 @@ export const workoutsOf = (sessions: readonly Session[], enrollment: Enrollment)
 export const abandonActive = (enrollments: readonly Enrollment[]): Enrollment[] =>
   enrollments.map((old) => (old.status === 'active' ? { ...old, status: 'abandoned' } : old));
 
-/** Starts a plan from its first day, storing it if it is new. The old enrollment keeps its history. */
+/** The active plan's latest final test. From then on the plan can be finished, whatever the result. */
+export function finalTestOf({
+  enrollments,
+  sessions,
+}: Pick<Logbook, 'enrollments' | 'sessions'>): Session | undefined {
+  const enrollment = enrollments.findLast(({ status }) => status === 'active');
+  return enrollment && workoutsOf(sessions, enrollment).findLast((session) => testResultOf(session) !== null);
+}
+
+/** The workout is the last of a plan that is now complete. */
+export const completedItsPlan = ({ enrollments }: Pick<Logbook, 'enrollments'>, session: Session): boolean =>
+  enrollments.some(
+    ({ id, status, workoutCount }) =>
+      id === session.enrollmentId && status === 'completed' && workoutCount === session.sequence,
+  );
+
+/** "Finish plan", after a final test that did not complete it. */
+export function finishPlan(book: Logbook, now: number): LogbookChange {
+  const enrollment = book.enrollments.findLast(({ status }) => status === 'active');
+  if (!enrollment || !finalTestOf(book)) return {};
+  return { enrollments: replaceById(book.enrollments, completed(enrollment, toInstant(now))) };
+}
+
+/** "Repeat test": the test day stays next, and Home goes back to offering Start. */
+export function chooseRepeat(book: Logbook): LogbookChange {
+  const test = finalTestOf(book);
+  return test ? { sessions: replaceById(book.sessions, { ...test, repeatChosen: true }) } : {};
+}
+
+/**
+ * Starts a plan from its first day, storing it if it is new. The old enrollment keeps its history, and is
+ * completed if its final test was taken.
+ */
 export function enroll(
   book: Logbook,
   { id, plan, now }: { id: string; plan: Plan; now: number },
@@ -79,16 +112,10 @@ export function enroll(
     workoutCount: 0,
   };
   const isStored = book.plans.some((stored) => stored.id === plan.id);
+  const { enrollments = book.enrollments } = finishPlan(book, now);
   return {
     plans: isStored ? book.plans : [...book.plans, plan],
-    enrollments: sortByStart([...abandonActive(book.enrollments), enrollment]),
+    enrollments: sortByStart([...abandonActive(enrollments), enrollment]),
     reopenPoint: null,
   };
-}
-
-/** "Finish plan", after a final test below its goal. */
-export function finishPlan(book: Logbook, now: number): LogbookChange {
-  const active = activePlanOf(book);
-  if (!active?.day.isTest) return {};
-  return { enrollments: replaceById(book.enrollments, completed(active.enrollment, toInstant(now))) };
 }

@@ -68,7 +68,7 @@ test('any steps, with the clock jumping either way, leave a workout that can be 
       for (const [kind, amount, second] of steps) {
         workout = {
           log: () => logSet(workout, workout.sets.length, amount, at(second)),
-          undo: () => undoSet(workout),
+          undo: () => undoSet(workout, at(second)),
           skip: () => skipRest(workout, at(second)),
           shift: () => shiftRest(workout, amount, at(second)),
           correct: () => correctSet(workout, Math.abs(amount) % 3, amount),

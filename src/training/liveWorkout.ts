@@ -1,15 +1,19 @@
 import { limits } from '@/types/limits';
 import type { Movement } from '@/types/plan';
-import type { LiveWorkout, Rest, Session } from '@/types/workout';
+import type { Counter, LiveSet, LiveWorkout, Rest, Session } from '@/types/workout';
 import { toInstant, toLocalDate } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { movementAt } from './planDay';
 import { scored } from './scoring';
+import { isMaxEffortSet, movementOf } from './sets';
+import { datedByFirstSet, lastActiveAt, trainingSecOf } from './workoutTime';
 
 // The state machine of a workout. A step that does not apply returns the workout itself.
 
 /** 9:59, the most that fits in the ring. */
 const LONGEST_REST_MS = 599_000;
+/** A set logged again this soon after Undo was corrected. Any later, it was done afresh. */
+const CORRECTION_MS = 60_000;
 
 export interface UpcomingSet {
   index: number;
@@ -27,7 +31,7 @@ export function upcomingSet({ day, sets }: LiveWorkout): UpcomingSet | null {
   const index = sets.length;
   const targetReps = day.sets[index];
   if (targetReps === undefined) return null;
-  return { index, targetReps, movement: movementAt(day, index), isMaxEffort: index === day.sets.length - 1 };
+  return { index, targetReps, movement: movementAt(day, index), isMaxEffort: isMaxEffortSet(day, index) };
 }
 
 /** Never more than the whole rest, even if the clock was set back. */
@@ -51,28 +55,73 @@ export function shiftRest(workout: LiveWorkout, seconds: number, now: number): L
   return { ...workout, rest: { ...rest, endsAt, announced: false } };
 }
 
+/** The counter, if it has been moved for the set that is next. */
+export const pendingCounter = ({ counter, sets }: LiveWorkout): Counter | undefined =>
+  counter?.index === sets.length ? counter : undefined;
+
+/** Null puts the counter back to where it started. */
+export const setCounter = (workout: LiveWorkout, counter: Counter | null): LiveWorkout => ({
+  ...workout,
+  counter: counter ? { ...counter, reps: clamp(counter.reps, limits.loggedReps) } : undefined,
+});
+
+/** What Undo took back of the set that is next, unless its movement has changed since. */
+function undoneNext({
+  undone,
+  sets,
+  day,
+}: LiveWorkout): NonNullable<LiveWorkout['undone']>[number] | undefined {
+  return undone?.find(
+    ({ set }) => set.index === sets.length && movementOf(set) === movementAt(day, set.index),
+  );
+}
+
+/** Where the counter starts: at the reps that Undo took back, or the target. Max effort starts empty. */
+export function startingReps(workout: LiveWorkout, next: UpcomingSet): number | null {
+  return undoneNext(workout)?.set.actualReps ?? (next.isMaxEffort ? null : next.targetReps);
+}
+
 /** `index` names the set, so a repeated tap or message logs it once. */
 export function logSet(workout: LiveWorkout, index: number, reps: number, now: number): LiveWorkout {
   const upcoming = upcomingSet(workout);
   if (upcoming?.index !== index) return workout;
-  const { targetReps, movement, isMaxEffort } = upcoming;
-  const set = {
+  const { day, counter, undone } = workout;
+  const { targetReps, movement } = upcoming;
+  const taken = undoneNext(workout);
+  const corrected = taken && Math.abs(now - taken.undoneAt) <= CORRECTION_MS ? taken : undefined;
+  const set: LiveSet = {
     index,
     targetReps,
     actualReps: clamp(reps, limits.loggedReps),
-    restTakenSec: 0,
+    restTakenSec: corrected?.set.restTakenSec ?? 0,
     ...(movement !== 'pullup' && { movement }),
-    loggedAt: now,
+    ...(movement === 'band' && day.band && { band: day.band }),
+    loggedAt: corrected?.set.loggedAt ?? now,
   };
-  return {
+  const isLast = index === day.sets.length - 1;
+  const freshRest = isLast ? null : { startedAt: now, endsAt: now + day.restSec * 1000, announced: false };
+  const logged = {
     ...workout,
     sets: [...skipRest(workout, now).sets, set],
-    rest: isMaxEffort ? null : { startedAt: now, endsAt: now + workout.day.restSec * 1000, announced: false },
+    rest: corrected ? corrected.rest : freshRest,
+    counter: counter?.index === index ? undefined : counter,
+    undone: undone?.filter((other) => other.set.index > index),
   };
+  return index === 0 ? datedByFirstSet(logged) : logged;
 }
 
-export const undoSet = (workout: LiveWorkout): LiveWorkout =>
-  workout.sets.length === 0 ? workout : { ...workout, sets: workout.sets.slice(0, -1), rest: null };
+/** Takes the last set back. Its count and its rest are kept, for logging it again. */
+export function undoSet(workout: LiveWorkout, now: number): LiveWorkout {
+  const { sets, rest, undone = [] } = workout;
+  const set = sets.at(-1);
+  if (!set) return workout;
+  return {
+    ...workout,
+    sets: sets.slice(0, -1),
+    rest: null,
+    undone: [...undone, { set, rest, undoneAt: now }],
+  };
+}
 
 export function correctSet(workout: LiveWorkout, index: number, reps: number): LiveWorkout {
   const actualReps = clamp(reps, limits.loggedReps);
@@ -84,7 +133,9 @@ export function correctSet(workout: LiveWorkout, index: number, reps: number): L
 
 /** The workout as history keeps it. It ends at its last logged set. */
 export function toSession(workout: LiveWorkout, source: Session['source']): Session {
-  const { id, planId, enrollmentId, day, startedAt, localDate, weightKg, sets } = workout;
+  const { id, planId, planName, enrollmentId, day, startedAt, localDate, weightKg, sets } = workout;
+  const endedAt = Math.max(startedAt, lastActiveAt(workout));
+  const trainingSec = trainingSecOf(workout);
   return scored({
     id,
     planId,
@@ -93,13 +144,18 @@ export function toSession(workout: LiveWorkout, source: Session['source']): Sess
     week: day.week,
     day: day.day,
     startedAt: toInstant(startedAt),
-    endedAt: toInstant(Math.max(startedAt, sets.at(-1)?.loggedAt ?? startedAt)),
+    endedAt: toInstant(endedAt),
+    ...(trainingSec !== Math.round((endedAt - startedAt) / 1000) && { trainingSec }),
     localDate,
     weightKg,
     sets: sets.map(({ loggedAt, ...set }) => set),
     source,
     state: 'done',
+    ...(planName !== undefined && { planName }),
+    ...(day.lowerSec !== undefined && { lowerSec: day.lowerSec }),
     ...(day.isTest && { isTest: true }),
+    ...(day.isCheckIn && { isCheckIn: true }),
+    ...(day.lighter && { lighter: true }),
     ...(upcomingSet(workout) && { endedEarly: true }),
   });
 }

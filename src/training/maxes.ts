@@ -3,6 +3,7 @@ import { limits } from '@/types/limits';
 import type { Logbook } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
+import { DAY_MS } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { sortByTime } from '@/lib/records';
 import { testResultOf } from './scoring';
@@ -26,5 +27,19 @@ export function testedMaxes({ tests, sessions }: Pick<Logbook, 'tests' | 'sessio
   return sortByTime([...tests, ...finals], (test) => test.takenAt);
 }
 
+const WEEK_MS = 7 * DAY_MS;
+
+/** The latest test, or a better one from the week before it, so that a tired second try costs nothing. */
+export function countedTest(book: Pick<Logbook, 'tests' | 'sessions'>): MaxTest | undefined {
+  const tests = testedMaxes(book);
+  const latest = tests.at(-1);
+  if (!latest || latest.estimated) return latest;
+  const since = Date.parse(latest.takenAt) - WEEK_MS;
+  return tests
+    .filter((test) => !test.estimated && Date.parse(test.takenAt) >= since)
+    .reduce((best, test) => (test.reps >= best.reps ? test : best));
+}
+
+/** The tested max that counts. Pass the logbook through `asOf` first. */
 export const latestMax = (book: Pick<Logbook, 'tests' | 'sessions' | 'profile'>): number =>
-  testedMaxes(book).at(-1)?.reps ?? book.profile?.initialTestReps ?? 0;
+  countedTest(book)?.reps ?? book.profile?.initialTestReps ?? 0;

@@ -5,7 +5,7 @@ import type { Session } from '@/types/workout';
 import { clamp } from '@/lib/numbers';
 import { indexOfDay, samePosition } from './planDay';
 import { insertByStart, replaceById, withoutId } from '@/lib/records';
-import { activePlanOf, completed, movedTo, workoutsOf, type ActivePlan } from './enrollments';
+import { activePlanOf, completed, movedTo, positionOf, workoutsOf, type ActivePlan } from './enrollments';
 import { scored } from './scoring';
 
 // How filing, editing and deleting a session move the plan.
@@ -17,20 +17,29 @@ function enrollmentAfter({ enrollment, plan }: ActivePlan, session: Session): En
   return next ? movedTo(enrollment, next) : completed(enrollment, session.endedAt ?? session.startedAt);
 }
 
-/** The active round, if this session is its latest and its day is still in the plan. */
-function planLedBy(book: Logbook, session: Session): ActivePlan | null {
-  const active = activePlanOf(book);
-  const isLatest = active && workoutsOf(book.sessions, active.enrollment).at(-1)?.id === session.id;
-  return isLatest && indexOfDay(active.plan, session) >= 0 ? active : null;
+/** The active plan, if this session is what last moved it and no workout is under way. */
+function planLastMovedBy(book: Logbook, session: Session): ActivePlan | null {
+  const active = book.liveWorkout ? null : activePlanOf(book);
+  if (!active || workoutsOf(book.sessions, active.enrollment).at(-1)?.id !== session.id) return null;
+  // Going back a week, or editing the plan, leaves it somewhere other than where the session did.
+  const isWhereItLeft =
+    indexOfDay(active.plan, session) >= 0 &&
+    samePosition(active.day, positionOf(enrollmentAfter(active, session)));
+  return isWhereItLeft ? active : null;
 }
 
-/** Adds a session once. Only one for the active round's current day moves the plan. */
-export function fileSession(book: Logbook, session: Session): LogbookChange {
-  if (book.sessions.some(({ id }) => id === session.id) || book.deletedSessionIds.includes(session.id))
-    return {};
+/** Adds a session once. It moves the plan only if it is for the day that is next, and is not a lighter one. */
+export function fileSession(book: Logbook, added: Session): LogbookChange {
+  if (book.sessions.some(({ id }) => id === added.id) || book.deletedSessionIds.includes(added.id)) return {};
 
+  const planName = added.planName ?? book.plans.find(({ id }) => id === added.planId)?.name;
+  const session = { ...added, planName };
   const active = activePlanOf(book);
-  if (active?.enrollment.id !== session.enrollmentId || !samePosition(active.day, session)) {
+  if (
+    session.lighter ||
+    active?.enrollment.id !== session.enrollmentId ||
+    !samePosition(active.day, session)
+  ) {
     return { sessions: insertByStart(book.sessions, { ...session, sequence: 0 }) };
   }
   const sequence = active.enrollment.workoutCount + 1;
@@ -53,7 +62,7 @@ export function editSession(book: Logbook, { id, reps }: { id: string; reps: num
     actualReps: clamp(reps[index] ?? set.actualReps, limits.loggedReps),
   }));
   const session = scored({ ...before, sets });
-  const active = session.passed === before.passed ? null : planLedBy(book, session);
+  const active = session.passed === before.passed ? null : planLastMovedBy(book, before);
   return {
     sessions: replaceById(book.sessions, session),
     reopenPoint: null,
@@ -64,7 +73,7 @@ export function editSession(book: Logbook, { id, reps }: { id: string; reps: num
 export function removeSession(book: Logbook, id: string): LogbookChange {
   const session = book.sessions.find((stored) => stored.id === id);
   if (!session) return {};
-  const active = planLedBy(book, session);
+  const active = planLastMovedBy(book, session);
   return {
     sessions: withoutId(book.sessions, id),
     reopenPoint: null,
@@ -80,10 +89,10 @@ export interface Removal {
   after: Enrollment | undefined;
 }
 
-/** The plan's position comes back too, unless something else has changed the enrollment since. */
+/** The plan's position comes back too, unless the enrollment has changed since or a workout is under way. */
 export function undoRemoval(book: Logbook, { session, before, after }: Removal): LogbookChange {
   if (book.sessions.some(({ id }) => id === session.id)) return {};
-  const isUntouched = before && after && book.enrollments.includes(after);
+  const isUntouched = before && after && !book.liveWorkout && book.enrollments.includes(after);
   return {
     sessions: insertByStart(book.sessions, session),
     deletedSessionIds: book.deletedSessionIds.filter((id) => id !== session.id),

@@ -1,5 +1,6 @@
 import type { Session, SetLog } from '@/types/workout';
 import { sum, toTenth } from '@/lib/numbers';
+import { movementOf } from './sets';
 
 export const caloriesFor = (reps: number, weightKg: number): number => toTenth((reps * weightKg) / 70);
 
@@ -7,7 +8,7 @@ export const repsIn = (sets: readonly SetLog[]): number => sum(sets.map((set) =>
 
 export const isShort = (set: SetLog): boolean => set.actualReps < set.targetReps;
 
-export const isStrict = (set: SetLog): boolean => (set.movement ?? 'pullup') === 'pullup';
+export const isStrict = (set: SetLog): boolean => movementOf(set) === 'pullup';
 
 export const bestStrictSet = (sets: readonly SetLog[]): number =>
   sets.reduce((best, set) => (isStrict(set) ? Math.max(best, set.actualReps) : best), 0);
@@ -15,14 +16,11 @@ export const bestStrictSet = (sets: readonly SetLog[]): number =>
 /** Works out all that follows from a session's sets. */
 export function scored(session: Omit<Session, 'totalReps' | 'kcal' | 'passed'>): Session {
   const totalReps = repsIn(session.sets);
-  const passed = !session.endedEarly && !session.sets.some(isShort);
+  const passed = !session.lighter && !session.endedEarly && !session.sets.some(isShort);
   return { ...session, totalReps, kcal: caloriesFor(totalReps, session.weightKg), passed };
 }
 
 export const endOf = (session: Session): number => Date.parse(session.endedAt ?? session.startedAt);
-
-export const durationSec = (session: Session): number =>
-  Math.max(0, Math.round((endOf(session) - Date.parse(session.startedAt)) / 1000));
 
 /** The max-effort set of a test that was taken to its end. */
 export function testResultOf(session: Session): number | null {

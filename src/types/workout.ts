@@ -1,17 +1,28 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
 import { limits } from './limits';
-import { enrollmentSchema, movementSchema, planDaySchema } from './plan';
+import {
+  bandSchema,
+  enrollmentSchema,
+  lowerSecSchema,
+  movementSchema,
+  planDaySchema,
+  planSchema,
+} from './plan';
 import { weightKgSchema } from './profile';
 
+const setIndexSchema = wholeNumber({ min: 0, max: limits.setsPerDay.max });
+
 const setLogSchema = z.object({
-  index: wholeNumber({ min: 0, max: limits.setsPerDay.max }),
+  index: setIndexSchema,
   targetReps: wholeNumber(limits.targetReps),
   actualReps: wholeNumber(limits.loggedReps),
   /** The rest that followed this set. */
   restTakenSec: z.int().min(0),
-  /** Absent for a pull-up. */
+  /** Absent for a pull-up. Read it with `movementOf`. */
   movement: movementSchema.optional(),
+  /** Only on a band-assisted set. */
+  band: bandSchema.optional(),
 });
 export type SetLog = z.infer<typeof setLogSchema>;
 
@@ -31,10 +42,24 @@ export const sessionSchema = z.object({
   enrollmentId: idSchema.nullable(),
   /** Its place among its enrollment's workouts, from 1, whatever the clock said. 0 if it did not count. */
   sequence: z.int().min(0),
+  /** The date of its first logged set, where the trainee was. */
   localDate: localDateSchema,
   weightKg: weightKgSchema,
+  /** The plan's name on the day, since a plan can be refitted to another level or renamed. */
+  planName: planSchema.shape.name.optional(),
+  /** How long each negative took to lower. */
+  lowerSec: lowerSecSchema.optional(),
+  /** Only when the workout lay open for part of the time from start to end. Read it with `durationSec`. */
+  trainingSec: z.int().min(0).optional(),
   isTest: z.boolean().optional(),
+  isCheckIn: z.boolean().optional(),
   endedEarly: z.boolean().optional(),
+  /** A reduced workout with no max-effort set. It neither passes nor fails its day. */
+  lighter: z.boolean().optional(),
+  /** Entered after the fact, so its time of day and its rests are assumed. */
+  addedLater: z.boolean().optional(),
+  /** On a final test: the trainee chose to take it again rather than finish the plan. */
+  repeatChosen: z.boolean().optional(),
 });
 /** A finished workout. */
 export type Session = z.infer<typeof sessionSchema>;
@@ -48,19 +73,41 @@ const restSchema = z.object({
 });
 export type Rest = z.infer<typeof restSchema>;
 
+const workoutDaySchema = planDaySchema.extend({ lighter: z.boolean().optional() });
+/** A plan's day, or the lighter version of one. */
+export type WorkoutDay = z.infer<typeof workoutDaySchema>;
+
+const liveSetSchema = setLogSchema.extend({ loggedAt: z.number() });
+export type LiveSet = z.infer<typeof liveSetSchema>;
+
+/** Reps that were counted or typed for the set at `index`, and not yet logged. */
+const counterSchema = z.object({
+  index: setIndexSchema,
+  reps: wholeNumber(limits.loggedReps),
+  /** The trainee is counting rep by rep, so the next tap adds one. */
+  isTapping: z.boolean(),
+});
+export type Counter = z.infer<typeof counterSchema>;
+
+/** A set taken back with Undo, and the rest that was running after it. */
+const undoneSetSchema = z.object({ set: liveSetSchema, rest: restSchema.nullable(), undoneAt: z.number() });
+
 export const liveWorkoutSchema = z
   .object({
     id: idSchema,
     planId: idSchema,
     enrollmentId: idSchema,
+    planName: planSchema.shape.name.optional(),
     /** A copy, so that changing the plan never changes a workout under way. */
-    day: planDaySchema,
+    day: workoutDaySchema,
     startedAt: z.number(),
     localDate: localDateSchema,
     weightKg: weightKgSchema,
-    sets: z.array(setLogSchema.extend({ loggedAt: z.number() })),
+    sets: z.array(liveSetSchema),
     /** Stays set after it runs out, until the next set is logged. */
     rest: restSchema.nullable(),
+    counter: counterSchema.optional(),
+    undone: z.array(undoneSetSchema).max(limits.setsPerDay.max).optional(),
   })
   .refine(({ sets, day }) => sets.length <= day.sets.length, 'More sets are logged than planned');
 export type LiveWorkout = z.infer<typeof liveWorkoutSchema>;

@@ -4,6 +4,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectLastSession } from '@/store/workout/selectors';
 import { movementAt } from '@/training/planDay';
 import { isShort } from '@/training/scoring';
+import { targetText } from '@/training/sets';
 import { repsOf } from '@/training/wording';
 import type { LiveWorkout, SetLog } from '@/types/workout';
 import { Icon } from '../ui/Icon';
@@ -48,7 +49,7 @@ export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): 
               className={`${CELL} ${index === sets.length ? 'border-strong bg-strong' : 'border-well bg-well'}`}
             >
               <Text variant="figure" tone={index === sets.length ? 'page' : 'second'}>
-                {`${target}${index === day.sets.length - 1 ? '+' : ''}`}
+                {targetText(day, index)}
               </Text>
             </View>
           );

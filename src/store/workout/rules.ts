@@ -1,6 +1,13 @@
-import { correctSet, shiftRest, skipRest, undoSet } from '@/training/liveWorkout';
-import { finishPlan } from '@/training/enrollments';
-import { endWorkoutEarly, recordSet, reopenWorkout, startWorkout } from '@/training/workoutFlow';
+import { correctSet, setCounter, shiftRest, skipRest, undoSet } from '@/training/liveWorkout';
+import { chooseRepeat, finishPlan } from '@/training/enrollments';
+import {
+  endWorkoutEarly,
+  recordSet,
+  recordWorkout,
+  reopenWorkout,
+  startWorkout,
+} from '@/training/workoutFlow';
+import { shiftTimes } from '@/training/workoutTime';
 import type { LiveWorkout } from '@/types/workout';
 import { defineRules, type DataRule } from '../defineRules';
 
@@ -12,7 +19,8 @@ const onLiveWorkout =
 export const workoutRules = defineRules('workout', {
   workoutStarted: startWorkout,
   setLogged: recordSet,
-  setUndone: onLiveWorkout<void>(undoSet),
+  repsCounted: onLiveWorkout(setCounter),
+  setUndone: onLiveWorkout(undoSet),
   setCorrected: onLiveWorkout((workout, { index, reps }: { index: number; reps: number }) =>
     correctSet(workout, index, reps),
   ),
@@ -24,22 +32,29 @@ export const workoutRules = defineRules('workout', {
   restAnnounced: onLiveWorkout((workout, endsAt: number) =>
     workout.rest?.endsAt === endsAt ? { ...workout, rest: { ...workout.rest, announced: true } } : workout,
   ),
+  clockChanged: onLiveWorkout(shiftTimes),
+  workoutRecorded: recordWorkout,
   workoutEndedEarly: endWorkoutEarly,
   workoutDiscarded: () => ({ liveWorkout: null }),
   workoutReopened: reopenWorkout,
   planFinished: finishPlan,
+  testRepeatChosen: chooseRepeat,
 });
 
 export const {
   workoutStarted,
   setLogged,
+  repsCounted,
   setUndone,
   setCorrected,
   restSkipped,
   restShifted,
   restAnnounced,
+  clockChanged,
+  workoutRecorded,
   workoutEndedEarly,
   workoutDiscarded,
   workoutReopened,
   planFinished,
+  testRepeatChosen,
 } = workoutRules.actions;

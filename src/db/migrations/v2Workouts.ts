@@ -1,0 +1,21 @@
+import type { Step } from './step';
+
+export const v2Workouts: Step = {
+  /** Format 1 read these from the plan, so the plan as it stands is the best record of them. */
+  sessions(session, old) {
+    const [plan] = old.where('plans', 'id', session.planId);
+    const lowerSec = plan?.days.find(
+      ({ week, day }) => week === session.week && day === session.day,
+    )?.lowerSec;
+    return { ...(plan && { planName: plan.name }), ...(lowerSec && { lowerSec }), ...session };
+  },
+
+  /** Format 1 marked a round abandoned when another plan was started after its final test. */
+  enrollments(enrollment, old) {
+    if (enrollment.status !== 'abandoned' || enrollment.id === undefined) return enrollment;
+    const test = old
+      .where('sessions', 'enrollmentId', enrollment.id)
+      .findLast(({ isTest, endedEarly, sequence }) => isTest && !endedEarly && sequence > 0);
+    return test ? { ...enrollment, status: 'completed', completedAt: test.endedAt } : enrollment;
+  },
+};

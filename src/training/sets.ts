@@ -1,0 +1,17 @@
+import type { Movement } from '@/types/plan';
+import type { WorkoutDay } from '@/types/workout';
+
+// What any set is, whether planned or logged.
+
+/** Records leave the movement out for a pull-up. */
+export const movementOf = (set: { movement?: Movement }): Movement => set.movement ?? 'pullup';
+
+type Targets = Pick<WorkoutDay, 'sets' | 'lighter'>;
+
+/** Every day but a lighter one ends with a max-effort set. */
+export const isMaxEffortSet = (day: Targets, index: number): boolean =>
+  index === day.sets.length - 1 && !day.lighter;
+
+/** "5", or "6+" for the minimum of the max-effort set. */
+export const targetText = (day: Targets, index: number): string =>
+  `${day.sets[index]}${isMaxEffortSet(day, index) ? '+' : ''}`;
