@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { firstOf, pastCount } from '@/training/asOf';
 import { latestMax } from '@/training/maxes';
 import { activePlanOf } from '@/training/enrollments';
 import type { StoredData } from '@/types/storedData';
@@ -16,11 +17,23 @@ export const selectEnrollments = part('enrollments');
 export const selectSessions = part('sessions');
 export const selectLiveWorkout = part('liveWorkout');
 
+// Without records dated in the future. The clock is read again whenever the state changes.
+export const selectPastSessions = createSelector(
+  [selectSessions, (state: RootState) => pastCount(state.data.sessions, Date.now())],
+  (sessions, count) => firstOf(sessions, count),
+  { devModeChecks: { identityFunctionCheck: 'never' } },
+);
+export const selectPastTests = createSelector(
+  [selectTests, (state: RootState) => pastCount(state.data.tests, Date.now())],
+  (tests, count) => firstOf(tests, count),
+  { devModeChecks: { identityFunctionCheck: 'never' } },
+);
+
 export const selectActivePlan = createSelector([selectEnrollments, selectPlans], (enrollments, plans) =>
   activePlanOf({ enrollments, plans }),
 );
 
 export const selectLatestMax = createSelector(
-  [selectTests, selectSessions, selectProfile],
+  [selectPastTests, selectPastSessions, selectProfile],
   (tests, sessions, profile) => latestMax({ tests, sessions, profile }),
 );

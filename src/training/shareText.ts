@@ -1,6 +1,7 @@
 import type { Session } from '@/types/workout';
-import { durationSec, isStrict, testResultOf } from './scoring';
+import { isStrict, testResultOf } from './scoring';
 import { countOf, dateText, dayTitle, kcalText, minutesAndSeconds, repsOf } from './wording';
+import { durationSec } from './workoutTime';
 
 export interface ShareDetails {
   planName: string | undefined;
@@ -15,8 +16,12 @@ export const placeInPlan = (session: Session, planName: string | undefined): str
 export const repNoun = ({ sets }: Session): string => (sets.every(isStrict) ? 'pull-up' : 'rep');
 
 export function effortText(session: Session, withCalories: boolean): string {
-  const time = `${minutesAndSeconds(durationSec(session))} min`;
-  return withCalories ? `${time} · about ${kcalText(session.kcal)}` : time;
+  const seconds = durationSec(session);
+  const parts = [
+    seconds !== null && `${minutesAndSeconds(seconds)} min`,
+    withCalories && `about ${kcalText(session.kcal)}`,
+  ];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** A workout as a message to a friend. */

@@ -91,7 +91,7 @@ test('skipping the rest brings it in, and Undo takes it away', async () => {
   const app = await inLastRest();
   await app.do(restSkipped(Date.now()));
   expect(app.playing).toEqual(['Max']);
-  await app.do(setUndone());
+  await app.do(setUndone(Date.now()));
   expect(app.playing).toEqual(['A']);
 });
 

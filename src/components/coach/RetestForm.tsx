@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { maxTested } from '@/store/coach/rules';
 import { selectCoachBook } from '@/store/coach/selectors';
 import { selectLatestMax } from '@/store/selectors';
-import { correctableTest, looksLikeCorrection } from '@/training/coach/retest';
+import { correctableTest, looksLikeCorrection } from '@/training/maxTests';
 import { parseCount } from '@/training/typedInput';
 import { limits } from '@/types/limits';
 import { MaxTestFields } from '../profile/MaxTestFields';

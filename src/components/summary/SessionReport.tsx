@@ -1,8 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
-import { durationSec, isShort } from '@/training/scoring';
+import { isShort } from '@/training/scoring';
 import { kcalText, minutesAndSeconds } from '@/training/wording';
+import { durationSec } from '@/training/workoutTime';
 import type { Session } from '@/types/workout';
 import { Card, Hairline } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -11,12 +12,15 @@ import { StatTiles } from '../ui/StatTiles';
 import { Text } from '../ui/Text';
 
 export function SessionFigures({ session }: { session: Session }): ReactElement {
+  const seconds = durationSec(session);
   return (
     <StatTiles
       stats={[
         { label: 'Reps', value: String(session.totalReps), note: 'total' },
         { label: 'Calories', value: kcalText(session.kcal), note: 'estimate' },
-        { label: 'Time', value: minutesAndSeconds(durationSec(session)), note: 'min:sec' },
+        seconds === null
+          ? { label: 'Time', value: '–', note: 'not timed' }
+          : { label: 'Time', value: minutesAndSeconds(seconds), note: 'min:sec' },
       ]}
     />
   );

@@ -35,9 +35,13 @@ function weightBehind({ totalReps, kcal }: FileSession, presentKg: number): numb
 const dateOf = (instant: string): string =>
   instant.endsWith('Z') ? toLocalDate(Date.parse(instant)) : instant.slice(0, 10);
 
-function marksFromPlan(session: FileSession, plan: Plan | undefined): Pick<Session, 'isTest' | 'endedEarly'> {
+function marksFromPlan(
+  session: FileSession,
+  plan: Plan | undefined,
+): Pick<Session, 'planName' | 'isTest' | 'endedEarly'> {
   const day = plan?.days.find((planned) => samePosition(planned, session));
   return {
+    planName: plan?.name,
     ...(day?.isTest && { isTest: true }),
     ...(day && !session.passed && session.sets.length < day.sets.length && { endedEarly: true }),
   };

@@ -2,11 +2,13 @@ import { nameOf, type Slots } from '../slots';
 import { applyStep, type RawData, type Step } from './step';
 import { v2Music } from './v2Music';
 import { v2Names } from './v2Names';
+import { v2Workouts } from './v2Workouts';
 
 /** The steps that lead to each format, in order. Those of a released format never change. */
 const chain: { to: number; step: Step }[] = [
   // Names come first, so that the other steps read today's.
   { to: 2, step: v2Names },
+  { to: 2, step: v2Workouts },
   { to: 2, step: v2Music },
 ];
 

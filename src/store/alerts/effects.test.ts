@@ -83,7 +83,7 @@ test('during a rest the lock screen silently gives its end and the next target',
 
 test.each([
   ['skipping', () => restSkipped(Date.now())],
-  ['undoing', setUndone],
+  ['undoing', () => setUndone(Date.now())],
   ['ending', () => workoutEndedEarly(Date.now())],
   ['discarding', workoutDiscarded],
 ])('%s leaves no rest alert', async (_name, action) => {

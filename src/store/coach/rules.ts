@@ -1,6 +1,6 @@
 import { answerOffer, settleNewMax } from '@/training/coach/answers';
 import { activatePlan } from '@/training/coach/nextRound';
-import { recordTest } from '@/training/coach/retest';
+import { recordTest } from '@/training/maxTests';
 import { defineRules } from '../defineRules';
 
 export const coachRules = defineRules('coach', {

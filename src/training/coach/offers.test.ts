@@ -15,7 +15,7 @@ import { editSession } from '../progression';
 import { activePlanOf, enroll } from '../enrollments';
 import { endWorkoutEarly, reopenWorkout, startWorkout } from '../workoutFlow';
 import { answerOffer } from './answers';
-import { recordTest } from './retest';
+import { recordTest } from '../maxTests';
 
 const nextDay = (data) => activePlanOf(data).day;
 const placeOf = (data) => [nextDay(data).week, nextDay(data).day];

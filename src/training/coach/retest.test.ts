@@ -12,12 +12,13 @@ import { apply, longHistory, newTrainee, NOW, oneShort, trained } from '@test/lo
 import { DAY_MS } from '@/lib/calendar';
 import { latestMax, levelFor } from '../maxes';
 import { activePlanOf, finishPlan } from '../enrollments';
+import { asOf } from '../asOf';
 import { settleNewMax } from './answers';
 import { markedDays } from './dayMarks';
 import { beatAt } from './loweringCount';
 import { activatePlan, nextRoundNumber } from './nextRound';
 import { gainText, ladderProgress, maxAtStart } from './results';
-import { looksLikeCorrection, recordTest } from './retest';
+import { looksLikeCorrection, recordTest } from '../maxTests';
 import { MAX_STEPS, roadOf } from './road';
 
 const retested = (data, reps: number, { corrects = false, now = dayAfter(data) } = {}) =>
@@ -60,7 +61,8 @@ describe('a retest', () => {
   });
 
   test('is the latest max even if the clock was set back', () => {
-    expect(latestMax(retested(newTrainee(), 3, { now: NOW - 400 * DAY_MS }))).toBe(3);
+    const now = NOW - 400 * DAY_MS;
+    expect(latestMax(asOf(retested(newTrainee(), 3, { now }), now))).toBe(3);
   });
 
   test('of a first pull-up adds singles', () => {

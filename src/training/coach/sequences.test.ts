@@ -11,7 +11,7 @@ import { activePlanOf, finishPlan } from '../enrollments';
 import { answerOffer, settleNewMax } from './answers';
 import { activatePlan } from './nextRound';
 import { currentOffer } from './offers';
-import { recordTest } from './retest';
+import { recordTest } from '../maxTests';
 
 const anyMax = fc.oneof(fc.integer({ min: 0, max: 4 }), fc.integer({ min: 0, max: 100 }));
 const anyLevel = fc.constantFrom(...levelSchema.options);
