@@ -1,6 +1,7 @@
 // The phone's disk, in memory. As in the library, `write`, `copy`, `move` and `text` return promises,
 // while `create`, `delete` and `list` do not, and nothing is overwritten unless asked.
 import { posix } from 'node:path';
+import { Platform } from 'react-native';
 
 const fresh = () => ({
   container: '/app/A',
@@ -11,6 +12,8 @@ const fresh = () => ({
   capacity: Infinity,
   largestRead: 0,
   openHandles: 0,
+  /** What the trainee chooses the next time that the folder picker opens. Without it, they cancel. */
+  pickedFolder: null as string | null,
 });
 
 export const disk = fresh();
@@ -29,7 +32,10 @@ export function moveContainer(container = '/app/B') {
 export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
 export const EncodingType = { UTF8: 'utf8', Base64: 'base64' };
 
-const toUri = (path: string) => `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+const PROVIDER = '/documents';
+
+const toUri = (path: string) =>
+  `${path.startsWith(`${PROVIDER}/`) ? 'content:/' : 'file://'}${path.split('/').map(encodeURIComponent).join('/')}`;
 
 function toPath([first, ...names]) {
   const uri = first.uri ?? first;
@@ -72,7 +78,38 @@ class Entry {
   }
 }
 
+/**
+ * Puts files, by their paths inside it, in a folder of the trainee's own, which the folder picker then gives.
+ * On both phones these are the originals. Android shows them through a `content:` address.
+ */
+export function pickFolderNext(files: Record<string, string | Uint8Array> = {}, name = 'Music') {
+  const path = `${Platform.OS === 'android' ? PROVIDER : '/user'}/${name}`;
+  makeFolders(path);
+  for (const [inside, content] of Object.entries(files)) {
+    makeFolders(posix.dirname(`${path}/${inside}`));
+    disk.files.set(`${path}/${inside}`, Buffer.from(content));
+  }
+  disk.pickedFolder = path;
+  return new Directory(toUri(path));
+}
+
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    const path = disk.pickedFolder;
+    disk.pickedFolder = null;
+    if (path) return new Directory(toUri(path));
+    const code = Platform.OS === 'android' ? 'ERR_PICKER_CANCELLED' : 'ERR_FILE_PICKING_CANCELLED';
+    throw Object.assign(new Error('The picker was cancelled by the user'), { code });
+  }
+  /** Android's provider renames a file whose name is taken. iOS throws. */
+  createFile(name: string, _mimeType?: string | null) {
+    const { name: stem, ext } = posix.parse(name);
+    let file = new File(this, name);
+    for (let copy = 1; file.exists && this.path.startsWith(PROVIDER); copy++)
+      file = new File(this, `${stem} (${copy})${ext}`);
+    file.create();
+    return file;
+  }
   get uri() {
     return `${toUri(this.path)}/`;
   }
