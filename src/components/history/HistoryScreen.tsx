@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,7 +8,8 @@ import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
-import { column, Page } from '../ui/Page';
+import { List } from '../ui/List';
+import { Page } from '../ui/Page';
 import { TickLabel } from '../ui/Section';
 import { MayLoadPlots } from './ChartFrame';
 import { LogEntry } from './LogEntry';
@@ -34,13 +34,9 @@ export function HistoryScreen(): ReactElement {
   }
   return (
     <Page inTabs scrolls={false}>
-      <FlashList
+      <List
         data={newestFirst}
-        contentContainerStyle={column}
         onLoad={() => setListDrawn(true)}
-        keyExtractor={({ id }) => id}
-        // It would hold the list still, and push the charts away, when a workout is added at the top.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-7 px-4 pb-3 pt-4">
             <View className="gap-4">
