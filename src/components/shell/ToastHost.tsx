@@ -1,40 +1,31 @@
-import { useEffect, type ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { showToast, useOverlay } from '@/hooks/overlays';
+import { showToast, useOverlay, type Toast } from '@/hooks/overlays';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { Button, IconButton } from '../ui/Button';
+import { AboveFooter } from '../ui/Page';
 import { Text } from '../ui/Text';
 
-const CLEAR_OF_BOTTOM_BAR = 88;
-
-export function ToastHost(): ReactElement | null {
-  const toast = useOverlay('toast');
-  const { bottom } = useSafeAreaInsets();
-
-  useAnnouncement(toast?.message);
-  useEffect(() => {
-    if (!toast) return undefined;
-    const timer = setTimeout(() => showToast(null), toast.action ? 12_000 : 5000);
-    return () => clearTimeout(timer);
-  }, [toast]);
-
-  if (!toast) return null;
-  const { message, action } = toast;
+function ToastBar({ message, action }: Toast): ReactElement | null {
+  if (!useIsFocused()) return null;
   return (
-    <View
-      className="absolute inset-x-0 items-center px-4"
-      style={{ bottom: bottom + CLEAR_OF_BOTTOM_BAR, pointerEvents: 'box-none' }}
-    >
+    <View className="w-full max-w-column self-center px-4 py-1.5">
       <View
         role="status"
-        className="w-full max-w-dialog flex-row flex-wrap items-center justify-end gap-x-2 rounded-button bg-strong py-1 pl-4 pr-1"
+        className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-button bg-strong py-1 pl-4 pr-1"
       >
-        <Text variant="small" tone="page" className="grow basis-[6rem] py-2">
+        <Text
+          variant="small"
+          tone="page"
+          maxFontSizeMultiplier={1.4}
+          className="grow basis-[9rem] py-2 web:text-[length:min(0.875rem,6vw)] web:leading-[1.4]"
+        >
           {message}
         </Text>
         {action && (
           <Button
+            fleeting
             label={action.label}
             onPress={() => {
               showToast(null);
@@ -42,8 +33,28 @@ export function ToastHost(): ReactElement | null {
             }}
           />
         )}
-        <IconButton kind="primary" icon="x" label="Dismiss" onPress={() => showToast(null)} />
+        <IconButton fleeting kind="primary" icon="x" label="Dismiss" onPress={() => showToast(null)} />
       </View>
     </View>
   );
+}
+
+function CurrentToast(): ReactElement | null {
+  const toast = useOverlay('toast');
+  return toast && <ToastBar {...toast} />;
+}
+
+// One element for good, so that a toast draws no page again.
+const currentToast = <CurrentToast />;
+
+/** The open page makes room for a toast above its footer, so the toast covers nothing and the footer stays put. */
+export function ToastHost({ children }: { children: ReactNode }): ReactElement {
+  const toast = useOverlay('toast');
+  useAnnouncement(toast?.message);
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(() => showToast(null), toast.action ? 12_000 : 5000);
+    return () => clearTimeout(timer);
+  }, [toast]);
+  return <AboveFooter value={currentToast}>{children}</AboveFooter>;
 }

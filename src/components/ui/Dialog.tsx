@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsLocked } from '@/store/lock/selectors';
 import { IconButton } from './Button';
+import { InModal } from './modal';
 import { Text } from './Text';
 
 interface Props {
@@ -13,23 +15,24 @@ interface Props {
   children: ReactNode;
 }
 
+const MARGIN = 48;
+
 /** Open for as long as it is mounted. For a plain question, call `ask` instead. */
 export function Dialog({ title, onClose, hasCloseButton, children }: Props): ReactElement | null {
+  const { top, bottom } = useSafeAreaInsets();
   // A modal is drawn above everything, the lock included.
   if (useAppSelector(selectIsLocked)) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <InModal label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           className="bg-scrim"
-          contentContainerClassName="grow justify-center px-4 py-12"
+          contentContainerClassName="grow justify-center px-4"
+          contentContainerStyle={{
+            paddingTop: Math.max(MARGIN, top + 12),
+            paddingBottom: Math.max(MARGIN, bottom + 12),
+          }}
         >
           <View className="w-full max-w-dialog gap-4 self-center rounded-dialog border border-hairline bg-card p-5">
             <View className="flex-row items-start gap-2">
@@ -42,6 +45,6 @@ export function Dialog({ title, onClose, hasCloseButton, children }: Props): Rea
           </View>
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </InModal>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/data/sizes';
@@ -20,6 +20,9 @@ interface Props {
 /** For a list's content, so that the list itself spans a wide window and scrolls from its margins too. */
 export const column = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' } as const;
 
+/** What the app shows between any page's content and its footer: a toast. */
+export const AboveFooter = createContext<ReactNode>(null);
+
 /** The frame of every screen: a centred column inside the safe area. */
 export function Page({
   children,
@@ -30,6 +33,7 @@ export function Page({
   step,
 }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
+  const aboveFooter = use(AboveFooter);
   const scroller = useRef<ScrollViewInstance>(null);
   useEffect(() => {
     if (step !== undefined) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -46,6 +50,7 @@ export function Page({
         ) : (
           children
         )}
+        {aboveFooter}
         {footer ? (
           <View className="w-full max-w-column gap-2 self-center px-4 pb-3 pt-2">{footer}</View>
         ) : null}

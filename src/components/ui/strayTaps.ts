@@ -5,8 +5,10 @@ type Touch = GestureResponderEvent['nativeEvent'];
 
 let lastTap: { touch: Touch; repeatable: boolean } | null = null;
 let lastPressAt = -Infinity;
-let vacated: { box: ReturnType<ViewInstance['getBoundingClientRect']>; until: number }[] = [];
+let vacated: { box: ReturnType<ViewInstance['getBoundingClientRect']>; at: number }[] = [];
 let isTouchStray = false;
+
+const isWithin = (ms: number, since: number): boolean => Math.abs(performance.now() - since) < ms;
 
 // Touches carry the system's own time, so a slow render between two of them cannot stretch the gap.
 function isSecondHalf({ pageX, pageY, timestamp }: Touch, repeatable: boolean): boolean {
@@ -20,8 +22,8 @@ function isSecondHalf({ pageX, pageY, timestamp }: Touch, repeatable: boolean): 
 
 function isOnVacatedPlace({ pageX, pageY }: Touch): boolean {
   return vacated.some(
-    ({ box, until }) =>
-      performance.now() < until &&
+    ({ box, at }) =>
+      isWithin(REACTION_MS, at) &&
       pageX >= box.left &&
       pageX <= box.right &&
       pageY >= box.top &&
@@ -47,10 +49,9 @@ export function admitPress({ nativeEvent: touch }: GestureResponderEvent, repeat
 
 /** Ignores touches for a moment where `control` is about to vanish, unless a press is what removes it. */
 export function guardVacatedPlace(control: ViewInstance): void {
-  const now = performance.now();
-  if (Math.abs(now - lastPressAt) < DOUBLE_TAP_MS) return;
+  if (isWithin(DOUBLE_TAP_MS, lastPressAt)) return;
   vacated = [
-    ...vacated.filter(({ until }) => now < until),
-    { box: control.getBoundingClientRect(), until: now + REACTION_MS },
+    ...vacated.filter(({ at }) => isWithin(REACTION_MS, at)),
+    { box: control.getBoundingClientRect(), at: performance.now() },
   ];
 }
