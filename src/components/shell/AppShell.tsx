@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider, type ErrorBoundar
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { useInstall } from '@/hooks/useInstall';
 import { usePalette } from '@/hooks/usePalette';
@@ -10,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { loadHistory } from '@/store/app/storage';
 import { runningStore } from '@/store/launch';
 import { LockGate } from '../lock/LockGate';
+import { ModalHost } from '../ui/modal';
 import { QuestionHost } from './QuestionHost';
 import { ScreenStack } from './ScreenStack';
 import { StorageBanner } from './StorageBanner';
@@ -25,7 +27,11 @@ function Frame({ children }: { children: ReactNode }): ReactElement {
     <Provider store={runningStore()}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>
         <StatusBar style="auto" />
-        <View className="flex-1 bg-page">{children}</View>
+        {/* The router's own provider gives a browser no insets. */}
+        <SafeAreaProvider>
+          <View className="flex-1 bg-page">{children}</View>
+          <ModalHost />
+        </SafeAreaProvider>
       </ThemeProvider>
     </Provider>
   );
@@ -51,9 +57,10 @@ function Screens(): ReactElement | null {
   return (
     <LockGate>
       <StorageBanner>
-        <ScreenStack />
+        <ToastHost>
+          <ScreenStack />
+        </ToastHost>
       </StorageBanner>
-      <ToastHost />
       <QuestionHost />
     </LockGate>
   );

@@ -30,13 +30,13 @@ export function ScreenStack(): ReactElement {
       screenOptions={{ headerShown: false, animation: isCalm ? 'fade' : 'default' }}
       screenLayout={waitForHistory}
     >
-      <Stack.Protected guard={hasProfile} redirectTo="/onboarding">
+      <Stack.Protected guard={hasProfile} redirectTo="onboarding">
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
         <Stack.Screen name="workout/index" options={{ animation: isCalm ? 'fade' : 'slide_from_bottom' }} />
         <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
       </Stack.Protected>
-      <Stack.Protected guard={!hasProfile} redirectTo="/">
+      <Stack.Protected guard={!hasProfile} redirectTo="(tabs)">
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
     </Stack>
