@@ -1,5 +1,5 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
-import type { Level } from '@/types/plan';
+import type { Level, Setup } from '@/types/plan';
 import type { Units } from '@/types/profile';
 import { toInstant } from '@/lib/calendar';
 import { fitPlan } from './fitting/fitPlan';
@@ -12,14 +12,17 @@ export interface FirstAnswers {
   reps: number;
   estimated: boolean;
   level: Level;
+  /** Asked below 3 reps. */
+  setup?: Setup;
 }
 
 export function onboard(book: Logbook, answers: FirstAnswers & { id: string; now: number }): LogbookChange {
-  const { id, now, weightKg, units, reps, estimated, level } = answers;
+  const { id, now, weightKg, units, reps, estimated, level, setup } = answers;
+  const answered = setup && { setup };
   const createdAt = toInstant(now);
   return {
-    profile: { weightKg, units, initialTestReps: reps, createdAt },
+    profile: { weightKg, units, initialTestReps: reps, createdAt, ...answered },
     tests: sortByTime([...book.tests, { id, reps, takenAt: createdAt, estimated }], (test) => test.takenAt),
-    ...enroll(book, { id, now, plan: fitPlan({ id, level, max: reps }) }),
+    ...enroll(book, { id, now, plan: fitPlan({ id, level, max: reps, ...answered }) }),
   };
 }

@@ -29,6 +29,27 @@ export type Level = z.infer<typeof levelSchema>;
 
 export const lowerSecSchema = wholeNumber({ min: 1, max: 30 });
 
+/** What a built-in day is for. `data/focuses.ts` names and explains each. */
+const focusSchema = z.enum([
+  'pulls',
+  'control',
+  'base',
+  'practice',
+  'volume',
+  'heavy',
+  'steady',
+  'wave',
+  'long',
+  'pyramid',
+  'shortRests',
+  'upkeep',
+  'checkIn',
+  'peak',
+  'taper',
+  'test',
+]);
+export type Focus = z.infer<typeof focusSchema>;
+
 export const planDaySchema = z.object({
   week: wholeNumber(limits.weeks),
   day: wholeNumber(limits.daysPerWeek),
@@ -44,8 +65,27 @@ export const planDaySchema = z.object({
   band: bandSchema.optional(),
   /** Four light sets, then a max-effort set that is nearly fresh. It passes like any training day. */
   isCheckIn: z.boolean().optional(),
+  focus: focusSchema.optional(),
 });
 export type PlanDay = z.infer<typeof planDaySchema>;
+
+const ladderRepsSchema = wholeNumber({ min: 0, max: 20 });
+
+/** The load of each easier movement, as the reps in its first set of a day. At 0 it is set aside for now. */
+const ladderSchema = z.object({
+  assisted: ladderRepsSchema.min(1),
+  scapular: ladderRepsSchema,
+  row: ladderRepsSchema,
+  band: ladderRepsSchema,
+  /** The band in use, if the trainee has one. */
+  thickness: bandSchema.optional(),
+  /** A whole day's negatives. */
+  negative: wholeNumber({ min: 0, max: 10 }),
+  lowerSec: lowerSecSchema,
+  /** At a max of 1 or 2: how many more strict sets a day has than that max starts with. */
+  extraStrictSets: wholeNumber({ min: -3, max: 1 }),
+});
+export type Ladder = z.infer<typeof ladderSchema>;
 
 /** What a built-in plan's remaining days were worked out from. */
 const fitSchema = z.object({
@@ -53,8 +93,12 @@ const fitSchema = z.object({
   tested: wholeNumber(limits.testReps),
   /** The max that the targets suit. A chosen level or an accepted offer moves it away from `tested`. */
   max: wholeNumber(limits.testReps),
-  /** Below 3 reps: week 1's rung on the ladder to a first pull-up. Easing a later week can take it below 0. */
-  stage: wholeNumber({ min: -10, max: 30 }),
+  /** Absent until a plan has been fitted below 3 reps. */
+  ladder: ladderSchema.optional(),
+  /** A copy of the profile's. */
+  setup: setupSchema.optional(),
+  /** Later sets are smaller, and the day of short rests is less short. */
+  tiresQuickly: z.boolean().optional(),
   /** Absent for `standard`. */
   pattern: patternSchema.optional(),
 });

@@ -1,7 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { focuses } from '@/data/focuses';
 import type { MarkedDay } from '@/training/coach/dayMarks';
-import { focusName, targetsText, timingText } from '@/training/fitting/planWording';
+import { targetsText, timingText } from '@/training/fitting/planWording';
 import { Card, Hairline } from '../ui/Card';
 import { Section } from '../ui/Section';
 import { SetPills } from '../ui/SetPills';
@@ -15,7 +16,7 @@ function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boo
     <View role="listitem" className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Text variant="label" tone={status === 'done' ? 'second' : 'strong'} className="grow">
-          {builtIn ? `Day ${day.day} · ${focusName(day)}` : `Day ${day.day}`}
+          {builtIn && day.focus ? `Day ${day.day} · ${focuses[day.focus].name}` : `Day ${day.day}`}
         </Text>
         {isRepeated && (
           <Tag icon="repeat" tone="caution">

@@ -1,23 +1,29 @@
 import { levels, STRICT_FROM } from '@/data/levels';
-import type { Fit, Level, Plan, PlanDay } from '@/types/plan';
-import { clamp } from '@/lib/numbers';
+import { clamp, sum } from '@/lib/numbers';
+import type { Fit, Focus, Level, Plan, PlanDay } from '@/types/plan';
+import { ladderOf } from '../ladder/ladder';
+import { ladderTaper, ladderWork } from '../ladder/ladderWork';
 import { dayLengthSec, indexOfDay, type Position } from '../planDay';
-import { firstStage, ladderTest, ladderWork } from './ladderWork';
-import { DAYS_PER_WEEK, focusOf, WEEKS, type Focus } from './schedule';
-import { strictTest, strictWork } from './strictWork';
+import { DAYS_PER_WEEK, focusOf, WEEKS, type Work } from './schedule';
+import { strictTaper, strictWork } from './strictWork';
 
-const preferredRestSec: Record<Focus, number> = {
-  steady: 120,
-  heavy: 120,
-  brisk: 90,
-  peak: 120,
-  ease: 120,
-  test: 120,
-};
+const FULL_REST_SEC = 120;
+const shorterRestSec: Partial<Record<Focus, number>> = { base: 105, volume: 105, upkeep: 90 };
+/** The day of short rests progresses by resting less, in weeks 1 to 5. */
+const SHORT_RESTS_SEC = [90, 90, 90, 80, 75];
+const QUICK_TIRING_REST_SEC = 105;
 const LENGTH_SEC = { min: 8 * 60, max: 12 * 60 };
 /** Above this max, cutting rests to fit the length would cost reps. */
 const TIMED_UP_TO = 30;
 const REST_STEP_SEC = 5;
+/** Of week 5's lightest day. It leaves room under 60% for a max that rises between the two. */
+const TAPER_SHARE = 0.54;
+
+function preferredRestSec({ tiresQuickly }: Fit, week: number, focus: Focus): number {
+  const restSec =
+    (focus === 'shortRests' ? SHORT_RESTS_SEC[week - 1] : shorterRestSec[focus]) ?? FULL_REST_SEC;
+  return tiresQuickly ? Math.max(QUICK_TIRING_REST_SEC, restSec) : restSec;
+}
 
 /** The rest nearest to the day's own that keeps it within the length. */
 function timedRestSec(day: PlanDay): number {
@@ -30,35 +36,50 @@ function timedRestSec(day: PlanDay): number {
   });
 }
 
-export function fitDay(fit: Fit, { week, day }: Position): PlanDay {
-  const focus = focusOf({ week, day });
+function workFor(fit: Fit, position: Position): Work {
+  const focus = focusOf(fit, position);
   const isStrict = fit.max >= STRICT_FROM;
-  const frame = { week, day, restSec: preferredRestSec[focus], isTest: focus === 'test' };
-  if (focus === 'test') return { ...frame, ...(isStrict ? strictTest(fit.max) : ladderTest(fit)) };
-  const planned = {
-    ...frame,
-    ...(isStrict ? strictWork(fit.max, week, focus) : ladderWork(fit, week, focus)),
-  };
-  return fit.max <= TIMED_UP_TO ? { ...planned, restSec: timedRestSec(planned) } : planned;
+  if (focus !== 'taper')
+    return isStrict ? strictWork(fit, position, focus) : ladderWork(fit, position.week, focus);
+  const weekBefore = [1, 2, 3].map((day) => sum(workFor(fit, { week: WEEKS - 1, day }).sets));
+  const total = Math.floor(Math.min(...weekBefore) * TAPER_SHARE);
+  return isStrict ? strictTaper(total) : ladderTaper(fit, total);
 }
+
+export function fitDay(fit: Fit, { week, day }: Position): PlanDay {
+  const focus = focusOf(fit, { week, day });
+  const planned: PlanDay = {
+    week,
+    day,
+    restSec: preferredRestSec(fit, week, focus),
+    isTest: focus === 'test',
+    ...(focus === 'checkIn' && { isCheckIn: true }),
+    focus,
+    ...workFor(fit, { week, day }),
+  };
+  return fit.max <= TIMED_UP_TO && !planned.isTest ? { ...planned, restSec: timedRestSec(planned) } : planned;
+}
+
+/** All of a fit that outlasts a change of max. */
+export type Carried = Omit<Fit, 'tested' | 'max'>;
 
 /** A level outside the trainee's band is fitted to the nearest max inside it. */
-export function fitFor(level: Level, tested: number, stage?: number): Fit {
-  const max = clamp(tested, levels[level].band);
-  return { tested, max, stage: stage ?? firstStage(max) };
+export function fitFor(level: Level, tested: number, carried: Carried & { max?: number } = {}): Fit {
+  const fit = { ...carried, tested, max: clamp(tested, levels[level].band) };
+  if (fit.max >= STRICT_FROM) return fit;
+  const isSameMax = carried.max === undefined || carried.max === fit.max;
+  return { ...fit, ladder: { ...ladderOf(fit), ...(!isSameMax && { extraStrictSets: 0 }) } };
 }
 
-interface Request {
+interface Request extends Carried {
   id: string;
   level: Level;
   /** The tested max. */
   max: number;
-  /** Where an earlier round left the ladder. */
-  stage?: number;
 }
 
-export function fitPlan({ id, level, max, stage }: Request): Plan {
-  const fit = fitFor(level, max, stage);
+export function fitPlan({ id, level, max, ...carried }: Request): Plan {
+  const fit = fitFor(level, max, carried);
   const days = Array.from({ length: WEEKS * DAYS_PER_WEEK }, (_, index) =>
     fitDay(fit, { week: Math.floor(index / DAYS_PER_WEEK) + 1, day: (index % DAYS_PER_WEEK) + 1 }),
   );

@@ -5,18 +5,6 @@ import { clamp } from '@/lib/numbers';
 import { dayLengthMin } from '../planDay';
 import { countOf } from '../wording';
 import { personalGoal, roundsToGoal } from './outlook';
-import { focusOf, type Focus } from './schedule';
-
-const focusNames: Record<Focus, string> = {
-  steady: 'Steady',
-  heavy: 'Heavy',
-  brisk: 'Brisk',
-  peak: 'Peak',
-  ease: 'Ease off',
-  test: 'Final test',
-};
-
-export const focusName = (day: PlanDay): string => focusNames[focusOf(day)];
 
 /** "4 3 3 3 3+". */
 export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;

@@ -1,23 +1,47 @@
-import type { PlanDay } from '@/types/plan';
+import { STRICT_FROM } from '@/data/levels';
+import type { Fit, Focus, Level, Pattern, PlanDay } from '@/types/plan';
+import { levelFor } from '../maxes';
 import type { Position } from '../planDay';
 
 export const WEEKS = 6;
 export const DAYS_PER_WEEK = 3;
+const CHECK_IN: Position = { week: 3, day: 3 };
 
-/** Weeks 1 to 5 build through the first three. Week 6 peaks, eases and tests. */
-export type Focus = 'steady' | 'heavy' | 'brisk' | 'peak' | 'ease' | 'test';
-export type TrainingFocus = Exclude<Focus, 'test'>;
+type Week = readonly [Focus, Focus, Focus];
 
-export function focusOf({ week, day }: Position): Focus {
-  const [first, second, third] =
-    week < WEEKS ? (['steady', 'heavy', 'brisk'] as const) : (['peak', 'ease', 'test'] as const);
+const ladderWeek: Week = ['pulls', 'control', 'base'];
+const lastWeek: Week = ['peak', 'taper', 'test'];
+const upkeepWeek: Week = ['upkeep', 'upkeep', 'upkeep'];
+
+const strictWeeks: Record<Level, Record<Exclude<Pattern, 'upkeep'>, Week>> = {
+  beginner: {
+    standard: ['practice', 'heavy', 'volume'],
+    even: ['volume', 'practice', 'shortRests'],
+    topSet: ['long', 'volume', 'heavy'],
+  },
+  intermediate: {
+    standard: ['heavy', 'steady', 'wave'],
+    even: ['steady', 'wave', 'shortRests'],
+    topSet: ['long', 'pyramid', 'heavy'],
+  },
+  advanced: {
+    standard: ['long', 'pyramid', 'shortRests'],
+    even: ['steady', 'wave', 'shortRests'],
+    topSet: ['long', 'heavy', 'wave'],
+  },
+};
+
+function usualWeek({ max, pattern = 'standard' }: Fit): Week {
+  if (max < STRICT_FROM) return ladderWeek;
+  return pattern === 'upkeep' ? upkeepWeek : strictWeeks[levelFor(max)][pattern];
+}
+
+/** Weeks 1 to 5 repeat the level's three days, but for one check-in. Week 6 peaks, tapers and tests. */
+export function focusOf(fit: Fit, { week, day }: Position): Focus {
+  if (week === CHECK_IN.week && day === CHECK_IN.day) return 'checkIn';
+  const [first, second, third] = week < WEEKS ? usualWeek(fit) : lastWeek;
   return day === 1 ? first : day === 2 ? second : third;
 }
 
-/** The last week that builds, counted from 0. Week 6 works from the same load. */
-export const LAST_BUILD = WEEKS - 2;
-
-export const weeksBuilt = (week: number): number => Math.min(week - 1, LAST_BUILD);
-
 /** What is done on a day, before its rest is chosen. */
-export type Work = Pick<PlanDay, 'sets' | 'movements' | 'lowerSec'>;
+export type Work = Pick<PlanDay, 'sets' | 'movements' | 'lowerSec' | 'band'>;

@@ -1,54 +1,107 @@
-import { GOAL_REPS } from '@/data/levels';
+import { GOAL_REPS, levels, STRICT_FROM } from '@/data/levels';
+import { clamp } from '@/lib/numbers';
 import { limits } from '@/types/limits';
-import { clamp, sum } from '@/lib/numbers';
-import { LAST_BUILD, weeksBuilt, type TrainingFocus, type Work } from './schedule';
+import type { Fit, Focus } from '@/types/plan';
+import { backOffSet } from '../ladder/ladderWork';
+import type { Position } from '../planDay';
+import { WEEKS, type Work } from './schedule';
+import { spread } from './spread';
 
-// Each set as a percentage of the max, in week 1 and in week 5. Even the heaviest stay under
-// the 100/70/55/50/45 of five all-out sets, so someone who gains nothing can still finish.
-const HEAVIEST = [64, 56, 48, 44, 38];
-const shares: Record<TrainingFocus, { first: number[]; last: number[] }> = {
-  steady: { first: [44, 41, 40, 40, 31], last: [56, 52, 47, 43, 36] },
-  heavy: { first: [54, 44, 40, 40, 30], last: HEAVIEST },
-  brisk: { first: [45, 42, 40, 40, 26], last: [54, 49, 45, 41, 33] },
-  peak: { first: HEAVIEST, last: HEAVIEST },
-  ease: { first: [58, 52, 47, 43, 36], last: [58, 52, 47, 43, 36] },
+// Days from 3 reps up. All shares are of today's max, which the coach keeps up to date,
+// so the calendar itself adds very little.
+
+/** The mean working set in weeks 1 to 5. */
+const MEAN_SHARES = [0.47, 0.5, 0.51, 0.52, 0.53];
+/** For days whose shape or rests make the same reps harder. */
+const GENTLER_SHARES = [0.46, 0.49, 0.49, 0.5, 0.5];
+const gentlerDays: Focus[] = ['wave', 'pyramid', 'shortRests', 'volume'];
+/** Three strict sets tire less than four, so they can be a little bigger. */
+const BACK_OFF_SCALE = { usual: 1.05, heavy: 1.1 };
+const LEAST_SHARE = 0.45;
+const LONG_SET_SHARES = [0.66, 0.7, 0.74, 0.78, 0.82];
+const MINIMUM_SHARE = 0.27;
+
+const PEAK = { mean: 0.43, minimum: 0.22 };
+const UPKEEP = { mean: 0.36, longSets: [0.7, 0.55, 0.62] };
+const QUICK_TIRING = { mean: 0.96, minimum: 0.75, weights: [1.08, 1, 0.93, 0.86] };
+const LIGHT_SHARES = [0.25, 0.2, 0.15, 0.1];
+const CHECK_IN_MINIMUM_SHARE = 0.45;
+
+/** How a day's reps are shared among its working sets. Each shape ends low, as that is where people fail. */
+const shapes: Partial<Record<Focus, number[]>> = {
+  heavy: [68, 54, 44, 36],
+  wave: [60, 40, 58, 37],
+  pyramid: [42, 52, 62, 40],
+  shortRests: [56, 53, 46, 39],
 };
+const EVEN_SHAPE = [54, 52, 49, 45];
+const AFTER_LONG_SET = [48, 43, 38];
 
-/** Added to a day by week 5, since a few percent of a small max rounds to nothing. */
-const EXTRA_REPS = 1.4;
-const GROWTH_BY_LAST_DAY = 1.2;
-const WARM_UP_SHARES = [25, 20, 15, 10];
+const backOffReps: Partial<Record<Focus, number>> = { volume: 6, heavy: 3, long: 3, peak: 3 };
+const USUAL_BACK_OFF_REPS = 4;
 
-/** Hands out reps one at a time to the set furthest below its share, so no set shrinks as the total grows. */
-function spread(total: number, percents: number[]): number[] {
-  const sets = percents.map((percent) => ({ percent, reps: 1 }));
-  for (let left = total - sets.length; left > 0; left--) {
-    const neediest = sets.reduce((best, set) =>
-      set.percent / (set.reps + 0.5) > best.percent / (best.reps + 0.5) ? set : best,
-    );
-    neediest.reps += 1;
+const repsAt = (max: number, share: number): number => clamp(Math.round(max * share), limits.targetReps);
+const inWeek = (shares: number[], week: number): number => shares[Math.min(week, WEEKS - 1) - 1] ?? 0;
+
+/** At the top of Beginner the heavy day is all strict already, as a bridge to Intermediate. */
+const hasBackOff = ({ max }: Fit, focus: Focus): boolean =>
+  max < levels.beginner.band.max || (max === levels.beginner.band.max && focus !== 'heavy');
+
+function workingTotal(fit: Fit, week: number, focus: Focus, count: number): number {
+  const full = fit.max * count;
+  if (fit.pattern === 'upkeep') return Math.round(full * UPKEEP.mean);
+  if (focus === 'peak') return Math.ceil(full * PEAK.mean);
+  const mean = inWeek(gentlerDays.includes(focus) ? GENTLER_SHARES : MEAN_SHARES, week);
+  const scale = hasBackOff(fit, focus) ? BACK_OFF_SCALE[focus === 'heavy' ? 'heavy' : 'usual'] : 1;
+  const total = Math.round(full * mean * scale * (fit.tiresQuickly ? QUICK_TIRING.mean : 1));
+  // At a max of 3, the least share would ask for two doubles on the very first day.
+  return fit.max === STRICT_FROM ? total : Math.max(total, Math.ceil(full * LEAST_SHARE));
+}
+
+function longSetShare({ max, pattern }: Fit, { week, day }: Position, focus: Focus): number | undefined {
+  if (pattern === 'upkeep') return UPKEEP.longSets[day - 1];
+  if (focus === 'long') return inWeek(LONG_SET_SHARES, week);
+  if (focus !== 'peak') return undefined;
+  return inWeek(LONG_SET_SHARES, max >= levels.advanced.band.min ? week : 1);
+}
+
+function workingSets(fit: Fit, position: Position, focus: Focus, count: number): number[] {
+  const total = workingTotal(fit, position.week, focus, count);
+  const longShare = longSetShare(fit, position, focus);
+  if (longShare !== undefined) {
+    const long = repsAt(fit.max, longShare);
+    return [long, ...spread(total - long, AFTER_LONG_SET.slice(0, count - 1))];
   }
-  return sets.map(({ reps }) => clamp(reps, limits.targetReps));
+  const weights = (shapes[focus] ?? EVEN_SHAPE)
+    .slice(0, count)
+    .map((weight, index) => weight * (fit.tiresQuickly ? (QUICK_TIRING.weights[index] ?? 1) : 1));
+  return spread(total, weights);
 }
 
-function percentsFor(focus: TrainingFocus, progress: number): number[] {
-  const { first, last } = shares[focus];
-  return first.map((percent, index) => percent + ((last[index] ?? percent) - percent) * progress);
+/** Four sets that warm up without tiring. Up to a max of 5, even a single is too much to do four times. */
+function afterLightSets(fit: Fit, last: number): Work {
+  if (fit.max > levels.beginner.band.max)
+    return { sets: [...LIGHT_SHARES.map((share) => repsAt(fit.max, share)), last] };
+  return { sets: [2, 2, 1, 2, last], movements: ['scapular', 'assisted', 'pullup', 'scapular', 'pullup'] };
 }
 
-function totalFor(max: number, focus: TrainingFocus, progress: number): number {
-  if (focus === 'ease') return Math.ceil(totalFor(max, 'steady', 0) * GROWTH_BY_LAST_DAY);
-  const total = Math.round((max * sum(percentsFor(focus, progress))) / 100 + EXTRA_REPS * progress);
-  // Rounding must not flatten the week.
-  if (focus === 'heavy') return Math.max(total, totalFor(max, 'steady', progress) + 1);
-  return focus === 'peak' ? Math.max(total, totalFor(max, 'ease', progress) + 1) : total;
+export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
+  const { max, tiresQuickly } = fit;
+  if (focus === 'test') return afterLightSets(fit, GOAL_REPS);
+  if (focus === 'checkIn') return afterLightSets(fit, repsAt(max, CHECK_IN_MINIMUM_SHARE));
+
+  const share = focus === 'peak' ? PEAK.minimum : MINIMUM_SHARE;
+  const minimum = repsAt(max, share * (tiresQuickly ? QUICK_TIRING.minimum : 1));
+  if (!hasBackOff(fit, focus)) return { sets: [...workingSets(fit, position, focus, 4), minimum] };
+
+  const growth = position.week > 2 && focus !== 'peak' ? 1 : 0;
+  const { movement, reps, band } = backOffSet(fit, (backOffReps[focus] ?? USUAL_BACK_OFF_REPS) + growth);
+  return {
+    sets: [...workingSets(fit, position, focus, 3), reps, minimum],
+    movements: ['pullup', 'pullup', 'pullup', movement, 'pullup'],
+    ...(band && { band }),
+  };
 }
 
-export function strictWork(max: number, week: number, focus: TrainingFocus): Work {
-  const progress = weeksBuilt(week) / LAST_BUILD;
-  return { sets: spread(totalFor(max, focus, progress), percentsFor(focus, progress)) };
-}
-
-export const strictTest = (max: number): Work => ({
-  sets: [...WARM_UP_SHARES.map((percent) => Math.max(1, Math.round((max * percent) / 100))), GOAL_REPS],
-});
+/** A first set of ordinary size keeps the feel of the movement, and the others fall away. */
+export const strictTaper = (total: number): Work => ({ sets: spread(total, [42, 26, 20, 16, 14]) });
