@@ -87,6 +87,7 @@ export function logSet(workout: LiveWorkout, index: number, reps: number, now: n
   if (upcoming?.index !== index) return workout;
   const { day, counter, undone } = workout;
   const { targetReps, movement } = upcoming;
+  const planned = movementAt(workout.plannedDay ?? day, index);
   const taken = undoneNext(workout);
   const corrected = taken && Math.abs(now - taken.undoneAt) <= CORRECTION_MS ? taken : undefined;
   const set: LiveSet = {
@@ -96,6 +97,7 @@ export function logSet(workout: LiveWorkout, index: number, reps: number, now: n
     restTakenSec: corrected?.set.restTakenSec ?? 0,
     ...(movement !== 'pullup' && { movement }),
     ...(movement === 'band' && day.band && { band: day.band }),
+    ...(planned !== movement && { swappedFrom: planned }),
     loggedAt: corrected?.set.loggedAt ?? now,
   };
   const isLast = index === day.sets.length - 1;

@@ -17,7 +17,7 @@ export const indexOfDay = (plan: Plan, position: Position): number =>
 export const movementAt = (day: PlanDay, setIndex: number): Movement => day.movements?.[setIndex] ?? 'pullup';
 
 const workOf = (day: PlanDay): string =>
-  `${day.sets.map((reps, index) => `${reps} ${movementAt(day, index)}`).join()} ${day.lowerSec}`;
+  `${day.sets.map((reps, index) => `${reps} ${movementAt(day, index)}`).join()} ${day.lowerSec} ${day.band}`;
 
 /** The same day of the plan, with the same targets. */
 export const isSameWork = (a: PlanDay, b: PlanDay): boolean => samePosition(a, b) && workOf(a) === workOf(b);

@@ -23,6 +23,8 @@ const setLogSchema = z.object({
   movement: movementSchema.optional(),
   /** Only on a band-assisted set. */
   band: bandSchema.optional(),
+  /** The movement that was planned, if an easier one took its place. */
+  swappedFrom: movementSchema.optional(),
 });
 export type SetLog = z.infer<typeof setLogSchema>;
 
@@ -100,6 +102,8 @@ export const liveWorkoutSchema = z
     planName: planSchema.shape.name.optional(),
     /** A copy, so that changing the plan never changes a workout under way. */
     day: workoutDaySchema,
+    /** The day before any of its sets was swapped for an easier movement. */
+    plannedDay: workoutDaySchema.optional(),
     startedAt: z.number(),
     localDate: localDateSchema,
     weightKg: weightKgSchema,

@@ -3,10 +3,10 @@ import { limits } from '@/types/limits';
 import type { Fit, PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { fitDay } from '../fitting/fitPlan';
-import { lowestStage, TOP_STAGE } from '../fitting/ladderWork';
+import { easeLadder, lighterLadder } from '../ladder/adjust';
 import { clamp } from '@/lib/numbers';
 import { movementAt } from '../planDay';
-import { bestStrictSet, isShort, isStrict } from '../scoring';
+import { bestStrictSet, isShort } from '../scoring';
 
 // How far each offer moves the targets.
 
@@ -14,12 +14,6 @@ const LIGHTER_SHARE = 0.85;
 const HARDER_SHARE = 1.05;
 /** A max-effort set that follows four working sets shows at most this much of the max. */
 const TIRED_SHARE = 0.8;
-const RUNGS_PER_STEP = 2;
-
-const climbed = (fit: Fit, rungs: number, week: number): Fit => ({
-  ...fit,
-  stage: clamp(fit.stage + rungs, { min: lowestStage(week), max: TOP_STAGE }),
-});
 
 /** No target is above what was done in that set. An easier movement in its place is taken as managed. */
 const wasManaged = (day: PlanDay, { sets }: Session): boolean =>
@@ -27,18 +21,9 @@ const wasManaged = (day: PlanDay, { sets }: Session): boolean =>
     return movementAt(day, index) !== movement || (day.sets[index] ?? 0) <= actualReps;
   });
 
-function lighterOnLadder(fit: Fit, failure: Session): Fit {
-  const singles = failure.sets.filter(isStrict);
-  const max = !singles.some(isShort) ? fit.max : Math.min(1, bestStrictSet(singles));
-  const oneStep = climbed({ ...fit, max }, -RUNGS_PER_STEP, failure.week);
-  return wasManaged(fitDay(oneStep, failure), failure)
-    ? oneStep
-    : climbed(oneStep, -RUNGS_PER_STEP, failure.week);
-}
-
 /** A clear step down, and further until the failed workout would have passed. */
 export function lighterFit(fit: Fit, failure: Session): Fit {
-  if (fit.max < STRICT_FROM) return lighterOnLadder(fit, failure);
+  if (fit.max < STRICT_FROM) return lighterLadder(fit, failure);
   // The best set is a floor, so one abandoned set cannot sink the plan.
   const best = bestStrictSet(failure.sets);
   // Short while fresh and short again after it: that first set was the max.
@@ -49,16 +34,16 @@ export function lighterFit(fit: Fit, failure: Session): Fit {
 }
 
 /** `maxEffortReps` is the lesser of the two sets that earned the offer. */
-export function harderFit(fit: Fit, maxEffortReps: number, week: number): Fit {
-  if (fit.max < STRICT_FROM) return climbed(fit, RUNGS_PER_STEP, week);
+export function harderFit(fit: Fit, maxEffortReps: number): Fit {
+  if (fit.max < STRICT_FROM) return fit;
   const max = Math.max(Math.ceil(fit.max * HARDER_SHARE), Math.floor(maxEffortReps / TIRED_SHARE));
   return { ...fit, max: clamp(max, limits.testReps) };
 }
 
 /** A tenth lighter after two weeks away, a fifth after four and three tenths after eight. */
-export function returnFit(fit: Fit, daysAway: number, week: number): Fit {
+export function returnFit(fit: Fit, daysAway: number): Fit {
   const steps = daysAway >= 56 ? 3 : daysAway >= 28 ? 2 : 1;
   return fit.max < STRICT_FROM
-    ? climbed(fit, -1 - steps, week)
+    ? easeLadder(fit, steps)
     : { ...fit, max: Math.floor((fit.max * (10 - steps)) / 10) };
 }

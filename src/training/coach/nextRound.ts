@@ -1,27 +1,15 @@
-import { STRICT_FROM } from '@/data/levels';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Level, Plan } from '@/types/plan';
+import { carriedOver } from '../fitting/carriedOver';
 import { fitPlan } from '../fitting/fitPlan';
-import { firstStage, TOP_STAGE } from '../fitting/ladderWork';
-import { weeksBuilt } from '../fitting/schedule';
 import { latestMax } from '../maxes';
-import { clamp } from '@/lib/numbers';
 import { builtInEnrollments, enroll } from '../enrollments';
 import { endWorkoutEarly } from '../workoutFlow';
-
-/** The rung that the last round on the ladder reached. */
-function stageReached(book: Logbook, max: number): number | undefined {
-  const last = builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0);
-  const fit = last?.plan.fit;
-  if (!last || !fit || fit.max >= STRICT_FROM) return undefined;
-  const lowest = max === 0 ? 0 : firstStage(max);
-  return clamp(fit.stage + weeksBuilt(last.enrollment.currentWeek), { min: lowest, max: TOP_STAGE });
-}
 
 /** A built-in plan as it would be if started now. */
 export function planAtLevel(book: Logbook, level: Level, id: string = level): Plan {
   const max = latestMax(book);
-  return fitPlan({ id, level, max, stage: stageReached(book, max) });
+  return fitPlan({ id, level, max, ...carriedOver(book) });
 }
 
 export const nextRoundNumber = (book: Pick<Logbook, 'enrollments' | 'plans'>): number =>

@@ -64,7 +64,7 @@ function afterBreak(coaching: Case): Offer | null {
   const days = daysAway(book, enrollment, latestTest, now);
   if (days < AWAY_DAYS || isDeclined) return null;
   const proposal = fit
-    ? proposalFor(coaching, returnFit(fit, days, day.week), { week: day.week, day: 1 })
+    ? proposalFor(coaching, returnFit(fit, days), { week: day.week, day: 1 })
     : proposalFor(coaching, null, { week: Math.max(1, day.week - 1), day: 1 });
   const reason = `You have been away for ${countOf(days, 'day')}, and strength slips a little in that time.`;
   return { kind: 'return', reason, proposal };
@@ -119,7 +119,7 @@ function afterEasyDays(coaching: Case): Offer | null {
   const reps = lastTwo.map(maxEffortOf);
   // Assisted reps say nothing about a strict max.
   const strictReps = lastTwo.some(({ sets }) => sets.at(-1)?.movement) ? 0 : Math.min(...reps);
-  const proposal = proposalFor(coaching, harderFit(fit, strictReps, day.week));
+  const proposal = proposalFor(coaching, harderFit(fit, strictReps));
   const reason = `Your last two max-effort sets, ${reps.join(' and ')}, were well above their minimum.`;
   return proposal && { kind: 'harder', reason, proposal };
 }

@@ -1,8 +1,7 @@
-import { levels, STRICT_FROM } from '@/data/levels';
+import { levels } from '@/data/levels';
 import type { Logbook } from '@/types/logbook';
 import type { Fit, Level, Plan } from '@/types/plan';
 import { fitFor, refitPlan } from '../fitting/fitPlan';
-import { firstStage } from '../fitting/ladderWork';
 import { DAYS_PER_WEEK, WEEKS } from '../fitting/schedule';
 import { latestMax } from '../maxes';
 import type { Position } from '../planDay';
@@ -20,8 +19,5 @@ export function refittedTo(
   fit: Fit,
   { reps, level, from }: { reps: number; level: Level; from: Position },
 ): Plan {
-  // Rungs that were climbed stay climbed.
-  const hasClimbed = fit.max < STRICT_FROM && (from.week > 1 || fit.stage !== firstStage(fit.max));
-  const stage = hasClimbed ? fit.stage : undefined;
-  return refitPlan({ ...plan, level, name: levels[level].name }, fitFor(level, reps, stage), from);
+  return refitPlan({ ...plan, level, name: levels[level].name }, fitFor(level, reps, fit), from);
 }
