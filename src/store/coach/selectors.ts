@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import type { Evidence } from '@/training/coach/timeline';
 import type { Logbook } from '@/types/logbook';
 import {
   selectEnrollments,
@@ -25,3 +26,9 @@ export const selectCoachBook = createSelector(
 );
 
 export const selectIsTraining = createSelector([selectLiveWorkout], (workout) => workout !== null);
+
+/** What the estimate reads. */
+export const selectEvidence = createSelector(
+  [selectProfile, selectTests, selectSessions],
+  (profile, tests, sessions): Evidence => ({ profile, tests, sessions }),
+);

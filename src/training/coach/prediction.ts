@@ -1,0 +1,89 @@
+import { clamp } from '@/lib/numbers';
+import { limits } from '@/types/limits';
+import type { PlanDay } from '@/types/plan';
+import type { SetLog } from '@/types/workout';
+import { asOf } from '../asOf';
+import { movementAt } from '../planDay';
+import { averaged, DAILY_SPREAD, type Guess } from './belief';
+import { momentAt } from './estimate';
+import { effortOf, PART_REP } from './readings';
+import type { Evidence } from './timeline';
+import { tiredAfter, type Effort } from './tiring';
+
+/** What a day's max-effort set is likely to give. */
+export interface Prediction {
+  reps: number;
+  /** Standard deviation, in reps. */
+  spread: number;
+}
+
+/** How many workouts back to look for an assisted set to compare with. */
+const LOOK_BACK = 9;
+const ASSISTED_SPREAD = 0.2;
+/** Five choices hold nine results in ten up to this spread. */
+const FIVE_CHOICES_UP_TO = 1.1;
+
+/** The sets before the last, as they were done or else as planned. */
+function effortsBefore(day: PlanDay, logged: readonly SetLog[]): Effort[] {
+  return day.sets.slice(0, -1).map((target, index) => {
+    const set = logged[index];
+    return effortOf(set?.actualReps ?? target, movementAt(day, index), set?.restTakenSec || day.restSec);
+  });
+}
+
+/** The estimate knows nothing of assisted reps, so the last set like this one stands in. */
+function assistedPrediction({ sessions }: Evidence, day: PlanDay): Prediction | null {
+  const movement = movementAt(day, day.sets.length - 1);
+  const last = sessions
+    .slice(-LOOK_BACK)
+    .filter(({ endedEarly, lighter }) => !endedEarly && !lighter)
+    .map(({ sets }) => sets.at(-1))
+    .findLast(
+      (set) => set?.movement === movement && set.band === (movement === 'band' ? day.band : undefined),
+    );
+  return last ? { reps: last.actualReps, spread: last.actualReps * ASSISTED_SPREAD } : null;
+}
+
+export function predictionFor(
+  book: Evidence,
+  day: PlanDay,
+  now: number,
+  logged: readonly SetLog[] = [],
+): Prediction | null {
+  if (movementAt(day, day.sets.length - 1) !== 'pullup') return assistedPrediction(asOf(book, now), day);
+  const belief = momentAt(book, now)?.belief;
+  if (!belief) return null;
+  const efforts = effortsBefore(day, logged);
+  const repsLeft = ({ level, tiring }: Guess): number =>
+    Math.exp(level) * (1 - tiredAfter(efforts, Math.exp(level), tiring));
+  const mean = averaged(belief, repsLeft);
+  const between = averaged(belief, (guess) => (repsLeft(guess) - mean) ** 2);
+  const own = averaged(
+    belief,
+    ({ level, levelVariance }) => Math.hypot(Math.sqrt(levelVariance), DAILY_SPREAD) * Math.exp(level),
+  );
+  return {
+    reps: clamp(Math.round(mean - PART_REP), limits.loggedReps),
+    spread: Math.sqrt(between + own ** 2),
+  };
+}
+
+/** Null when there is nothing to go on, or when the minimum is more than the trainee is likely to do. */
+export function numberToBeat(
+  book: Evidence,
+  day: PlanDay,
+  now: number,
+  logged: readonly SetLog[] = [],
+): number | null {
+  const reps = predictionFor(book, day, now, logged)?.reps ?? 0;
+  const minimum = day.isTest ? 1 : (day.sets.at(-1) ?? 1);
+  return reps >= minimum ? reps : null;
+}
+
+/** Counts to offer for the max-effort set: five around the prediction, or seven when it is less sure. */
+export function likelyReps(day: PlanDay, prediction: Prediction | null): number[] {
+  const length = prediction && prediction.spread > FIVE_CHOICES_UP_TO ? 7 : 5;
+  const middle = prediction?.reps ?? (day.sets.at(-1) ?? 0) + 1;
+  const first = Math.max(0, middle - (length - 1) / 2);
+  return Array.from({ length }, (_, index) => first + index);
+}

@@ -1,0 +1,47 @@
+import type { Movement } from '@/types/plan';
+import type { Session, SetLog } from '@/types/workout';
+import { isShort, isStrict } from '../scoring';
+import { movementOf } from '../sets';
+import { formFor, TYPICAL_TIRING, type Effort } from './tiring';
+
+// What a workout says about the max.
+
+/** A set that ended after 7 reps had anything up to 8 in it. */
+export const PART_REP = 0.5;
+const ASSISTED_COST = 0.3;
+/** A shorter rest means that the sets were logged afterwards, so the real one is unknown. */
+const SHORTEST_REAL_REST_SEC = 20;
+const USUAL_REST_SEC = 105;
+
+/** The set that shows the most strength, once the work before it is allowed for. */
+export interface Reading {
+  reps: number;
+  before: Effort[];
+  /** False if it may have stopped at its target, and so gives only a lower bound. */
+  isAllOut: boolean;
+}
+
+export const effortOf = (reps: number, movement: Movement, restSec: number): Effort => ({
+  reps: movement === 'pullup' ? reps : reps * ASSISTED_COST,
+  restSec: restSec < SHORTEST_REAL_REST_SEC ? USUAL_REST_SEC : restSec,
+});
+
+export const effortsOf = (sets: readonly SetLog[]): Effort[] =>
+  sets.map((set) => effortOf(set.actualReps, movementOf(set), set.restTakenSec));
+
+/** Null for a workout with no strict rep, and for a lighter day, whose reps say nothing. */
+export function readingOf({ sets, endedEarly, lighter }: Session): Reading | null {
+  if (lighter) return null;
+  const efforts = effortsOf(sets);
+  let best: { reading: Reading; form: number } | null = null;
+  for (const [index, set] of sets.entries()) {
+    if (!isStrict(set)) continue;
+    const isMaxEffort = index === sets.length - 1 && !endedEarly;
+    // Many people stop at the minimum, so a max-effort set that equals it may have had more in it.
+    const isAllOut = isShort(set) || (isMaxEffort && set.actualReps > set.targetReps);
+    const reading = { reps: set.actualReps, before: efforts.slice(0, index), isAllOut };
+    const form = formFor(reading.reps + (isAllOut ? PART_REP : 0), reading.before, TYPICAL_TIRING);
+    if (form > (best?.form ?? 1)) best = { reading, form };
+  }
+  return best?.reading ?? null;
+}
