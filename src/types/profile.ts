@@ -17,6 +17,8 @@ export const profileSchema = z.object({
   units: z.enum(['kg', 'lb']),
   initialTestReps: wholeNumber(limits.testReps),
   createdAt: instantSchema,
+  /** The coach offers each change of targets, and does not make it by itself. */
+  asksBeforeAdjusting: z.boolean().optional(),
   /** Absent until asked, which happens below 3 reps. */
   setup: setupSchema.optional(),
   goal: chosenGoalSchema.optional(),
@@ -32,5 +34,7 @@ export const maxTestSchema = z.object({
   estimated: z.boolean(),
   /** The trainee has turned down the prompt to follow this estimate with a real test. */
   promptDeclined: z.boolean().optional(),
+  /** The trainee's answer, when the workouts before it contradicted it: whether the coach should go by it. */
+  isTrusted: z.boolean().optional(),
 });
 export type MaxTest = z.infer<typeof maxTestSchema>;

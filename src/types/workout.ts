@@ -62,6 +62,8 @@ export const sessionSchema = z.object({
   addedLater: z.boolean().optional(),
   /** On a final test: the trainee chose to take it again rather than finish the plan. */
   repeatChosen: z.boolean().optional(),
+  /** On a final test that the workouts contradicted: whether the trainee wants the coach to go by it. */
+  isTrusted: z.boolean().optional(),
 });
 /** A finished workout. */
 export type Session = z.infer<typeof sessionSchema>;
