@@ -70,3 +70,22 @@ test('an expired sign-in leads back to Connect', async ({ page, dropbox }) => {
   await expect(page.getByRole('alert')).toContainText('sign-in has expired');
   await expect(button(page, 'Connect')).toBeEnabled();
 });
+
+test('Reset all data revokes the sign-in', async ({ page, dropbox }) => {
+  await connect(page);
+  await page.goto('/settings');
+  await press(page, 'Reset all data');
+  await press(page, 'Erase everything');
+  await expect.poll(() => dropbox.refreshTokens.size).toBe(0);
+  expect(await page.evaluate(() => sessionStorage.getItem('dropbox.refreshToken'))).toBeNull();
+});
+
+test("the account is no longer shown once the tab's sign-in is gone", async ({ page }) => {
+  await connect(page);
+  await page.evaluate(() => sessionStorage.clear());
+  await page.goto('/settings');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('example.com');
+  await page.goto('/backup/dropbox');
+  await expect(button(page, 'Connect')).toBeEnabled();
+  await expect(page.getByText('trainee@example.com')).toHaveCount(0);
+});

@@ -40,11 +40,11 @@ test('a browser keeps the list, and says that it cannot ring', async ({ page }) 
 });
 
 test('the limit is explained, and a reminder past it is marked', async ({ page }) => {
-  const reminders = [...dailyReminders(9), reminder('last', { hour: 20, weekdays: [1, 2, 3, 4] })];
+  const reminders = [...dailyReminders(8), reminder('last', { hour: 20, weekdays: [1, 2, 3, 4] })];
   await openApp(page, { ...newTrainee(), reminders }, { path: '/reminders' });
-  await expect(text(page, /60 times a week, which is the limit/)).toBeVisible();
+  await expect(text(page, /53 times a week, which is the limit/)).toBeVisible();
   await expect(button(page, 'Add reminder')).toBeDisabled();
-  await expect(card(page, 'Every day at 08:00')).toContainText('This one does not ring');
+  await expect(card(page, 'Every day at 07:00')).toContainText('This one does not ring');
 
   await card(page, 'Every day at 00:00').getByRole('switch').click();
   await expect(text(page, /does not ring/)).toHaveCount(0);

@@ -1,27 +1,22 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { reviewLockout } from '@/store/lock/attempts';
-import { lockoutLeftMs } from '@/lib/lockout';
-import { useAppDispatch, useAppSelector } from './useStore';
+import { isWaiting, lockoutLeftMs } from '@/lib/lockout';
+import { readClocks } from '@/services/lock/clocks';
+import { useAppSelector } from './useStore';
 
 const CHECK_MS = 250;
 
 /** Whole seconds until the passcode may be tried again. */
 export function useLockoutLeft(): number {
-  const dispatch = useAppDispatch();
   const secret = useAppSelector(({ lock }) => lock.secret);
-  const isCounting = Boolean(secret?.lockedUntil);
+  const isCounting = secret !== null && isWaiting(secret);
   const subscribe = useCallback(
     (check: () => void) => {
-      const tick = (): void => {
-        void dispatch(reviewLockout());
-        check();
-      };
-      const timer = isCounting ? setInterval(tick, CHECK_MS) : undefined;
+      const timer = isCounting ? setInterval(check, CHECK_MS) : undefined;
       return () => clearInterval(timer);
     },
-    [dispatch, isCounting],
+    [isCounting],
   );
   return useSyncExternalStore(subscribe, () =>
-    secret ? Math.ceil(lockoutLeftMs(secret, Date.now()) / 1000) : 0,
+    secret ? Math.ceil(lockoutLeftMs(secret, readClocks()) / 1000) : 0,
   );
 }

@@ -8,6 +8,7 @@ import {
   daysOf,
   draftOf,
   firstFaultyDay,
+  isNameTaken,
   nameForCopy,
   parseName,
   planFrom,
@@ -39,8 +40,8 @@ interface PlanFormState {
 const contentOf = (draft: PlanDraft): string =>
   JSON.stringify([draft.name, draft.weeks, draft.daysPerWeek, daysOf(draft)]);
 
-function problemIn(draft: PlanDraft): string | null {
-  if (parseName(draft.name).error) return 'Not saved. Check the plan name, at the top.';
+function problemIn(draft: PlanDraft, otherNames: string[]): string | null {
+  if (parseName(draft.name, otherNames).error) return 'Not saved. Check the plan name, at the top.';
   const day = firstFaultyDay(draft);
   if (day) return `Not saved. Check ${dayTitle(day)}.`;
   return planFrom(draft, 'draft') ? null : 'Not saved. Check the weeks and days, at the top.';
@@ -51,6 +52,7 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
   const max = useAppSelector(selectLatestMax);
   const plans = useAppSelector(selectOwnPlans);
   const [id] = useState(() => stored?.id ?? nanoid());
+  const otherNames = plans.filter((own) => own.id !== id).map((own) => own.name);
   const isActive = useAppSelector(selectActivePlan)?.plan.id === id;
   const [opened] = useState(() => (stored ? draftOf(stored) : starterDraft(max)));
   const [draft, setDraft] = useState(opened);
@@ -59,15 +61,15 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
   const leave = useDiscardGuard(contentOf(draft) !== contentOf(opened));
 
   /** A refusal turns to the week with the first fault. */
-  function checked(planId: string): Plan | null {
-    const plan = planFrom(draft, planId);
+  function checked(planId: string, takenNames: string[]): Plan | null {
+    const plan = parseName(draft.name, takenNames).error ? null : planFrom(draft, planId);
     setRefused(!plan);
     setWeek(firstFaultyDay(draft)?.week ?? chosenWeek);
     return plan;
   }
 
   function save(): void {
-    const plan = checked(id);
+    const plan = checked(id, otherNames);
     if (!plan) return;
     dispatch(customPlanSaved(plan));
     leave(stored ? leaveScreen : () => router.replace(`/plan/${id}`));
@@ -75,10 +77,10 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
 
   /** The copy takes any unsaved changes, and the original stays as it was saved. */
   function duplicate(): void {
-    const plan = checked(nanoid());
+    const plan = checked(nanoid(), []);
     if (!plan) return;
     const taken = plans.map((own) => own.name);
-    const name = taken.includes(plan.name) ? nameForCopy(plan.name, taken) : plan.name;
+    const name = isNameTaken(plan.name, taken) ? nameForCopy(plan.name, taken) : plan.name;
     dispatch(customPlanSaved({ ...plan, name }));
     showToast({ message: `Saved a copy as “${name}”.` });
     leave(() => router.dismissTo('/plans'));
@@ -98,8 +100,8 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
     week: Math.min(chosenWeek, draft.size.weeks),
     setWeek,
     isActive,
-    nameError: wasRefused || draft.name.trim() !== '' ? parseName(draft.name).error : undefined,
-    problem: wasRefused ? problemIn(draft) : null,
+    nameError: wasRefused || draft.name.trim() !== '' ? parseName(draft.name, otherNames).error : undefined,
+    problem: wasRefused ? problemIn(draft, otherNames) : null,
     save,
     duplicate,
     remove,

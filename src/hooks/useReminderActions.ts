@@ -1,7 +1,8 @@
 import { canSchedule } from '@/services/reminders';
 import { askForAlerts } from '@/store/alerts/access';
 import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
-import { problemWith } from '@/lib/reminders';
+import { problemWith } from '@/lib/reminderProblem';
+import type { AppThunk } from '@/store/types';
 import type { Reminder, ReminderDraft } from '@/types/reminder';
 import { showToast } from './overlays';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -12,23 +13,32 @@ interface ReminderActions {
   remove: (reminder: Reminder) => void;
 }
 
+const saveUnlessRefused =
+  (draft: ReminderDraft): AppThunk<string | undefined> =>
+  (dispatch, getState) => {
+    const problem = problemWith(getState().data.reminders, draft);
+    if (!problem) dispatch(reminderSaved(draft));
+    return problem;
+  };
+
 export function useReminderActions(): ReminderActions {
   const dispatch = useAppDispatch();
-  const reminders = useAppSelector(({ data }) => data.reminders);
   const mayAsk = useAppSelector(({ alerts }) => canSchedule && alerts.access === 'unasked');
   return {
     save(draft) {
-      const problem = problemWith(reminders, draft);
-      if (problem) return problem;
-      dispatch(reminderSaved(draft));
-      if (draft.enabled && mayAsk) void dispatch(askForAlerts());
-      return undefined;
+      const problem = dispatch(saveUnlessRefused(draft));
+      if (!problem && draft.enabled && mayAsk) void dispatch(askForAlerts());
+      return problem;
     },
     remove(reminder) {
       dispatch(reminderDeleted(reminder.id));
+      const undo = (): void => {
+        const problem = dispatch(saveUnlessRefused(reminder));
+        if (problem) showToast({ message: problem });
+      };
       showToast({
         message: 'Reminder deleted.',
-        action: { label: 'Undo', run: () => dispatch(reminderSaved(reminder)) },
+        action: { label: 'Undo', run: undo },
       });
     },
   };

@@ -1,8 +1,10 @@
 import type { Reminder, ReminderDraft, WeeklyAlert } from '@/types/reminder';
 import { sum } from './numbers';
 
-/** iOS keeps 64 pending notifications. The others are left for the rest alert. */
-export const MAX_WEEKLY_ALERTS = 60;
+/** iOS keeps 64 pending notifications. A hands-free workout needs up to 11 of them. */
+export const MAX_WEEKLY_ALERTS = 53;
+
+export const ALERT_ID_PREFIX = 'reminder/';
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
@@ -13,7 +15,7 @@ export const daysOf = ({ weekdays }: Pick<Reminder, 'weekdays'>): number[] =>
 export function alertsOf(reminder: ReminderDraft): WeeklyAlert[] {
   const { id, hour, minute, enabled } = reminder;
   return enabled
-    ? daysOf(reminder).map((weekday) => ({ id: `reminder/${id}/${weekday}`, weekday, hour, minute }))
+    ? daysOf(reminder).map((weekday) => ({ id: `${ALERT_ID_PREFIX}${id}/${weekday}`, weekday, hour, minute }))
     : [];
 }
 
@@ -41,10 +43,22 @@ export function withReminder(reminders: readonly Reminder[], draft: ReminderDraf
     : [...reminders, saved];
 }
 
-/** Why this reminder cannot be saved as it is. */
-export function problemWith(reminders: readonly Reminder[], draft: ReminderDraft): string | undefined {
-  if (draft.weekdays.length === 0) return 'Choose at least one day.';
-  const [needed, room] = [alertsOf(draft).length, roomLeft(reminders, draft.id)];
-  if (needed <= room) return undefined;
-  return `Reminders can ring ${MAX_WEEKLY_ALERTS} times a week. This one needs ${needed}, with room for ${room}. Choose fewer days, or switch another reminder off.`;
+/** The weekday of `moment` and the two that follow a rest day each, at the quarter hour before it. */
+export function threeDaysFrom(moment: number): Pick<Reminder, 'hour' | 'minute' | 'weekdays'> {
+  const date = new Date(moment);
+  return {
+    hour: date.getHours(),
+    minute: date.getMinutes() - (date.getMinutes() % 15),
+    weekdays: [0, 2, 4].map((later) => (date.getDay() + later) % 7 || 7),
+  };
 }
+
+/** Another reminder at the same time, on any of the same days. */
+export const clashOf = (reminders: readonly Reminder[], draft: ReminderDraft): Reminder | undefined =>
+  reminders.find(
+    ({ id, hour, minute, weekdays }) =>
+      id !== draft.id &&
+      hour === draft.hour &&
+      minute === draft.minute &&
+      weekdays.some((weekday) => draft.weekdays.includes(weekday)),
+  );

@@ -111,3 +111,11 @@ test('each copy gets a new name that fits', () => {
     }),
   );
 });
+
+test('after an edit, a week or day that is added back is a copy of the last', () => {
+  const day = { sets: ['9'], restSec: '60' };
+  const small = resized(resized(draft, 'weeks', '2'), 'daysPerWeek', '2');
+  const edited = withDay(small, day, (at) => at.week === 2 && at.day === 2);
+  const plan = planFrom(resized(resized(edited, 'weeks', '3'), 'daysPerWeek', '3'), 'id');
+  expect(plan.days.map(({ sets }) => sets[0])).toEqual([4, 4, 4, 4, 9, 9, 4, 9, 9]);
+});

@@ -17,7 +17,7 @@ export interface PlanDraft extends Record<Dimension, string> {
   name: string;
   /** The last valid size typed. */
   size: Record<Dimension, number>;
-  /** By week, then day. It never shrinks, so typing 1 on the way to 12 loses nothing. */
+  /** By week, then day. It shrinks only at the next edit, so typing 1 on the way to 12 loses nothing. */
   grid: DayDraft[][];
 }
 
@@ -57,13 +57,14 @@ export function draftOf({ name, weeks, daysPerWeek, days }: Plan): PlanDraft {
   return resized({ name, weeks: '', daysPerWeek: String(daysPerWeek), size, grid }, 'weeks', String(weeks));
 }
 
+const shownGrid = ({ grid, size }: PlanDraft): DayDraft[][] =>
+  grid.slice(0, size.weeks).map((days) => days.slice(0, size.daysPerWeek));
+
 /** The days inside the plan's size, in training order. */
-export const daysOf = ({ grid, size }: PlanDraft): (Position & DayDraft)[] =>
-  grid
-    .slice(0, size.weeks)
-    .flatMap((days, week) =>
-      days.slice(0, size.daysPerWeek).map((draft, day) => ({ ...draft, week: week + 1, day: day + 1 })),
-    );
+export const daysOf = (draft: PlanDraft): (Position & DayDraft)[] =>
+  shownGrid(draft).flatMap((days, week) =>
+    days.map((draft, day) => ({ ...draft, week: week + 1, day: day + 1 })),
+  );
 
 /** Puts `day` at every position that `where` picks. */
 export const withDay = (
@@ -72,7 +73,7 @@ export const withDay = (
   where: (position: Position) => boolean,
 ): PlanDraft => ({
   ...draft,
-  grid: draft.grid.map((days, week) =>
+  grid: shownGrid(draft).map((days, week) =>
     days.map((old, index) =>
       where({ week: week + 1, day: index + 1 }) ? { sets: day.sets, restSec: day.restSec } : old,
     ),
@@ -82,14 +83,18 @@ export const withDay = (
 /** Copies a week over those after it, up to and including `through`. */
 export const withWeekCopied = (draft: PlanDraft, from: number, through: number): PlanDraft => ({
   ...draft,
-  grid: draft.grid.map((days, index) =>
-    index >= from && index < through ? (draft.grid[from - 1] ?? days) : days,
+  grid: shownGrid(draft).map((days, index, weeks) =>
+    index >= from && index < through ? (weeks[from - 1] ?? days) : days,
   ),
 });
 
-export function parseName(text: string): Parsed<string> {
+export const isNameTaken = (name: string, taken: readonly string[]): boolean =>
+  taken.some((other) => other.toLowerCase() === name.toLowerCase());
+
+export function parseName(text: string, taken: readonly string[] = []): Parsed<string> {
   const value = text.replace(/\s+/g, ' ').trim();
   const { min, max } = limits.planNameLength;
+  if (isNameTaken(value, taken)) return { error: 'You already have a plan with this name.' };
   return planSchema.shape.name.safeParse(value).success
     ? { value }
     : { error: `Enter a name of ${min} to ${max} characters.` };
@@ -125,5 +130,5 @@ export function nameForCopy(name: string, taken: readonly string[], attempt = 1)
   const suffix = attempt === 1 ? ' copy' : ` copy ${attempt}`;
   const stem = name.slice(0, limits.planNameLength.max - suffix.length).replace(/[\uD800-\uDBFF]$/, '');
   const candidate = stem.trimEnd() + suffix;
-  return taken.includes(candidate) ? nameForCopy(name, taken, attempt + 1) : candidate;
+  return isNameTaken(candidate, taken) ? nameForCopy(name, taken, attempt + 1) : candidate;
 }

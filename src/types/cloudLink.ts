@@ -27,7 +27,7 @@ export interface CloudAccount extends CloudBackup {
   connect(): Promise<string | null>;
   /** Finishes a sign-in that left the page, if there is one. */
   resumeConnect(): Promise<string | null>;
-  /** Forgets the tokens even when it rejects. */
+  /** Forgets the tokens first, then revokes them. */
   disconnect(): Promise<void>;
 }
 

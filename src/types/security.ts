@@ -13,5 +13,10 @@ export const secretSchema = z.object({
   salt: z.string(),
   failedAttempts: z.int().min(0),
   lockedUntil: instantSchema.nullable(),
+  /** Real time still to wait: `ms`, counted from the steady clock's reading `from`. */
+  minimumWait: z
+    .object({ ms: z.number().min(0), from: z.number() })
+    .nullable()
+    .default(null),
 });
 export type Secret = z.infer<typeof secretSchema>;

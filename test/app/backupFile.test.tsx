@@ -6,11 +6,11 @@ import { profileChanged } from '@/store/profile/rules';
 import { backupText, bytesOf, portable, threeWorkouts } from '../backups';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
 import { pickNext } from '../fakes/expo-document-picker';
-import { disk, File } from '../fakes/expo-file-system';
-import { shareSheet } from '../fakes/expo-sharing';
+import { disk, pickFolderNext } from '../fakes/expo-file-system';
 import { longHistory, newTrainee, storageEntries } from '../logbooks';
 import { settle, startApp } from '../phone';
 import { press, renderApp } from '../renderApp';
+import { savedTexts } from '../savedFiles';
 
 const agree = async () => true;
 
@@ -53,9 +53,10 @@ test('a backup holds the changes that a full storage could not take', async () =
   phoneStorage.writesLeft = 0;
   await act(async () => void store.dispatch(profileChanged({ weightKg: 81 })));
   await act(settle);
+  const folder = pickFolderNext();
   await fireEvent.press(screen.getAllByRole('button', { name: 'Save backup file' })[0]);
   await act(settle);
-  expect(JSON.parse(await new File(shareSheet.files[0].url).text()).profile.weightKg).toBe(81);
+  expect(JSON.parse(savedTexts(folder)[0]).profile.weightKg).toBe(81);
 });
 
 test('a backup waits for the whole history, and is refused if that cannot be read', async () => {

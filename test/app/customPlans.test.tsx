@@ -1,4 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
+import { selectOwnPlans } from '@/store/customPlans/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { graduate, onLadders } from '../customPlans';
 import { newTrainee, trained } from '../logbooks';
@@ -47,6 +48,16 @@ test('a duplicate takes the unsaved changes, and leaves the original', async () 
     { name: 'Ladders', weeks: 4 },
     { name: 'Ladders copy', weeks: 1 },
   ]);
+});
+
+test("another plan's name is refused, whatever its capitals and spaces", async () => {
+  const store = await renderApp(onLadders(), '/plan-editor');
+  await type('Plan name', ' LADDERS ');
+  await press('Save plan');
+  expect(screen.getByText('You already have a plan with this name.')).toBeOnTheScreen();
+  await type('Plan name', 'Ladders 2');
+  await press('Save plan');
+  expect(selectOwnPlans(store.getState()).map(({ name }) => name)).toEqual(['Ladders', 'Ladders 2']);
 });
 
 test('deleting the active plan asks, and keeps its workouts', async () => {

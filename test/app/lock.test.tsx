@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform, StyleSheet } from 'react-native';
 import { enableBiometrics } from '@/store/lock/biometrics';
 import { setPasscode } from '@/store/lock/passcode';
 import { sensor } from '../fakes/expo-local-authentication';
@@ -63,6 +64,34 @@ test('leaving draws the cover, and a minute away hides the screen with its typin
   await enter('1234');
   expect(screen.getByLabelText('Body weight')).toHaveDisplayValue('81,5');
   expect(screen.queryByTestId('switcher-cover')).toBeNull();
+});
+
+test('a lock in a rest keeps the native screens, out of sight and reach, and unlocking returns to the rest', async () => {
+  await (
+    await relaunchLocked()
+  )();
+  await enter('1234');
+  await press('Start');
+  await press('Log set');
+  await act(lockPhone);
+  await act(() => passSeconds(60));
+  await act(unlockPhone);
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  const styles = [];
+  for (let view = screen.getByLabelText('Undo', { includeHiddenElements: true }); view; view = view.parent) {
+    styles.push(StyleSheet.flatten(view.props.style));
+  }
+  const isRemoved = styles.some((style) => style?.display === 'none');
+  const isUntouchable = styles.some((style) => style?.opacity === 0 && style.pointerEvents === 'none');
+  // Fabric deletes the views under `display: 'none'` on iOS only (sliceChildShadowNodeViewPairs.cpp).
+  expect({ isRemoved, isUntouchable }).toEqual({
+    isRemoved: Platform.OS === 'android',
+    isUntouchable: Platform.OS === 'ios',
+  });
+
+  await enter('1234');
+  expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
 });
 
 test('the sensor is asked once by itself, and again on request', async () => {

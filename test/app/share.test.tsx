@@ -27,7 +27,9 @@ test('the image goes as a local file, and a failed capture can be tried again', 
 
   snapshots.failure = null;
   await press('Share as image');
-  expect(shareSheet.files).toMatchObject([{ url: 'file:///cache/snapshot-1.png', mimeType: 'image/png' }]);
+  expect(shareSheet.files).toMatchObject([
+    { url: expect.stringMatching(/pull-ups-2027-01-06\.png$/), mimeType: 'image/png', text: 'PNG 1' },
+  ]);
 });
 
 test('calories are left out of the card and the text, unless switched on for that share', async () => {

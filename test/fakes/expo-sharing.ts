@@ -1,10 +1,10 @@
-/** The system share sheet. `failure` makes the next call reject. */
+import { File } from './expo-file-system';
+
+/** The system share sheet, with each file's `text` as the chosen app read it. `failure` makes the next call reject. */
 export const shareSheet = {
-  files: [] as { url: string; mimeType?: string; UTI?: string; dialogTitle?: string }[],
+  files: [] as { url: string; text: string; mimeType?: string; UTI?: string; dialogTitle?: string }[],
   failure: null as Error | null,
 };
-
-export const isAvailableAsync = async () => true;
 
 /** As on a phone, it takes local files only, and resolves whether or not the trainee picks an app. */
 export async function shareAsync(url: string, options = {}) {
@@ -12,7 +12,7 @@ export async function shareAsync(url: string, options = {}) {
   shareSheet.failure = null;
   if (failure) throw failure;
   if (!url.startsWith('file://')) throw new Error(`Only local file URLs are supported, got '${url}'.`);
-  shareSheet.files.push({ url, ...options });
+  shareSheet.files.push({ url, text: await new File(url).text(), ...options });
 }
 
 beforeEach(() => void Object.assign(shareSheet, { files: [], failure: null }));

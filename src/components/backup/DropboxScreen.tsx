@@ -21,7 +21,8 @@ import { UseFileInstead } from './UseFileInstead';
 function DropboxPage(): ReactElement {
   const { connected, accountLabel, lastBackupAt } = useAppSelector(({ data }) => data.cloudLink);
   const hasData = useAppSelector(selectHasDataToSave);
-  const { busyWith, failure, backups, offer, connect, disconnect, backUp, restore } = useDropbox();
+  const { busyWith, failure, backups, listProblem, offer, ...actions } = useDropbox();
+  const { connect, disconnect, backUp, reloadList, restore } = actions;
   const disabled = busyWith !== null;
 
   // In the footer, so that it shows however far down the list the trainee is.
@@ -55,6 +56,14 @@ function DropboxPage(): ReactElement {
           <Button label="Connect" disabled={disabled} onPress={connect} />
         </Card>
       )}
+      {listProblem !== null &&
+        (connected ? (
+          <Notice tone="caution" message={`The list of your backups did not load. ${listProblem}`}>
+            <Button kind="secondary" label="Retry" disabled={disabled} onPress={reloadList} />
+          </Notice>
+        ) : (
+          <Notice tone="danger" message={listProblem} />
+        ))}
       {connected && backups && (
         <Section label="In Dropbox">
           <RemoteBackupList backups={backups} disabled={disabled} onRestore={restore} />

@@ -17,7 +17,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactElement {
   return (
     <>
       {hasOpened && (
-        <View style={[{ flex: 1 }, isLocked && concealed]} collapsable={false}>
+        <View style={[{ flex: 1 }, isLocked && concealed]} aria-hidden={isLocked} collapsable={false}>
           {children}
         </View>
       )}

@@ -1,4 +1,4 @@
 import type { ViewStyle } from 'react-native';
 
-/** The only style that also keeps a phone's hardware keyboard out. */
+/** On Android the views survive this, and a hardware keyboard can reach any that are merely transparent. */
 export const concealed: ViewStyle = { display: 'none' };

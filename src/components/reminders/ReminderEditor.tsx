@@ -36,6 +36,11 @@ export function ReminderEditor(): ReactElement {
     else leave(leaveScreen);
   }
 
+  function chooseTime(chosen: TimeOfDay | null): void {
+    setTime(chosen);
+    setDaysError(undefined);
+  }
+
   function chooseDays(chosen: number[]): void {
     setWeekdays(chosen);
     setDaysError(undefined);
@@ -45,7 +50,7 @@ export function ReminderEditor(): ReactElement {
     <Page footer={<Button label="Save reminder" onPress={submit} />}>
       <Header eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={leaveScreen} />
       <Section label="Time">
-        <TimeChooser time={time ?? start} onChange={setTime} />
+        <TimeChooser time={time ?? start} onChange={chooseTime} />
         {!time && (
           <Text role="alert" variant="small" tone="danger">
             Enter an hour and a minute.

@@ -4,7 +4,7 @@ import { DropboxApi, type Authorization } from './api';
 import { appFolder } from './folder';
 import { expectSuccess, resultOf } from './request';
 import { resumeSignIn, signIn } from './signIn';
-import { forgetTokens } from './tokens';
+import { takeTokens } from './tokens';
 
 const accountSchema = z.object({ email: z.string() });
 
@@ -22,13 +22,12 @@ export function dropboxAccount(appKey: string): CloudAccount {
     connect: async () => link(await signIn(appKey)),
     resumeConnect: async () => link(resumeSignIn(appKey)),
     async disconnect() {
+      const lastUse = new DropboxApi(appKey, await takeTokens());
       try {
-        expectSuccess(await api.rpc('auth/token/revoke'));
+        expectSuccess(await lastUse.rpc('auth/token/revoke'));
       } catch (error) {
         // A token that Dropbox no longer accepts needs no revoking.
         if (!(error instanceof SignedOutError)) throw error;
-      } finally {
-        await forgetTokens();
       }
     },
   };

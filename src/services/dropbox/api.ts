@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SignedOutError } from '@/types/cloudLink';
 import { errorTagOf, post, resultOf, type Answer, type Payload } from './request';
-import { heldAccessToken, holdAccessToken, keepRefreshToken, readRefreshToken } from './tokens';
+import { keepRefreshToken, savedTokens, type Tokens } from './tokens';
 
 const accessSchema = z.object({ access_token: z.string() });
 const grantSchema = accessSchema.extend({ refresh_token: z.string() });
@@ -11,13 +11,16 @@ export type Authorization = Record<'code' | 'code_verifier' | 'redirect_uri', st
 
 /** Signed calls to Dropbox's HTTP API. */
 export class DropboxApi {
-  constructor(private readonly appKey: string) {}
+  constructor(
+    private readonly appKey: string,
+    private readonly tokens: Tokens = savedTokens,
+  ) {}
 
   async redeem(authorization: Authorization): Promise<void> {
     const answer = await this.requestToken({ grant_type: 'authorization_code', ...authorization });
     const grant = resultOf(grantSchema, answer);
     await keepRefreshToken(grant.refresh_token);
-    holdAccessToken(grant.access_token);
+    this.tokens.access = grant.access_token;
   }
 
   /** A route that takes no argument must get no body and no Content-Type. */
@@ -42,7 +45,7 @@ export class DropboxApi {
   private async call(url: string, { headers, body }: Payload): Promise<Answer> {
     const sendWith = (token: string): Promise<Answer> =>
       post(url, { body, headers: { ...headers, Authorization: `Bearer ${token}` } });
-    const token = heldAccessToken();
+    const token = this.tokens.access;
     let answer = token === null ? null : await sendWith(token);
     if (!answer || errorTagOf(answer).startsWith('expired_access_token')) {
       answer = await sendWith(await this.refresh());
@@ -52,12 +55,12 @@ export class DropboxApi {
   }
 
   private async refresh(): Promise<string> {
-    const refreshToken = await readRefreshToken();
+    const refreshToken = await this.tokens.readRefreshToken();
     if (refreshToken === null) throw new SignedOutError();
     const answer = await this.requestToken({ grant_type: 'refresh_token', refresh_token: refreshToken });
     if (answer.status === 400 || answer.status === 401) throw new SignedOutError();
     const { access_token } = resultOf(accessSchema, answer);
-    holdAccessToken(access_token);
+    this.tokens.access = access_token;
     return access_token;
   }
 

@@ -1,6 +1,6 @@
 import type { CloudAccount } from '@/types/cloudLink';
 
-export { forgetTokens } from './tokens';
+export { forgetTokens, hasSignIn } from './tokens';
 
 const appKey = (): string => process.env.EXPO_PUBLIC_DROPBOX_APP_KEY ?? '';
 

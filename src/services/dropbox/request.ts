@@ -16,7 +16,7 @@ export interface Answer {
   bytes: Uint8Array;
 }
 
-/** When Dropbox last asked to be left alone until. */
+/** After a rate limit, no request is sent before this time. */
 let busyUntil = 0;
 
 const busyError = (seconds: number): Error =>
@@ -31,7 +31,7 @@ async function exchange(url: string, payload: Payload, signal: AbortSignal): Pro
 
 /** Rejects for the failures that any route can have. The time limit covers reading the body. */
 export async function post(url: string, payload: Payload): Promise<Answer> {
-  if (Date.now() < busyUntil) throw busyError((busyUntil - Date.now()) / 1000);
+  if (performance.now() < busyUntil) throw busyError((busyUntil - performance.now()) / 1000);
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT_SEC * 1000);
   const answer = await exchange(url, payload, controller.signal)
@@ -49,7 +49,7 @@ export async function post(url: string, payload: Payload): Promise<Answer> {
   }
   if (answer.status === 429) {
     const seconds = Number(answer.headers.get('Retry-After')) || 1;
-    busyUntil = Date.now() + seconds * 1000;
+    busyUntil = performance.now() + seconds * 1000;
     throw busyError(seconds);
   }
   if (answer.status >= 500)

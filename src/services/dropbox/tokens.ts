@@ -1,19 +1,25 @@
-import { readSecret, writeSecret } from './tokenStore';
+import { keychain } from '../keychain';
 
-const REFRESH_KEY = 'dropbox.refreshToken';
+export interface Tokens {
+  /** It lasts four hours, and can be too long for the iOS keychain, so it is never stored. */
+  access: string | null;
+  readRefreshToken(): Promise<string | null>;
+}
 
-/** It lasts four hours, and can be too long for the iOS keychain, so it is never stored. */
-let accessToken: string | null = null;
+export const savedTokens: Tokens = { access: null, readRefreshToken: () => keychain.read('dropboxToken') };
 
-export const heldAccessToken = (): string | null => accessToken;
+export const hasSignIn = async (): Promise<boolean> => (await savedTokens.readRefreshToken()) !== null;
 
-export const holdAccessToken = (token: string): void => void (accessToken = token);
-
-export const readRefreshToken = (): Promise<string | null> => readSecret(REFRESH_KEY);
-
-export const keepRefreshToken = (token: string): Promise<void> => writeSecret(REFRESH_KEY, token);
+export const keepRefreshToken = (token: string): Promise<void> => keychain.write('dropboxToken', token);
 
 export function forgetTokens(): Promise<void> {
-  accessToken = null;
-  return writeSecret(REFRESH_KEY, null);
+  savedTokens.access = null;
+  return keychain.remove('dropboxToken');
+}
+
+/** Forgets the tokens at once, and returns a copy in memory to revoke them with. */
+export async function takeTokens(): Promise<Tokens> {
+  const { access } = savedTokens;
+  const refreshToken = await savedTokens.readRefreshToken().finally(forgetTokens);
+  return { access, readRefreshToken: async () => refreshToken };
 }

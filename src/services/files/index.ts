@@ -1,3 +1,4 @@
+export { clearCachedCopies } from './clearCachedCopies';
 export { deviceName } from './deviceName';
 export { pickBackupFile } from './pickBackupFile';
 export { saveTextFile } from './saveTextFile';

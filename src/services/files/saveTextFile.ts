@@ -1,10 +1,12 @@
-import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { deleteSharedFile, shareFile } from './shareFile';
+import type { SaveOutcome } from './types';
 
-/** Hands a JSON file to the share sheet, which offers Files, Drive and the like. */
-export async function saveTextFile(name: string, json: string): Promise<void> {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
-  await file.write(json);
-  await shareAsync(file.uri, { mimeType: 'application/json', UTI: 'public.json' });
+/** The iOS share sheet offers Save to Files. It closes only once the file has been read. */
+export async function saveTextFile(name: string, json: string): Promise<SaveOutcome> {
+  try {
+    await shareFile(name, (file) => file.write(json), { mimeType: 'application/json', UTI: 'public.json' });
+    return 'handedOver';
+  } finally {
+    deleteSharedFile();
+  }
 }

@@ -1,8 +1,5 @@
 import { requireOptionalNativeModule } from 'expo';
 import { AppState } from 'react-native';
-import type { Moment } from '@/lib/lockout';
-
-export const readClocks = (): Moment => ({ wall: Date.now(), steady: performance.now() });
 
 /** iOS makes the app inactive as the switcher opens, before it counts as hidden. */
 export function onActiveChange(listener: (isActive: boolean) => void): void {

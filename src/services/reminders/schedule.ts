@@ -7,19 +7,20 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
+import { ALERT_ID_PREFIX } from '@/lib/reminders';
 import type { WeeklyAlert } from '@/types/reminder';
-import { REST_END_ID, RESTING_ID } from '../alerts/ids';
 
 const CHANNEL_ID = 'reminders';
 
 export const canSchedule: boolean = true;
 
-/** Leaves the system holding just these and the rest alert. A known id is replaced, which renews its time. */
+/** Leaves the system holding just these reminders. A known id is replaced, which renews its time. */
 export async function scheduleOnly(alerts: readonly WeeklyAlert[]): Promise<void> {
-  const kept = new Set([RESTING_ID, REST_END_ID, ...alerts.map(({ id }) => id)]);
+  const kept = new Set(alerts.map(({ id }) => id));
   // Cancelling comes first, since iOS drops whatever goes past its limit.
   for (const { identifier } of await getAllScheduledNotificationsAsync()) {
-    if (!kept.has(identifier)) await cancelScheduledNotificationAsync(identifier);
+    const isStray = identifier.startsWith(ALERT_ID_PREFIX) && !kept.has(identifier);
+    if (isStray) await cancelScheduledNotificationAsync(identifier);
   }
   if (alerts.length === 0) return;
 

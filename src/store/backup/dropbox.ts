@@ -1,14 +1,10 @@
 import { toInstant } from '@/lib/calendar';
-import { causeOf } from '@/lib/errors';
 import { SignedOutError, type CloudBackup, type RemoteBackup } from '@/types/cloudLink';
-import { saveData } from '../app/storage';
+import { unlinked } from '../dropbox/link';
 import type { AppThunk } from '../types';
 import { restoreFrom, type ConfirmRestore, type Restore } from './restore';
 import { makeBackup } from './save';
 import { cloudLinkChanged } from './slice';
-
-const unlinked = (): ReturnType<typeof cloudLinkChanged> =>
-  cloudLinkChanged({ connected: false, accountLabel: '', lastBackupAt: null });
 
 export const isDropboxSetUp =
   (): AppThunk<boolean> =>
@@ -28,31 +24,6 @@ const withFolder =
         await dropbox.forgetTokens();
       }
       throw error;
-    }
-  };
-
-export const linkDropbox =
-  (step: 'connect' | 'resumeConnect'): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { dropbox }) => {
-    // A browser leaves the page to sign in, which would lose whatever is only in memory.
-    if (step === 'connect' && !(await dispatch(saveData()))) {
-      throw new Error('Your latest changes are not saved yet. Save a backup file instead.');
-    }
-    const accountLabel = await (await dropbox.openAccount())[step]();
-    if (accountLabel !== null) dispatch(cloudLinkChanged({ connected: true, accountLabel }));
-  };
-
-export const unlinkDropbox =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { dropbox }) => {
-    const account = await dropbox.openAccount();
-    try {
-      await account.disconnect();
-    } catch (error) {
-      const advice = 'This device is disconnected. To be sure, remove the app in your Dropbox settings too.';
-      throw new Error(`${causeOf(error)} ${advice}`, { cause: error });
-    } finally {
-      dispatch(unlinked());
     }
   };
 

@@ -1,4 +1,12 @@
-import { afterFailure, lockoutEnd, lockoutLeftMs, noFailures } from '@/lib/lockout';
+import { shallowEqual } from 'react-redux';
+import {
+  afterFailure,
+  lockoutLeftMs,
+  noFailures,
+  remainingWait,
+  type Attempts,
+  type Clocks,
+} from '@/lib/lockout';
 import { causeOf } from '@/lib/errors';
 import type { Secret } from '@/types/security';
 import type { AppThunk, RootState } from '../types';
@@ -7,12 +15,12 @@ import { secretChanged, lockFaulted, unlocked } from './slice';
 
 /** The count holds in memory even if it cannot be stored. */
 const recordAttempts =
-  (change: Partial<typeof noFailures>): AppThunk<Promise<void>> =>
+  (attempts: Attempts): AppThunk<Promise<void>> =>
   async (dispatch, getState, { lock }) => {
     const before = getState().lock.secret;
     if (!before) return;
-    const secret = { ...before, ...change };
-    if (secret.failedAttempts === before.failedAttempts && secret.lockedUntil === before.lockedUntil) return;
+    const secret = { ...before, ...attempts };
+    if (shallowEqual(secret, before)) return;
     dispatch(secretChanged(secret));
     try {
       await lock.writeSecret(secret);
@@ -22,8 +30,8 @@ const recordAttempts =
   };
 
 /** Null during a lockout, and with no passcode. */
-const secretToTry = ({ lock: { secret } }: RootState): Secret | null =>
-  secret && lockoutLeftMs(secret, Date.now()) === 0 ? secret : null;
+const secretToTry = ({ lock: { secret } }: RootState, now: Clocks): Secret | null =>
+  secret && lockoutLeftMs(secret, now) === 0 ? secret : null;
 
 /** Every place that asks for the passcode counts toward the same lockout. */
 export const checkPasscode =
@@ -31,10 +39,11 @@ export const checkPasscode =
   async (dispatch, getState, { lock }) => {
     const hash = await lock.hashPasscode(passcode, getState().lock.secret?.salt ?? '');
     // Read after hashing, so that tries which overlap are each counted.
-    const secret = secretToTry(getState());
+    const now = lock.readClocks();
+    const secret = secretToTry(getState(), now);
     if (!secret) return false;
     const isRight = hash === secret.passcodeHash;
-    await dispatch(recordAttempts(isRight ? noFailures : afterFailure(secret, Date.now())));
+    await dispatch(recordAttempts(isRight ? noFailures : afterFailure(secret, now)));
     return isRight;
   };
 
@@ -46,15 +55,19 @@ export const unlockWithPasscode =
     return isRight;
   };
 
-export const unlockWithBiometrics = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  if (!getState().data.security.biometricEnabled || !secretToTry(getState())) return;
-  if (!(await dispatch(askSensor('Unlock Pull-Up Coach')))) return;
-  dispatch(unlocked());
-  await dispatch(recordAttempts(noFailures));
-};
+export const unlockWithBiometrics =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { lock }) => {
+    if (!getState().data.security.biometricEnabled || !secretToTry(getState(), lock.readClocks())) return;
+    if (!(await dispatch(askSensor('Unlock Pull-Up Coach')))) return;
+    dispatch(unlocked());
+    await dispatch(recordAttempts(noFailures));
+  };
 
-/** Ends a lockout that is served, and shortens one that a clock set back has stretched. */
-export const reviewLockout = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
-  const { secret } = getState().lock;
-  if (secret) await dispatch(recordAttempts({ lockedUntil: lockoutEnd(secret, Date.now()) }));
-};
+/** Stores how much of a lockout is left, so that neither a relaunch nor a clock set back restarts it. */
+export const saveLockoutProgress =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { lock }) => {
+    const { secret } = getState().lock;
+    if (secret) await dispatch(recordAttempts(remainingWait(secret, lock.readClocks())));
+  };

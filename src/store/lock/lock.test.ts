@@ -65,6 +65,28 @@ test('a lockout refuses the right code, outlasts a relaunch, and doubles', async
   expect((await startApp()).getState().lock.secret).toMatchObject({ failedAttempts: 0, lockedUntil: null });
 });
 
+test('setting the clock forward buys no guess in under 60 s, across a relaunch too', async () => {
+  const skipADay = () => jest.setSystemTime(Date.now() + 86_400_000);
+  const store = await withPasscode();
+  await failTimes(store, 5);
+  await passSeconds(20);
+  skipADay();
+  expect(await store.dispatch(checkPasscode('1234'))).toBe(false);
+  skipADay();
+  const relaunched = await startApp();
+  await passSeconds(39);
+  expect(await relaunched.dispatch(checkPasscode('1234'))).toBe(false);
+  await passSeconds(1);
+  expect(await relaunched.dispatch(checkPasscode('1234'))).toBe(true);
+});
+
+test('a passcode stored by version 1 still opens the app', async () => {
+  await withPasscode();
+  const { minimumWait: _, ...older } = JSON.parse(keychain.values.get('pullup.passcode'));
+  keychain.values.set('pullup.passcode', JSON.stringify(older));
+  expect(await (await startApp()).dispatch(unlockWithPasscode('1234'))).toBe(true);
+});
+
 test('wrong tries count even when the keychain cannot store them', async () => {
   const store = await withPasscode();
   keychain.failWrites = true;

@@ -32,7 +32,7 @@ export const setPasscode =
     const secret = { passcodeHash: await lock.hashPasscode(passcode, salt), salt, ...noFailures };
     await lock.writeSecret(secret);
     if (!getState().lock.secret) {
-      // The marker comes last, so that it never vouches for an earlier install's secret.
+      // The marker comes last, so that a secret left by an earlier install is never taken for this one's.
       await writeInstallMarker(database.storage);
       dispatch(biometricsSwitched(false));
     }

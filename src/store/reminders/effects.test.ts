@@ -32,7 +32,7 @@ test('only the last of several quick changes stays scheduled', async () => {
 
 test('a launch restores what is missing and drops what is orphaned', async () => {
   await scheduleNotificationAsync({
-    identifier: 'orphan',
+    identifier: 'reminder/orphan/4',
     content: {},
     trigger: { type: 'weekly', weekday: 5 },
   });
@@ -55,7 +55,7 @@ test('a restore past the limit keeps every reminder, and leaves room for the res
   await settle();
   expect(store.getState().data.reminders).toHaveLength(12);
   expect(weekly().map(({ hour }) => hour)).toEqual(
-    [0, 1, 2, 3, 4, 5, 6, 7].flatMap((hour) => Array(7).fill(hour)),
+    [0, 1, 2, 3, 4, 5, 6].flatMap((hour) => Array(7).fill(hour)),
   );
 
   store.dispatch(workoutStarted({ id: 'w', now: Date.now() }));
@@ -63,7 +63,7 @@ test('a restore past the limit keeps every reminder, and leaves room for the res
   await settle();
   store.dispatch(reminderSaved(reminder('last', { weekdays: [1, 2, 3, 4] })));
   await settle();
-  expect(weekly()).toHaveLength(60);
+  expect(weekly()).toHaveLength(53);
   expect(centre.pending.has('rest-end')).toBe(true);
 });
 

@@ -1,0 +1,11 @@
+import { dataReplaced, historyLoaded } from '../events';
+import type { Effects } from '../types';
+
+/** On Android another app may read a shared image long after the sheet closes, so it waits for these. */
+export const shareEffects: Effects = ({ listen, services: { files } }) => {
+  listen({
+    predicate: (action) =>
+      historyLoaded.match(action) || (dataReplaced.match(action) && action.payload.reason === 'reset'),
+    effect: () => files.clearCachedCopies(),
+  });
+};
