@@ -2,13 +2,14 @@ import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/t
 import type { Services } from '@/services';
 import { alertEffects } from './alerts/effects';
 import { appEffects } from './app/effects';
-import { backupEffects } from './backup/effects';
 import { cueEffects } from './cues/effects';
 import { libraryEffects } from './library/effects';
+import { dropboxEffects } from './dropbox/effects';
 import { lockEffects } from './lock/effects';
 import { musicEffects } from './music/effects';
 import { rootReducer } from './reducer';
 import { reminderEffects } from './reminders/effects';
+import { shareEffects } from './share/effects';
 import type { AppDispatch, RootState } from './types';
 import { watchEffects } from './watch/effects';
 import { workoutEffects } from './workout/effects';
@@ -24,7 +25,8 @@ const effects = [
   musicEffects,
   libraryEffects,
   reminderEffects,
-  backupEffects,
+  dropboxEffects,
+  shareEffects,
   watchEffects,
 ];
 

@@ -8,6 +8,7 @@ import { backupRules, backupSlice } from './backup/slice';
 import { coachRules } from './coach/rules';
 import { customPlanRules } from './customPlans/rules';
 import type { DataRule } from './defineRules';
+import { dropboxSlice } from './dropbox/slice';
 import { dataOpened, dataReplaced, historyLoaded } from './events';
 import { historyRules } from './history/rules';
 import { libraryRules } from './library/rules';
@@ -65,6 +66,7 @@ export const rootReducer = combineSlices(
   alertsSlice,
   backupSlice,
   librarySlice,
+  dropboxSlice,
   lockSlice,
   musicSlice,
   remindersSlice,

@@ -10,6 +10,7 @@ import { useShippedFonts } from '@/hooks/useShippedFonts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { loadHistory } from '@/store/app/storage';
 import { runningStore } from '@/store/launch';
+import { DropboxFailureDialog } from '../backup/DropboxFailureDialog';
 import { LockGate } from '../lock/LockGate';
 import { ModalHost } from '../ui/modal';
 import { QuestionHost } from './QuestionHost';
@@ -62,6 +63,7 @@ function Screens(): ReactElement | null {
         </ToastHost>
       </StorageBanner>
       <QuestionHost />
+      <DropboxFailureDialog />
     </LockGate>
   );
 }

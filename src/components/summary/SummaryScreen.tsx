@@ -10,6 +10,7 @@ import { dayTitle } from '@/training/wording';
 import type { Session } from '@/types/workout';
 import { CoachCard } from '../coach/CoachCard';
 import { FinalTestResult } from '../coach/FinalTestResult';
+import { ReminderOffer } from '../reminders/ReminderOffer';
 import { ShareButton } from '../share/ShareButton';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -73,6 +74,7 @@ function Summary({ session }: { session: Session }): ReactElement {
       <CoachCard />
       <SessionFigures session={session} />
       <SetResults session={session} />
+      <ReminderOffer session={session} />
     </Page>
   );
 }

@@ -78,8 +78,9 @@ export const replaceData =
 
 export const saveSetAside =
   (): AppThunk<Promise<void>> =>
-  async (_dispatch, _getState, { database, files }) =>
-    files.saveTextFile('pull-up-coach-unreadable-data.json', await database.damaged.toJson());
+  async (_dispatch, _getState, { database, files }) => {
+    await files.saveTextFile('pull-up-coach-unreadable-data.json', await database.damaged.toJson());
+  };
 
 export const retakeTab =
   (): AppThunk =>
