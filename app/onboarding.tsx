@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '@/components/onboarding/OnboardingScreen';
+export { SetUpScreen as default } from '@/components/recovery/SetUpScreen';

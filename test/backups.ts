@@ -3,7 +3,8 @@ import { DAY_MS } from '@/lib/calendar';
 import { deviceParts } from '@/types/backup';
 import { newTrainee, NOW, trained } from './logbooks';
 
-export const bytesOf = (file) => Buffer.from(typeof file === 'string' ? file : JSON.stringify(file));
+export const bytesOf = (file) =>
+  Buffer.from(typeof file === 'string' || Buffer.isBuffer(file) ? file : JSON.stringify(file));
 
 export const backupText = (data, deviceName = 'Zoë’s phone') => writeBackup(data, deviceName, NOW).json;
 

@@ -6,17 +6,33 @@ export class MemoryStorage {
   /** After this many more writes, all fail: a kill, or a full disk. */
   writesLeft = Infinity;
   failReads = false;
+  /** A browser's quota: the characters in all keys and values. A write that shrinks a value always fits. */
+  capacity = Infinity;
 
   constructor(entries: Iterable<[string, string]> = []) {
     this.values = new Map(entries);
   }
 
   reset(entries: Iterable<[string, string]> = []) {
-    Object.assign(this, { values: new Map(entries), log: [], writesLeft: Infinity, failReads: false });
+    Object.assign(this, {
+      values: new Map(entries),
+      log: [],
+      writesLeft: Infinity,
+      failReads: false,
+      capacity: Infinity,
+    });
+  }
+
+  get used() {
+    return [...this.values].reduce((total, [key, value]) => total + key.length + value.length, 0);
   }
 
   private write(key: string, value: string | null) {
     if (this.writesLeft <= 0) throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+    const growth = (value?.length ?? -Infinity) - (this.values.get(key)?.length ?? -key.length);
+    if (growth > 0 && this.capacity < Infinity && this.used + growth > this.capacity) {
+      throw new Error('QuotaExceededError: Setting the value exceeded the quota.');
+    }
     this.writesLeft -= 1;
     this.log.push({ key, bytes: Buffer.byteLength(value ?? '') });
     if (value === null) this.values.delete(key);

@@ -1,14 +1,15 @@
 import { createTaskQueue } from '@/lib/taskQueue';
 import type { StoredData } from '@/types/storedData';
-import { GenerationReader } from './generation';
-import { dropOtherGenerations, readHead, recoverHead, type Head } from './head';
+import { GenerationReader } from './generationReader';
+import { Generations, type Generation, type Kept } from './generations';
 import { writeEach, writeTogether, type Write } from './journal';
-import { FORMAT_SLOT, FORMAT_VERSION, generationPrefix, HEAD_KEY, headText } from './keys';
+import { FORMAT_VERSION, generationPrefix } from './keys';
 import type { KeyValue } from './keyValue';
 import { emptyData } from './layout';
 import { letScreenDraw } from './letScreenDraw';
+import { makingRoom } from './packing';
 import { DamagedValues } from './setAside';
-import { fromSlots, isSameValue, nameOf, toSlots, type Slots } from './slots';
+import { fromSlots, isSameValue, losesRecord, nameOf, toSlots, type Slots } from './slots';
 
 /** Months of sessions read before the first screen. */
 const RECENT_MONTHS = 2;
@@ -18,8 +19,6 @@ export type OlderData = Pick<StoredData, 'sessions' | 'plans'>;
 
 /** Stores the app's data, writing only what changed. Run each call inside `enqueue`. */
 export class Database {
-  private head: Head = { version: FORMAT_VERSION, generation: 1 };
-  private isHeadStored = false;
   /** What storage holds, as far as it has been read. */
   private stored: Slots = new Map();
   private lastSaved = emptyData;
@@ -27,26 +26,27 @@ export class Database {
   /** Slots that storage may hold wrongly: after a failed write, a kill or damage. */
   private unsure = new Set<string>();
   private mayHaveJournal = false;
+  readonly generations: Generations;
   readonly damaged: DamagedValues;
   readonly enqueue = createTaskQueue();
 
   constructor(readonly storage: KeyValue) {
+    this.generations = new Generations(storage);
     this.damaged = new DamagedValues(storage);
   }
 
   /** The data was migrated in memory, and the next save stores it in the present format. */
   get isOutdated(): boolean {
-    return this.head.version < FORMAT_VERSION;
+    return this.generations.current.version < FORMAT_VERSION;
   }
 
   /** Reads what the first screen needs, which does not grow with history. `readOlder` brings the rest. */
   async open(): Promise<StoredData> {
-    const head = await readHead(this.storage, this.damaged);
-    this.isHeadStored = head !== null;
-    this.head = head ?? (await recoverHead(this.storage));
-    if (this.isOutdated) return this.readWhole(this.head);
+    await this.generations.open(this.damaged);
+    const { current } = this.generations;
+    if (this.isOutdated) return this.readWhole(current);
 
-    const reader = await GenerationReader.open(this.storage, this.head.generation, this.damaged);
+    const reader = await GenerationReader.open(this.storage, current.generation, this.damaged);
     const slots = await reader.listSlots();
     const olderMonths = slots.filter((slot) => nameOf(slot) === 'sessions').slice(0, -RECENT_MONTHS);
     const later = new Set([...olderMonths, ...slots.filter((slot) => nameOf(slot) === 'plans')]);
@@ -77,21 +77,32 @@ export class Database {
     return fromSlots(older);
   }
 
+  /** A generation in the present format. `only` names the one part to read, where no migration needs more. */
+  async readWhole({ generation, version }: Generation, only?: keyof StoredData): Promise<StoredData> {
+    const reader = await GenerationReader.open(this.storage, generation, this.damaged);
+    const slots = await reader.listSlots();
+    if (version === FORMAT_VERSION) {
+      return fromSlots(await reader.read(slots.filter((slot) => !only || nameOf(slot) === only)));
+    }
+    const { migrateSlots } = await import('./migrations');
+    return fromSlots(await reader.read(slots, (parsed) => migrateSlots(parsed, version)));
+  }
+
   async save(data: StoredData): Promise<void> {
     if (this.unread) throw new Error('Your history has not finished loading.');
     if (this.isOutdated) return this.replace(data);
-    const prefix = generationPrefix(this.head.generation);
     await this.damaged.copyAll();
-    if (!this.isHeadStored) {
-      await writeEach(this.storage, prefix, [[FORMAT_SLOT, FORMAT_VERSION]]);
-      await this.switchTo(this.head.generation);
-    }
+    await this.generations.storeHead();
 
     const writes = this.changesIn(data);
+    // Deleting is how a full store is freed, so it must not fail for want of room for its journal.
+    const isDeleting = writes.some(([slot, value]) => losesRecord(this.stored.get(slot), value));
+    const writer = isDeleting ? makingRoom(this.storage) : this.storage;
     for (const [slot] of writes) this.unsure.add(slot);
     // An older journal must be replaced, or the next launch would play it over these writes.
     this.mayHaveJournal ||= writes.length > 1;
-    await (this.mayHaveJournal ? writeTogether : writeEach)(this.storage, prefix, writes);
+    const prefix = generationPrefix(this.generations.current.generation);
+    await (this.mayHaveJournal ? writeTogether : writeEach)(writer, prefix, writes);
 
     for (const [slot, value] of writes) {
       if (value === null) this.stored.delete(slot);
@@ -100,33 +111,14 @@ export class Database {
     this.settle(data);
   }
 
-  /** Writes a new generation beside the old, then switches with one write. A failure changes nothing. */
-  async replace(data: StoredData): Promise<void> {
+  /** Swaps all the data in one write, and erases every generation but those in `kept`. */
+  async replace(data: StoredData, kept: Kept[] = this.generations.kept): Promise<void> {
     const slots = toSlots(data);
-    const generation = this.head.generation + 1;
-    await this.dropLeftovers();
-    try {
-      await this.damaged.copyAll();
-      await writeEach(this.storage, generationPrefix(generation), [[FORMAT_SLOT, FORMAT_VERSION], ...slots]);
-      await this.switchTo(generation);
-    } finally {
-      // The outcome is settled. If this fails, the next launch does it.
-      await Promise.allSettled([this.dropLeftovers()]);
-    }
+    await this.damaged.copyAll();
+    await this.generations.add(slots, kept);
     this.stored = slots;
     this.unread = null;
     this.settle(data);
-  }
-
-  dropLeftovers(): Promise<void> {
-    return dropOtherGenerations(this.storage, this.head.generation);
-  }
-
-  /** A migration may look across parts, so it needs all of them at once. */
-  private async readWhole({ generation, version }: Head): Promise<StoredData> {
-    const { migrateSlots } = await import('./migrations');
-    const reader = await GenerationReader.open(this.storage, generation, this.damaged);
-    return fromSlots(await reader.read(await reader.listSlots(), (slots) => migrateSlots(slots, version)));
   }
 
   private changesIn(data: StoredData): Write[] {
@@ -138,12 +130,6 @@ export class Database {
       .filter((slot) => isTouched(nameOf(slot)))
       .filter((slot) => this.unsure.has(slot) || !isSameValue(next.get(slot), this.stored.get(slot)))
       .map((slot): Write => [slot, next.get(slot) ?? null]);
-  }
-
-  private async switchTo(generation: number): Promise<void> {
-    await this.storage.setItem(HEAD_KEY, headText(generation));
-    this.head = { version: FORMAT_VERSION, generation };
-    this.isHeadStored = true;
   }
 
   private settle(data: StoredData): void {

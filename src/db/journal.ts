@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { parseJson } from '@/lib/json';
 import { JOURNAL_SLOT } from './keys';
-import type { KeyValue } from './keyValue';
+import type { KeyValue, Writer } from './keyValue';
+import { isPacked, unpacked } from './packing';
 import type { DamagedValues } from './setAside';
 
 /** Android writes a value of over 2 MB and then cannot read it. */
@@ -20,7 +21,7 @@ function toStoredText(value: unknown): string {
   return text;
 }
 
-export async function writeEach(storage: KeyValue, prefix: string, writes: readonly Write[]): Promise<void> {
+export async function writeEach(storage: Writer, prefix: string, writes: readonly Write[]): Promise<void> {
   for (const [slot, value] of writes) {
     if (value === null) await storage.removeItem(prefix + slot);
     else await storage.setItem(prefix + slot, toStoredText(value));
@@ -29,7 +30,7 @@ export async function writeEach(storage: KeyValue, prefix: string, writes: reado
 
 /** Once the journal is stored, the next launch finishes whatever a kill interrupts. */
 export async function writeTogether(
-  storage: KeyValue,
+  storage: Writer,
   prefix: string,
   writes: readonly Write[],
 ): Promise<void> {
@@ -44,7 +45,7 @@ export async function readJournal(
 ): Promise<Write[] | null> {
   const text = await storage.getItem(prefix + JOURNAL_SLOT);
   if (text === null) return null;
-  const writes = journalSchema.safeParse(parseJson(text)).data;
+  const writes = journalSchema.safeParse(parseJson(isPacked(text) ? await unpacked(text) : text)).data;
   if (!writes) await damaged.add(prefix + JOURNAL_SLOT, text);
   return writes ?? [];
 }

@@ -6,4 +6,6 @@ export type KeyValue = Pick<
   'getAllKeys' | 'getItem' | 'multiGet' | 'setItem' | 'removeItem' | 'multiRemove'
 >;
 
+export type Writer = Pick<KeyValue, 'setItem' | 'removeItem'>;
+
 export const deviceKeyValue: KeyValue = AsyncStorage;

@@ -15,5 +15,5 @@ export const generationPrefix = (generation: number): string => `${DATA_PREFIX}$
 
 export const generationOf = (key: string): number => parseInt(key.slice(DATA_PREFIX.length), 10);
 
-export const headText = (generation: number): string =>
-  JSON.stringify({ version: FORMAT_VERSION, generation });
+export const headText = (generation: number, version = FORMAT_VERSION, kept: object[] = []): string =>
+  JSON.stringify({ version, generation, kept });

@@ -1,5 +1,6 @@
 import { SET_ASIDE_PREFIX } from './keys';
 import type { KeyValue } from './keyValue';
+import { makingRoom } from './packing';
 
 const setAsideKeys = async (storage: KeyValue): Promise<string[]> =>
   (await storage.getAllKeys()).filter((key) => key.startsWith(SET_ASIDE_PREFIX));
@@ -22,7 +23,7 @@ export class DamagedValues {
       const copies = await setAsideKeys(this.storage);
       const earlier = await this.readCopies(copies.filter((copy) => copy.endsWith(`/${key}`)));
       if (!earlier.some(([, copied]) => copied === text)) {
-        await this.storage.setItem(`${SET_ASIDE_PREFIX}${copies.length}/${key}`, text);
+        await makingRoom(this.storage).setItem(`${SET_ASIDE_PREFIX}${copies.length}/${key}`, text);
       }
       this.uncopied.delete(key);
     }

@@ -39,6 +39,14 @@ export const isSameValue = (a: unknown, b: unknown): boolean =>
   a === b ||
   (Array.isArray(a) && Array.isArray(b) && a.length === b.length && a.every((record, i) => record === b[i]));
 
+const idOf = (record: unknown): unknown => (record as { id?: string }).id ?? record;
+
+export function losesRecord(page: unknown, next: unknown): boolean {
+  if (!Array.isArray(page)) return false;
+  const ids = new Set(Array.isArray(next) ? next.map(idOf) : []);
+  return page.some((record) => !ids.has(idOf(record)));
+}
+
 /** The valid part of a stored value. One bad record does not cost a page its others. */
 export function validateSlot(slot: string, stored: unknown): { value: unknown; isWhole: boolean } {
   const part = parts.find(([name]) => name === nameOf(slot))?.[1];

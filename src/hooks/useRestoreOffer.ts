@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import type { ConfirmRestore } from '@/store/backup/restore';
-import type { Backup } from '@/types/backup';
 import { showToast } from './overlays';
 
 export interface RestoreOffer {
-  backup: Backup;
+  backup: Parameters<ConfirmRestore>[0];
   answer: (isConfirmed: boolean) => void;
 }
 

@@ -6,6 +6,7 @@ import { LinkRow } from '../ui/Rows';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BackupFileButtons } from './BackupFileButtons';
+import { UndoRestore } from './UndoRestore';
 
 export function BackupSection({ label = 'Backup' }: { label?: string }): ReactElement {
   const { connected, accountLabel } = useAppSelector(({ data }) => data.cloudLink);
@@ -17,6 +18,7 @@ export function BackupSection({ label = 'Backup' }: { label?: string }): ReactEl
           audio.
         </Text>
         <BackupFileButtons />
+        <UndoRestore />
         <Hairline />
         <LinkRow
           icon="wifi"

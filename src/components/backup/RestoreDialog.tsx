@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RestoreOffer } from '@/hooks/useRestoreOffer';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectHasDataToSave } from '@/store/backup/save';
 import { countOf, groupDigits } from '@/training/wording';
 import type { PortableData } from '@/types/backup';
 import { Button } from '../ui/Button';
@@ -9,6 +10,7 @@ import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { momentText } from './momentText';
+import { SaveBackupButton } from './SaveBackupButton';
 
 const counts: Record<string, (data: PortableData) => number> = {
   Workouts: ({ sessions }) => sessions.length,
@@ -62,8 +64,25 @@ function lossWarning(present: PortableData, incoming: PortableData): string | nu
   return `You will lose ${countOf(lost.length, 'workout')} that the backup does not have.`;
 }
 
+function NoRoomForUndo({ answer }: Pick<RestoreOffer, 'answer'>): ReactElement {
+  return (
+    <Dialog title="Save a backup first?" onClose={() => answer(false)}>
+      <Text tone="second">
+        There is no room to keep your present data, so this restore cannot be undone. Nothing has changed yet.
+      </Text>
+      <View className="gap-2">
+        <SaveBackupButton kind="primary" />
+        <Button kind="danger" label="Replace my data" onPress={() => answer(true)} />
+        <Button kind="quiet" label="Cancel" onPress={() => answer(false)} />
+      </View>
+    </Dialog>
+  );
+}
+
 export function RestoreDialog({ offer: { backup, answer } }: { offer: RestoreOffer }): ReactElement {
   const present = useAppSelector(({ data }) => data);
+  const hasData = useAppSelector(selectHasDataToSave);
+  if (!backup.canUndo) return <NoRoomForUndo answer={answer} />;
   const warning = lossWarning(present, backup.data);
   return (
     <Dialog title="Restore this backup?" onClose={() => answer(false)}>
@@ -75,9 +94,15 @@ export function RestoreDialog({ offer: { backup, answer } }: { offer: RestoreOff
       </View>
       <Comparison present={present} incoming={backup.data} />
       {warning !== null && <Notice tone="caution" message={warning} />}
-      <Text variant="small" tone="second">
-        It replaces everything here except your passcode and Dropbox link.
-      </Text>
+      {backup.data.profile === null && (
+        <Notice message="This backup has no profile, so you will be asked for yours afterwards." />
+      )}
+      {hasData && (
+        <Text variant="small" tone="second">
+          It replaces everything here except your passcode and Dropbox link. For a week, you can undo it in
+          Settings.
+        </Text>
+      )}
       <View className="gap-2">
         <Button kind={warning ? 'danger' : 'primary'} label="Replace my data" onPress={() => answer(true)} />
         <Button kind="quiet" label="Cancel" onPress={() => answer(false)} />

@@ -6,13 +6,13 @@ import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 
 /** It shows its own failure, since the crash screen has no toasts. */
-export function SaveBackupButton(): ReactElement {
+export function SaveBackupButton({ kind = 'secondary' }: { kind?: 'primary' | 'secondary' }): ReactElement {
   const dispatch = useAppDispatch();
   const { failure, run } = useAsyncTask();
   return (
     <>
       <Button
-        kind="secondary"
+        kind={kind}
         icon="download"
         label="Save backup file"
         onPress={() => run('Saving', () => dispatch(saveBackupFile()))}

@@ -1,17 +1,13 @@
 import { indexOfDay } from '@/training/planDay';
-import { repsIn } from '@/training/scoring';
 import type { Plan } from '@/types/plan';
 import type { LiveWorkout } from '@/types/workout';
 import { refuse } from './faults';
 import type { FileData, FileSession } from './parseParts';
+import { totalsFault } from './totals';
 
 // What no single record's schema can see. Each check throws at the first fault.
 
 type Path = PropertyKey[];
-
-/** Ids become storage keys, object keys and parts of routes. */
-const isHarmlessId = (id: string): boolean =>
-  !/[\u0000-\u001f\ud800-\udfff/\\?#%]|^\.+$/.test(id) && !(id in Object.prototype);
 
 const [EARLIEST, LATEST] = [Date.UTC(1900, 0), Date.UTC(2200, 0)];
 
@@ -22,11 +18,19 @@ function checkTimes(path: Path, times: Record<string, string | number | null | u
   }
 }
 
+/** The app goes on counting from these, so they must stay far below the largest exact number. */
+const MAX_COUNT = 1_000_000;
+
+function checkCounts(path: Path, counts: Record<string, number | undefined>): void {
+  for (const [field, count = 0] of Object.entries(counts)) {
+    if (count > MAX_COUNT) refuse([...path, field], `must be at most ${MAX_COUNT}`);
+  }
+}
+
 function checkIds(name: string, records: readonly { id?: string }[]): Set<string> {
   const ids = new Set<string>();
   records.forEach(({ id }, index) => {
     if (id === undefined) return;
-    if (!isHarmlessId(id)) refuse([name, index], 'has an id that the app cannot use');
     if (ids.has(id)) refuse([name, index], 'has the same id as an earlier one');
     ids.add(id);
   });
@@ -49,13 +53,12 @@ function checkSession({ startedAt, endedAt, localDate, sets, ...session }: FileS
   if (endedAt !== null && Date.parse(endedAt) < Date.parse(startedAt)) refuse(path, 'ends before it starts');
   if (new Set(sets.map(({ index }) => index)).size < sets.length)
     refuse(path, 'has two sets with the same index');
-  if (session.state === 'done' && sets.length > 0 && session.totalReps !== repsIn(sets)) {
-    refuse(path, `has a total of ${session.totalReps} reps, but its sets add up to ${repsIn(sets)}`);
-  }
+  checkCounts(path, { sequence: session.sequence });
+  const fault = session.state === 'done' && totalsFault({ ...session, sets });
+  if (fault) refuse(path, fault);
 }
 
-function checkUnfinished({ id, startedAt, localDate, sets, rest, day }: LiveWorkout, path: Path): void {
-  if (!isHarmlessId(id)) refuse(path, 'has an id that the app cannot use');
+function checkUnfinished({ startedAt, localDate, sets, rest, day }: LiveWorkout, path: Path): void {
   if (sets.length === day.sets.length) refuse(path, 'has no set left to do');
   checkTimes(path, { startedAt, localDate });
   checkTimes([...path, 'rest'], { startedAt: rest?.startedAt, endsAt: rest?.endsAt });
@@ -81,6 +84,7 @@ export function checkData(data: FileData): void {
     const path = ['enrollments', index];
     const plan = planOf(enrollment, path);
     checkTimes(path, { startedAt, completedAt });
+    checkCounts(path, { workoutCount: enrollment.workoutCount });
     if (enrollment.status !== 'active') return;
     if (enrollment !== firstActive) refuse(path, 'is active, and so is an earlier one');
     if (indexOfDay(plan, { week, day }) < 0)

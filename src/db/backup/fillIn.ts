@@ -47,13 +47,22 @@ function marksFromPlan(
   };
 }
 
+/** Finds the latest enrollment in a session's plan that had started. Ask it in order of time. */
+function enrollmentFinder(enrollments: Enrollment[]): (session: FileSession) => string | null {
+  const waiting = [...enrollments].reverse();
+  const latestByPlan = new Map<string, string>();
+  return ({ planId, startedAt }) => {
+    const time = Date.parse(startedAt);
+    for (let next; (next = waiting.at(-1)) && Date.parse(next.startedAt) <= time; waiting.pop()) {
+      latestByPlan.set(next.planId, next.id);
+    }
+    return latestByPlan.get(planId) ?? null;
+  };
+}
+
 function filledSessions(file: FileData, enrollments: Enrollment[]): Session[] {
   const plans = new Map(file.plans.map((plan) => [plan.id, plan]));
-  const starts = enrollments.map(({ id, planId, startedAt }) => ({ id, planId, at: Date.parse(startedAt) }));
-  const enrollmentOf = ({ planId, startedAt }: FileSession): string | null => {
-    const time = Date.parse(startedAt);
-    return starts.findLast((start) => start.at <= time && start.planId === planId)?.id ?? null;
-  };
+  const enrollmentOf = enrollmentFinder(enrollments);
   const lastSequence = new Map<string | null, number>();
 
   return sortByStart(file.sessions.filter(({ state }) => state !== 'discarded')).map((session) => {

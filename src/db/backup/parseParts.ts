@@ -4,6 +4,7 @@ import { enrollmentSchema } from '@/types/plan';
 import { sessionSchema } from '@/types/workout';
 import { parts, type Part } from '../layout';
 import { faultOf, refuse } from './faults';
+import { isOversized, recordLimit } from './limits';
 
 // A file may leave out the fields that storage adds to these two records.
 const fileEnrollmentSchema = enrollmentSchema.partial({ id: true });
@@ -26,20 +27,6 @@ const looserSchemas: Record<string, z.ZodType> = {
 };
 const REQUIRED_PARTS = ['profile', 'plans', 'enrollments', 'sessions', 'reminders', 'tracks'];
 
-/** A schema reports every fault that it meets, which for a huge record would exhaust memory. */
-const MAX_VALUES_PER_RECORD = 50_000;
-
-function isOversized(record: unknown): boolean {
-  const values = [record];
-  for (const value of values) {
-    if (typeof value !== 'object' || value === null) continue;
-    for (const inner of Array.isArray(value) ? value : Object.values(value)) {
-      if (values.push(inner) > MAX_VALUES_PER_RECORD) return true;
-    }
-  }
-  return false;
-}
-
 function parseRecord<T>(schema: z.ZodType<T>, record: unknown, path: PropertyKey[]): T {
   if (isOversized(record)) refuse(path, 'is far too large');
   const { data, error } = schema.safeParse(record, { reportInput: true });
@@ -54,6 +41,7 @@ function parsePart(name: string, part: Part, value: unknown): unknown {
   }
   if (value === undefined) return [];
   if (!Array.isArray(value)) refuse([name], 'must be a list');
+  if (value.length > recordLimit(name)) refuse([name], `must be at most ${recordLimit(name)} items long`);
   return value.map((record, index) => parseRecord(looserSchemas[name] ?? part.schema, record, [name, index]));
 }
 

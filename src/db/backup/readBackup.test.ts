@@ -19,6 +19,12 @@ const reversedKeys = (_key, value) =>
 
 test.each([
   ['as written', text],
+  ['in UTF-16, as Windows tools save it', Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['in big-endian UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+  [
+    'with its accents escaped',
+    text.replace(/[^ -~]/g, (unit) => `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`),
+  ],
   ['with a byte-order mark', `\ufeff${text}`],
   [
     'indented, with Windows line ends',
@@ -44,12 +50,16 @@ test('the file names its date, device and counts, and of the lock only the biome
   expect(file.security).toEqual({ biometricEnabled: true });
 });
 
+test('the file does not hold the Dropbox email', () => {
+  const cloudLink = { ...data.cloudLink, connected: true, accountLabel: 'trainee@example.com' };
+  expect(backupText({ ...data, cloudLink })).not.toContain('example.com');
+});
+
 test.each([
   ['an empty file', bytesOf(' \n'), 'it is empty'],
   ['a spreadsheet', bytesOf('date,reps\n2027-01-01,5'), 'it is not JSON'],
   ['half a backup', bytesOf(text.slice(0, 900)), 'cut short'],
-  ['UTF-16', Buffer.from(`\ufeff${text}`, 'utf16le'), 'not UTF-8 text'],
-  ['Latin-1', Buffer.from(text, 'latin1'), 'not UTF-8 text'],
+  ['Latin-1', Buffer.from(text, 'latin1'), 'not UTF-8 or UTF-16 text'],
   ["another app's JSON", bytesOf({ workouts: [] }), 'not a backup from this app'],
   ['deep nesting', bytesOf('['.repeat(200_000) + ']'.repeat(200_000)), 'not a backup from this app'],
   ['a file over the limit', new Uint8Array(50_000_001), 'over 50 MB'],
@@ -76,11 +86,26 @@ test.each<[string, (file) => unknown]>([
   ['"startedAt" in the workout under way must be between', (file) => (file.liveWorkout.startedAt = 1e300)],
   ['workout 1 ends before it starts', (file) => (file.sessions[0].endedAt = '2020-01-01T00:00:00Z')],
   ['workout 1 has a total of 999 reps', (file) => (file.sessions[0].totalReps = 999)],
+  [
+    'workout 1 has a total of 500 reps, but no sets',
+    (file) => Object.assign(file.sessions[0], { sets: [], totalReps: 500 }),
+  ],
+  ['workout 1 has 9999 kcal, but', (file) => (file.sessions[0].kcal = 9999)],
+  ['workout 1 has 1e+308 kcal, but', (file) => (file.sessions[0].kcal = 1e308)],
+  ['workout 1 has 0 kcal, but', (file) => (file.sessions[0].kcal = 0)],
+  [
+    '"workoutCount" in enrollment 1 must be at most',
+    (file) => (file.enrollments[0].workoutCount = 2 ** 53 - 1),
+  ],
+  [
+    '"reminders" must be at most 1000 items',
+    (file) => (file.reminders = Array(1001).fill(file.reminders[0])),
+  ],
   ['workout 1 has two sets with the same index', (file) => (file.sessions[0].sets[1].index = 0)],
   ['workout 1 is far too large', (file) => (file.sessions[0].sets = Array(1e6).fill(0))],
   ['workout 2 has the same id', (file) => (file.sessions[1].id = file.sessions[0].id)],
-  ['workout 1 has an id that the app cannot use', (file) => (file.sessions[0].id = '__proto__')],
-  ['plan 1 has an id that the app cannot use', (file) => (file.plans[0].id = '../head')],
+  ['"id" in workout 1 is not valid', (file) => (file.sessions[0].id = '__proto__')],
+  ['"id" in plan 1 is not valid', (file) => (file.plans[0].id = '../head')],
   ['workout 2 names a plan that is not in the file', (file) => (file.sessions[1].planId = 'gone')],
   ['workout 2 names an enrollment', (file) => (file.sessions[1].enrollmentId = 'gone')],
   ['enrollment 1 names a plan', (file) => (file.plans = [])],

@@ -1,3 +1,4 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
 import { MAX_BACKUP_BYTES, TOO_LARGE, type Backup } from '@/types/backup';
 import { parseJson } from '@/lib/json';
@@ -5,19 +6,21 @@ import { FORMAT_VERSION } from '../keys';
 import { migrate } from '../migrations';
 import { checkData } from './checkData';
 import { fillIn } from './fillIn';
+import { checkShape } from './limits';
 import { parseMeta, parseParts } from './parseParts';
 
 const envelopeSchema = z.looseObject({ meta: z.looseObject({}) });
 
 function textOf(bytes: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
   } catch {
-    throw new Error('This file is not a backup: it is not UTF-8 text.');
+    throw new Error('This file is not a backup: it is not UTF-8 or UTF-16 text.');
   }
 }
 
 function jsonOf(text: string): unknown {
+  checkShape(text);
   const value = parseJson(text);
   if (value !== undefined) return value;
   if (text.trim() === '') throw new Error('This file is not a backup: it is empty.');

@@ -23,3 +23,12 @@ test('whichever stored values were set aside, the backup restores, with every wo
       expect(data.liveWorkout).toEqual(left.liveWorkout);
     }),
   ));
+
+test('a total that version 1 restored without its sets does not spoil the next backup', () => {
+  const data = longHistory(2);
+  const sessions = data.sessions.with(0, { ...data.sessions[0], sets: [], totalReps: 500, kcal: 1e308 });
+  expect(readBackup(bytesOf(backupText({ ...data, sessions }))).data.sessions).toMatchObject([
+    { totalReps: 0, kcal: 0 },
+    data.sessions[1],
+  ]);
+});

@@ -1,7 +1,9 @@
 import { activePlanOf } from '@/training/enrollments';
+import { scored } from '@/training/scoring';
 import { limits } from '@/types/limits';
 import type { Enrollment, Plan } from '@/types/plan';
 import type { StoredData } from '@/types/storedData';
+import { totalsFault } from './totals';
 
 const lostPlan = (id: string): Plan => ({
   id,
@@ -33,10 +35,13 @@ export function withLinksRepaired(data: StoredData): StoredData {
         ? { ...enrollment, status: 'abandoned' }
         : enrollment,
     ),
-    sessions: sessions.map((session) =>
-      session.enrollmentId === null || enrollmentIds.has(session.enrollmentId)
-        ? session
-        : { ...session, enrollmentId: null, sequence: 0 },
-    ),
+    // Version 1 restored totals that no sets could give, so a store may still hold some.
+    sessions: sessions
+      .map((session) => (totalsFault(session) ? scored(session) : session))
+      .map((session) =>
+        session.enrollmentId === null || enrollmentIds.has(session.enrollmentId)
+          ? session
+          : { ...session, enrollmentId: null, sequence: 0 },
+      ),
   };
 }

@@ -7,7 +7,7 @@ import { withLinksRepaired } from './repairLinks';
 
 /** Secrets never reach `StoredData`, so none can reach the file. */
 export function writeBackup(stored: StoredData, deviceName: string, now: number): BackupFile {
-  const { watchLink, setAsideSeen, security, ...data } = withLinksRepaired(stored);
+  const { watchLink, setAsideSeen, security, cloudLink, ...data } = withLinksRepaired(stored);
   const meta: BackupMeta = {
     schemaVersion: FORMAT_VERSION,
     createdAt: toInstant(now),
@@ -16,6 +16,12 @@ export function writeBackup(stored: StoredData, deviceName: string, now: number)
   };
   return {
     name: `pull-up-coach-${lightFormat(now, 'yyyy-MM-dd-HHmmss')}.json`,
-    json: JSON.stringify({ meta, ...data, security: { biometricEnabled: security.biometricEnabled } }),
+    json: JSON.stringify({
+      meta,
+      ...data,
+      security: { biometricEnabled: security.biometricEnabled },
+      // The label is an email address, which a restore never uses.
+      cloudLink: { ...cloudLink, accountLabel: '' },
+    }),
   };
 }

@@ -1,5 +1,6 @@
 import { nameOf, type Slots } from '../slots';
 import { applyStep, type RawData, type Step } from './step';
+import { v2Ids } from './v2Ids';
 import { v2Music } from './v2Music';
 import { v2Names } from './v2Names';
 import { v2Workouts } from './v2Workouts';
@@ -8,6 +9,7 @@ import { v2Workouts } from './v2Workouts';
 const chain: { to: number; step: Step }[] = [
   // Names come first, so that the other steps read today's.
   { to: 2, step: v2Names },
+  { to: 2, step: v2Ids },
   { to: 2, step: v2Workouts },
   { to: 2, step: v2Music },
 ];
@@ -21,10 +23,13 @@ export function migrateSlots(slots: Slots, from: number): Slots {
   const isPage = (slot: string, value: unknown): value is unknown[] =>
     slot !== nameOf(slot) && Array.isArray(value);
 
-  const joined = new Map<string, unknown[]>();
+  const pages = new Map<string, unknown[][]>();
   for (const [slot, value] of slots) {
-    if (isPage(slot, value)) joined.set(nameOf(slot), (joined.get(nameOf(slot)) ?? []).concat(value));
+    if (!isPage(slot, value)) continue;
+    if (!pages.has(nameOf(slot))) pages.set(nameOf(slot), []);
+    pages.get(nameOf(slot))?.push(value);
   }
+  const joined = [...pages].map(([name, list]) => [name, list.flat()] as const);
   const data = migrate(Object.fromEntries([...slots, ...joined]), from);
 
   const taken = new Map<string, number>();

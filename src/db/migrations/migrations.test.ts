@@ -1,4 +1,7 @@
+import { backupText, bytesOf } from '@test/backups';
 import { openStore, succeeds } from '@test/stores';
+import backupV1 from '../__fixtures__/backup-v1.json';
+import { readBackup } from '../backup/readBackup';
 import storeV1 from '../__fixtures__/store-v1.json';
 import { FORMAT_VERSION, HEAD_KEY } from '../keys';
 import { applyStep } from './step';
@@ -70,3 +73,33 @@ test('a damaged format 1 record is set aside as it was stored, once, and costs n
   expect(relaunched.data.sessions).toHaveLength((await whole()).sessions.length - 1);
   expect(Object.values(JSON.parse(await relaunched.database.damaged.toJson()))).toEqual([damaged]);
 });
+
+test('a format 1 store with no room left is migrated whole', async () => {
+  const { used } = (await openStore(entries)).storage;
+  const { storage, database, data } = await openStore(entries, { capacity: used });
+  await database.save(data);
+  const relaunched = await openStore(storage.values);
+  expect(relaunched.database.isOutdated).toBe(false);
+  expect(relaunched.data).toEqual(await whole());
+});
+
+test.each(['💪', '../head', '__proto__'])(
+  'a format 1 watch workout in the plan %s is kept',
+  async (planId) => {
+    const stray = { ...backupV1.sessions.at(-1), id: 'from-watch', planId, enrollmentId: null, turn: 0 };
+    const lostPlan = { ...backupV1.plans.find(({ archived }) => archived), id: planId };
+    const file = {
+      ...backupV1,
+      plans: [...backupV1.plans, lostPlan],
+      sessions: [...backupV1.sessions, stray],
+    };
+    expect(readBackup(bytesOf(file)).data.sessions).toHaveLength(file.sessions.length);
+
+    const key = 'pullup/data/1/sessions/2026-12';
+    const { data } = await openStore([
+      ...entries,
+      [key, JSON.stringify([...JSON.parse(storeV1[key]), stray])],
+    ]);
+    expect(readBackup(bytesOf(backupText(data))).data.sessions).toHaveLength(file.sessions.length);
+  },
+);

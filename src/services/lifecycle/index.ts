@@ -1,5 +1,6 @@
 import { AppState } from 'react-native';
 
+export { askBeforeClosing } from './askBeforeClosing';
 export { claimStorage, holdsStorage, retakeStorage } from './claimStorage';
 
 /** iOS's brief "inactive" state, as under a system prompt, still counts as visible. */

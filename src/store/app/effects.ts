@@ -8,8 +8,15 @@ export const appEffects: Effects = ({ listen, dispatch, getState, services: { li
     if (visible !== getState().app.isVisible) dispatch(visible ? appShown() : appHidden());
   });
 
+  let savesUnderWay = 0;
+  lifecycle.askBeforeClosing(() => savesUnderWay > 0 || getState().app.saveError !== null);
+
   listen({
     predicate: (action, next, previous) => next.data !== previous.data && !dataOpened.match(action),
-    effect: () => void dispatch(saveData()),
+    effect: async () => {
+      savesUnderWay++;
+      await dispatch(saveData());
+      savesUnderWay--;
+    },
   });
 };

@@ -1,4 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { RestoreMark } from '@/db/generations';
+import { recoverProfile } from '@/training/profileRecovery';
 import { defineRules } from '../defineRules';
 import { appHidden, appShown, dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
 
@@ -7,6 +9,10 @@ interface AppStatus {
   loadError: string | null;
   saveError: string | null;
   setAsideCount: number;
+  /** The restore that Undo would take back. */
+  lastRestore: RestoreMark | null;
+  /** How many restores and resets there have been since launch. */
+  replacements: number;
   isVisible: boolean;
   isTabReplaced: boolean;
 }
@@ -16,6 +22,8 @@ const initialState: AppStatus = {
   loadError: null,
   saveError: null,
   setAsideCount: 0,
+  lastRestore: null,
+  replacements: 0,
   isVisible: true,
   isTabReplaced: false,
 };
@@ -26,13 +34,21 @@ export const appSlice = createSlice({
   reducers: {
     loadFailed: (app, { payload }: PayloadAction<string>) => ({ ...app, loadError: payload }),
     saveEnded: (app, { payload }: PayloadAction<string | null>) => void (app.saveError = payload),
-    setAsideCounted: (app, { payload }: PayloadAction<number>) => void (app.setAsideCount = payload),
+    storageSurveyed: (app, { payload }: PayloadAction<Pick<AppStatus, 'setAsideCount' | 'lastRestore'>>) => ({
+      ...app,
+      ...payload,
+    }),
   },
   extraReducers: (builder) =>
     builder
       .addCase(dataOpened, (app) => ({ ...app, loaded: 'recent', loadError: null }))
       .addCase(historyLoaded, (app) => ({ ...app, loaded: 'all', loadError: null }))
-      .addCase(dataReplaced, (app) => ({ ...app, loaded: 'all', saveError: null }))
+      .addCase(dataReplaced, (app) => ({
+        ...app,
+        loaded: 'all',
+        saveError: null,
+        replacements: app.replacements + 1,
+      }))
       .addCase(appShown, (app) => ({ ...app, isVisible: true }))
       .addCase(appHidden, (app) => ({ ...app, isVisible: false }))
       .addCase(tabReplaced, (app) => ({ ...app, isTabReplaced: true })),
@@ -40,7 +56,8 @@ export const appSlice = createSlice({
 
 export const appRules = defineRules('app', {
   setAsideNoticed: (_data, count: number) => ({ setAsideSeen: count }),
+  profileRecovered: recoverProfile,
 });
 
-export const { loadFailed, saveEnded, setAsideCounted } = appSlice.actions;
-export const { setAsideNoticed } = appRules.actions;
+export const { loadFailed, saveEnded, storageSurveyed } = appSlice.actions;
+export const { setAsideNoticed, profileRecovered } = appRules.actions;

@@ -1,14 +1,33 @@
+import type { Kept } from '@/db/generations';
+import { isStorageFull } from '@/db/packing';
+import { DAY_MS } from '@/lib/calendar';
 import { causeOf } from '@/lib/errors';
 import type { StoredData } from '@/types/storedData';
 import { dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
 import type { AppThunk } from '../types';
-import { loadFailed, saveEnded, setAsideCounted } from './slice';
+import { loadFailed, saveEnded, storageSurveyed } from './slice';
 
-const STORAGE_FULL = /quota|disk is full|SQLITE_FULL|ENOSPC|no space|out of space/i;
+export const UNDO_RESTORE_MS = 7 * DAY_MS;
 
 /** Why a write failed, as a sentence for the trainee. */
 export const storageProblem = (error: unknown): string =>
-  STORAGE_FULL.test(String(error)) ? 'There is no storage space left for this app.' : causeOf(error);
+  isStorageFull(error) ? 'There is no storage space left for this app.' : causeOf(error);
+
+const surveyStorage =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _getState, { database }) => {
+    const lastRestore = database.generations.kept.at(-1) ?? null;
+    dispatch(storageSurveyed({ lastRestore, setAsideCount: await database.damaged.count() }));
+  };
+
+/** Work that the next launch repeats if it fails, and that the trainee therefore need not hear of. */
+const tidyStorage =
+  (): AppThunk<Promise<unknown>> =>
+  async (_dispatch, getState, { database, lifecycle }) => {
+    if (!lifecycle.holdsStorage()) return;
+    await database.generations.dropKeptBefore(Date.now() - UNDO_RESTORE_MS);
+    if (database.isOutdated) await database.save(getState().data);
+  };
 
 /** Reads the first screen's data, once. Resolves to whether it is in. */
 export const openData =
@@ -35,10 +54,9 @@ export const loadHistory =
     return database.enqueue(async () => {
       if (getState().app.loaded === 'all') return true;
       try {
-        await Promise.allSettled([database.dropLeftovers()]);
         dispatch(historyLoaded(await database.readOlder()));
-        dispatch(setAsideCounted(await database.damaged.count()));
-        if (database.isOutdated) void dispatch(saveData());
+        await Promise.allSettled([dispatch(tidyStorage())]);
+        await dispatch(surveyStorage());
         return true;
       } catch (error) {
         dispatch(loadFailed(storageProblem(error)));
@@ -60,20 +78,18 @@ export const saveData =
     });
   };
 
-/** Swaps all data at once. It rejects, with nothing changed, if storage cannot take the new data. */
+/** Swaps all data at once, and erases all but `kept`. It rejects, with nothing changed, if that does not fit. */
 export const replaceData =
-  (replacement: StoredData, reason: 'restore' | 'reset'): AppThunk<Promise<void>> =>
+  (replacement: StoredData, reason: 'restore' | 'reset', kept: Kept[] = []): AppThunk<Promise<void>> =>
   (dispatch, getState, { database, lifecycle }) =>
     database.enqueue(async () => {
       if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
       // Without it, a late message from the watch would bring back workouts that this erases.
       const data = { ...replacement, watchLink: getState().data.watchLink };
-      if (reason === 'reset') {
-        await database.damaged.clear();
-        dispatch(setAsideCounted(0));
-      }
-      await database.replace(data);
+      if (reason === 'reset') await database.damaged.clear();
+      await database.replace(data, kept);
       dispatch(dataReplaced({ data, reason }));
+      await Promise.allSettled([dispatch(surveyStorage())]);
     });
 
 export const saveSetAside =

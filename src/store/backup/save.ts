@@ -1,10 +1,11 @@
 import { writeBackup } from '@/db/backup/writeBackup';
+import { hasTraining } from '@/training/profileRecovery';
 import type { BackupFile } from '@/types/backup';
 import { loadHistory } from '../app/storage';
 import type { AppThunk, RootState } from '../types';
 
 export const selectHasDataToSave = ({ data }: RootState): boolean =>
-  data.profile !== null || data.sessions.length > 0;
+  data.profile !== null || hasTraining(data);
 
 /** It reads memory, so changes that storage had no room for are in it too. */
 export const makeBackup =

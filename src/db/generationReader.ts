@@ -2,6 +2,7 @@ import { parseJson } from '@/lib/json';
 import { readJournal } from './journal';
 import { FORMAT_SLOT, generationPrefix, JOURNAL_SLOT } from './keys';
 import type { KeyValue } from './keyValue';
+import { isPacked, unpacked } from './packing';
 import type { DamagedValues } from './setAside';
 import { validateSlot, type Slots } from './slots';
 
@@ -63,7 +64,7 @@ export class GenerationReader {
       const slot = key.slice(this.prefix.length);
       const pending = this.journal?.get(slot);
       const text = pending === undefined ? storedText : JSON.stringify(pending);
-      if (text !== null && pending !== null) texts.set(slot, text);
+      if (text !== null && pending !== null) texts.set(slot, isPacked(text) ? await unpacked(text) : text);
     }
     return texts;
   }

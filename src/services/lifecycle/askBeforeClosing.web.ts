@@ -1,0 +1,5 @@
+export function askBeforeClosing(hasUnsaved: () => boolean): void {
+  addEventListener('beforeunload', (event) => {
+    if (hasUnsaved()) event.preventDefault();
+  });
+}
