@@ -40,6 +40,7 @@ const esmPackages = [
   '@borewit',
   '@tokenizer',
   'win-guid',
+  '@exodus',
   'media-typer',
 ];
 
@@ -53,6 +54,7 @@ module.exports = {
     {
       ...common,
       displayName: 'node',
+      transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
       testMatch: [`${portableFolders}**/*.test.ts`, '**/*.node.test.ts'],
       transform: {
         '\\.[jt]s$': [

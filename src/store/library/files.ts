@@ -1,6 +1,7 @@
 import { sum } from '@/lib/numbers';
 import type { Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
+import { keptTracks } from '../backup/undo';
 import type { AppThunk } from '../types';
 import { tracksRemoved } from './rules';
 import { folderSurveyed, problemMet } from './slice';
@@ -27,10 +28,11 @@ export const surveyFiles =
       // Only tracks listed before the folder was read can be missing from it.
       const { tracks } = getState().data;
       const sizes = await audio.listFiles();
+      const kept = await dispatch(keptTracks());
       const { data } = getState();
       const stillListed = new Set(data.tracks);
       const missing = tracks.filter((track) => stillListed.has(track) && !sizes.has(track.fileUri));
-      const unlisted = unlistedOf(sizes.keys(), data.tracks);
+      const unlisted = unlistedOf(sizes.keys(), [...data.tracks, ...kept]);
       dispatch(
         folderSurveyed({
           missingIds: missing.map(({ id }) => id),
@@ -43,6 +45,14 @@ export const surveyFiles =
     }
   };
 
+/** A file stays while any track names it, including one that Undo restore would bring back. */
+const deleteIfUnlisted =
+  (names: Iterable<string>): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { audio }) => {
+    const kept = await dispatch(keptTracks());
+    await audio.deleteFiles(unlistedOf(names, [...getState().data.tracks, ...kept]));
+  };
+
 const deleteThenSurvey =
   (remove: () => Promise<void>): AppThunk<Promise<void>> =>
   async (dispatch) => {
@@ -53,21 +63,16 @@ const deleteThenSurvey =
 /** Files go even if the list cannot be saved, since that is how a full disk gets its room back. */
 export const removeTracks =
   (tracks: Track[]): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch) => {
     dispatch(tracksRemoved(tracks.map(({ id }) => id)));
-    const freed = unlistedOf(tracks.flatMap(filesOf), getState().data.tracks);
-    await dispatch(deleteThenSurvey(() => audio.deleteFiles(freed)));
+    await dispatch(deleteThenSurvey(() => dispatch(deleteIfUnlisted(tracks.flatMap(filesOf)))));
     await dispatch(saveData());
   };
 
 export const deleteUnlistedFiles =
   (): AppThunk<Promise<void>> =>
-  (dispatch, getState, { audio }) =>
-    dispatch(
-      deleteThenSurvey(async () =>
-        audio.deleteFiles(unlistedOf((await audio.listFiles()).keys(), getState().data.tracks)),
-      ),
-    );
+  (dispatch, _getState, { audio }) =>
+    dispatch(deleteThenSurvey(async () => dispatch(deleteIfUnlisted((await audio.listFiles()).keys()))));
 
 export const deleteAllMusic =
   (): AppThunk<Promise<void>> =>
