@@ -1,8 +1,11 @@
 import { useState } from 'react';
-import { repCounted } from '@/store/workout/effects';
 import { clamp } from '@/lib/numbers';
+import { repCounted } from '@/store/workout/effects';
+import { counterChanged } from '@/store/workout/rules';
+import { pendingCounter, startingReps, type UpcomingSet } from '@/training/liveWorkout';
 import { parseCount } from '@/training/typedInput';
 import { limits } from '@/types/limits';
+import type { Counter, LiveWorkout } from '@/types/workout';
 import { useAppDispatch } from './useStore';
 
 export interface RepCount {
@@ -17,17 +20,20 @@ export interface RepCount {
   tap(): void;
 }
 
-/** The reps of one set before they are logged. Null starts it empty, and a new `setIndex` starts it afresh. */
-export function useRepCount(initial: number | null, setIndex: number): RepCount {
-  const dispatch = useAppDispatch();
-  const fresh = { setIndex, text: String(initial ?? ''), isCounting: false };
-  const [count, setCount] = useState(fresh);
-  if (count.setIndex !== setIndex) setCount(fresh);
-  const { text, isCounting } = count;
-  const { value: reps, error } = parseCount(text, limits.loggedReps);
+type Count = Omit<Counter, 'index'>;
 
-  function set(next: number, counting: boolean): void {
-    setCount({ setIndex, text: String(clamp(next, limits.loggedReps)), isCounting: counting });
+/** Edits `count`. Text is shown as it was typed, until a button is used or `setKey` names another set. */
+function useCountEditor(count: Count | null, onChange: (count: Count | null) => void, setKey = ''): RepCount {
+  const dispatch = useAppDispatch();
+  const [typed, setTyped] = useState<{ setKey: string; text: string } | null>(null);
+  if (typed && typed.setKey !== setKey) setTyped(null);
+  const text = typed?.text ?? String(count?.reps ?? '');
+  const { value: reps, error } = parseCount(text, limits.loggedReps);
+  const isTapping = count?.isTapping ?? false;
+
+  function set(next: Count): void {
+    setTyped(null);
+    onChange({ ...next, reps: clamp(next.reps, limits.loggedReps) });
     dispatch(repCounted());
   }
 
@@ -35,9 +41,30 @@ export function useRepCount(initial: number | null, setIndex: number): RepCount 
     text,
     reps,
     error: text.trim() === '' ? undefined : error,
-    type: (typed) => setCount({ setIndex, text: typed, isCounting: false }),
-    choose: (chosen) => set(chosen, false),
-    step: (by) => set((reps ?? 0) + by, isCounting),
-    tap: () => set(isCounting ? (reps ?? 0) + 1 : 1, true),
+    type(entered) {
+      const { value } = parseCount(entered, limits.loggedReps);
+      setTyped({ setKey, text: entered });
+      onChange(value === undefined ? null : { reps: value, isTapping: false });
+    },
+    choose: (chosen) => set({ reps: chosen, isTapping: false }),
+    step: (by) => set({ reps: (reps ?? 0) + by, isTapping }),
+    tap: () => set({ reps: isTapping ? (reps ?? 0) + 1 : 1, isTapping: true }),
   };
+}
+
+/** A count that lasts as long as its component. Null starts it empty. */
+export function useRepCount(initial: number | null): RepCount {
+  const [count, setCount] = useState(initial === null ? null : { reps: initial, isTapping: false });
+  return useCountEditor(count, setCount);
+}
+
+/** The count of the set that is next. It is stored with the workout, so leaving or a restart keeps it. */
+export function useLiveCount(workout: LiveWorkout, next: UpcomingSet): RepCount {
+  const dispatch = useAppDispatch();
+  const reps = startingReps(workout, next);
+  return useCountEditor(
+    pendingCounter(workout) ?? (reps === null ? null : { reps, isTapping: false }),
+    (count) => dispatch(counterChanged(count && { ...count, index: next.index })),
+    `${next.index} ${next.movement}`,
+  );
 }

@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import type { AppDispatch } from '@/store/types';
 import {
   planFinished,
   restShifted,
@@ -11,49 +12,67 @@ import {
   workoutEndedEarly,
   workoutStarted,
 } from '@/store/workout/rules';
-import type { AppDispatch } from '@/store/types';
-import { countOf } from '@/training/wording';
+import { doneSoFarText, hasWorkToSave } from '@/training/unfinished';
 import type { LiveWorkout } from '@/types/workout';
-import { ask, type Choice } from './overlays';
+import { ask, askToConfirm, type Choice } from './overlays';
 import { useAppDispatch } from './useStore';
 
 interface WorkoutControls {
   /** Starts the next day, or resumes the workout under way. */
   open(): void;
+  openLighter(): void;
   log(index: number, reps: number): void;
   undo(): void;
   skipRest(): void;
   shiftRest(seconds: number): void;
   finishPlan(): void;
+  /** Files the workout as it stands. */
+  save(): void;
   askToEnd(workout: LiveWorkout): Promise<void>;
+  askToDiscard(workout: LiveWorkout): Promise<void>;
 }
 
 const SAVE: Choice<'save'> = { value: 'save', label: 'Save and end' };
 const DISCARD: Choice<'discard'> = { value: 'discard', label: 'Discard workout', kind: 'danger' };
 
-const controlsFor = (dispatch: AppDispatch): WorkoutControls => ({
-  open() {
-    dispatch(workoutStarted({ id: nanoid(), now: Date.now() }));
+function controlsFor(dispatch: AppDispatch): WorkoutControls {
+  const save = (): void => void dispatch(workoutEndedEarly(Date.now()));
+
+  function open(lighter: boolean): void {
+    dispatch(workoutStarted({ id: nanoid(), now: Date.now(), lighter }));
     router.navigate('/workout');
-  },
-  log: (index, reps) => dispatch(setLogged({ index, reps, now: Date.now() })),
-  undo: () => dispatch(setUndone(Date.now())),
-  skipRest: () => dispatch(restSkipped(Date.now())),
-  shiftRest: (seconds) => dispatch(restShifted({ seconds, now: Date.now() })),
-  finishPlan: () => dispatch(planFinished(Date.now())),
-  async askToEnd({ sets }) {
-    const hasSets = sets.length > 0;
-    const choice = await ask<'save' | 'discard'>({
-      title: 'End this workout?',
-      message: hasSets
-        ? `You have logged ${countOf(sets.length, 'set')}. Saving adds that to your history. Either way, this day stays next.`
-        : 'Nothing is logged yet, and this day stays next.',
-      choices: hasSets ? [SAVE, DISCARD] : [DISCARD],
-      dismissLabel: 'Keep training',
-    });
-    if (choice) dispatch(choice === 'save' ? workoutEndedEarly(Date.now()) : workoutDiscarded());
-  },
-});
+  }
+
+  return {
+    open: () => open(false),
+    openLighter: () => open(true),
+    log: (index, reps) => dispatch(setLogged({ index, reps, now: Date.now() })),
+    undo: () => dispatch(setUndone(Date.now())),
+    skipRest: () => dispatch(restSkipped(Date.now())),
+    shiftRest: (seconds) => dispatch(restShifted({ seconds, now: Date.now() })),
+    finishPlan: () => dispatch(planFinished(Date.now())),
+    save,
+    async askToEnd(workout) {
+      const canSave = hasWorkToSave(workout);
+      const choice = await ask<'save' | 'discard'>({
+        title: 'End this workout?',
+        message: `${doneSoFarText(workout)} ${canSave ? 'Saving adds that to your history.' : 'This day stays next.'}`,
+        choices: canSave ? [SAVE, DISCARD] : [DISCARD],
+        dismissLabel: 'Keep training',
+      });
+      if (choice === 'save') save();
+      else if (choice) dispatch(workoutDiscarded());
+    },
+    async askToDiscard(workout) {
+      const message = `${doneSoFarText(workout)} That will be lost, and this day stays next.`;
+      if (
+        !hasWorkToSave(workout) ||
+        (await askToConfirm({ ...DISCARD, title: 'Discard this workout?', message }))
+      )
+        dispatch(workoutDiscarded());
+    },
+  };
+}
 
 export function useWorkoutControls(): WorkoutControls {
   const dispatch = useAppDispatch();

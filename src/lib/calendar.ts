@@ -17,3 +17,10 @@ export const dateOfDay = (day: number): string => toInstant(day * DAY_MS).slice(
 export const weekNumber = (localDate: string): number => Math.floor((dayNumber(localDate) + 3) / 7);
 
 export const weekdayInitial = (localDate: string): string => 'MTWTFSS'.charAt((dayNumber(localDate) + 3) % 7);
+
+/** Noon keeps a local date on its day through any change of the clocks. */
+export const noonOf = (localDate: string): Date => new Date(`${localDate}T12:00`);
+
+/** The same time of day on another local date. */
+export const movedToDate = (time: number, localDate: string): number =>
+  new Date(`${localDate}T${lightFormat(time, 'HH:mm:ss.SSS')}`).getTime();

@@ -3,7 +3,7 @@ import { graduate, ladders, onLadders } from '@test/customPlans';
 import { apply, newTrainee, NOW, trained } from '@test/logbooks';
 import { archiveCustomPlan, canCreatePlans, ownPlans, saveCustomPlan } from './customPlans';
 import { draftOf, planFrom, resized } from './planDraft';
-import { activePlanOf, positionOf } from './enrollments';
+import { activePlanOf, daysDone, positionOf } from './enrollments';
 import { recordSet, startWorkout } from './workoutFlow';
 
 const afterWorkouts = (count: number) =>
@@ -74,4 +74,12 @@ test('deleting the active plan abandons it and keeps the record', () => {
 test('deleting another plan leaves the active one alone', () => {
   const data = apply(afterWorkouts(2), saveCustomPlan, { ...ladders, id: 'other' });
   expect(Object.keys(archiveCustomPlan(data, 'other'))).toEqual(['plans']);
+});
+
+test('days added behind the trainee are not counted as done, through any further edit', () => {
+  const done = (data) => daysDone(activePlanOf(data));
+  const widened = apply(afterWorkouts(7), saveCustomPlan, laddersOf(4, 5));
+  expect([positionOf(activePlanOf(widened).enrollment), done(widened)]).toEqual([{ week: 3, day: 2 }, 7]);
+  expect(done(apply(widened, saveCustomPlan, laddersOf(5, 4)))).toBe(7);
+  expect(done(trained(widened, { at: NOW + 1e10 }))).toBe(8);
 });

@@ -2,7 +2,7 @@ import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan } from '@/types/plan';
 import { indexOfDay } from './planDay';
 import { replaceById } from '@/lib/records';
-import { abandonActive, activePlanOf, movedTo, positionOf } from './enrollments';
+import { abandonActive, activePlanOf, isSkipped, movedTo, positionOf } from './enrollments';
 
 export const ownPlans = (plans: readonly Plan[]): Plan[] =>
   plans.filter((plan) => !plan.builtIn && !plan.archived);
@@ -17,9 +17,19 @@ export function canCreatePlans({ enrollments, plans }: Pick<Logbook, 'enrollment
 /** If its day was cut from the plan, it moves to the next that remains, or to the last. */
 function keptInside(plan: Plan, enrollment: Enrollment): Enrollment {
   const position = positionOf(enrollment);
-  if (enrollment.planId !== plan.id || indexOfDay(plan, position) >= 0) return enrollment;
+  if (indexOfDay(plan, position) >= 0) return enrollment;
   const next = plan.days.find(({ week }) => week > position.week) ?? plan.days.at(-1);
   return next ? movedTo(enrollment, next) : enrollment;
+}
+
+/** Carries an enrollment over to its edited plan, noting the days that were added behind its place. */
+function carriedOver(enrollment: Enrollment, before: Plan, after: Plan): Enrollment {
+  const moved = keptInside(after, enrollment);
+  const skippedDays = after.days
+    .slice(0, indexOfDay(after, positionOf(moved)))
+    .filter((day) => indexOfDay(before, day) < 0 || isSkipped(enrollment, day))
+    .map(({ week, day }) => ({ week, day }));
+  return skippedDays.length > 0 || moved.skippedDays ? { ...moved, skippedDays } : moved;
 }
 
 /** Undo on Summary would put back a position from before the plan changed. */
@@ -33,7 +43,9 @@ export function saveCustomPlan(book: Logbook, plan: Plan): LogbookChange {
   if (stored.builtIn || stored.archived) return {};
   return {
     plans: replaceById(book.plans, plan),
-    enrollments: book.enrollments.map((enrollment) => keptInside(plan, enrollment)),
+    enrollments: book.enrollments.map((enrollment) =>
+      enrollment.planId === plan.id ? carriedOver(enrollment, stored, plan) : enrollment,
+    ),
     ...withoutUndoFor(book, plan.id),
   };
 }

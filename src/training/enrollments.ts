@@ -2,7 +2,7 @@ import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan, PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { toInstant } from '@/lib/calendar';
-import { indexOfDay, type Position } from './planDay';
+import { indexOfDay, samePosition, type Position } from './planDay';
 import { replaceById, sortByStart } from '@/lib/records';
 import { testResultOf } from './scoring';
 
@@ -42,6 +42,13 @@ export function activePlanOf({
   const day = plan.days[dayIndex];
   return day ? { enrollment, plan, day, dayIndex } : null;
 }
+
+export const isSkipped = ({ skippedDays = [] }: Enrollment, day: Position): boolean =>
+  skippedDays.some((skipped) => samePosition(skipped, day));
+
+/** The days behind the trainee's place, less any that were added there after they had passed it. */
+export const daysDone = ({ enrollment, plan, dayIndex }: ActivePlan): number =>
+  plan.days.slice(0, dayIndex).filter((day) => !isSkipped(enrollment, day)).length;
 
 /** Every enrollment in a built-in plan, oldest first. */
 export function builtInEnrollments({

@@ -1,4 +1,4 @@
-import { DAY_MS, toInstant } from '@/lib/calendar';
+import { DAY_MS, movedToDate, toInstant } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { replaceById, sortByTime, withoutId } from '@/lib/records';
 import { limits } from '@/types/limits';
@@ -61,9 +61,19 @@ export function recordTest(book: Logbook, { id, reps, estimated, corrects, now }
   return withTests(book, replaceById(book.tests, corrected));
 }
 
-/** Stores a corrected test, or brings back a removed one. */
+/** Puts a test in its place by date, whether or not it is there already. */
 export const saveTest = (book: Logbook, test: MaxTest): LogbookChange =>
   withTests(book, [...withoutId(book.tests, test.id), test]);
+
+export function correctTest(
+  book: Logbook,
+  { id, reps, localDate, now }: { id: string; reps: number; localDate: string; now: number },
+): LogbookChange {
+  const test = book.tests.find((stored) => stored.id === id);
+  if (!test) return {};
+  const takenAt = toInstant(Math.min(now, movedToDate(Date.parse(test.takenAt), localDate)));
+  return saveTest(book, { ...test, reps: clamp(reps, limits.testReps), takenAt });
+}
 
 export const removeTest = (book: Logbook, id: string): LogbookChange =>
   book.tests.some((test) => test.id === id) ? withTests(book, withoutId(book.tests, id)) : {};

@@ -13,8 +13,12 @@ import { scored } from './scoring';
 /** A passed day leads to the next, or completes the plan. Any other day repeats. */
 function enrollmentAfter({ enrollment, plan }: ActivePlan, session: Session): Enrollment {
   if (!session.passed) return movedTo(enrollment, session);
+  const { skippedDays } = enrollment;
+  const passed = skippedDays
+    ? { ...enrollment, skippedDays: skippedDays.filter((day) => !samePosition(day, session)) }
+    : enrollment;
   const next = plan.days[indexOfDay(plan, session) + 1];
-  return next ? movedTo(enrollment, next) : completed(enrollment, session.endedAt ?? session.startedAt);
+  return next ? movedTo(passed, next) : completed(passed, session.endedAt ?? session.startedAt);
 }
 
 /** The active plan, if this session is what last moved it and no workout is under way. */

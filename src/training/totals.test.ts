@@ -5,7 +5,7 @@ import { likelyReps } from './likelyReps';
 import { daysUntilNext } from './recovery';
 import { bestSet, newBestIn, weekStreak } from './totals';
 
-const on = (...dates) => dates.map((localDate) => ({ localDate }));
+const on = (...dates) => dates.map((localDate) => ({ localDate, totalReps: 20 }));
 
 test('weeks run from Monday to Sunday', () => {
   const day = fc.integer({ min: 15_000, max: 30_000 }).map(dateOfDay);
@@ -23,6 +23,10 @@ test('a streak survives rest days and the current week, and ends with an empty w
   const sessions = on('2026-12-10', '2026-12-27', '2026-12-28');
   const streaks = ['2026-12-30', '2027-01-10', '2027-01-11'].map((today) => weekStreak(sessions, today));
   expect(streaks).toEqual([2, 2, 0]);
+});
+
+test('a workout of no reps earns no streak week', () => {
+  expect(weekStreak([...on('2026-12-30'), { localDate: '2027-01-05', totalReps: 0 }], '2027-01-06')).toBe(1);
 });
 
 test('a Monday workout counts while it is still Sunday where the trainee has flown', () => {

@@ -31,9 +31,13 @@ export function newBestIn(
   return best > 0 && !wasMatched ? best : null;
 }
 
+/** A workout of no reps is no training. */
+const datesTrained = (sessions: readonly Session[]): string[] =>
+  sessions.filter(({ totalReps }) => totalReps > 0).map(({ localDate }) => localDate);
+
 /** Consecutive Monday-to-Sunday weeks with a workout. This week cannot break the run until it ends. */
 export function weekStreak(sessions: readonly Session[], today: string): number {
-  const weeks = new Set(sessions.map((session) => weekNumber(session.localDate)));
+  const weeks = new Set(datesTrained(sessions).map(weekNumber));
   // Flying west can put a workout in a week that has not begun here yet.
   const thisWeek = weekNumber(today);
   const latest = [thisWeek + 1, thisWeek, thisWeek - 1].find((week) => weeks.has(week));
@@ -48,7 +52,7 @@ export function recentDays(
   today: string,
   count: number,
 ): { date: string; trained: boolean }[] {
-  const trainedOn = new Set(sessions.map((session) => session.localDate));
+  const trainedOn = new Set(datesTrained(sessions));
   return Array.from({ length: count }, (_, index) => {
     const date = dateOfDay(dayNumber(today) - (count - 1 - index));
     return { date, trained: trainedOn.has(date) };

@@ -30,6 +30,7 @@ test('the week is the last seven days, with a point for each workout and each da
       [2, 0],
       [0, 40],
     ]),
+    [],
     TODAY,
   );
   expect(trend.points.map(({ axisLabel }) => axisLabel).join(' ')).toBe('Thu Fri Sat Sun Mon Mon Tue Wed');
@@ -43,6 +44,7 @@ test('a workout dated tomorrow by a flight west is in the week, but not one from
       [-1, 30],
       [-400, 50],
     ]),
+    [],
     TODAY,
   );
   expect(trend.points.at(-1)).toMatchObject({ name: 'Thursday 7 January', reps: 30 });
@@ -52,7 +54,7 @@ test('a workout dated tomorrow by a flight west is in the week, but not one from
 test("the week's bars add up to its total", () => {
   fc.assert(
     fc.property(histories(60), (sessions) => {
-      const trend = weekTrend(sessions, TODAY);
+      const trend = weekTrend(sessions, [], TODAY);
       const recent = sessions
         .filter(({ localDate }) => localDate >= '2026-12-31')
         .map(({ totalReps }) => totalReps);
@@ -65,7 +67,7 @@ test("the week's bars add up to its total", () => {
 test('all time has a bar for each workout while they fit, and never too many', () => {
   fc.assert(
     fc.property(fc.constantFrom(30, 700, 4000, 15_000).chain(histories), (sessions) => {
-      const trend = allTimeTrend(sessions);
+      const trend = allTimeTrend(sessions, []);
       const reps = sessions.map(({ totalReps }) => totalReps);
       expect(trend.points.length).toBeLessThanOrEqual(MOST_POINTS);
       expect(trend.totals.reps).toBe(reps.reduce((a, b) => a + b, 0));
@@ -83,6 +85,7 @@ test.each([
 ])('%i days of daily workouts are averaged by %s', (length, grain, name) => {
   const trend = allTimeTrend(
     workouts(Array.from({ length }, (_, daysAgo) => [daysAgo, daysAgo === 0 ? 16 : 10])),
+    [],
   );
   expect(trend.grain).toBe(grain);
   expect(trend.points.at(-1)).toMatchObject({ name, reps: grain === 'week' ? 12 : 11 });
@@ -97,4 +100,14 @@ test('the axis reaches the highest value, wastes little, and halves evenly', () 
       expect(top % 2).toBe(0);
     }),
   );
+});
+
+test('the best set counts the tests of its period, as Home does', () => {
+  const tests = [
+    { reps: 30, takenAt: '2026-11-01T12:00:00Z', estimated: false },
+    { reps: 25, takenAt: '2027-01-04T12:00:00Z', estimated: false },
+    { reps: 40, takenAt: '2027-01-05T12:00:00Z', estimated: true },
+  ];
+  expect(allTimeTrend([sample], tests).totals.bestSet).toBe(30);
+  expect(weekTrend([sample], tests, TODAY).totals.bestSet).toBe(25);
 });

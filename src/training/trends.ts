@@ -1,5 +1,6 @@
+import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { dateOfDay, dayNumber, weekNumber } from '@/lib/calendar';
+import { dateOfDay, dayNumber, toLocalDate, weekNumber } from '@/lib/calendar';
 import { sum, toTenth } from '@/lib/numbers';
 import { bestSet, lifetimeReps } from './totals';
 import { dateText } from './wording';
@@ -96,23 +97,23 @@ function groupsOf(sessions: readonly Session[], { keyOf }: Grain, most = Infinit
   return [...groups.values()];
 }
 
-const totalsOf = (sessions: readonly Session[]): Trend['totals'] => ({
+const totalsOf = (sessions: readonly Session[], tests: readonly MaxTest[]): Trend['totals'] => ({
   workouts: sessions.length,
   reps: lifetimeReps(sessions),
   kcal: toTenth(sum(sessions.map(({ kcal }) => kcal))),
-  bestSet: bestSet(sessions, []),
+  bestSet: bestSet(sessions, tests),
 });
 
 /** Each workout has its own point while they fit. Beyond that, points average the shortest period that does. */
-export function allTimeTrend(sessions: readonly Session[]): Trend {
+export function allTimeTrend(sessions: readonly Session[], tests: readonly MaxTest[]): Trend {
   const grain =
     finerGrains.find((finer) => groupsOf(sessions, finer, MOST_POINTS).length <= MOST_POINTS) ?? eachYear;
   const points = groupsOf(sessions, grain).map((group) => pointOf(group[0].localDate, group, grain));
-  return { grain: grain.name, points, totals: totalsOf(sessions) };
+  return { grain: grain.name, points, totals: totalsOf(sessions, tests) };
 }
 
 /** The last seven days: a point for each workout, and an empty one for each day without. */
-export function weekTrend(sessions: readonly Session[], today: string): Trend {
+export function weekTrend(sessions: readonly Session[], tests: readonly MaxTest[], today: string): Trend {
   const dates = Array.from({ length: 7 + MOST_DAYS_AHEAD }, (_, index) =>
     dateOfDay(dayNumber(today) - 6 + index),
   );
@@ -128,7 +129,8 @@ export function weekTrend(sessions: readonly Session[], today: string): Trend {
         ? trained.map((session) => pointOf(date, [session], grain))
         : pointOf(date, [], grain);
     });
-  return { grain: 'workout', points, totals: totalsOf(recent) };
+  const recentTests = tests.filter(({ takenAt }) => shown.has(toLocalDate(Date.parse(takenAt))));
+  return { grain: 'workout', points, totals: totalsOf(recent, recentTests) };
 }
 
 const ROUND_TOPS = [10, 12, 16, 20, 30, 40, 50, 60, 80];

@@ -29,3 +29,12 @@ export function parseCount(text: string, { min, max }: Range): Parsed<number> {
   const value = /^\d+$/.test(tidy(text)) ? Number(tidy(text)) : NaN;
   return value >= min && value <= max ? { value } : { error: `Enter a whole number from ${min} to ${max}.` };
 }
+
+export const EARLIEST_DATE = '2000-01-01';
+
+/** `text` is a date as 2027-01-31, or whatever a date field holds while it is being typed. */
+export function parsePastDate(text: string, today: string): Parsed<string> {
+  if (!/^\d{4}-\d\d-\d\d$/.test(text) || text < EARLIEST_DATE)
+    return { error: 'Enter a whole date, in 2000 or later.' };
+  return text > today ? { error: 'That date is in the future. Choose today or earlier.' } : { value: text };
+}

@@ -2,8 +2,7 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectPlanNames } from '@/store/history/selectors';
-import { selectSessions } from '@/store/selectors';
+import { selectPastSessions, selectSessions } from '@/store/selectors';
 import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -15,9 +14,29 @@ import { MayLoadPlots } from './ChartFrame';
 import { LogEntry } from './LogEntry';
 import { TrendPanel } from './TrendPanel';
 
+function LogbookLinks(): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        kind="secondary"
+        icon="plus"
+        label="Add a past workout"
+        className="grow"
+        onPress={() => router.navigate('/add-workout')}
+      />
+      <Button
+        kind="secondary"
+        label="Max tests"
+        className="grow"
+        onPress={() => router.navigate('/max-tests')}
+      />
+    </View>
+  );
+}
+
 export function HistoryScreen(): ReactElement {
   const sessions = useAppSelector(selectSessions);
-  const planNames = useAppSelector(selectPlanNames);
+  const futureCount = sessions.length - useAppSelector(selectPastSessions).length;
   const newestFirst = useMemo(() => [...sessions].reverse(), [sessions]);
   const [isListDrawn, setListDrawn] = useState(false);
   const [thisYear] = useState(() => String(new Date().getFullYear()));
@@ -29,6 +48,7 @@ export function HistoryScreen(): ReactElement {
         <EmptyState icon="bar-chart-2" message="No workouts yet — start your first session.">
           <Button label="Go to Home" onPress={() => router.navigate('/')} />
         </EmptyState>
+        <LogbookLinks />
       </Page>
     );
   }
@@ -45,6 +65,7 @@ export function HistoryScreen(): ReactElement {
                 title="History"
                 subtitle={`${countOf(sessions.length, 'workout')} logged`}
               />
+              <LogbookLinks />
               <MayLoadPlots value={isListDrawn}>
                 <TrendPanel sessions={sessions} />
               </MayLoadPlots>
@@ -52,8 +73,8 @@ export function HistoryScreen(): ReactElement {
             <TickLabel>All workouts</TickLabel>
           </View>
         }
-        renderItem={({ item }) => (
-          <LogEntry session={item} planName={planNames.get(item.planId)} thisYear={thisYear} />
+        renderItem={({ item, index }) => (
+          <LogEntry session={item} isInFuture={index < futureCount} thisYear={thisYear} />
         )}
       />
     </Page>

@@ -9,19 +9,20 @@ import { marksOf, SessionMarks } from './SessionMarks';
 
 interface Props {
   session: Session;
-  planName: string | undefined;
+  isInFuture: boolean;
   thisYear: string;
 }
 
-export const LogEntry = memo(function LogEntry({ session, planName, thisYear }: Props): ReactElement {
-  const { id, localDate, totalReps, kcal } = session;
+export const LogEntry = memo(function LogEntry({ session, isInFuture, thisYear }: Props): ReactElement {
+  const { id, localDate, totalReps, kcal, planName } = session;
+  const marks = marksOf(session, isInFuture);
   const [weekday, day, month, year] = dateText(localDate, 'EEE d MMM yyyy').split(' ');
   const spoken = [
     dateText(localDate, 'EEEE d MMMM yyyy'),
     dayTitle(session),
     repsOf(totalReps),
     kcalText(kcal),
-    ...marksOf(session).map(({ label }) => label),
+    ...marks.map(({ label }) => label),
   ];
   return (
     <Touchable
@@ -52,7 +53,7 @@ export const LogEntry = memo(function LogEntry({ session, planName, thisYear }: 
               {planName}
             </Text>
           )}
-          <SessionMarks session={session} />
+          <SessionMarks marks={marks} />
         </View>
         <View className="ml-auto items-end">
           <View className="flex-row items-baseline gap-1">

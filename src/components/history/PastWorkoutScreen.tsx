@@ -3,10 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
+import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { discardSession } from '@/store/history/discardSession';
-import { selectPlanNames } from '@/store/history/selectors';
+import { discardSession } from '@/store/history/discard';
 import { selectSessions } from '@/store/selectors';
+import { isFuture } from '@/training/asOf';
 import { dateText, dayTitle } from '@/training/wording';
 import type { Session } from '@/types/workout';
 import { ShareButton } from '../share/ShareButton';
@@ -15,29 +16,29 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
+import { backToHistory } from './backToHistory';
+import { ChangeDateDialog } from './ChangeDateDialog';
 import { RepsEditor } from './RepsEditor';
-import { SessionMarks } from './SessionMarks';
-
-const backToHistory = (): void => (router.canGoBack() ? router.back() : router.replace('/history'));
+import { marksOf, SessionMarks } from './SessionMarks';
 
 function PastWorkout({ session, onDelete }: { session: Session; onDelete: () => void }): ReactElement {
-  const planName = useAppSelector(selectPlanNames).get(session.planId);
+  const isInFuture = isFuture(session.startedAt, useNow(60_000));
+  const [isRedating, setRedating] = useState(false);
   const [isEditing, setEditing] = useState(false);
-  const masthead = (
+  const header = (
     <Header
       eyebrow={dateText(session.localDate, 'EEEE d MMM yyyy')}
       title={dayTitle(session)}
-      subtitle={planName}
+      subtitle={session.planName}
       onBack={backToHistory}
     />
   );
-  if (isEditing)
-    return <RepsEditor session={session} masthead={masthead} onClose={() => setEditing(false)} />;
+  if (isEditing) return <RepsEditor session={session} header={header} onClose={() => setEditing(false)} />;
   return (
     <Page>
-      {masthead}
+      {header}
       <View className="gap-3">
-        <SessionMarks session={session} />
+        <SessionMarks marks={marksOf(session, isInFuture)} />
         <SessionFigures session={session} />
       </View>
       <SetResults session={session} />
@@ -50,10 +51,18 @@ function PastWorkout({ session, onDelete }: { session: Session; onDelete: () => 
             className="grow"
             onPress={() => setEditing(true)}
           />
-          <ShareButton session={session} className="grow" />
+          <Button
+            label="Change date"
+            icon="calendar"
+            kind="secondary"
+            className="grow"
+            onPress={() => setRedating(true)}
+          />
         </View>
+        <ShareButton session={session} />
         <Button label="Delete workout" icon="trash-2" kind="danger" onPress={onDelete} />
       </View>
+      {isRedating && <ChangeDateDialog session={session} onClose={() => setRedating(false)} />}
     </Page>
   );
 }

@@ -1,42 +1,35 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { movements } from '@/data/movements';
 import { askToDiscard, useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sessionEdited } from '@/store/history/rules';
-import { parseCount } from '@/training/typedInput';
-import { limits } from '@/types/limits';
 import type { Session } from '@/types/workout';
 import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
-import { LabelledInput } from '../ui/LabelledInput';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { RepsFields, useRepsForm } from './RepsFields';
 
 interface Props {
   session: Session;
-  masthead: ReactNode;
+  header: ReactNode;
   onClose: () => void;
 }
 
-export function RepsEditor({ session, masthead, onClose }: Props): ReactElement {
+export function RepsEditor({ session, header, onClose }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const [texts, setTexts] = useState(() => session.sets.map(({ actualReps }) => String(actualReps)));
-  const [hasTriedToSave, setTriedToSave] = useState(false);
-  const parsed = texts.map((text) => parseCount(text, limits.loggedReps));
-  const hasChanges = session.sets.some(({ actualReps }, index) => parsed[index]?.value !== actualReps);
-  useDiscardGuard(hasChanges);
+  const form = useRepsForm(session.sets.map(({ actualReps }) => actualReps));
+  useDiscardGuard(form.hasChanges);
 
   function save(): void {
-    const reps = parsed.flatMap(({ value }) => value ?? []);
-    if (reps.length < texts.length) return setTriedToSave(true);
-    if (hasChanges) dispatch(sessionEdited({ id: session.id, reps }));
+    const reps = form.read();
+    if (!reps) return;
+    if (form.hasChanges) dispatch(sessionEdited({ id: session.id, reps }));
     onClose();
   }
 
   async function cancel(): Promise<void> {
-    if (!hasChanges || (await askToDiscard())) onClose();
+    if (!form.hasChanges || (await askToDiscard())) onClose();
   }
 
   return (
@@ -48,25 +41,11 @@ export function RepsEditor({ session, masthead, onClose }: Props): ReactElement 
         </View>
       }
     >
-      {masthead}
+      {header}
       <Section label="Edit reps">
-        <Card>
-          {session.sets.map(({ targetReps, movement }, index) => (
-            <LabelledInput
-              key={index}
-              label={`Set ${index + 1}${movement ? ` · ${movements[movement].name}` : ''}`}
-              suffix={`of ${targetReps}`}
-              inputMode="numeric"
-              selectTextOnFocus
-              value={texts[index]}
-              error={hasTriedToSave || texts[index] !== '' ? parsed[index]?.error : undefined}
-              onChangeText={(text) => setTexts((old) => old.map((kept, at) => (at === index ? text : kept)))}
-              onSubmitEditing={save}
-            />
-          ))}
-        </Card>
+        <RepsFields sets={session.sets} form={form} onSubmit={save} />
         <Text variant="small" tone="quiet">
-          Totals, calories and the pass mark follow. Your plan moves only if this is its latest workout.
+          Totals, calories and the pass mark follow. Your plan moves only if this workout last moved it.
         </Text>
       </Section>
     </Page>

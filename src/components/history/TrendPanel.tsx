@@ -1,7 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
+import { useAppSelector } from '@/hooks/useStore';
 import { toLocalDate } from '@/lib/calendar';
+import { selectTests } from '@/store/selectors';
 import { allTimeTrend, weekTrend, type Span, type Trend } from '@/training/trends';
 import { groupDigits } from '@/training/wording';
 import type { Session } from '@/types/workout';
@@ -34,10 +36,14 @@ function Totals({ totals, period }: { totals: Trend['totals']; period: string })
 
 export function TrendPanel({ sessions }: { sessions: Session[] }): ReactElement {
   const today = toLocalDate(useNow(60_000));
-  const week = useMemo(() => weekTrend(sessions, today), [sessions, today]);
+  const tests = useAppSelector(selectTests);
+  const week = useMemo(() => weekTrend(sessions, tests, today), [sessions, tests, today]);
   // After a break, an empty week would be a poor thing to open on.
   const [span, setSpan] = useState<Span>(week.totals.workouts > 0 ? 'week' : 'all');
-  const trend = useMemo(() => (span === 'week' ? week : allTimeTrend(sessions)), [span, week, sessions]);
+  const trend = useMemo(
+    () => (span === 'week' ? week : allTimeTrend(sessions, tests)),
+    [span, week, sessions, tests],
+  );
   return (
     <View className="gap-3">
       <Segments as="tab" label="Period" options={spans} value={span} onChange={setSpan} />

@@ -1,34 +1,86 @@
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
-import { selectActivePlan } from '@/store/selectors';
 import { toLocalDate } from '@/lib/calendar';
+import { selectActivePlan } from '@/store/selectors';
+import { selectFinalTest } from '@/store/workout/selectors';
 import { dateText } from '@/training/wording';
 import { CoachCard } from '../coach/CoachCard';
 import { NoPlanCard } from '../coach/NoPlanCard';
 import { Button, IconButton } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
+import { FinalTestCard } from './FinalTestCard';
 import { LifetimeFigures } from './LifetimeFigures';
 import { NextWorkoutCard } from './NextWorkoutCard';
 import { UnfinishedWorkoutCard } from './UnfinishedWorkoutCard';
 
+/** What Home shows at any time: its cards, one main button, and the alternatives to that button. */
+interface Layout {
+  cards: ReactElement;
+  main?: ReactElement;
+  others?: ReactElement;
+}
+
+function useLayout(now: number): Layout {
+  const active = useAppSelector(selectActivePlan);
+  const finalTest = useAppSelector(selectFinalTest);
+  const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
+  const { open, openLighter, finishPlan } = useWorkoutControls();
+
+  if (isTraining) {
+    return {
+      cards: <UnfinishedWorkoutCard now={now} />,
+      main: <Button size="large" label="Resume" onPress={open} />,
+    };
+  }
+  if (!active) return { cards: <NoPlanCard /> };
+  if (finalTest && !finalTest.repeatChosen && active.day.isTest) {
+    return {
+      cards: <FinalTestCard active={active} />,
+      main: <Button size="large" label="Finish plan" onPress={finishPlan} />,
+      others: <Button kind="secondary" label="Repeat test" className="grow" onPress={open} />,
+    };
+  }
+  return {
+    cards: (
+      <>
+        <CoachCard />
+        <NextWorkoutCard active={active} now={now} />
+        {finalTest && <Button kind="secondary" icon="flag" label="Finish plan" onPress={finishPlan} />}
+      </>
+    ),
+    main: <Button size="large" label="Start" onPress={open} />,
+    others: (
+      <>
+        <Button kind="secondary" label="Lighter today" className="grow" onPress={openLighter} />
+      </>
+    ),
+  };
+}
+
 export function HomeScreen(): ReactElement {
   const now = useNow(60_000, useIsFocused());
   const today = toLocalDate(now);
-  const active = useAppSelector(selectActivePlan);
-  const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
-  const { open } = useWorkoutControls();
+  const { cards, main, others } = useLayout(now);
+  // A short screen keeps only the main button in view.
+  const isTall = useIsTallScreen();
+  const othersRow = others && <View className="flex-row flex-wrap gap-2">{others}</View>;
 
   return (
     <Page
       inTabs
       dense
       footer={
-        (active || isTraining) && (
-          <Button size="large" label={isTraining ? 'Resume' : 'Start'} onPress={open} />
+        main && (
+          <>
+            {isTall && othersRow}
+            {main}
+          </>
         )
       }
     >
@@ -37,14 +89,8 @@ export function HomeScreen(): ReactElement {
         title="Pull-Up Coach"
         actions={<IconButton icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />}
       />
-      {isTraining ? (
-        <UnfinishedWorkoutCard />
-      ) : (
-        <>
-          <CoachCard />
-          {active ? <NextWorkoutCard active={active} now={now} /> : <NoPlanCard />}
-        </>
-      )}
+      {cards}
+      {!isTall && othersRow}
       <LifetimeFigures today={today} />
     </Page>
   );

@@ -1,30 +1,67 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { showToast } from '@/hooks/overlays';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectLiveWorkout } from '@/store/selectors';
 import { upcomingSet } from '@/training/liveWorkout';
+import { begunText, doneSoFarText, hasWorkToSave, wasLeftOpen } from '@/training/unfinished';
 import { dayTitle, setTitle } from '@/training/wording';
+import type { LiveWorkout } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ProgressMarks } from '../ui/ProgressMarks';
 import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 
-export function UnfinishedWorkoutCard(): ReactElement | null {
-  const workout = useAppSelector(selectLiveWorkout);
+function LeftOpen({ workout, now }: { workout: LiveWorkout; now: number }): ReactElement {
+  const { save, askToDiscard } = useWorkoutControls();
+  const saveAsItIs = (): void => {
+    save();
+    showToast({ message: 'Workout saved to History.' });
+  };
+  return (
+    <>
+      <Text tone="second">{`${begunText(workout, now)} ${doneSoFarText(workout)}`}</Text>
+      <View className="flex-row flex-wrap gap-2">
+        {hasWorkToSave(workout) && (
+          <Button kind="secondary" label="Save as it is" className="grow" onPress={saveAsItIs} />
+        )}
+        <Button kind="danger" label="Discard" className="grow" onPress={() => void askToDiscard(workout)} />
+      </View>
+    </>
+  );
+}
+
+function Paused({ workout }: { workout: LiveWorkout }): ReactElement {
   const { askToEnd } = useWorkoutControls();
-  if (!workout) return null;
   const next = upcomingSet(workout);
-  const setCount = workout.day.sets.length;
+  return (
+    <>
+      {next && (
+        <Text tone="second">{`Next is ${setTitle(next, workout.day.sets.length).toLowerCase()}.`}</Text>
+      )}
+      <Button kind="secondary" label="End or discard" onPress={() => void askToEnd(workout)} />
+    </>
+  );
+}
+
+export function UnfinishedWorkoutCard({ now }: { now: number }): ReactElement | null {
+  const isFocused = useIsFocused();
+  // Home stays mounted beneath Workout, where it need not follow each set and rep.
+  const workout = useAppSelector(selectLiveWorkout, (shown, stored) => shown === stored || !isFocused);
+  if (!workout) return null;
+  const { day, sets } = workout;
+  const isLeftOpen = wasLeftOpen(workout, now);
   return (
     <Card>
-      <TickLabel>Under way</TickLabel>
-      <ProgressMarks label="Sets logged" count={setCount} current={workout.sets.length} groupSize={1} />
+      <TickLabel>{`${isLeftOpen ? 'Left open' : 'Under way'}${day.lighter ? ' · lighter' : ''}`}</TickLabel>
+      <ProgressMarks label="Sets logged" count={day.sets.length} current={sets.length} groupSize={1} />
       <Text variant="title" aria-level={2}>
-        {dayTitle(workout.day)}
+        {dayTitle(day)}
       </Text>
-      {next && <Text tone="second">{`Next is ${setTitle(next, setCount).toLowerCase()}.`}</Text>}
-      <Button kind="secondary" label="End or discard" onPress={() => void askToEnd(workout)} />
+      {isLeftOpen ? <LeftOpen workout={workout} now={now} /> : <Paused workout={workout} />}
     </Card>
   );
 }

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
-import { useRepCount } from '@/hooks/useRepCount';
+import { useLiveCount } from '@/hooks/useRepCount';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
 import type { UpcomingSet } from '@/training/liveWorkout';
@@ -11,16 +11,15 @@ import { setTitle } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
 import { MovementHelp } from '../movements/MovementHelp';
 import { MiniPlayer } from '../music/MiniPlayer';
-import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
 import { RestControls, SetControls } from './Controls';
 import { LikelyReps } from './LikelyReps';
+import { OpeningNotices } from './OpeningNotices';
 import { RepPad } from './RepPad';
 import { RestOver, RestRing } from './RestRing';
 import { SetStrip } from './SetStrip';
-import { TooSoonNotice } from './TooSoonNotice';
 import { WorkoutBar } from './WorkoutBar';
 
 export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: UpcomingSet }): ReactElement {
@@ -28,7 +27,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   const isTall = useIsTallScreen();
   const { rest, day } = workout;
   const isResting = useRestLeft(rest, (seconds) => seconds > 0);
-  const count = useRepCount(next.isMaxEffort ? null : next.targetReps, next.index);
+  const count = useLiveCount(workout, next);
   const place = `Set ${next.index + 1} of ${day.sets.length}`;
   const spoken = `${isResting ? 'Rest. Next is ' : ''}${setTitle(next, day.sets.length)}`;
 
@@ -37,18 +36,13 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   const overview = (
     <>
       <SetStrip workout={workout} />
-      {next.index === 0 && (
-        <>
-          <TooSoonNotice at={workout.startedAt} />
-          <Notice message="Warm up for 90 seconds: arm circles, a relaxed hang and a few shrugs." />
-        </>
-      )}
+      {next.index === 0 && <OpeningNotices day={day} />}
     </>
   );
   const controls = isResting ? (
     <RestControls next={next} />
   ) : (
-    <SetControls next={next} isTest={day.isTest} count={count} />
+    <SetControls next={next} day={day} count={count} />
   );
   return (
     <Page

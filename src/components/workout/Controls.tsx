@@ -4,6 +4,7 @@ import type { RepCount } from '@/hooks/useRepCount';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import type { UpcomingSet } from '@/training/liveWorkout';
 import { repsOf, targetOf } from '@/training/wording';
+import type { WorkoutDay } from '@/types/workout';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { RepField, RepStepper } from './RepStepper';
@@ -29,25 +30,27 @@ function BottomRow({ next, children }: { next: UpcomingSet; children: ReactNode 
 
 export function SetControls({
   next,
-  isTest,
+  day,
   count,
 }: {
   next: UpcomingSet;
-  isTest: boolean;
+  day: WorkoutDay;
   count: RepCount;
 }): ReactElement {
   const { log } = useWorkoutControls();
   const logCount = (): void => {
     if (count.reps !== undefined) log(next.index, count.reps);
   };
-  const maxEffortTarget = `${isTest ? 'Goal:' : 'At least'} ${next.targetReps}`;
+  const maxEffortTarget = `${day.isTest ? 'Goal:' : 'At least'} ${next.targetReps}`;
   return (
     <>
       <RepStepper count={count} labels={['Remove a rep', 'Add a rep']}>
         <Text variant="control" tone="second" className="text-center">
           {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.movement)}`}
         </Text>
-        {next.isMaxEffort && <RepField label="Reps done" count={count} onSubmit={logCount} />}
+        {next.index === day.sets.length - 1 && (
+          <RepField label="Reps done" count={count} onSubmit={logCount} />
+        )}
       </RepStepper>
       <BottomRow next={next}>
         <Button size="large" label="Log set" disabled={count.reps === undefined} onPress={logCount} />

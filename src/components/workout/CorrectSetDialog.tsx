@@ -12,7 +12,7 @@ import { RepField, RepStepper } from './RepStepper';
 
 export function CorrectSetDialog({ set, onClose }: { set: SetLog; onClose: () => void }): ReactElement {
   const dispatch = useAppDispatch();
-  const count = useRepCount(set.actualReps, set.index);
+  const count = useRepCount(set.actualReps);
 
   function save(): void {
     if (count.reps === undefined) return;

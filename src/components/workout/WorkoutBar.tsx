@@ -16,7 +16,7 @@ export function WorkoutBar({ workout }: { workout: LiveWorkout }): ReactElement 
       <IconButton icon="chevron-down" label="Back" onPress={leaveScreen} />
       <View className="flex-1">
         <Text role="heading" aria-level={1} variant="eyebrow" tone="quiet">
-          {dayTitle(workout.day)}
+          {workout.day.lighter ? 'Lighter today' : dayTitle(workout.day)}
         </Text>
         <Text
           variant="small"

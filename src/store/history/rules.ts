@@ -1,3 +1,5 @@
+import { correctTest, removeTest, saveTest } from '@/training/maxTests';
+import { addPastWorkout, changeDate } from '@/training/pastWorkouts';
 import { editSession, removeSession, undoRemoval } from '@/training/progression';
 import { defineRules } from '../defineRules';
 
@@ -5,6 +7,20 @@ export const historyRules = defineRules('history', {
   sessionEdited: editSession,
   sessionRemoved: removeSession,
   removalUndone: undoRemoval,
+  pastWorkoutAdded: addPastWorkout,
+  sessionRedated: changeDate,
+  testCorrected: correctTest,
+  testRemoved: removeTest,
+  testRestored: saveTest,
 });
 
-export const { sessionEdited, sessionRemoved, removalUndone } = historyRules.actions;
+export const {
+  sessionEdited,
+  sessionRemoved,
+  removalUndone,
+  pastWorkoutAdded,
+  sessionRedated,
+  testCorrected,
+  testRemoved,
+  testRestored,
+} = historyRules.actions;

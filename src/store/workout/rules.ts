@@ -19,7 +19,7 @@ const onLiveWorkout =
 export const workoutRules = defineRules('workout', {
   workoutStarted: startWorkout,
   setLogged: recordSet,
-  repsCounted: onLiveWorkout(setCounter),
+  counterChanged: onLiveWorkout(setCounter),
   setUndone: onLiveWorkout(undoSet),
   setCorrected: onLiveWorkout((workout, { index, reps }: { index: number; reps: number }) =>
     correctSet(workout, index, reps),
@@ -44,7 +44,7 @@ export const workoutRules = defineRules('workout', {
 export const {
   workoutStarted,
   setLogged,
-  repsCounted,
+  counterChanged,
   setUndone,
   setCorrected,
   restSkipped,

@@ -1,0 +1,1 @@
+export { AddWorkoutScreen as default } from '@/components/history/AddWorkoutScreen';

@@ -1,0 +1,1 @@
+export { MaxTestsScreen as default } from '@/components/history/MaxTestsScreen';
