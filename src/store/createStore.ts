@@ -12,6 +12,7 @@ import { reminderEffects } from './reminders/effects';
 import { shareEffects } from './share/effects';
 import type { AppDispatch, RootState } from './types';
 import { watchEffects } from './watch/effects';
+import { clockWatchEffects } from './workout/clockWatch';
 import { workoutEffects } from './workout/effects';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
@@ -20,6 +21,7 @@ const effects = [
   appEffects,
   lockEffects,
   workoutEffects,
+  clockWatchEffects,
   alertEffects,
   cueEffects,
   musicEffects,

@@ -1,5 +1,6 @@
 import { format } from 'date-fns/format';
 import { movements } from '@/data/movements';
+import { noonOf } from '@/lib/calendar';
 import type { Movement } from '@/types/plan';
 import type { UpcomingSet } from './liveWorkout';
 
@@ -27,6 +28,5 @@ export const minutesAndSeconds = (seconds: number): string =>
 
 export const kcalText = (kcal: number): string => `${kcal.toFixed(1)} kcal`;
 
-/** A stored local date in a date-fns pattern. Noon keeps it on its day in every time zone. */
-export const dateText = (localDate: string, pattern: string): string =>
-  format(new Date(`${localDate}T12:00`), pattern);
+/** A stored local date in a date-fns pattern. */
+export const dateText = (localDate: string, pattern: string): string => format(noonOf(localDate), pattern);

@@ -141,6 +141,11 @@ export const enrollmentSchema = z.object({
   currentDay: wholeNumber(limits.daysPerWeek),
   status: z.enum(['active', 'completed', 'abandoned']),
   completedAt: instantSchema.nullable(),
+  /** Days that were added to a custom plan behind the trainee's place, and so were never trained. */
+  skippedDays: z
+    .array(planDaySchema.pick({ week: true, day: true }))
+    .max(limits.weeks.max * limits.daysPerWeek.max)
+    .optional(),
   /** How many workouts have counted toward it, deleted ones included. */
   workoutCount: z.int().min(0).default(0),
   /** The trainee's latest answer to the coach. */

@@ -5,7 +5,7 @@ import { selectLastSession } from '@/store/workout/selectors';
 import { dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
 import { dayLengthMin } from '@/training/planDay';
 import { daysUntilNext, isTooSoon, testedToday } from '@/training/recovery';
-import type { ActivePlan } from '@/training/enrollments';
+import { daysDone, type ActivePlan } from '@/training/enrollments';
 import { dateText, dayTitle } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -16,13 +16,8 @@ import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
 import { TooSoonNotice } from '../workout/TooSoonNotice';
 
-export function NextWorkoutCard({
-  active: { plan, day, dayIndex },
-  now,
-}: {
-  active: ActivePlan;
-  now: number;
-}): ReactElement {
+export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: number }): ReactElement {
+  const { plan, day, dayIndex } = active;
   const last = useAppSelector(selectLastSession);
   const test = useAppSelector(({ data }) => data.tests.at(-1));
   const today = toLocalDate(now);
@@ -38,7 +33,7 @@ export function NextWorkoutCard({
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <TickLabel>{plan.name}</TickLabel>
-        <Text variant="small" tone="quiet">{`${dayIndex} of ${plan.days.length} days done`}</Text>
+        <Text variant="small" tone="quiet">{`${daysDone(active)} of ${plan.days.length} days done`}</Text>
       </View>
       <ProgressMarks
         label="Days done"

@@ -7,6 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { markedDays, unmarked } from '@/training/coach/dayMarks';
+import { daysDone } from '@/training/enrollments';
 import { planAtLevel } from '@/training/coach/nextRound';
 import { contentText } from '@/training/fitting/planWording';
 import { sum } from '@/lib/numbers';
@@ -71,7 +72,7 @@ export function PlanScreen(): ReactElement {
       <View className="gap-3">
         <StatTiles
           stats={[
-            { label: 'Days', value: active ? `${active.dayIndex}/${days.length}` : String(days.length) },
+            { label: 'Days', value: active ? `${daysDone(active)}/${days.length}` : String(days.length) },
             {
               label: 'Reps',
               value: groupDigits(

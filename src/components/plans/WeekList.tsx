@@ -28,6 +28,11 @@ function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boo
             Done
           </Tag>
         )}
+        {status === 'skipped' && (
+          <Tag icon="minus" tone="quiet">
+            Not trained
+          </Tag>
+        )}
         {status === 'next' && (
           <Tag icon="arrow-right" tone="strong">
             Next

@@ -1,6 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectPlanNames } from '@/store/history/selectors';
 import { shareText } from '@/training/shareText';
 import type { Session } from '@/types/workout';
 import { SwitchRow } from '../ui/Rows';
@@ -14,7 +12,7 @@ interface Props {
 
 /** Reps and calories together give away body weight, so every share starts without calories. */
 export function WorkoutShareDialog({ session, onClose }: Props): ReactElement {
-  const planName = useAppSelector(selectPlanNames).get(session.planId);
+  const planName = session.planName;
   const [withCalories, setWithCalories] = useState(false);
   const details = { planName, withCalories };
   return (

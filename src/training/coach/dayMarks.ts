@@ -1,11 +1,11 @@
 import type { PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { samePosition } from '../planDay';
-import { workoutsOf, type ActivePlan } from '../enrollments';
+import { isSkipped, workoutsOf, type ActivePlan } from '../enrollments';
 
 export interface MarkedDay {
   day: PlanDay;
-  status: 'done' | 'next' | 'ahead';
+  status: 'done' | 'skipped' | 'next' | 'ahead';
   /** It took more than one workout, or will. */
   isRepeated: boolean;
 }
@@ -16,7 +16,8 @@ export const unmarked = (days: PlanDay[]): MarkedDay[] =>
 export function markedDays({ enrollment, plan, dayIndex }: ActivePlan, sessions: Session[]): MarkedDay[] {
   const workouts = workoutsOf(sessions, enrollment);
   return plan.days.map((day, index) => {
-    const status = index < dayIndex ? 'done' : index === dayIndex ? 'next' : 'ahead';
+    const behind = isSkipped(enrollment, day) ? 'skipped' : 'done';
+    const status = index < dayIndex ? behind : index === dayIndex ? 'next' : 'ahead';
     const tries = workouts.filter((session) => samePosition(session, day)).length;
     return { day, status, isRepeated: tries > (status === 'done' ? 1 : 0) };
   });
