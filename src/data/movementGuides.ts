@@ -5,6 +5,7 @@ export interface Guide {
   /** A caption for each frame of the drawing. */
   frames: string[];
   cues: string[];
+  warning?: string;
 }
 
 export const movementGuides: Record<Movement, Guide> = {
@@ -27,6 +28,8 @@ export const movementGuides: Record<Movement, Guide> = {
       'Keep control to straight arms, then step up again.',
       'End the set when you drop rather than lower, or if an elbow hurts.',
     ],
+    warning:
+      'Do no more than the plan asks. Pain out of proportion to the workout, swollen arms or dark urine can mean muscle damage: get medical help the same day.',
   },
   assisted: {
     purpose: 'The whole pull-up, with your legs taking the weight that your arms cannot yet.',
@@ -34,7 +37,7 @@ export const movementGuides: Record<Movement, Guide> = {
     cues: [
       'Set a steady box or chair just in front of the bar, and hang with your feet on it.',
       'Pull with your arms and back, keeping your hips under your shoulders.',
-      'Push with your legs only as much as you must. The last two reps should be hard.',
+      'Push with your legs only as much as you must. If a set is too hard, push more.',
       'Lower slowly, with less help than on the way up.',
     ],
   },
@@ -65,7 +68,7 @@ export const movementGuides: Record<Movement, Guide> = {
       'Hang with straight arms, and let your shoulders rise to your ears.',
       'Without bending your elbows, pull your shoulder blades down.',
       'Hold for a second, then ease back up.',
-      'If hanging is too much, keep your toes on the floor or a box.',
+      'If your grip tires, rest your toes on the floor or a box.',
     ],
   },
 };

@@ -3,54 +3,66 @@ import { View } from 'react-native';
 import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
+import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
-import { gainText, maxAtStart } from '@/training/coach/results';
-import { personalGoal } from '@/training/fitting/outlook';
+import { gainText, isFirstPullUp, maxAtStart, resultText } from '@/training/coach/results';
+import { ladderHeadline } from '@/training/ladder/progress';
 import { testResultOf } from '@/training/scoring';
 import type { Session } from '@/types/workout';
+import { GoalReached } from '../goal/GoalReached';
+import { LadderFigures } from '../ladder/LadderFigures';
 import { FirstPullUpCheer } from '../movements/FirstPullUpCheer';
 import { Card } from '../ui/Card';
 import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { LadderFigures } from './LadderFigures';
 import { NextRound } from './NextRound';
 
-function verdictOn(reps: number, before: number): string {
-  const goal = personalGoal(before);
-  if (reps >= GOAL_REPS && before < GOAL_REPS)
-    return `That is ${GOAL_REPS} in a row, the goal of it all. Few people ever get here.`;
-  if (reps >= goal) return `You met your own goal of ${goal} for this round.`;
-  if (reps > before) return 'Every rep gained in six weeks is real progress.';
-  if (reps === 0)
-    return 'A first pull-up often takes more than one round. The next starts where this one ended.';
-  return 'One test is one day. Sleep, stress and a short rest can each hide a gain.';
+/** Without a strict rep to show, the round's news is in the easier movements. */
+function LadderResult({ round }: { round: Session[] }): ReactElement {
+  return (
+    <Card>
+      <TickLabel>This round</TickLabel>
+      <Text variant="title" aria-level={2}>
+        {ladderHeadline(round)}
+      </Text>
+      <LadderFigures sessions={round} />
+      <Text tone="second">
+        A first pull-up often takes more than one round. The next starts where this one ended.
+      </Text>
+      <Text variant="small" tone="quiet">{`No strict pull-up today. The far goal is ${GOAL_REPS}.`}</Text>
+    </Card>
+  );
 }
 
 export function FinalTestResult({ session }: { session: Session }): ReactElement | null {
   const book = useAppSelector(selectCoachBook);
   const hasActivePlan = useAppSelector(selectActivePlan) !== null;
+  const goal = useAppSelector(selectGoal);
+  const reached = useAppSelector(selectGoalReachedBy);
   const reps = testResultOf(session);
   if (reps === null) return null;
   const before = maxAtStart(book, session);
+  const round = book.sessions.filter(({ enrollmentId }) => enrollmentId === session.enrollmentId);
   return (
     <View className="gap-3">
-      <Card>
-        <TickLabel>Your max</TickLabel>
-        <Text variant="title" aria-level={2}>
-          {gainText(reps, before)}
-        </Text>
-        {before === 0 && reps > 0 ? (
-          <FirstPullUpCheer />
-        ) : (
-          <Text tone="second">{verdictOn(reps, before)}</Text>
-        )}
-        {before < STRICT_FROM && (
-          <LadderFigures
-            sessions={book.sessions.filter(({ enrollmentId }) => enrollmentId === session.enrollmentId)}
-          />
-        )}
-      </Card>
-      {!hasActivePlan && (
+      {reps === 0 && before === 0 ? (
+        <LadderResult round={round} />
+      ) : (
+        <Card>
+          <TickLabel>Your max</TickLabel>
+          <Text variant="title" aria-level={2}>
+            {gainText(reps, before)}
+          </Text>
+          {isFirstPullUp(book, session) ? (
+            <FirstPullUpCheer />
+          ) : (
+            <Text tone="second">{resultText(reps, before, goal.kind === 'keep')}</Text>
+          )}
+          {before < STRICT_FROM && <LadderFigures sessions={round} />}
+        </Card>
+      )}
+      <GoalReached />
+      {!hasActivePlan && !reached && (
         <Card>
           <NextRound />
         </Card>

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
 import { buzz } from '@/store/coach/feedback';
-import { Icon } from '../ui/Icon';
+import { Reveal } from '../goal/Reveal';
 import { Text } from '../ui/Text';
 import { PoseDrawing } from './PoseDrawing';
 
@@ -12,19 +12,16 @@ export function FirstPullUpCheer(): ReactElement {
     void dispatch(buzz('confirm'));
   }, [dispatch]);
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-3 rounded-card bg-well p-3">
-      <View className="w-20">
-        <PoseDrawing pose={{ view: 'front', lift: 1, isCheered: true }} height={128} />
-      </View>
-      <View className="shrink grow basis-[8rem] gap-1">
-        <Icon name="award" tone="passed" size={28} />
-        <Text variant="heading" tone="passed">
-          Your first pull-up!
-        </Text>
-        <Text variant="small" tone="second">
-          You lifted your whole body with your arms. No rep is harder to earn than this one.
-        </Text>
-      </View>
+    <View className="gap-2 overflow-hidden rounded-card bg-well p-4">
+      <Reveal>
+        <PoseDrawing pose={{ scene: 'front', lift: 1, isCheered: true }} height={168} />
+      </Reveal>
+      <Text variant="title" aria-level={3} tone="passed" className="text-center">
+        Your first pull-up!
+      </Text>
+      <Text variant="small" tone="second" className="text-center">
+        You lifted your whole body with your arms. No rep is harder to earn than this one.
+      </Text>
     </View>
   );
 }

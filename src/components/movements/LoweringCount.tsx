@@ -46,7 +46,7 @@ export function LoweringCount({ reps, lowerSec, onClose }: Props): ReactElement 
       <View className="flex-row items-center rounded-card bg-well p-2">
         <View className="w-24">
           <PoseDrawing
-            pose={{ view: 'front', lift: isClimbing ? 1 : secondsLeft / lowerSec, hasBox: isClimbing }}
+            pose={{ scene: 'front', lift: isClimbing ? 1 : secondsLeft / lowerSec, hasBox: isClimbing }}
             height={156}
           />
         </View>

@@ -2,20 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movementGuides } from '@/data/movementGuides';
 import { movements } from '@/data/movements';
-import type { Movement } from '@/types/plan';
+import type { Band, Movement } from '@/types/plan';
 import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { PoseDrawing } from './PoseDrawing';
 import { poses } from './poses';
 
 export function MovementGuide({
   movement,
+  band,
   onClose,
 }: {
   movement: Movement;
+  band?: Band;
   onClose: () => void;
 }): ReactElement {
-  const { purpose, frames, cues } = movementGuides[movement];
+  const { purpose, frames, cues, warning } = movementGuides[movement];
   return (
     <Dialog title={movements[movement].name} onClose={onClose} hasCloseButton>
       <View
@@ -26,7 +29,7 @@ export function MovementGuide({
       >
         {poses[movement].map((pose, index) => (
           <View key={index} className="shrink grow basis-[4rem] gap-1">
-            <PoseDrawing pose={pose} height={156} />
+            <PoseDrawing pose={pose} band={band} height={pose.scene === 'row' ? 100 : 156} />
             <Text variant="tiny" tone="second" className="text-center">
               {frames[index]}
             </Text>
@@ -44,6 +47,7 @@ export function MovementGuide({
           </View>
         ))}
       </View>
+      {warning !== undefined && <Notice tone="caution" message={warning} />}
     </Dialog>
   );
 }

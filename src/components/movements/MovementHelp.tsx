@@ -2,9 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GOAL_REPS } from '@/data/levels';
 import { movements } from '@/data/movements';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectLatestMax, selectActivePlan } from '@/store/selectors';
-import { personalGoal } from '@/training/fitting/outlook';
+import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { setSwapped, setSwappedBack } from '@/store/levels/rules';
+import { selectGoal } from '@/store/levels/selectors';
+import type { Goal } from '@/training/goal/currentGoal';
+import { easierMovement, swappedFrom } from '@/training/ladder/swap';
 import { upcomingSet } from '@/training/liveWorkout';
 import type { LiveWorkout } from '@/types/workout';
 import { Icon, type IconName } from '../ui/Icon';
@@ -37,9 +39,10 @@ function HelpLink({ icon, label, spokenLabel = label, onPress }: LinkProps): Rea
   );
 }
 
-function goalText(tested: number): string {
-  if (tested === 0) return 'Your own goal: a first pull-up. Enter 0 if it is not there yet.';
-  return `Your own goal: ${personalGoal(tested)}`;
+/** A word on the final test's last set, for those whose own goal is not 20. */
+function goalText({ kind, reps }: Goal): string | null {
+  if (kind === 'first') return 'Try one strict pull-up. Enter 0 if it is not there yet.';
+  return reps === GOAL_REPS ? null : `Your own goal: ${kind === 'keep' ? 'keep ' : ''}${reps}`;
 }
 
 export function MovementHelp({
@@ -49,24 +52,25 @@ export function MovementHelp({
   workout: LiveWorkout;
   isResting: boolean;
 }): ReactElement | null {
+  const dispatch = useAppDispatch();
   const [open, setOpen] = useState<'guide' | 'count' | 'first' | null>(null);
-  const tested = useAppSelector((state) => selectActivePlan(state)?.plan.fit?.tested);
-  const awaitsFirstRep = useAppSelector((state) => tested === 0 && selectLatestMax(state) === 0);
+  const fit = useAppSelector(({ data }) => data.plans.find(({ id }) => id === workout.planId)?.fit);
+  const goal = useAppSelector(selectGoal);
   const set = upcomingSet(workout);
   if (!set) return null;
 
-  const { isTest, lowerSec } = workout.day;
+  const { isTest, lowerSec, band } = workout.day;
   const close = (): void => setOpen(null);
   const hasCount = set.movement === 'negative' && lowerSec !== undefined;
+  const easier = fit && easierMovement(workout, fit);
+  const planned = swappedFrom(workout);
+  const note = isTest && set.isMaxEffort && fit ? goalText(goal) : null;
   return (
     <View>
-      {isTest && set.isMaxEffort && tested !== undefined && personalGoal(tested) !== GOAL_REPS && (
+      {note !== null && (
         <Text variant="label" className="text-center">
-          {goalText(tested)}
+          {note}
         </Text>
-      )}
-      {hasCount && (
-        <Text variant="label" className="text-center">{`Lower each one for ${lowerSec} seconds`}</Text>
       )}
       <View className="flex-row flex-wrap justify-center gap-x-1">
         <HelpLink
@@ -75,14 +79,28 @@ export function MovementHelp({
           spokenLabel={`How to: ${movements[set.movement].name}`}
           onPress={() => setOpen('guide')}
         />
+        {easier && (
+          <HelpLink
+            icon="corner-right-down"
+            label={`Easier: ${movements[easier].name}`}
+            onPress={() => dispatch(setSwapped({ index: set.index, from: set.movement }))}
+          />
+        )}
+        {planned && (
+          <HelpLink
+            icon="corner-left-up"
+            label={`Back to ${movements[planned].name}`}
+            onPress={() => dispatch(setSwappedBack())}
+          />
+        )}
         {hasCount && !isResting && (
           <HelpLink icon="clock" label="Count for me" onPress={() => setOpen('count')} />
         )}
-        {awaitsFirstRep && !isTest && (isResting || !hasCount) && (
+        {goal.kind === 'first' && fit?.tested === 0 && !isTest && (isResting || !hasCount) && (
           <HelpLink icon="award" label="I did a pull-up" onPress={() => setOpen('first')} />
         )}
       </View>
-      {open === 'guide' && <MovementGuide movement={set.movement} onClose={close} />}
+      {open === 'guide' && <MovementGuide movement={set.movement} band={band} onClose={close} />}
       {open === 'count' && hasCount && (
         <LoweringCount reps={set.targetReps} lowerSec={lowerSec} onClose={close} />
       )}

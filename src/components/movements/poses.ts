@@ -5,11 +5,13 @@ import type { Movement } from '@/types/plan';
 export type Point = readonly [x: number, y: number];
 
 export interface Pose {
-  view: 'front' | 'side';
-  /** From 0 at straight arms to 1 with the chin over the bar. */
+  /** `front` and `closeUp` face the trainee. The others are seen from the side. */
+  scene: 'front' | 'closeUp' | 'box' | 'band' | 'row';
+  /** From 0 at straight arms to 1 at the top. */
   lift: number;
-  /** How far the body has sunk between the shoulders. */
+  /** In a close-up: how far the body has sunk between the shoulders. */
   sink?: number;
+  /** From the front: a box to step up from. */
   hasBox?: boolean;
   isCheered?: boolean;
   arrow?: 'up' | 'down';
@@ -21,8 +23,11 @@ export const FLOOR_Y = 164;
 export const ARM_BONE = 19;
 export const LEG_BONE = 25;
 export const TORSO = 33;
+export const HEAD_RADIUS = 7.5;
 
 export const shoulderY = (lift: number): number => BAR_Y + 37 - 35 * lift;
+
+export const pointsOf = (...points: Point[]): string => points.map((point) => point.join()).join(' ');
 
 /** The elbow or knee between two ends. `side` picks which way it bends. */
 export function jointBetween([ax, ay]: Point, [bx, by]: Point, bone: number, side: 1 | -1): Point {
@@ -31,33 +36,31 @@ export function jointBetween([ax, ay]: Point, [bx, by]: Point, bone: number, sid
   return [(ax + bx) / 2 - (by - ay) * bend, (ay + by) / 2 + (bx - ax) * bend];
 }
 
+const ascent = (scene: Pose['scene']): Pose[] => [
+  { scene, lift: 0 },
+  { scene, lift: 0.5, arrow: 'up' },
+  { scene, lift: 1 },
+];
+
 export const poses: Record<Movement, Pose[]> = {
-  pullup: [
-    { view: 'front', lift: 0 },
-    { view: 'front', lift: 0.5, arrow: 'up' },
-    { view: 'front', lift: 1 },
-  ],
+  pullup: ascent('front'),
   negative: [
-    { view: 'front', lift: 1, hasBox: true },
-    { view: 'front', lift: 0.5, arrow: 'down' },
-    { view: 'front', lift: 0 },
+    { scene: 'front', lift: 1, hasBox: true },
+    { scene: 'front', lift: 0.5, arrow: 'down' },
+    { scene: 'front', lift: 0 },
   ],
-  assisted: [
-    { view: 'side', lift: 0, hasBox: true },
-    { view: 'side', lift: 0.5, hasBox: true, arrow: 'up' },
-    { view: 'side', lift: 1, hasBox: true },
-  ],
-  band: [
-    { view: 'front', lift: 0 },
-    { view: 'front', lift: 0.5, arrow: 'up' },
-    { view: 'front', lift: 1 },
-  ],
+  band: ascent('band'),
+  assisted: ascent('box'),
   row: [
-    { view: 'side', lift: 0 },
-    { view: 'side', lift: 1, arrow: 'up' },
+    { scene: 'row', lift: 0 },
+    { scene: 'row', lift: 1, arrow: 'up' },
   ],
   scapular: [
-    { view: 'front', lift: 0, sink: 8 },
-    { view: 'front', lift: 0, sink: -2, arrow: 'up' },
+    { scene: 'closeUp', lift: 0, sink: 8 },
+    { scene: 'closeUp', lift: 0, sink: -2, arrow: 'up' },
   ],
 };
+
+/** The one frame that tells a movement apart: the one with its arrow. */
+export const keyPose = (movement: Movement): Pose =>
+  poses[movement].find(({ arrow }) => arrow) ?? { scene: 'front', lift: 1 };

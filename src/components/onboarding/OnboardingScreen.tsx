@@ -2,15 +2,17 @@ import { nanoid } from '@reduxjs/toolkit';
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { View, type TextInputInstance } from 'react-native';
-import { GOAL_REPS } from '@/data/levels';
+import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
 import { onHardwareBack } from '@/hooks/hardwareBack';
 import { useAppDispatch } from '@/hooks/useStore';
 import { onboarded } from '@/store/profile/rules';
+import { cautiousSetup } from '@/training/ladder/ladder';
 import { levelFor } from '@/training/maxes';
 import { parseCount, parseWeight } from '@/training/typedInput';
 import { limits } from '@/types/limits';
 import type { Level } from '@/types/plan';
 import type { Units } from '@/types/profile';
+import { SetupFields } from '../ladder/SetupFields';
 import { LevelStep } from '../plans/LevelStep';
 import { MaxTestFields } from '../profile/MaxTestFields';
 import { WeightFields } from '../profile/WeightFields';
@@ -21,7 +23,13 @@ import { Page } from '../ui/Page';
 import { ProgressMarks } from '../ui/ProgressMarks';
 import { Text } from '../ui/Text';
 
-const titles = ['Pull-Up Coach', 'Your max test', 'Your plan'];
+const titles = {
+  weight: 'Pull-Up Coach',
+  test: 'Your max test',
+  setup: 'Your starting point',
+  plan: 'Your plan',
+};
+type StepName = keyof typeof titles;
 
 export function OnboardingScreen(): ReactElement {
   const dispatch = useAppDispatch();
@@ -33,10 +41,14 @@ export function OnboardingScreen(): ReactElement {
   const [repsText, setRepsText] = useState('');
   const [estimated, setEstimated] = useState(false);
   const [override, setOverride] = useState<Level | null>(null);
+  const [answers, setAnswers] = useState(cautiousSetup);
 
   const weight = parseWeight(weightText, units);
   const reps = parseCount(repsText, limits.testReps);
   const level = override ?? levelFor(reps.value ?? 0);
+  const setup = reps.value !== undefined && reps.value < STRICT_FROM ? answers : undefined;
+  const steps: StepName[] = setup ? ['weight', 'test', 'setup', 'plan'] : ['weight', 'test', 'plan'];
+  const name = steps[step] ?? 'plan';
   const problem = [weight.error, reps.error][step];
   const error = refusedStep === step ? problem : undefined;
 
@@ -47,7 +59,7 @@ export function OnboardingScreen(): ReactElement {
       setRefusedStep(step);
       // On a small screen the field may be out of sight.
       input.current?.focus();
-    } else if (step < titles.length - 1) setStep(step + 1);
+    } else if (name !== 'plan') setStep(step + 1);
     else if (weight.value !== undefined && reps.value !== undefined) {
       dispatch(
         onboarded({
@@ -58,6 +70,7 @@ export function OnboardingScreen(): ReactElement {
           reps: reps.value,
           estimated,
           level,
+          setup,
         }),
       );
     }
@@ -71,19 +84,17 @@ export function OnboardingScreen(): ReactElement {
   return (
     <Page
       key={step}
-      footer={
-        <Button size="large" label={step < titles.length - 1 ? 'Continue' : 'Start plan'} onPress={advance} />
-      }
+      footer={<Button size="large" label={name === 'plan' ? 'Start plan' : 'Continue'} onPress={advance} />}
     >
       <View className="gap-4">
-        <ProgressMarks label="Set-up" count={titles.length} current={step} groupSize={1} />
+        <ProgressMarks label="Set-up" count={steps.length} current={step} groupSize={1} />
         <Header
-          eyebrow={`Step ${step + 1} of ${titles.length}`}
-          title={titles[step] ?? ''}
+          eyebrow={`Step ${step + 1} of ${steps.length}`}
+          title={titles[name]}
           onBack={step > 0 ? () => setStep(step - 1) : undefined}
         />
       </View>
-      {step === 0 && (
+      {name === 'weight' && (
         <View className="gap-4">
           <Text tone="second">
             {`Three ten-minute workouts a week, fitted to what you can do today. Start from any number, even zero, and work toward ${GOAL_REPS} in a row.`}
@@ -105,7 +116,7 @@ export function OnboardingScreen(): ReactElement {
           <Button kind="quiet" icon="upload" label="I have a backup" onPress={() => router.push('/backup')} />
         </View>
       )}
-      {step === 1 && (
+      {name === 'test' && (
         <MaxTestFields
           inputRef={input}
           text={repsText}
@@ -116,7 +127,17 @@ export function OnboardingScreen(): ReactElement {
           onSubmit={advance}
         />
       )}
-      {step === 2 && <LevelStep reps={reps.value ?? 0} level={level} onChange={setOverride} />}
+      {name === 'setup' && (
+        <>
+          <Text tone="second">
+            Your plan uses only what you switch on. If unsure, leave it off: you can change it later.
+          </Text>
+          <SetupFields setup={answers} onChange={setAnswers} />
+        </>
+      )}
+      {name === 'plan' && (
+        <LevelStep setup={setup} reps={reps.value ?? 0} level={level} onChange={setOverride} />
+      )}
     </Page>
   );
 }

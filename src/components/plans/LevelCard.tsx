@@ -19,9 +19,10 @@ interface Props {
 }
 
 function startText([first]: PlanDay[]): string {
-  return first && !first.movements
-    ? `Starts at ${first.sets.join(', ')}+`
-    : 'Starts with assisted reps and negatives';
+  if (first && !first.movements) return `Starts at ${first.sets.join(', ')}+`;
+  return first?.movements?.includes('pullup')
+    ? 'Starts with strict and assisted sets'
+    : 'Starts with easier movements';
 }
 
 export function LevelCard({ level, plan, nextDay, isSuggested, onActivate }: Props): ReactElement {

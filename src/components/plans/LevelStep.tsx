@@ -6,13 +6,14 @@ import { fitPlan } from '@/training/fitting/fitPlan';
 import { contentText, outlookText } from '@/training/fitting/planWording';
 import { levelFor } from '@/training/maxes';
 import { countOf } from '@/training/wording';
+import type { Setup } from '@/types/plan';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { LevelChoice, type LevelProps } from './LevelChoice';
 import { WeekList } from './WeekList';
 
-export function LevelStep({ reps, level, onChange }: LevelProps): ReactElement {
-  const firstWeek = fitPlan({ id: level, level, max: reps }).days.filter(({ week }) => week === 1);
+export function LevelStep({ reps, level, setup, onChange }: LevelProps & { setup?: Setup }): ReactElement {
+  const firstWeek = fitPlan({ id: level, level, max: reps, setup }).days.filter(({ week }) => week === 1);
   return (
     <View className="gap-6">
       <View className="gap-3">
@@ -25,7 +26,7 @@ export function LevelStep({ reps, level, onChange }: LevelProps): ReactElement {
       <Section label={reps < GOAL_REPS ? `How long to ${GOAL_REPS}?` : `Beyond ${GOAL_REPS}`}>
         <Text tone="second">{outlookText(reps)}</Text>
       </Section>
-      <WeekList days={unmarked(firstWeek)} builtIn />
+      <WeekList days={unmarked(firstWeek)} />
       <Text variant="small" tone="quiet">
         Each figure is a set. On the last, marked +, you do as many as you can.
       </Text>

@@ -86,7 +86,7 @@ export function PlanScreen(): ReactElement {
           {`${fit ? `${contentText(fit.max)} ` : ''}On each day's last set, marked +, do as many as you can.`}
         </Text>
       </View>
-      <WeekList days={active ? markedDays(active, book.sessions) : unmarked(days)} builtIn={builtIn} />
+      <WeekList days={active ? markedDays(active, book.sessions) : unmarked(days)} />
       <GuideList days={days} />
       {active && <Button label="Restart from day 1" icon="rotate-ccw" kind="secondary" onPress={activate} />}
     </Page>

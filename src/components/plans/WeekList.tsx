@@ -9,14 +9,14 @@ import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
 import { Tag } from './Tag';
 
-function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boolean }): ReactElement {
+function DayRow({ day, status, isRepeated, explains }: MarkedDay & { explains: boolean }): ReactElement {
   // Pills name the movements, and make the next day stand out.
   const hasPills = day.movements !== undefined || status === 'next';
   return (
     <View role="listitem" className="gap-1.5">
       <View className="flex-row flex-wrap items-center gap-x-3">
         <Text variant="label" tone={status === 'done' ? 'second' : 'strong'} className="grow">
-          {builtIn && day.focus ? `Day ${day.day} · ${focuses[day.focus].name}` : `Day ${day.day}`}
+          {day.focus ? `Day ${day.day} · ${focuses[day.focus].name}` : `Day ${day.day}`}
         </Text>
         {isRepeated && (
           <Tag icon="repeat" tone="caution">
@@ -39,6 +39,11 @@ function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boo
           </Tag>
         )}
       </View>
+      {explains && day.focus && (
+        <Text variant="small" tone="second">
+          {focuses[day.focus].purpose}
+        </Text>
+      )}
       {hasPills && <SetPills day={day} />}
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         {!hasPills && (
@@ -54,9 +59,11 @@ function DayRow({ day, status, isRepeated, builtIn }: MarkedDay & { builtIn: boo
   );
 }
 
-/** Days in training order, a card for each week. */
-export function WeekList({ days, builtIn }: { days: MarkedDay[]; builtIn: boolean }): ReactElement {
+/** Days in training order, a card for each week. Each kind of day is explained once, and again when it is next. */
+export function WeekList({ days }: { days: MarkedDay[] }): ReactElement {
   const weeks = [...new Set(days.map(({ day }) => day.week))];
+  const isFirstOfKind = (marked: MarkedDay): boolean =>
+    days.find(({ day }) => day.focus === marked.day.focus) === marked;
   return (
     <>
       {weeks.map((week) => (
@@ -67,7 +74,7 @@ export function WeekList({ days, builtIn }: { days: MarkedDay[]; builtIn: boolea
               .map((marked, index) => (
                 <Fragment key={marked.day.day}>
                   {index > 0 && <Hairline />}
-                  <DayRow {...marked} builtIn={builtIn} />
+                  <DayRow {...marked} explains={marked.status === 'next' || isFirstOfKind(marked)} />
                 </Fragment>
               ))}
           </Card>

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
+import { movementDetailsText } from '@/training/fitting/planWording';
 import { movementAt } from '@/training/planDay';
+import { targetText } from '@/training/sets';
 import { repsOf } from '@/training/wording';
 import type { PlanDay } from '@/types/plan';
 import { Text } from './Text';
@@ -9,18 +11,26 @@ import { Text } from './Text';
 /** A day's targets in a row. The plus marks the max-effort set's minimum. */
 export function SetPills({ day }: { day: PlanDay }): ReactElement {
   const spoken = day.sets.map((reps, index) => repsOf(reps, movementAt(day, index))).join(', ');
+  const details = movementDetailsText(day);
   return (
-    <View accessible role="img" aria-label={`Sets: ${spoken} or more`} className="flex-row flex-wrap gap-1.5">
-      {day.sets.map((reps, index) => (
-        <View key={index} className="grow basis-[2.75rem] items-center rounded-input bg-well px-1 py-2">
-          <Text variant="figure">{`${reps}${index === day.sets.length - 1 ? '+' : ''}`}</Text>
-          {day.movements && (
-            <Text variant="tiny" tone="second">
-              {movements[movementAt(day, index)].shortName}
-            </Text>
-          )}
-        </View>
-      ))}
+    <View className="gap-1.5">
+      <View accessible role="img" aria-label={`Sets: ${spoken} or more`} className="flex-row flex-wrap gap-1">
+        {day.sets.map((_, index) => (
+          <View key={index} className="min-w-11 grow items-center rounded-input bg-well px-0.5 py-2">
+            <Text variant="figure">{targetText(day, index)}</Text>
+            {day.movements && (
+              <Text variant="tiny" tone="second">
+                {movements[movementAt(day, index)].shortName}
+              </Text>
+            )}
+          </View>
+        ))}
+      </View>
+      {details !== '' && (
+        <Text variant="small" tone="second">
+          {details}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,17 +1,27 @@
+import { GOAL_REPS } from '@/data/levels';
 import type { Logbook } from '@/types/logbook';
 import type { Session } from '@/types/workout';
-import { testedMaxes } from '../maxes';
-import { indexOfDay } from '../planDay';
-import { isShort } from '../scoring';
+import { latestMax, testedMaxes } from '../maxes';
+import { endOf } from '../scoring';
+import { countOf } from '../wording';
+
+type Records = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
+
+/** The tested max that counted at this instant. */
+export function maxAt({ profile, tests, sessions }: Records, instant: string): number {
+  const time = Date.parse(instant);
+  return latestMax({
+    profile,
+    tests: tests.filter((test) => Date.parse(test.takenAt) <= time),
+    sessions: sessions.filter((session) => session.isTest && endOf(session) <= time),
+  });
+}
 
 /** The tested max that this final test's round began with. */
 export function maxAtStart(book: Logbook, final: Session): number {
   const enrollment = book.enrollments.find(({ id }) => id === final.enrollmentId);
-  const start = Date.parse(enrollment?.startedAt ?? final.startedAt);
-  const before = testedMaxes(book).findLast(
-    (test) => test.id !== final.id && Date.parse(test.takenAt) <= start,
-  );
-  return before?.reps ?? book.profile?.initialTestReps ?? 0;
+  const sessions = book.sessions.filter(({ id }) => id !== final.id);
+  return maxAt({ ...book, sessions }, enrollment?.startedAt ?? final.startedAt);
 }
 
 export const gainText = (reps: number, before: number): string =>
@@ -19,33 +29,23 @@ export const gainText = (reps: number, before: number): string =>
     ? `${reps}, the same as before`
     : `${reps}, ${reps > before ? 'up' : 'down'} from ${before}`;
 
-export interface Climb {
-  first: number;
-  best: number;
-}
+/** A fall of this share of the max, and of more than a rep, is beyond what a poor day usually explains. */
+const CLEAR_FALL = 0.07;
 
-/** Progress before strict reps can show it. Each is null until that movement has been done. */
-export interface LadderProgress {
-  lowerSec: Climb | null;
-  assistedReps: Climb | null;
-}
-
-const including = (climb: Climb | null, value: number): Climb => ({
-  first: climb?.first ?? value,
-  best: Math.max(climb?.best ?? 0, value),
-});
-
-export function ladderProgress({ plans }: Pick<Logbook, 'plans'>, sessions: Session[]): LadderProgress {
-  const plansById = new Map(plans.map((plan) => [plan.id, plan]));
-  const progress: LadderProgress = { lowerSec: null, assistedReps: null };
-  for (const session of sessions) {
-    const assisted = session.sets.filter((set) => set.movement === 'assisted').map((set) => set.actualReps);
-    if (assisted.length > 0) progress.assistedReps = including(progress.assistedReps, Math.max(...assisted));
-
-    const hasLowered = session.sets.some((set) => set.movement === 'negative' && !isShort(set));
-    const plan = hasLowered ? plansById.get(session.planId) : undefined;
-    const lowerSec = plan?.days[indexOfDay(plan, session)]?.lowerSec;
-    if (lowerSec) progress.lowerSec = including(progress.lowerSec, lowerSec);
+/** What a final test of at least one rep means, beside the max that its round began with. */
+export function resultText(reps: number, before: number, isKeeping: boolean): string {
+  const change = reps - before;
+  if (change > 0) return `That is ${countOf(change, 'more rep')} than when this round began.`;
+  if (-change > Math.max(1, before * CLEAR_FALL)) {
+    const lead =
+      reps >= GOAL_REPS ? `It is past ${GOAL_REPS}, but ${-change} fewer` : `That is ${-change} fewer`;
+    return `${lead} than you began with. If you were tired or unwell, rest a few days and test again.`;
   }
-  return progress;
+  if (isKeeping) return 'You held your max with less work, as this round set out to.';
+  return 'Many rounds end level, and one test is one day. Sleep, stress or a short rest can each hide a gain.';
+}
+
+/** Whether this final test holds a strict rep, and no test before it did. */
+export function isFirstPullUp(book: Records, final: Session): boolean {
+  return testedMaxes(book).find(({ reps }) => reps > 0)?.id === final.id;
 }

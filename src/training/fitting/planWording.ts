@@ -1,4 +1,5 @@
 import { GOAL_REPS, levels, STRICT_FROM } from '@/data/levels';
+import { bandNames } from '@/data/movements';
 import type { Level, PlanDay } from '@/types/plan';
 import { levelFor } from '../maxes';
 import { clamp } from '@/lib/numbers';
@@ -9,8 +10,11 @@ import { personalGoal, roundsToGoal } from './outlook';
 /** "4 3 3 3 3+". */
 export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;
 
-export const timingText = (day: PlanDay): string =>
-  [`${day.restSec} s rest`, `${dayLengthMin(day)} min`, day.lowerSec && `lower for ${day.lowerSec} s`]
+export const timingText = (day: PlanDay): string => `${day.restSec} s rest · ${dayLengthMin(day)} min`;
+
+/** What a day's figures cannot show: its band and its lowering time. Empty if there is nothing. */
+export const movementDetailsText = ({ band, lowerSec }: PlanDay): string =>
+  [band && `${bandNames[band]} band`, lowerSec && `Lower each negative for ${lowerSec} s`]
     .filter(Boolean)
     .join(' · ');
 
@@ -30,10 +34,13 @@ export function levelCaution(level: Level, tested: number): string | null {
 
 /** What the sets are made of. */
 export function contentText(max: number): string {
-  if (max >= STRICT_FROM) return `Strict pull-ups, fitted to a max of ${max}.`;
-  return max === 0
-    ? 'A path to your first pull-up: scapular pulls, foot-assisted reps and slow negatives.'
-    : 'Single pull-ups, mixed with foot-assisted reps and slow negatives.';
+  if (max > levels.beginner.band.max) return `Strict pull-ups, fitted to a max of ${max}.`;
+  if (max >= STRICT_FROM) return `Small strict sets and some assisted reps, fitted to a max of ${max}.`;
+  const start = [
+    'Easier movements that lead to your first pull-up.',
+    'Single pull-ups, among easier movements.',
+  ][max];
+  return `${start ?? 'Singles and then doubles, among easier movements.'} They climb with what you log.`;
 }
 
 export function outlookText(tested: number): string {

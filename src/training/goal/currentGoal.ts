@@ -1,6 +1,6 @@
 import { GOAL_REPS } from '@/data/levels';
 import { limits } from '@/types/limits';
-import type { Profile } from '@/types/profile';
+import type { ChosenGoal, Profile } from '@/types/profile';
 
 const GOAL_STEP = 5;
 
@@ -27,4 +27,15 @@ export function currentGoal(profile: Pick<Profile, 'goal'> | null, max: number):
 export function goalTitle({ kind, reps }: Goal): string {
   if (kind === 'first') return 'Your first pull-up';
   return kind === 'keep' ? `Keeping ${reps}` : `Road to ${reps}`;
+}
+
+/** The goals on offer at this max, lowest first. The current one is always among them. */
+export function goalChoices(current: Goal, max: number): ChosenGoal[] {
+  const next = Math.max(GOAL_REPS, goalAbove(max));
+  const targets = [next, goalAbove(next), ...(current.kind === 'reach' ? [current.reps] : [])];
+  const kept = current.kind === 'keep' ? current.reps : max;
+  return [
+    ...(kept >= GOAL_REPS ? [{ kind: 'keep', reps: kept } as const] : []),
+    ...[...new Set(targets)].filter((reps) => reps > max).map((reps) => ({ kind: 'reach', reps }) as const),
+  ];
 }

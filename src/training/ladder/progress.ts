@@ -1,0 +1,83 @@
+import { bandSchema, type Band } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { isShort } from '../scoring';
+import { countOf } from '../wording';
+
+// Progress before strict reps can show it.
+
+export interface BandSet {
+  band: Band;
+  reps: number;
+}
+
+/** The best of each easier movement. A count is 0 until the movement has been done. */
+export interface LadderBests {
+  assisted: number;
+  scapular: number;
+  row: number;
+  /** The slowest negatives that were all completed. */
+  lowerSec: number;
+  /** The most reps with each band. */
+  bands: Record<Band, number>;
+}
+
+export function ladderBests(sessions: readonly Session[]): LadderBests {
+  const bests = { assisted: 0, scapular: 0, row: 0, lowerSec: 0, bands: { thick: 0, medium: 0, thin: 0 } };
+  for (const { sets, lowerSec = 0 } of sessions) {
+    for (const set of sets) {
+      const { movement, band, actualReps } = set;
+      if (movement === 'negative' && !isShort(set)) bests.lowerSec = Math.max(bests.lowerSec, lowerSec);
+      else if (movement === 'band' && band) bests.bands[band] = Math.max(bests.bands[band], actualReps);
+      else if (movement === 'assisted' || movement === 'scapular' || movement === 'row')
+        bests[movement] = Math.max(bests[movement], actualReps);
+    }
+  }
+  return bests;
+}
+
+/** Any rep with a thinner band beats every set with a thicker one. */
+export function bestBandSet({ bands }: LadderBests): BandSet | null {
+  const band = bandSchema.options.findLast((option) => bands[option] > 0);
+  return band ? { band, reps: bands[band] } : null;
+}
+
+export interface Figure {
+  label: string;
+  value: string;
+  /** Where it began, if it has improved since. */
+  from?: string;
+}
+
+function bandFigure(first: BandSet | null, best: BandSet | null): Figure | null {
+  if (!first || !best) return null;
+  const from =
+    best.band !== first.band ? `the ${first.band} band` : best.reps > first.reps && String(first.reps);
+  return { label: `With the ${best.band} band`, value: countOf(best.reps, 'rep'), ...(from && { from }) };
+}
+
+/** Each movement's best beside its first workout. Those that improved come first, the most telling ahead. */
+export function ladderFigures(sessions: readonly Session[]): Figure[] {
+  const each = sessions.map((session) => ladderBests([session]));
+  const best = ladderBests(sessions);
+  const figure = (key: Exclude<keyof LadderBests, 'bands'>, label: string): Figure | null => {
+    const first = each.find((bests) => bests[key] > 0)?.[key];
+    if (first === undefined) return null;
+    const value = key === 'lowerSec' ? `${best[key]} s` : countOf(best[key], 'rep');
+    return { label, value, ...(best[key] > first && { from: String(first) }) };
+  };
+  const figures = [
+    bandFigure(each.map(bestBandSet).find(Boolean) ?? null, bestBandSet(best)),
+    figure('lowerSec', 'Lowering time'),
+    figure('row', 'Rows'),
+    figure('assisted', 'Foot-assisted'),
+    figure('scapular', 'Scapular pulls'),
+  ].filter((found) => found !== null);
+  return [...figures.filter(({ from }) => from), ...figures.filter(({ from }) => !from)];
+}
+
+/** The most telling gain of a round, as a heading. */
+export function ladderHeadline(round: readonly Session[]): string {
+  const [best] = ladderFigures(round);
+  if (!best?.from) return `${countOf(round.length, 'workout')} toward your first pull-up`;
+  return `${best.label}: ${best.value}, up from ${best.from}`;
+}
