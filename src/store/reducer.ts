@@ -11,6 +11,7 @@ import type { DataRule } from './defineRules';
 import { dropboxSlice } from './dropbox/slice';
 import { dataOpened, dataReplaced, historyLoaded } from './events';
 import { historyRules } from './history/rules';
+import { levelRules } from './levels/rules';
 import { libraryRules } from './library/rules';
 import { librarySlice } from './library/slice';
 import { lockRules, lockSlice } from './lock/slice';
@@ -27,6 +28,7 @@ const ruleSets = [
   coachRules,
   customPlanRules,
   historyRules,
+  levelRules,
   libraryRules,
   lockRules,
   musicRules,

@@ -48,7 +48,7 @@ export function ProposedTargets({
       </View>
       {showsAll && (
         <Dialog title="The days ahead" onClose={close} hasCloseButton>
-          <WeekList days={unmarked(plan.days.slice(indexOfDay(plan, day)))} builtIn={plan.builtIn} />
+          <WeekList days={unmarked(plan.days.slice(indexOfDay(plan, day)))} />
         </Dialog>
       )}
     </View>

@@ -1,13 +1,16 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectProfile } from '@/store/selectors';
 import { RetestForm, type SavedTest } from './RetestForm';
 import { RetestOutcome } from './RetestOutcome';
 
 export function RetestScreen(): ReactElement {
   const profile = useAppSelector(selectProfile);
+  const isGoalReached = useAppSelector(selectGoalReachedBy) !== null;
   const [saved, setSaved] = useState<SavedTest | null>(null);
   if (!profile) return <Redirect href="/onboarding" />;
+  if (saved && isGoalReached) return <Redirect href="/goal" />;
   return saved ? <RetestOutcome {...saved} /> : <RetestForm onSaved={setSaved} />;
 }

@@ -6,11 +6,14 @@ import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { toLocalDate } from '@/lib/calendar';
+import { selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { selectFinalTest } from '@/store/workout/selectors';
 import { dateText } from '@/training/wording';
 import { CoachCard } from '../coach/CoachCard';
 import { NoPlanCard } from '../coach/NoPlanCard';
+import { GoalReached } from '../goal/GoalReached';
+import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { Button, IconButton } from '../ui/Button';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
@@ -30,6 +33,7 @@ function useLayout(now: number): Layout {
   const active = useAppSelector(selectActivePlan);
   const finalTest = useAppSelector(selectFinalTest);
   const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
+  const isGoalReached = useAppSelector(selectGoalReachedBy) !== null;
   const { open, openLighter, finishPlan } = useWorkoutControls();
 
   if (isTraining) {
@@ -38,7 +42,7 @@ function useLayout(now: number): Layout {
       main: <Button size="large" label="Resume" onPress={open} />,
     };
   }
-  if (!active) return { cards: <NoPlanCard /> };
+  if (!active) return { cards: isGoalReached ? <GoalReached /> : <NoPlanCard /> };
   if (finalTest && !finalTest.repeatChosen && active.day.isTest) {
     return {
       cards: <FinalTestCard active={active} />,
@@ -49,7 +53,7 @@ function useLayout(now: number): Layout {
   return {
     cards: (
       <>
-        <CoachCard />
+        {isGoalReached ? <GoalReached /> : <CoachCard />}
         <NextWorkoutCard active={active} now={now} />
         {finalTest && <Button kind="secondary" icon="flag" label="Finish plan" onPress={finishPlan} />}
       </>
@@ -91,6 +95,7 @@ export function HomeScreen(): ReactElement {
       />
       {cards}
       {!isTall && othersRow}
+      <FirstPullUpSteps />
       <LifetimeFigures today={today} />
     </Page>
   );

@@ -7,6 +7,7 @@ import { planAtLevel } from '@/training/coach/nextRound';
 import { levelFor } from '@/training/maxes';
 import { levelSchema } from '@/types/plan';
 import { CustomPlanSection } from '../customPlans/CustomPlanSection';
+import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
@@ -25,7 +26,8 @@ export function PlansScreen(): ReactElement {
   return (
     <Page inTabs>
       <Header eyebrow="Six weeks, three days a week" title="Plans" />
-      <RoadCard />
+      <FirstPullUpSteps isWhole />
+      {max > 0 && <RoadCard />}
       <Section label="Built-in plans">
         {choices.map(({ level, plan }) => (
           <LevelCard

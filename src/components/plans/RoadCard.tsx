@@ -7,7 +7,7 @@ import { selectCoachBook } from '@/store/coach/selectors';
 import { selectLatestMax } from '@/store/selectors';
 import { roadOf } from '@/training/coach/road';
 import { personalGoal, roundsToGoal } from '@/training/fitting/outlook';
-import { LadderFigures } from '../coach/LadderFigures';
+import { LadderFigures } from '../ladder/LadderFigures';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { TickLabel } from '../ui/Section';

@@ -4,6 +4,7 @@ import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectProfile } from '@/store/selectors';
 import { BackupSection } from '../backup/BackupSection';
+import { LevelLinks } from '../ladder/LevelLinks';
 import { SoundSwitches } from '../music/SoundSwitches';
 import { Card, Hairline } from '../ui/Card';
 import { Header } from '../ui/Header';
@@ -41,6 +42,7 @@ export function PreferencesScreen(): ReactElement {
               />
             </>
           )}
+          <LevelLinks />
         </Card>
       </Section>
       <Section label="Cues">

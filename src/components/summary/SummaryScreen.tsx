@@ -11,6 +11,7 @@ import type { Session } from '@/types/workout';
 import { CoachCard } from '../coach/CoachCard';
 import { FinalTestResult } from '../coach/FinalTestResult';
 import { ReminderOffer } from '../reminders/ReminderOffer';
+import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { ShareButton } from '../share/ShareButton';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -72,6 +73,7 @@ function Summary({ session }: { session: Session }): ReactElement {
       {isFinalTest && <FinalTestResult session={session} />}
       <Verdict session={session} isPlanOver={isFinalTest && isPlanOver} />
       <CoachCard />
+      <FirstPullUpSteps session={session} />
       <SessionFigures session={session} />
       <SetResults session={session} />
       <ReminderOffer session={session} />

@@ -74,7 +74,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
         <>
           {rest && <RestOver />}
           {next.isMaxEffort && <LikelyReps day={day} count={count} />}
-          <RepPad count={count} />
+          <RepPad count={count} day={day} index={next.index} />
         </>
       )}
       <MovementHelp workout={workout} isResting={isResting} />
