@@ -4,6 +4,9 @@ import { deviceServices } from '@/services';
 import { loadHistory } from '@/store/app/storage';
 import { launch } from '@/store/launch';
 import { phoneStorage } from './fakes/@react-native-async-storage+async-storage';
+// The audio engine loads in the middle of a test, too late for its fakes to add their hooks.
+import './fakes/expo-audio';
+import './fakes/expo-speech';
 import { centre, deliverDue } from './fakes/expo-notifications';
 import { NOW, storageEntries } from './logbooks';
 

@@ -4,7 +4,7 @@ import { AppState, Platform } from 'react-native';
 import { File } from './expo-file-system';
 
 const isAndroid = Platform.OS === 'android';
-const CLIP_SECONDS = { count_in: 4.6, rest_end: 1.1, hush: 4 };
+const CLIP_SECONDS = { count_in: 4.6, rest_end: 1.1, hush: 4, tick: 0.3, set_over: 0.9 };
 
 const fresh = () => ({
   mode: { interruptionMode: 'mixWithOthers', shouldPlayInBackground: false, playsInSilentMode: false },
@@ -14,6 +14,8 @@ const fresh = () => ({
   hasSession: false,
   /** What another app's music is doing. */
   otherApp: 'playing' as 'playing' | 'dipped' | 'stopped',
+  /** Once its focus is taken for good, the other app does not start again. */
+  otherAppHasQuit: false,
   /** Each file or clip that began to play, in order. */
   heard: [] as string[],
   /** Makes every cue clip fail to start. */
@@ -23,13 +25,16 @@ const fresh = () => ({
 export const sound = fresh();
 beforeEach(() => void Object.assign(sound, fresh()));
 
+const isExclusive = () => sound.mode.interruptionMode.startsWith('doNotMix');
 const playing = () => [...sound.players].filter((player) => player.playing);
 export const playingQueues = () => playing().filter((player) => player instanceof Playlist);
 
+export const holdsAudio = () => (isAndroid ? playing().length > 0 : sound.hasSession);
+
 function updateOtherApp() {
-  const holdsAudio = isAndroid ? playing().length > 0 : sound.hasSession;
+  sound.otherAppHasQuit ||= holdsAudio() && sound.mode.interruptionMode === 'doNotMixPersistent';
   const effect = { doNotMix: 'stopped', duckOthers: 'dipped' }[sound.mode.interruptionMode];
-  sound.otherApp = (holdsAudio && (effect as any)) || 'playing';
+  sound.otherApp = sound.otherAppHasQuit ? 'stopped' : (holdsAudio() && (effect as any)) || 'playing';
 }
 
 /** Null unless the file is a WAV with a sound format. */
@@ -168,6 +173,13 @@ class ClipPlayer extends Player {
 
 class Playlist extends Player {
   eventName = 'playlistStatusUpdate';
+  /** iOS tells a player on the main thread, a little later, that another has taken the lock screen. */
+  believesItHasLockScreen = false;
+
+  report() {
+    this.believesItHasLockScreen = sound.lockScreen?.owner === this;
+    super.report();
+  }
 
   /** Android stops at a bad file and never plays again. iOS goes on to the next without a word. */
   protected begin() {
@@ -211,7 +223,8 @@ class Playlist extends Player {
   }
 
   setActiveForLockScreen(active, metadata, options) {
-    if (active && sound.mode.interruptionMode !== 'doNotMix') throw new Error('Lock screen needs doNotMix');
+    if (active && !isExclusive()) throw new Error('Lock screen needs doNotMix');
+    this.believesItHasLockScreen = active;
     sound.lockScreen = active ? { owner: this, metadata, options } : null;
   }
 
@@ -220,7 +233,8 @@ class Playlist extends Player {
   }
 
   destroy() {
-    if (sound.lockScreen?.owner === this) sound.lockScreen = null;
+    if (sound.lockScreen?.owner === this || (!isAndroid && this.believesItHasLockScreen))
+      sound.lockScreen = null;
   }
 }
 
@@ -250,7 +264,7 @@ export const reportAudio = () => [...sound.players].forEach((player) => player.r
 export const unplugHeadphones = () => playing().forEach((player) => Player.prototype.pause.call(player));
 
 export function startCall() {
-  if (sound.mode.interruptionMode !== 'doNotMix') return;
+  if (!isExclusive()) return;
   for (const player of playing()) {
     player.pause();
     player.wasInterrupted = true;
@@ -258,7 +272,7 @@ export function startCall() {
 }
 
 export function endCall() {
-  if (!isAndroid && sound.mode.interruptionMode !== 'doNotMix') return;
+  if (!isAndroid && !isExclusive()) return;
   for (const player of sound.players) if (player.wasInterrupted) player.play();
 }
 

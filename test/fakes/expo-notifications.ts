@@ -40,6 +40,8 @@ function noiseOf({ content, trigger }) {
       sounds: content.sound !== false && content.sound !== 'rest_silent.wav',
       vibrates: content.sound !== false,
     };
+  // Content with no sound and no pattern is posted silent, whatever its channel says.
+  if (content.sound === false && !content.vibrate) return { sounds: false, vibrates: false };
   const channel = centre.channels.get(trigger?.channelId) ?? {};
   return { sounds: channel.sound !== null, vibrates: channel.enableVibrate !== false };
 }

@@ -12,6 +12,9 @@ async function resting({ music = true, settings = {} } = {}) {
   const app = await trainee({ files: songs('A'), settings });
   if (music) await app.play();
   await app.logSet();
+  // The first set has been spoken by then.
+  await listenFor(5);
+  spoken.splice(0);
   return app;
 }
 
@@ -139,7 +142,7 @@ test('paused music stays paused through a cue and a notification', async () => {
   const app = await resting();
   await app.do(pausePressed());
   await app.untilRestEnd(3);
-  expect(sound.mode.interruptionMode).toBe('doNotMix');
+  expect(sound.mode.interruptionMode).toBe('doNotMixPersistent');
   await app.logSet();
   await lockPhone();
   await app.untilRestEnd(3);

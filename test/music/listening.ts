@@ -7,7 +7,7 @@ import { killAudio, playingQueues, reportAudio, sound } from '../fakes/expo-audi
 import { pickNext } from '../fakes/expo-document-picker';
 import { File, Paths } from '../fakes/expo-file-system';
 import { centre, deliverDue } from '../fakes/expo-notifications';
-import { reportSpeech } from '../fakes/expo-speech';
+import { reportSpeech, speech } from '../fakes/expo-speech';
 import { newTrainee } from '../logbooks';
 import { settle, startApp } from '../phone';
 import { wav } from '../tunes';
@@ -73,6 +73,7 @@ export async function trainee({ files = [] as any[], settings = {}, data = newTr
     play: () => app.do(playPressed()),
     async relaunch() {
       killAudio();
+      speech.queue = [];
       store = await startApp();
     },
     async logSet() {

@@ -4,7 +4,7 @@ import { removeTracks } from '@/store/library/files';
 import { trackMoved } from '@/store/library/rules';
 import { playerChanged } from '@/store/music/slice';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
-import { endCall, playingQueues, sound, startCall } from '../fakes/expo-audio';
+import { endCall, holdsAudio, playingQueues, unplugHeadphones, sound, startCall } from '../fakes/expo-audio';
 import { lockPhone, unlockPhone } from '../phone';
 import { wav } from '../tunes';
 import { listenFor, song, songs, trainee, volume } from './listening';
@@ -20,7 +20,7 @@ test('locked for 20 minutes, every short track is heard in order, with its detai
   expect(app.heard.slice(0, 81)).toEqual([...titles, titles[0]]);
   expect(sound.lockScreen).toMatchObject({
     metadata: { title: app.playing[0] },
-    options: { showNextTrack: true },
+    options: { showNextTrack: true, isLiveStream: false },
   });
 });
 
@@ -52,7 +52,7 @@ test.each([
   await app.do(playerChanged({ repeat }));
   await listenFor(9.5);
   expect([app.heard.join(''), app.state.music.isPlaying]).toEqual([heard, isPlaying]);
-  expect(sound.otherApp).toBe(isPlaying ? 'stopped' : 'playing');
+  expect(holdsAudio()).toBe(isPlaying);
 });
 
 test('shuffle plays each track once, also across a relaunch', async () => {
@@ -156,14 +156,18 @@ test('a call pauses the music, and it resumes afterwards', async () => {
   expect([app.playing, app.state.music.isPlaying]).toEqual([['A'], true]);
 });
 
-test('the app holds the audio only while its own music plays', async () => {
+test('the app holds the audio only while its music plays, and no pause restarts another app', async () => {
   const app = await trainee({ files: songs('A') });
   expect(sound.otherApp).toBe('playing');
   await app.play();
   await listenFor(1);
   expect(sound.otherApp).toBe('stopped');
   await app.do(pausePressed());
-  expect(sound.otherApp).toBe('playing');
+  expect([holdsAudio(), sound.otherApp]).toEqual([false, 'stopped']);
+  await app.play();
+  unplugHeadphones();
+  await listenFor(1);
+  expect([holdsAudio(), sound.otherApp]).toEqual([false, 'stopped']);
 });
 
 test('a tab that another has replaced falls silent', async () => {

@@ -7,7 +7,7 @@ import {
 } from 'expo-notifications';
 import { Linking } from 'react-native';
 import { restingChannel } from './channels';
-import { REST_END_ID, RESTING_ID } from './ids';
+import { REST_END_ID, RESTING_ID, SET_ID_PREFIX } from './ids';
 import type { AlertAccess } from './types';
 
 export async function alertAccess(): Promise<AlertAccess> {
@@ -28,15 +28,16 @@ export async function requestAlertAccess(): Promise<void> {
   }
 }
 
-/** With the app open, a cue ends the rest and the rest's details wait quietly for the lock screen. */
+/** With the app open, a cue announces each set, and the rest's details wait quietly for the lock screen. */
 export function showWhileOpen(): void {
   setNotificationHandler({
     handleNotification: async ({ request: { identifier } }) => {
-      const isRest = identifier === RESTING_ID || identifier === REST_END_ID;
+      const isCued = identifier === REST_END_ID || identifier.startsWith(SET_ID_PREFIX);
+      const isQuiet = isCued || identifier === RESTING_ID;
       return {
-        shouldShowBanner: !isRest,
-        shouldShowList: identifier !== REST_END_ID,
-        shouldPlaySound: !isRest,
+        shouldShowBanner: !isQuiet,
+        shouldShowList: !isCued,
+        shouldPlaySound: !isQuiet,
         shouldSetBadge: false,
       };
     },

@@ -3,17 +3,16 @@ import {
   AndroidNotificationVisibility,
   setNotificationChannelAsync,
 } from 'expo-notifications';
-import type { RestAlerts } from './types';
+import type { Noise } from './types';
 
 export const REST_SOUND = 'rest_end.wav';
+
+export const VIBRATION_PATTERN = [0, 400, 150, 400];
 
 const lockscreenVisibility = AndroidNotificationVisibility.PUBLIC;
 
 /** An Android channel's sound and vibration are fixed when it is made, so each mix has its own. */
-export async function restEndChannel({
-  sound,
-  vibration,
-}: Pick<RestAlerts, 'sound' | 'vibration'>): Promise<string> {
+export async function restEndChannel({ sound, vibration }: Noise): Promise<string> {
   const mix = [sound && 'sound', vibration && 'vibration'].filter(Boolean).join(' and ') || 'silent';
   const id = `rest_end_${mix.replaceAll(' ', '_')}`;
   await setNotificationChannelAsync(id, {
@@ -22,7 +21,7 @@ export async function restEndChannel({
     lockscreenVisibility,
     sound: sound ? REST_SOUND : null,
     enableVibrate: vibration,
-    vibrationPattern: vibration ? [0, 400, 150, 400] : null,
+    vibrationPattern: vibration ? VIBRATION_PATTERN : null,
   });
   return id;
 }

@@ -1,11 +1,9 @@
 import { format } from 'date-fns/format';
 import {
   addNotificationResponseReceivedListener,
-  cancelScheduledNotificationAsync,
   dismissNotificationAsync,
   getLastNotificationResponse,
   registerTaskAsync,
-  SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationCategoryAsync,
   type NotificationTaskPayload,
@@ -14,14 +12,12 @@ import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import { z } from 'zod';
 import { parseJson } from '@/lib/json';
-import { REST_SOUND, restEndChannel, restingChannel } from './channels';
+import { restingChannel } from './channels';
 import { REST_END_ID, RESTING_ID } from './ids';
+import { cancelRing, ringAt } from './ring';
 import type { RestAlerts, RestButtonPress } from './types';
 
 const BUTTON_TASK = 'rest-buttons';
-
-/** iOS vibrates only for a notification that has a sound. */
-const SILENT_SOUND = 'rest_silent.wav';
 
 async function categoryOf(buttons: RestAlerts['buttons']): Promise<string | undefined> {
   if (buttons === 'none') return undefined;
@@ -35,12 +31,12 @@ async function categoryOf(buttons: RestAlerts['buttons']): Promise<string | unde
 }
 
 export async function clearRestAlerts(): Promise<void> {
-  await cancelScheduledNotificationAsync(REST_END_ID);
-  await Promise.all([RESTING_ID, REST_END_ID].map(dismissNotificationAsync));
+  await cancelRing(REST_END_ID);
+  await dismissNotificationAsync(RESTING_ID);
 }
 
 export async function showRestAlerts(alerts: RestAlerts): Promise<void> {
-  const { workoutId, endsAt, nextSet, ringAtEnd, sound, vibration } = alerts;
+  const { workoutId, endsAt, nextSet, ringAtEnd } = alerts;
   await clearRestAlerts();
   if (endsAt <= Date.now()) return;
 
@@ -54,26 +50,7 @@ export async function showRestAlerts(alerts: RestAlerts): Promise<void> {
     content: { ...content, title: `Resting until ${format(endsAt, 'HH:mm:ss')}`, sound: false },
     trigger: { channelId: await restingChannel() },
   });
-  if (!ringAtEnd) return;
-
-  const channelId = await restEndChannel(alerts);
-  const quietSound = vibration && Platform.OS === 'ios' ? SILENT_SOUND : false;
-  await scheduleNotificationAsync({
-    identifier: REST_END_ID,
-    content: {
-      ...content,
-      title: 'Rest is over',
-      sound: sound ? REST_SOUND : quietSound,
-      interruptionLevel: 'timeSensitive',
-    },
-    trigger: {
-      type: SchedulableTriggerInputTypes.DATE,
-      // iOS rounds down to whole seconds, and refuses a date under a second away.
-      date: Math.ceil(Math.max(endsAt, Date.now() + 1500) / 1000) * 1000,
-      delivery: 'alarmClock',
-      channelId,
-    },
-  });
+  if (ringAtEnd) await ringAt(REST_END_ID, endsAt, { ...content, title: 'Rest is over' }, alerts);
 }
 
 function pressIn(response: NotificationTaskPayload): RestButtonPress | undefined {

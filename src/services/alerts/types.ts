@@ -1,16 +1,24 @@
 /** `unasked` can still prompt. `inexact` is Android's: alerts are allowed, but may come up to an hour late. */
 export type AlertAccess = 'granted' | 'unasked' | 'denied' | 'inexact' | 'unsupported';
 
-export interface RestAlerts {
+export interface Noise {
+  sound: boolean;
+  vibration: boolean;
+}
+
+export interface RestAlerts extends Noise {
   workoutId: string;
   endsAt: number;
   /** "Set 3 of 5: 5 reps". */
   nextSet: string;
   /** Whether the end still needs a notification, rather than a cue. */
   ringAtEnd: boolean;
-  sound: boolean;
-  vibration: boolean;
   buttons: 'none' | 'more' | 'moreAndLog';
+}
+
+/** The notifications of a hands-free workout. `slot` numbers them from 0, and stays with one that moves. */
+export interface SetAlerts extends Noise {
+  alerts: { slot: number; at: number; title: string; body: string }[];
 }
 
 /** A press on a rest notification. It names its rest, so that it applies once. */

@@ -1,4 +1,4 @@
-export { Speaker } from './sound/speaker';
+export { LazyEngine } from './lazyEngine';
 export { checkPlayable } from './sound/checkPlayable';
 export { pickAudioFiles } from './tracks/pick';
 export { deleteAllFiles, deleteFiles, fileUrl, listFiles, openPicked, writeFile } from './tracks/folder';

@@ -1,17 +1,20 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { createTaskQueue } from '@/lib/taskQueue';
-import type { RestAlerts, RestButtonPress } from '@/services/alerts/types';
+import type { AlertAccess, RestAlerts, RestButtonPress, SetAlerts } from '@/services/alerts/types';
+import { alertsDue } from '@/training/handsFree/script';
+import { isHandsFree, timeOf } from '@/training/handsFree/timeline';
 import { upcomingSet } from '@/training/liveWorkout';
 import { setTitle } from '@/training/wording';
 import { openData, saveData } from '../app/storage';
 import { appShown, dataOpened } from '../events';
 import { lockSettled, selectMayHavePasscode } from '../lock/selectors';
+import { onChangeOf } from '../onChangeOf';
 import type { Effects, RootState } from '../types';
 import { restShifted, setLogged } from '../workout/rules';
 import { checkAlertAccess } from './access';
 import { schedulingEnded } from './slice';
 
-function wantedAlerts(state: RootState): RestAlerts | null {
+function wantedRestAlerts(state: RootState): RestAlerts | null {
   const { liveWorkout: workout, soundSettings } = state.data;
   const next = workout && upcomingSet(workout);
   if (!workout?.rest || !next || state.app.isTabReplaced) return null;
@@ -28,19 +31,41 @@ function wantedAlerts(state: RootState): RestAlerts | null {
   };
 }
 
-/** Access is part of it, since a grant must schedule the alert again. */
-const fingerprint = (state: RootState): string => JSON.stringify([wantedAlerts(state), state.alerts.access]);
+function wantedSetAlerts({ data, app }: RootState): SetAlerts {
+  const { liveWorkout: workout, soundSettings } = data;
+  const due = isHandsFree(workout) && !app.isTabReplaced;
+  return {
+    alerts: due
+      ? alertsDue(workout).map(({ atMs, ...alert }) => ({ ...alert, at: timeOf(workout, atMs) }))
+      : [],
+    sound: soundSettings.sound,
+    vibration: soundSettings.vibration,
+  };
+}
 
-/** Keeps the system's rest notifications in step with the live workout. */
+const inputsChanged = onChangeOf((state) => [
+  ...[state.data.liveWorkout, state.data.soundSettings, selectMayHavePasscode(state)],
+  ...[state.app.loaded, state.app.isTabReplaced, state.alerts.access],
+]);
+
+/** Keeps the system's notifications in step with the live workout. */
 export const alertEffects: Effects = ({ listen, dispatch, getState, services: { alerts } }) => {
   const enqueue = createTaskQueue();
+  /** What the system holds. Null while that is unknown, as at launch or after a failure. */
+  let held: { access: AlertAccess | null; rest: string; sets: SetAlerts } | null = null;
 
   async function schedule(): Promise<void> {
-    const wanted = wantedAlerts(getState());
-    const [{ status }] = await Promise.allSettled([
-      wanted ? alerts.showRestAlerts(wanted) : alerts.clearRestAlerts(),
+    const state = getState();
+    const [{ access }, rest, sets] = [state.alerts, wantedRestAlerts(state), wantedSetAlerts(state)];
+    // A grant of access must schedule everything again.
+    const before = held?.access === access ? held : null;
+    const [restCall, setsCall] = await Promise.allSettled([
+      JSON.stringify(rest) !== before?.rest &&
+        (rest ? alerts.showRestAlerts(rest) : alerts.clearRestAlerts()),
+      alerts.showSetAlerts(sets, before?.sets ?? null),
     ]);
-    const hasFailed = status === 'rejected';
+    const hasFailed = restCall.status === 'rejected' || setsCall.status === 'rejected';
+    held = hasFailed ? null : { access, rest: JSON.stringify(rest), sets };
     if (hasFailed !== getState().alerts.hasFailed) dispatch(schedulingEnded({ hasFailed }));
   }
 
@@ -69,8 +94,8 @@ export const alertEffects: Effects = ({ listen, dispatch, getState, services: { 
 
   listen({ matcher: isAnyOf(dataOpened, appShown), effect: () => dispatch(checkAlertAccess()) });
   listen({
-    predicate: (_action, next, previous) =>
-      next.app.loaded !== 'nothing' && fingerprint(next) !== fingerprint(previous),
+    predicate: (action, next, previous) =>
+      next.app.loaded !== 'nothing' && inputsChanged(action, next, previous),
     // One at a time, so that a slow call cannot undo a later one.
     effect: () => void enqueue(schedule),
   });

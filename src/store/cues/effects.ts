@@ -1,65 +1,58 @@
+import { numberToBeat } from '@/training/coach/prediction';
 import { upcomingSet } from '@/training/liveWorkout';
-import { spokenSet } from '@/training/music/mix';
+import { loweringCues, workoutCues } from '@/training/sound/cues';
+import { spokenResult, spokenSet } from '@/training/sound/phrases';
+import type { Cue } from '@/types/cue';
+import { hasBegun, hasFinished } from '../music/workoutChanges';
+import { onChangeOf } from '../onChangeOf';
 import type { Effects, RootState } from '../types';
-import { COUNT_IN_MS, RestCue } from './restCue';
 
-const STEP_MS = 100;
+function cuesIn({ data, music, app }: RootState, now: number): Cue[] {
+  const { liveWorkout: workout, soundSettings } = data;
+  if (app.isTabReplaced) return [];
+  const isSpoken = soundSettings.voice && workout?.rest && upcomingSet(workout)?.isMaxEffort;
+  const toBeat = isSpoken ? numberToBeat(data, workout.day, now, workout.sets) : null;
+  return [
+    ...(workout ? workoutCues(workout, soundSettings, toBeat) : []),
+    ...(music.lowering ? loweringCues(music.lowering, soundSettings) : []),
+  ].sort((a, b) => a.at - b.at);
+}
 
-/** Closer to a rest's end than this, the notification cannot be called off in time. */
-const TOO_LATE_MS = 300;
+/** Hands the engine the cues to come, and speaks a workout's first set and its result. */
+export const cueEffects: Effects = ({ listen, getState, services: { sound } }) => {
+  let shownAt: number | null = Date.now();
 
-/** Decides on each pulse whether a cue or the notification announces the rest's end. Never both. */
-export const cueEffects: Effects = (context) => {
-  const { speaker } = context.services;
-  let cue: RestCue | null = null;
-  /** The end of the rest that was last seen running while a cue could follow it. */
-  let watchedEnd: number | null = null;
-  let isAdvancing = false;
+  listen({
+    predicate: onChangeOf(({ data, music, app, alerts }) => [
+      ...[data.liveWorkout, data.soundSettings, music.lowering],
+      ...[app.isVisible, app.isTabReplaced, alerts.access],
+    ]),
+    effect: () => {
+      // The earlier of the two, in case the clock was set back.
+      shownAt = getState().app.isVisible ? Math.min(shownAt ?? Infinity, Date.now()) : null;
+      sound.run((engine) => {
+        const state = getState();
+        engine.cue({ cues: cuesIn(state, Date.now()), shownAt, canAlert: state.alerts.access === 'granted' });
+      });
+    },
+  });
 
-  function mayCue({ app, alerts, music, data }: RootState, leftMs: number): boolean {
-    if (app.isVisible) return true;
-    if (alerts.access !== 'granted') return music.isPlaying || speaker.keepsTimeWhenHidden;
-    // The notification vibrates more surely than a locked app can.
-    const isAudible = data.soundSettings.sound || data.soundSettings.voice;
-    return music.isPlaying && isAudible && leftMs > TOO_LATE_MS;
-  }
-
-  function advance(now: number): void {
-    const state = context.getState();
-    const { liveWorkout: workout, soundSettings } = state.data;
-    const rest = state.app.isTabReplaced ? null : workout?.rest;
-    const next = workout && upcomingSet(workout);
-    const leftMs = rest ? rest.endsAt - now : 0;
-    const isOurs = !!rest && (rest.announced || mayCue(state, leftMs));
-    if (cue && (cue.endsAt !== rest?.endsAt || !isOurs)) {
-      cue.end();
-      cue = null;
-    }
-    // A rest that ran out unwatched, while the app was away or closed, was the notification's to announce.
-    if (!rest || !next || !isOurs) return void (watchedEnd = null);
-    if (leftMs > 0 || watchedEnd !== null) watchedEnd = rest.endsAt;
-    if (!cue && (rest.announced || watchedEnd === null)) return;
-
-    if (leftMs > COUNT_IN_MS) {
-      cue?.end();
-      cue = null;
-      if (soundSettings.sound) speaker.prepare('countIn');
-      return speaker.wakeIn(leftMs - COUNT_IN_MS);
-    }
-    cue ??= new RestCue(context, rest.endsAt, spokenSet(next), soundSettings);
-    if (cue.isOver) return;
-    cue.advance(now);
-    speaker.wakeIn(leftMs > 0 ? Math.min(leftMs, STEP_MS) : STEP_MS);
-  }
-
-  speaker.onPulse(() => {
-    // A cue's own actions cause pulses.
-    if (isAdvancing) return;
-    isAdvancing = true;
-    try {
-      advance(Date.now());
-    } finally {
-      isAdvancing = false;
-    }
+  listen({
+    predicate: hasBegun,
+    effect: () => {
+      const { liveWorkout: workout, soundSettings } = getState().data;
+      const first = soundSettings.voice && workout && !workout.handsFree && upcomingSet(workout);
+      if (first) sound.run((engine) => engine.say(`Warm up first. ${spokenSet(first, null)}`));
+    },
+  });
+  listen({
+    predicate: hasFinished,
+    effect: (_action, { getOriginalState }) => {
+      const { sessions, soundSettings } = getState().data;
+      const { liveWorkout: finished } = getOriginalState().data;
+      const session =
+        (soundSettings.voice || finished?.handsFree) && sessions.find(({ id }) => id === finished?.id);
+      if (session) sound.run((engine) => engine.say(spokenResult(session)));
+    },
   });
 };

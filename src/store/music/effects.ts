@@ -1,6 +1,14 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { playableFrom } from '@/lib/music/queue';
-import { appHidden, dataReplaced, tabReplaced } from '../events';
+import type { MusicSource } from '@/services/audio/types';
+import { appHidden, dataReplaced, historyLoaded, tabReplaced } from '../events';
+import {
+  selectCueVolumeFactor,
+  selectQueue,
+  selectTrack,
+  selectTrackVolumeFactor,
+} from '../library/selectors';
+import { trackRetried } from '../library/slice';
+import { onChangeOf } from '../onChangeOf';
 import type { Effects, RootState } from '../types';
 import {
   pausePressed,
@@ -10,82 +18,62 @@ import {
   skipPressed,
   trackChosen,
 } from './commands';
-import { Jukebox } from './jukebox';
-import { tracksRemoved } from '../library/rules';
-import { problemDismissed, trackRetried } from '../library/slice';
-import { selectQueue } from '../library/selectors';
-import { musicChanged, playerChanged } from './slice';
-import { followWorkout } from './workoutMusic';
+import { applyStatus } from './engineStatus';
+import { playerChanged } from './slice';
 
-type Inputs = (state: RootState) => unknown[];
+const sourceIn = (state: RootState): MusicSource => ({
+  queue: selectQueue(state),
+  player: state.data.player,
+  trackOf: (id) => selectTrack(state, id),
+  volumeFactorOf: (id) => selectTrackVolumeFactor(state, id),
+  cueVolumeFactor: selectCueVolumeFactor(state),
+});
 
-const queueInputs: Inputs = (state) => [selectQueue(state), state.data.player.repeat];
-
-const pulseInputs: Inputs = ({ data, music, app }) => [
-  ...[data.liveWorkout, data.soundSettings, data.player.volume],
-  ...[music.isPlaying, music.isUnderCue, music.isFadingOut, app.isVisible, app.isTabReplaced],
-];
-
-const onChangeOf =
-  (inputs: Inputs) =>
-  (_action: unknown, next: RootState, previous: RootState): boolean => {
-    const before = inputs(previous);
-    return inputs(next).some((input, index) => input !== before[index]);
-  };
-
-export const musicEffects: Effects = (context) => {
-  const { listen, dispatch, getState, services } = context;
-  const jukebox = new Jukebox(context);
-  const run = (task: () => Promise<void> | void): void => jukebox.enqueue(task);
-  followWorkout(context, jukebox);
-
+/** Loads the audio engine, keeps it told of the library, and passes the player's commands on. */
+export const musicEffects: Effects = ({ listen, dispatch, getState, services: { sound } }) => {
+  // Home is drawn without the engine. Each later need of it is a chance to retry a failed download.
+  const needsEngine = isAnyOf(historyLoaded, playPressed, trackChosen, previewAsked);
   listen({
-    matcher: isAnyOf(playPressed, skipPressed, trackChosen),
-    effect: () => {
-      dispatch(musicChanged({ isFadingOut: false }));
-      dispatch(problemDismissed());
-    },
+    predicate: (action, next, previous) =>
+      needsEngine(action) || next.data.liveWorkout !== previous.data.liveWorkout,
+    effect: () =>
+      sound
+        .load((status) => dispatch(applyStatus(status)))
+        .catch((error) => void dispatch(applyStatus({ type: 'failure', of: 'cue', error }))),
   });
-  listen({ actionCreator: playPressed, effect: () => run(() => jukebox.play()) });
-  listen({ actionCreator: pausePressed, effect: () => run(() => jukebox.pause()) });
-  listen({ actionCreator: skipPressed, effect: ({ payload }) => run(() => jukebox.skip(payload)) });
-  listen({ actionCreator: positionChosen, effect: ({ payload }) => run(() => jukebox.seek(payload)) });
+
+  listen({ matcher: isAnyOf(tabReplaced, dataReplaced), effect: () => sound.run((engine) => engine.stop()) });
+  listen({
+    predicate: onChangeOf(({ data, library }) => [
+      ...[data.tracks, data.mixes, data.player],
+      ...[data.soundSettings.evenLoudness, library.faults],
+    ]),
+    effect: () => sound.run((engine) => engine.setMusic(sourceIn(getState()))),
+  });
+
+  listen({ actionCreator: playPressed, effect: () => sound.run((engine) => engine.play()) });
+  listen({ actionCreator: pausePressed, effect: () => sound.run((engine) => engine.pause()) });
+  listen({
+    actionCreator: skipPressed,
+    effect: ({ payload }) => sound.run((engine) => engine.skip(payload)),
+  });
+  listen({
+    actionCreator: positionChosen,
+    effect: ({ payload }) => sound.run((engine) => engine.seek(payload)),
+  });
   listen({
     actionCreator: previewAsked,
-    effect: ({ payload }) => run(() => (payload ? jukebox.startSolo(payload) : jukebox.endSolo())),
+    effect: ({ payload }) => sound.run((engine) => engine.solo(payload)),
   });
+  listen({ actionCreator: appHidden, effect: () => sound.run((engine) => engine.reportPlace()) });
   listen({
     actionCreator: trackChosen,
     effect: ({ payload: id }) => {
-      const { data } = getState();
-      // Choosing a track that failed tries it again, and under shuffle starts a new round from it.
+      // Choosing a track that failed tries it again, and under shuffle starts a new lap from it.
       dispatch(trackRetried(id));
-      if (data.player.shuffle) dispatch(playerChanged({ shuffle: { seed: Date.now(), firstId: id } }));
-      run(() => jukebox.choose(id));
-    },
-  });
-  listen({
-    actionCreator: tracksRemoved,
-    effect: ({ payload: ids }, { getOriginalState }) => {
-      const before = getOriginalState();
-      const { order, skipped } = selectQueue(before);
-      const next = playableFrom(
-        { order, skipped: new Set([...skipped, ...ids]) },
-        before.data.player.trackId,
-      );
-      run(() => jukebox.leave(ids, next?.id ?? null));
-    },
-  });
-
-  listen({ predicate: onChangeOf(queueInputs), effect: () => run(() => jukebox.queue.refill()) });
-  listen({ predicate: onChangeOf(pulseInputs), effect: () => services.speaker.pulse() });
-  listen({ actionCreator: appHidden, effect: () => jukebox.queue.savePlace() });
-  listen({
-    matcher: isAnyOf(tabReplaced, dataReplaced),
-    effect: () => {
-      // At once, so that no report writes the old place into new data, and again after any pending command.
-      jukebox.stop();
-      run(() => jukebox.stop());
+      if (getState().data.player.shuffle)
+        dispatch(playerChanged({ shuffle: { seed: Date.now(), firstId: id } }));
+      sound.run((engine) => engine.choose(id));
     },
   });
 };

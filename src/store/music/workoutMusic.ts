@@ -1,59 +1,79 @@
-import { maxEffortPhase } from '@/training/music/mix';
+import { lockScreenNote, phaseOf, type Phase } from '@/training/sound/phase';
+import { maxEffortPlayed } from '../library/rules';
 import { selectMaxEffortInTurn } from '../library/selectors';
-import type { EffectContext } from '../types';
-import { workoutStarted } from '../workout/rules';
-import type { Jukebox } from './jukebox';
-import { musicChanged } from './slice';
+import { onChangeOf } from '../onChangeOf';
+import type { Effects } from '../types';
+import { phaseEnded } from './events';
+import { hasBegun, hasFinished } from './workoutChanges';
 
-/** The options that tie music to a workout: starting with it, the max-effort track, and fading out. */
-export function followWorkout(
-  { listen, getState, dispatch, services }: EffectContext,
-  jukebox: Jukebox,
-): void {
-  let phase: ReturnType<typeof maxEffortPhase> = 'away';
+type MaxEffortPhase = 'away' | 'resting' | 'due';
+
+function maxEffortPhase(phase: Phase | null, before: MaxEffortPhase): MaxEffortPhase {
+  if (!phase?.set.isMaxEffort) return 'away';
+  // A rest that is skipped during a pause ends when the workout goes on.
+  return phase.kind !== 'set' || (phase.isPaused && before === 'resting') ? 'resting' : 'due';
+}
+
+const inputsChanged = onChangeOf(({ data, music, app }) => [
+  ...[data.liveWorkout, data.soundSettings.quieterRests],
+  ...[music.isPlaying, app.isVisible],
+]);
+
+/** What a workout does to the music: its start, quieter rests, the lock screen, the max-effort track and the fade. */
+export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, services: { sound } }) => {
+  let lastPhase: MaxEffortPhase = 'away';
   let wasVisible = false;
   let isSoloOurs = false;
-  /** The workout in which this app's music last played. */
-  let heardIn: string | undefined;
+  /** A workout that began since launch, and in which this app's music has not played. */
+  let silentWorkoutId: string | undefined;
 
-  services.speaker.onPulse(() => {
+  function followMaxEffort(phase: Phase | null): void {
     const { data, music, app } = getState();
-    if (music.isPlaying) heardIn = data.liveWorkout?.id;
+    if (music.isPlaying) silentWorkoutId = undefined;
     const isWatched = wasVisible && app.isVisible;
     wasVisible = app.isVisible;
-    const before = phase;
-    phase = maxEffortPhase(data.liveWorkout, Date.now());
-    if (phase === before) return;
+    const before = lastPhase;
+    lastPhase = maxEffortPhase(phase, before);
+    if (lastPhase === before) return;
 
-    const maxEffort = selectMaxEffortInTurn(getState());
-    // Music that was paused stays paused, and nothing starts by itself on a silent, locked phone.
-    const isWelcome = music.isPlaying || (isWatched && heardIn !== data.liveWorkout?.id);
-    if (maxEffort && isWelcome && before === 'resting' && phase === 'due' && !app.isTabReplaced) {
-      isSoloOurs = true;
-      jukebox.enqueue(() => jukebox.startSolo(maxEffort));
-    } else if (isSoloOurs) {
-      isSoloOurs = false;
-      // A fade ends the track by itself.
-      jukebox.enqueue(() => (getState().music.isFadingOut ? undefined : jukebox.endSolo()));
-    }
-  });
+    const workoutId = data.liveWorkout?.id;
+    // Music that was paused stays paused, and nothing starts by itself after a relaunch or on a locked phone.
+    const isWelcome = music.isPlaying || (isWatched && silentWorkoutId === workoutId);
+    const isDue = before === 'resting' && lastPhase === 'due' && !app.isTabReplaced;
+    const track = isDue && isWelcome ? selectMaxEffortInTurn(getState()) : undefined;
+    if (track || isSoloOurs) sound.run((engine) => engine.solo(track ?? null));
+    isSoloOurs = track !== undefined;
+    if (track && workoutId) dispatch(maxEffortPlayed({ trackId: track.trackId, workoutId }));
+  }
 
   listen({
-    actionCreator: workoutStarted,
-    effect: (_action, { getOriginalState }) => {
-      const { data } = getState();
-      const hasBegun = data.liveWorkout && !getOriginalState().data.liveWorkout;
-      if (hasBegun && data.soundSettings.startWithWorkout) jukebox.enqueue(() => jukebox.play());
+    predicate: hasBegun,
+    effect: () => {
+      const { liveWorkout, soundSettings } = getState().data;
+      silentWorkoutId = liveWorkout?.id;
+      if (soundSettings.startWithWorkout) sound.run((engine) => engine.play());
     },
   });
-
   listen({
-    predicate: (_action, next, previous) => next.data.reopenPoint !== previous.data.reopenPoint,
-    effect: (_action, { getOriginalState }) => {
-      const { data, music } = getState();
-      const hasFinished = data.reopenPoint !== null && getOriginalState().data.liveWorkout !== null;
-      const isFadingOut = hasFinished && data.soundSettings.fadeAtSummary && music.isPlaying;
-      if (isFadingOut !== music.isFadingOut) dispatch(musicChanged({ isFadingOut }));
+    predicate: onChangeOf(({ data }) => [data.reopenPoint]),
+    effect: (action, { getOriginalState }) => {
+      const fades =
+        hasFinished(action, getState(), getOriginalState()) && getState().data.soundSettings.fadeAtSummary;
+      sound.run((engine) => engine.fadeOut(fades));
     },
   });
-}
+  listen({
+    predicate: (action, next, previous) => phaseEnded.match(action) || inputsChanged(action, next, previous),
+    effect: () =>
+      sound.run((engine) => {
+        const { liveWorkout: workout, soundSettings } = getState().data;
+        const phase = workout && phaseOf(workout, Date.now());
+        followMaxEffort(phase);
+        engine.setScene({
+          isQuietRest: soundSettings.quieterRests && phase?.kind === 'rest',
+          note: phase && lockScreenNote(phase, workout.day.sets.length),
+          endsAt: phase?.endsAt ?? null,
+        });
+      }),
+  });
+};

@@ -4,21 +4,24 @@ import {
   type AudioPlaylist,
   type AudioPlaylistStatus,
 } from 'expo-audio';
-import { checkPlayable } from './checkPlayable';
+import { checkPlayable } from '../sound/checkPlayable';
+import type { DeckTrack } from './deckTracks';
 
 /** These reports are the only clock that runs on a locked phone. */
 const REPORT_MS = 200;
 
-export interface DeckTrack {
-  id: string;
-  url: string;
-  details: AudioMetadata;
-}
+/** A player that stops this close to a track's end has run out, and was not interrupted. */
+const NEAR_END_SEC = 0.5;
 
 export interface DeckReport {
-  trackId: string;
+  track: DeckTrack;
   positionSec: number;
-  state: 'playing' | 'paused' | 'ended' | 'failed';
+  /** The length as the player has it. 0 while it is unknown. */
+  durationSec: number;
+  /** `interrupted` is a pause that the app did not ask for. */
+  state: 'playing' | 'paused' | 'interrupted' | 'ended' | 'failed';
+  /** How the deck came to this track since its last report. `advanced` is by itself or from the lock screen. */
+  move: 'advanced' | 'skipped' | 'back' | null;
 }
 
 /**
@@ -29,6 +32,8 @@ export class Deck {
   private readonly playlist: AudioPlaylist;
   private last: AudioPlaylistStatus;
   private level = 1;
+  private noteShown: string | null = null;
+  private isSkipping = false;
   private isStarting = false;
   private isChecking = false;
   private isClosed = false;
@@ -64,12 +69,25 @@ export class Deck {
     if (this.playlist.currentStatus.loop !== loop) this.playlist.loop = loop;
   }
 
+  /** A line for the lock screen, which takes the artist's place. */
+  set note(note: string | null) {
+    if (note === this.noteShown) return;
+    this.noteShown = note;
+    this.playlist.updateLockScreenMetadata(this.details);
+  }
+
   /** Android plays on in the background only for the player that holds the lock screen. */
-  play(): void {
-    this.playlist.setActiveForLockScreen(true, this.tracks[this.playlist.currentIndex]?.details, {
+  holdLockScreen(): void {
+    this.playlist.setActiveForLockScreen(true, this.details, {
       showNextTrack: this.tracks.length > 1,
       showPreviousTrack: this.tracks.length > 1,
+      // iOS takes a track that is still loading for a live stream, and hides its scrubber.
+      isLiveStream: false,
     });
+  }
+
+  play(): void {
+    this.holdLockScreen();
     this.isStarting = true;
     this.playlist.play();
     this.observe();
@@ -83,6 +101,7 @@ export class Deck {
   }
 
   step(direction: 1 | -1): void {
+    this.isSkipping = true;
     if (direction === 1) this.playlist.next();
     else this.playlist.previous();
   }
@@ -111,6 +130,11 @@ export class Deck {
     this.playlist.release();
   }
 
+  private get details(): AudioMetadata {
+    const details = this.tracks[this.playlist.currentIndex]?.details ?? {};
+    return this.noteShown ? { ...details, artist: this.noteShown, albumTitle: details.artist } : details;
+  }
+
   /** Events arrive late, so all but the news of an end or an error is read afresh. */
   private observe(event?: AudioPlaylistStatus): void {
     if (this.isClosed) return;
@@ -118,10 +142,13 @@ export class Deck {
     const track = this.tracks[status.currentIndex];
     if (!track) return;
     this.last = status;
+    let move: DeckReport['move'] = null;
     if (status.currentIndex !== before.currentIndex) {
+      move = status.currentIndex < before.currentIndex ? 'back' : this.isSkipping ? 'skipped' : 'advanced';
+      this.isSkipping = false;
       // A browser starts the next track at the volume that it had when it was preloaded.
       this.playlist.volume = this.level;
-      this.playlist.updateLockScreenMetadata(track.details);
+      this.playlist.updateLockScreenMetadata(this.details);
     }
     this.isStarting &&= status.isBuffering && !status.playing;
 
@@ -129,12 +156,16 @@ export class Deck {
     const hasStopped = before.playing && !status.playing && !event?.didJustFinish;
     const hasUnloaded = (before.isLoaded || before.isBuffering) && !status.isLoaded && !status.isBuffering;
     if (hasStopped && status.duration === 0) void this.check(track);
+    const positionSec = this.seekingTo ?? (status.currentTime || 0);
+    // At the very start of a track, iOS may only be loading it.
+    const isMidTrack = positionSec > 0 && Math.abs(status.duration - positionSec) > NEAR_END_SEC;
 
     let state: DeckReport['state'] =
-      status.playing || this.isStarting || this.isChecking ? 'playing' : 'paused';
+      hasStopped && isMidTrack && !status.isBuffering ? 'interrupted' : 'paused';
+    if (status.playing || this.isStarting || this.isChecking) state = 'playing';
     if (event?.didJustFinish) state = 'ended';
     if ((event && 'error' in event) || (hasStopped && hasUnloaded && status.duration > 0)) state = 'failed';
-    this.onReport({ trackId: track.id, positionSec: this.seekingTo ?? (status.currentTime || 0), state });
+    this.onReport({ track, positionSec, durationSec: status.duration, state, move });
   }
 
   /** Tells a file that will never load from one that is slow to. */
@@ -143,6 +174,6 @@ export class Deck {
     const isPlayable = (await checkPlayable(track.url)) !== null;
     this.isChecking = false;
     if (isPlayable || this.isClosed || this.trackId !== track.id) this.observe();
-    else this.onReport({ trackId: track.id, positionSec: 0, state: 'failed' });
+    else this.onReport({ track, positionSec: 0, durationSec: 0, state: 'failed', move: null });
   }
 }

@@ -1,0 +1,58 @@
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
+import { Platform } from 'react-native';
+import countIn from '@assets/sounds/count_in.wav';
+import hush from '@assets/sounds/hush.wav';
+import chime from '@assets/sounds/rest_end.wav';
+import setOver from '@assets/sounds/set_over.wav';
+import tick from '@assets/sounds/tick.wav';
+import type { Pulse } from '../pulse';
+
+/** `countIn` is 3, 2, 1 and then the chime. `hush` is silence, which keeps other apps dipped under the voice. */
+const files = { countIn, chime, tick, setOver, hush };
+export type Clip = keyof typeof files;
+
+const REPORT_MS = 60;
+
+/** The short sounds that ship with the app, each on a player of its own. */
+export class Clips {
+  private readonly players = new Map<Clip, AudioPlayer>();
+
+  constructor(
+    private readonly pulse: Pulse,
+    private readonly onError: (error: string) => void,
+  ) {}
+
+  /** Loads a clip ahead of its moment. That takes no audio from other apps. */
+  prepare(clip: Clip): AudioPlayer {
+    const known = this.players.get(clip);
+    if (known) return known;
+    const player = createAudioPlayer(files[clip], { updateInterval: REPORT_MS });
+    player.addListener('playbackStatusUpdate', ({ error }) => {
+      if (error && clip !== 'hush') this.onError(error);
+      this.pulse.beat();
+    });
+    this.players.set(clip, player);
+    return player;
+  }
+
+  /** `isWanted` is asked at the last moment, as seeking takes time. */
+  async play(clip: Clip, from: { sec: number; volume: number }, isWanted: () => boolean): Promise<void> {
+    const player = this.prepare(clip);
+    if (player.volume !== from.volume) player.volume = from.volume;
+    await player.seekTo(from.sec, 0, 0);
+    if (isWanted()) player.play();
+  }
+
+  isSounding(clip: Clip): boolean {
+    return this.players.get(clip)?.currentStatus.playing ?? false;
+  }
+
+  stop(clip: Clip): void {
+    this.players.get(clip)?.pause();
+  }
+
+  /** iOS keeps the audio after a playlist pauses, but gives it up when a plain player does. */
+  releaseFocus(): void {
+    if (Platform.OS === 'ios' && !this.isSounding('hush')) this.prepare('hush').pause();
+  }
+}
