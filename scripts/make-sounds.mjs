@@ -44,8 +44,13 @@ function write(name, lengthSec, notes, rate = RATE) {
   writeFileSync(`assets/sounds/${name}.wav`, wav);
 }
 
-// The chime's place in count_in is COUNT_IN_MS in src/store/cues/restCue.ts.
+// The chime's place in count_in is COUNT_IN_MS in src/services/audio/cues/cueRun.ts.
 write('count_in', 4.6, [tick(0.5), tick(1.5), tick(2.5), ...chime(3.5)]);
 write('rest_end', 1.1, chime(0));
+write('tick', 0.3, [tick(0)]);
+write('set_over', 0.9, [
+  { at: 0, hertz: 880, decaySec: 0.16, gain: 0.45 },
+  { at: 0.18, hertz: 587, decaySec: 0.2, gain: 0.5 },
+]);
 write('rest_silent', 0.2, []);
 write('hush', 4, [], 8000);

@@ -23,7 +23,7 @@ export interface Services {
   lock: typeof lock;
   reminders: typeof reminders;
   share: typeof share;
-  speaker: audio.Speaker;
+  sound: audio.LazyEngine;
   watch: typeof watch;
   wifi: typeof wifi;
 }
@@ -42,7 +42,7 @@ export function deviceServices(): Services {
     lock,
     reminders,
     share,
-    speaker: new audio.Speaker(),
+    sound: new audio.LazyEngine(),
     watch,
     wifi,
   };

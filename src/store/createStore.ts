@@ -3,10 +3,12 @@ import type { Services } from '@/services';
 import { alertEffects } from './alerts/effects';
 import { appEffects } from './app/effects';
 import { cueEffects } from './cues/effects';
+import { handsFreeEffects } from './handsFree/effects';
 import { libraryEffects } from './library/effects';
 import { dropboxEffects } from './dropbox/effects';
 import { lockEffects } from './lock/effects';
 import { musicEffects } from './music/effects';
+import { workoutMusicEffects } from './music/workoutMusic';
 import { rootReducer } from './reducer';
 import { reminderEffects } from './reminders/effects';
 import { shareEffects } from './share/effects';
@@ -23,8 +25,10 @@ const effects = [
   workoutEffects,
   clockWatchEffects,
   alertEffects,
-  cueEffects,
   musicEffects,
+  workoutMusicEffects,
+  cueEffects,
+  handsFreeEffects,
   libraryEffects,
   reminderEffects,
   dropboxEffects,

@@ -10,6 +10,7 @@ import { customPlanRules } from './customPlans/rules';
 import type { DataRule } from './defineRules';
 import { dropboxSlice } from './dropbox/slice';
 import { dataOpened, dataReplaced, historyLoaded } from './events';
+import { handsFreeRules } from './handsFree/rules';
 import { historyRules } from './history/rules';
 import { levelRules } from './levels/rules';
 import { libraryRules } from './library/rules';
@@ -27,6 +28,7 @@ const ruleSets = [
   backupRules,
   coachRules,
   customPlanRules,
+  handsFreeRules,
   historyRules,
   levelRules,
   libraryRules,

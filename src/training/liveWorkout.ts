@@ -11,7 +11,7 @@ import { datedByFirstSet, lastActiveAt, trainingSecOf } from './workoutTime';
 // The state machine of a workout. A step that does not apply returns the workout itself.
 
 /** 9:59, the most that fits in the ring. */
-const LONGEST_REST_MS = 599_000;
+export const LONGEST_REST_MS = 599_000;
 /** A set logged again this soon after Undo was corrected. Any later, it was done afresh. */
 const CORRECTION_MS = 60_000;
 

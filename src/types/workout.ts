@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
+import { handsFreeSchema } from './handsFree';
 import { limits } from './limits';
 import {
   bandSchema,
@@ -112,6 +113,8 @@ export const liveWorkoutSchema = z
     sets: z.array(liveSetSchema),
     /** Stays set after it runs out, until the next set is logged. */
     rest: restSchema.nullable(),
+    /** While it is set, no set is logged. */
+    handsFree: handsFreeSchema.optional(),
     counter: counterSchema.optional(),
     undone: z.array(undoneSetSchema).max(limits.setsPerDay.max).optional(),
   })

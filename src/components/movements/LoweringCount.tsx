@@ -2,8 +2,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { buzz, countAloud, endCountAloud } from '@/store/coach/feedback';
+import { buzz } from '@/store/coach/feedback';
+import { loweringStarted, loweringStopped } from '@/store/music/slice';
 import { beatAt } from '@/training/coach/loweringCount';
+import { NoVoiceNotice } from '../music/SoundProblem';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
@@ -27,18 +29,10 @@ export function LoweringCount({ reps, lowerSec, onClose }: Props): ReactElement 
   useEffect(() => {
     if (phase !== 'climb') void dispatch(buzz(phase === 'lower' ? 'tick' : 'confirm'));
   }, [dispatch, phase, secondsLeft]);
-  const words =
-    phase === 'lower'
-      ? String(secondsLeft)
-      : phase === 'done'
-        ? 'Done'
-        : secondsLeft > 1
-          ? 'Step up'
-          : 'Ready';
   useEffect(() => {
-    void dispatch(countAloud(words));
-  }, [dispatch, words]);
-  useEffect(() => () => dispatch(endCountAloud()), [dispatch]);
+    dispatch(loweringStarted({ startedAt, reps, lowerSec }));
+    return () => void dispatch(loweringStopped());
+  }, [dispatch, startedAt, reps, lowerSec]);
 
   const isClimbing = phase === 'climb';
   return (
@@ -57,6 +51,7 @@ export function LoweringCount({ reps, lowerSec, onClose }: Props): ReactElement 
       <Text variant="title" aria-level={3} aria-live="polite" className="text-center">
         {prompts[phase]}
       </Text>
+      <NoVoiceNotice />
       <Button
         label={phase === 'done' ? 'Close' : 'Stop the count'}
         kind={phase === 'done' ? 'primary' : 'secondary'}
