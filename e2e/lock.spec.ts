@@ -40,7 +40,7 @@ test('five wrong codes disable input for 60 s, across a reload and a clock set b
   await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
   await page.clock.setSystemTime('2020-01-01');
   await page.clock.runFor(1000);
-  await expect(text(page, /^Try again in (1:00|0:59)$/)).toBeVisible();
+  await expect(text(page, 'Try again in 1:00')).toBeVisible();
   await page.clock.fastForward(58_000);
   await page.keyboard.type('1234');
   await expect(button(page, '1')).toBeDisabled();

@@ -60,7 +60,9 @@ test('Reset all data asks first, then leaves a fresh install', async ({ page }) 
   await expect(page).toHaveURL('/onboarding');
   await expect(button(page, 'Continue')).toBeVisible();
   expect(
-    (await page.evaluate(() => Object.keys(localStorage))).filter((key) => /data|passcode/.test(key)),
+    (await page.evaluate(() => Object.keys(localStorage))).filter(
+      (key) => /data|passcode/.test(key) && !key.endsWith('/format'),
+    ),
   ).toEqual([]);
 
   await page.goto('/settings');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
+import { emptyData } from '@/db/layout';
 import { activePlanOf } from '@/training/enrollments';
-import { newTrainee, NOW } from '@test/logbooks';
+import { onboard } from '@/training/onboarding';
+import { apply, newTrainee, NOW } from '@test/logbooks';
 import { WearDataLayer, type Side } from '@test/wearDataLayer';
 import { button, expect, expectAccessible, openApp, openTab, press, test, text } from './support/app';
 
@@ -57,15 +59,26 @@ async function expectFitsCircle(watch: Page) {
   expect(misfits).toEqual([]);
 }
 
-for (const [size, reps] of [
-  [192, 0],
-  [227, 8],
-]) {
+const setup = { bands: ['medium'], hasLowBar: true, canHang: true, canLower: true };
+const beginner = apply(emptyData, onboard, {
+  id: 'round-1',
+  now: NOW - 1e8,
+  weightKg: 70,
+  units: 'kg',
+  reps: 0,
+  estimated: false,
+  level: 'beginner',
+  setup,
+});
+
+for (const [size, trainee, names] of [
+  [192, beginner, ['Row', 'Medium band']],
+  [227, newTrainee(), ['Pull-up']],
+] as const) {
   test(`a day trained out of reach on a round ${size} px watch counts once`, async ({
     page: phone,
     context,
   }) => {
-    const trainee = newTrainee({ reps });
     const { day } = activePlanOf(trainee)!;
     const dataLayer = new WearDataLayer();
     dataLayer.reset('app');
@@ -99,14 +112,22 @@ for (const [size, reps] of [
     await expectFitsCircle(watch);
     await press(watch, 'Keep going');
     await press(watch, 'Remove a rep');
-    await press(watch, 'Log set');
-    await press(watch, 'Undo');
+    // The second tap of each would land on Skip rest, and on Undo again.
+    await button(watch, 'Log set').dblclick();
+    await expect(watch.getByRole('timer')).toBeVisible();
+    await button(watch, 'Undo').dblclick();
+    await expect(text(watch, 'Set 2 of 5')).toBeVisible();
+    await expect(watch.getByRole('status')).toHaveText(String(day.sets[1] - 1));
+    await press(watch, 'Add a rep');
+    const labels = [];
     for (let set = 2; set <= 5; set++) {
       await expectFitsCircle(watch);
+      labels.push((await text(watch, / × /).innerText()).split(' × ')[0]);
       await press(watch, 'Log set');
       await expectFitsCircle(watch);
       await press(watch, set < 5 ? 'Skip rest' : 'Finish');
     }
+    expect(labels).toEqual(expect.arrayContaining([...names]));
     await watch.reload();
     await expect(text(watch, '1 workout to sync')).toBeVisible();
     await expect(text(watch, 'Week 1 · Day 2')).toBeVisible();

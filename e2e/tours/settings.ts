@@ -31,7 +31,9 @@ export const settingsTours: Tours = {
     await press(page, /Reminders/);
     await look('Add reminder');
     await press(page, 'Add reminder');
-    await look('Save reminder');
+    await page.getByRole('checkbox', { name: 'Monday' }).click();
+    await press(page, 'Save reminder');
+    await look(/^You already have a reminder/);
     await page.goto('/backup/wifi');
     await look(/cannot accept connections/);
     await page.goto('/backup');

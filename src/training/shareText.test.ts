@@ -19,7 +19,7 @@ const workout = (reps: number[], movements = [], more = {}) =>
 
 test('the text gives the total, the date, the sets, the time and, if asked, the calories', () => {
   expect(
-    shareText(workout([10, 8, 8, 7, 7]), { planName: 'Advanced', withCalories: true }).split('\n'),
+    shareText(workout([10, 8, 8, 7, 7], [], { planName: 'Advanced' }), { withCalories: true }).split('\n'),
   ).toEqual([
     'I did 40 pull-ups on Wednesday 6 January 2027.',
     'Advanced · Week 1 · Day 1',
@@ -35,7 +35,9 @@ test('without calories, body weight leaves no trace in the text', () => {
 });
 
 test('a final test leads with its result', () => {
-  expect(shareText(workout([2, 9], [], { isTest: true }), {})).toContain('Final test: 9 in a row.\nWeek 1');
+  expect(shareText(workout([2, 9], [], { isTest: true, planName: undefined }), {})).toContain(
+    'Final test: 9 in a row.\nWeek 1',
+  );
 });
 
 test('only strict reps are called pull-ups', () => {

@@ -6,7 +6,10 @@ import { weightKgSchema } from './profile';
 
 // The two messages between phone and watch. watch/apple/Messages.swift has the same fields.
 
-export const PROTOCOL_VERSION = 1;
+/** Raise it for any new movement or band, so that an older watch app asks for an update and shows no wrong set. */
+export const PROTOCOL_VERSION = 2;
+/** Later versions have only added to this one, so its messages, sent or stored, are still read. */
+export const OLDEST_PROTOCOL_VERSION = 1;
 
 /** These keep a message well inside the 100 kB that a Wear OS data item holds. */
 export const messageLimits = { days: 18, workouts: 20, storedIds: 60, characters: 100_000 };
@@ -15,7 +18,10 @@ export const messageLimits = { days: 18, workouts: 20, storedIds: 60, characters
 const timeSchema = z.number().min(0).lt(Date.UTC(2200, 0));
 
 export const envelopeSchema = z.object({ version: z.int() });
-const headerSchema = z.object({ version: z.literal(PROTOCOL_VERSION), sentAt: timeSchema });
+const headerSchema = z.object({
+  version: wholeNumber({ min: OLDEST_PROTOCOL_VERSION, max: PROTOCOL_VERSION }),
+  sentAt: timeSchema,
+});
 
 /** A day to train. The watch hands it back unchanged, so the phone needs no memory of what it sent. */
 export const assignmentSchema = z.object({
@@ -45,6 +51,7 @@ export const doneSetSchema = z.object({
   loggedAt: timeSchema,
   restTakenSec: z.int().min(0),
 });
+export type DoneSet = z.infer<typeof doneSetSchema>;
 
 export const doneWorkoutSchema = z
   .object({

@@ -34,6 +34,13 @@ test('reports that came before launch, one of them twice, are stored once and co
   expect(briefing().days[0].title).toBe('Week 1 · Day 2');
 });
 
+test("opening Settings does not clear an older watch app's need for an update", async () => {
+  const text = JSON.stringify({ version: 1, sentAt: NOW, workouts: [] });
+  Object.assign(appleWatch, { paired: true, installed: true, missed: [{ text }] });
+  await renderApp(trainee, '/settings');
+  expect(screen.getByText(/^Update the app on your watch/)).toBeOnTheScreen();
+});
+
 test('Settings follows the watch from unpaired to synced, and offers a retry', async () => {
   await renderApp(trainee, '/settings');
   expect(await screen.findByText('No watch paired')).toBeOnTheScreen();

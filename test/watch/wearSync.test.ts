@@ -3,14 +3,21 @@ import { emptyData } from '@/db/layout';
 import { replaceData, saveData } from '@/store/app/storage';
 import { sessionRemoved } from '@/store/history/rules';
 import { selectActivePlan } from '@/store/selectors';
-import { logSet, skipRest } from '@/training/liveWorkout';
-import { nextAssignment, startOnWrist, stepWorkout } from '@/training/watch/wrist';
+import { logSet, skipRest, undoSet } from '@/training/liveWorkout';
+import {
+  countedReps,
+  finishOnWrist,
+  nextAssignment,
+  startOnWrist,
+  stepWorkout,
+} from '@/training/watch/wrist';
 import { WristStore } from '../../watch/wear/src/wristStore';
 import { dataLayer } from '../fakes/@modules+wear-link';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
 import { longHistory, newTrainee, oneShort } from '../logbooks';
 import { MemoryStorage } from '../memoryStorage';
 import { lockPhone, passSeconds, settle, startApp, unlockPhone } from '../phone';
+import wristOfVersion1 from './wrist-v1.json';
 import { trainedOnWrist } from './wristSteps';
 
 // The phone's real store and the Wear OS app's real store, joined by the Android transport under both presets.
@@ -111,6 +118,35 @@ test('an oversized or garbled report is shown as a problem, and is not answered'
     expect(phone.getState().watch.problem).toMatch(/message that cannot be read/);
   }
   expect(dataLayer.puts.phone).toBe(before);
+});
+
+test('an older watch app is told to update, and updating it loses no workout', async () => {
+  dataLayer.reset('app');
+  watchStorage.reset([['wrist', JSON.stringify(wristOfVersion1)]]);
+  phone = await startApp(newTrainee({ reps: 0 }));
+  const report = { version: 1, sentAt: Date.now(), workouts: wristOfVersion1.queue };
+  await dataLayer.linkOf('watch').put('/report', JSON.stringify(report));
+  await settle();
+  expect(storedIds()).toEqual(['watch-first']);
+  expect(phone.getState().watch.problem).toMatch(/^Update the app on your watch/);
+  // Version 1 shows no day of a briefing with any other version, and asks for an update instead.
+  const [briefing] = await dataLayer.linkOf('watch').read('/briefing');
+  expect(JSON.parse(briefing).version).not.toBe(1);
+
+  await startWatch();
+  expect(wrist()).toMatchObject({ workout: wristOfVersion1.workout, counted: wristOfVersion1.counted });
+  watch.change(finishOnWrist);
+  await settle();
+  expect([storedIds(), wrist().queue]).toEqual([['watch-first', 'watch-second'], []]);
+  expect(phone.getState().watch.problem).toBeNull();
+});
+
+test('after Undo the counter shows the reps that were logged', async () => {
+  await startBoth();
+  watch.change((state, now) =>
+    stepWorkout(startOnWrist(state, 'w-1', now), (live) => undoSet(logSet(live, 0, 1, now), now)),
+  );
+  expect(countedReps(wrist())).toBe(1);
 });
 
 test('the native timer gets what is left of a rest, after a restart too', async () => {

@@ -8,9 +8,14 @@ import {
   takeBriefing,
   type Wrist,
 } from '@/training/watch/wrist';
+import { PROTOCOL_VERSION } from '@/types/watchMessages';
 import { NOW } from '../logbooks';
 
-export const briefingAt = (data, sentAt = NOW) => ({ version: 1 as const, sentAt, ...briefingFrom(data) });
+export const briefingAt = (data, sentAt = NOW) => ({
+  version: PROTOCOL_VERSION,
+  sentAt,
+  ...briefingFrom(data),
+});
 
 export const briefedWrist = (data) => takeBriefing(emptyWrist, briefingAt(data), NOW);
 

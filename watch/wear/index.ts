@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { wearLink } from '@modules/wear-link';
 import { workoutTimer } from './modules/workout-timer';
+import './src/browser.css';
 import { WearApp } from './src/WearApp';
 import { WristStore } from './src/wristStore';
 

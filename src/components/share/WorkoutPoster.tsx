@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { isStrict, testResultOf } from '@/training/scoring';
-import { effortText, placeInPlan, repNoun, type ShareDetails } from '@/training/shareText';
+import { movementOf } from '@/training/sets';
+import { effortText, placeInPlan, repNoun } from '@/training/shareText';
 import { dateText } from '@/training/wording';
 import type { Session, SetLog } from '@/types/workout';
 import { Text } from '../ui/Text';
@@ -14,18 +15,18 @@ function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
   const namesMovements = !sets.every(isStrict);
   return (
     <View className="flex-row items-end gap-1">
-      {sets.map(({ actualReps, movement = 'pullup' }, index) => (
+      {sets.map((set, index) => (
         <View key={index} className="flex-1 items-center gap-1">
           <Text variant="tab" tone="second" allowFontScaling={false}>
-            {actualReps}
+            {set.actualReps}
           </Text>
           <View
             className={`w-full rounded-mark ${index === sets.length - 1 ? 'bg-strong' : 'bg-hairline'}`}
-            style={{ height: Math.max(2, (actualReps / most) * TALLEST_BAR) }}
+            style={{ height: Math.max(2, (set.actualReps / most) * TALLEST_BAR) }}
           />
           {namesMovements && (
             <Text variant="tab" tone="quiet" allowFontScaling={false}>
-              {movements[movement].shortName}
+              {movements[movementOf(set)].shortName}
             </Text>
           )}
         </View>
@@ -36,9 +37,11 @@ function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
 
 export function WorkoutPoster({
   session,
-  planName,
   withCalories,
-}: ShareDetails & { session: Session }): ReactElement {
+}: {
+  session: Session;
+  withCalories: boolean;
+}): ReactElement {
   const testResult = testResultOf(session);
   const figure = testResult ?? session.totalReps;
   const noun = `${testResult === null ? repNoun(session) : 'pull-up'}${figure === 1 ? '' : 's'}`;
@@ -51,7 +54,7 @@ export function WorkoutPoster({
         <Text variant={figure < 1000 ? 'clock' : 'largeFigure'}>{figure}</Text>
         <Text variant="heading">{testResult === null ? noun : `${noun} in a row`}</Text>
         <Text variant="small" tone="second">
-          {placeInPlan(session, planName)}
+          {placeInPlan(session)}
         </Text>
       </View>
       <SetBars sets={session.sets} />

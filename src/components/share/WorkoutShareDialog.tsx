@@ -12,14 +12,12 @@ interface Props {
 
 /** Reps and calories together give away body weight, so every share starts without calories. */
 export function WorkoutShareDialog({ session, onClose }: Props): ReactElement {
-  const planName = session.planName;
   const [withCalories, setWithCalories] = useState(false);
-  const details = { planName, withCalories };
   return (
     <ShareDialog
       title="Share this workout"
-      card={<WorkoutPoster session={session} {...details} />}
-      text={shareText(session, details)}
+      card={<WorkoutPoster session={session} withCalories={withCalories} />}
+      text={shareText(session, { withCalories })}
       imageName={`pull-ups-${session.localDate}`}
       onClose={onClose}
     >

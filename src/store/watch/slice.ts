@@ -1,5 +1,5 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { mergeDelivery } from '@/training/watch/merge';
+import type { StoredData } from '@/types/storedData';
 import type { Pairing } from '@/types/watch';
 import { defineRules } from '../defineRules';
 
@@ -21,8 +21,8 @@ export const watchSlice = createSlice({
 });
 
 export const watchRules = defineRules('watch', {
-  // Wrapped, so that the protocol's schemas load with the first delivery and not at launch.
-  watchDelivered: (data, delivery: Parameters<typeof mergeDelivery>[1]) => mergeDelivery(data, delivery),
+  // It takes the result of `mergeDelivery`, so that the reducer needs none of the protocol's code.
+  watchDelivered: (_data, merged: StoredData) => merged,
 });
 
 export const watchSyncAsked = createAction('watch/syncAsked');

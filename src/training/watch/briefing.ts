@@ -1,17 +1,20 @@
 import { movements } from '@/data/movements';
-import type { PlanDay } from '@/types/plan';
+import type { Band, PlanDay } from '@/types/plan';
 import type { StoredData } from '@/types/storedData';
 import { messageLimits, type Briefing } from '@/types/watchMessages';
 import { movementAt } from '../planDay';
 import { activePlanOf } from '../enrollments';
+import { targetText } from '../sets';
 import { dayTitle } from '../wording';
 
-/** "Pull-up × 5", "Negative × 3 · 5 s", and "Pull-up × 6+" for the max-effort set. */
+const bandNames: Record<Band, string> = { thick: 'Thick band', medium: 'Medium band', thin: 'Thin band' };
+
+/** One short line: "Row × 5", "Thin band × 4", "Negative × 3 · 5 s", or "Pull-up × 6+" for max effort. */
 export function wristSetLabel(day: PlanDay, index: number): string {
   const movement = movementAt(day, index);
-  const orMore = index === day.sets.length - 1 ? '+' : '';
+  const name = movement === 'band' && day.band ? bandNames[day.band] : movements[movement].name;
   const lowering = movement === 'negative' && day.lowerSec ? ` · ${day.lowerSec} s` : '';
-  return `${movements[movement].name} × ${day.sets[index]}${orMore}${lowering}`;
+  return `${name} × ${targetText(day, index)}${lowering}`;
 }
 
 /** What the watch needs to know: the coming days, and which of its workouts the phone has. */

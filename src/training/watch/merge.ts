@@ -3,6 +3,7 @@ import {
   doneWorkoutSchema,
   envelopeSchema,
   messageLimits,
+  OLDEST_PROTOCOL_VERSION,
   PROTOCOL_VERSION,
   reportSchema,
   type DoneWorkout,
@@ -17,26 +18,26 @@ export interface Delivery {
 }
 
 const KEPT = 'Its workouts stay on the watch.';
+const OUTDATED = 'Update the app on your watch to get your next workouts. Those already done are safe.';
+
+function whyUnreadable(message: unknown): string {
+  const version = envelopeSchema.safeParse(message).data?.version ?? PROTOCOL_VERSION;
+  if (version > PROTOCOL_VERSION) return 'Update the app on your phone to sync.';
+  if (version < OLDEST_PROTOCOL_VERSION) return 'Update the app on your watch to sync.';
+  return 'The watch sent a message that cannot be read.';
+}
 
 /** Takes what can be read of a report. `problem` tells the trainee about the rest. */
 export function readReport(message: unknown): { delivery: Delivery | null; problem: string | null } {
   const report = reportSchema.safeParse(message).data;
-  if (!report) {
-    const version = envelopeSchema.safeParse(message).data?.version ?? PROTOCOL_VERSION;
-    const problem =
-      version === PROTOCOL_VERSION
-        ? 'The watch sent a message that cannot be read.'
-        : `Update the app on your ${version > PROTOCOL_VERSION ? 'phone' : 'watch'} to sync.`;
-    return { delivery: null, problem: `${problem} ${KEPT}` };
-  }
+  if (!report) return { delivery: null, problem: `${whyUnreadable(message)} ${KEPT}` };
+
   const results = report.workouts.map((workout) => doneWorkoutSchema.safeParse(workout));
+  const delivery = { sentAt: report.sentAt, workouts: results.flatMap(({ data }) => data ?? []) };
   const fault = results.find(({ error }) => error)?.error?.issues[0];
-  return {
-    delivery: { sentAt: report.sentAt, workouts: results.flatMap(({ data }) => data ?? []) },
-    problem: fault
-      ? `A workout cannot be read, so it stays on the watch (${[...fault.path, fault.message].join(': ')}).`
-      : null,
-  };
+  if (!fault) return { delivery, problem: report.version < PROTOCOL_VERSION ? OUTDATED : null };
+  const cause = [...fault.path, fault.message].join(': ');
+  return { delivery, problem: `A workout cannot be read, so it stays on the watch (${cause}).` };
 }
 
 function withWorkout(data: StoredData, workout: DoneWorkout): StoredData {

@@ -11,7 +11,7 @@ import {
   type Report,
 } from '@/types/watchMessages';
 import { liveWorkoutSchema, type LiveWorkout } from '@/types/workout';
-import { beginWorkout, skipRest, upcomingSet } from '../liveWorkout';
+import { beginWorkout, skipRest, startingReps, upcomingSet } from '../liveWorkout';
 import { clamp } from '@/lib/numbers';
 import { samePosition } from '../planDay';
 import { sessionFrom, toDoneWorkout } from './doneWorkout';
@@ -61,15 +61,18 @@ export function startOnWrist(wrist: Wrist, id: string, now: number): Wrist {
   return { ...wrist, workout: beginWorkout({ id, startedAt: now, ...assignment }), counted: null };
 }
 
-export const countedReps = ({ workout, counted }: Wrist): number =>
-  counted ?? (workout && upcomingSet(workout)?.targetReps) ?? 0;
+/** A watch has no keypad, so max effort starts from its minimum and not from nothing. */
+export function countedReps({ workout, counted }: Wrist): number {
+  const next = workout && upcomingSet(workout);
+  return counted ?? (next && (startingReps(workout, next) ?? next.targetReps)) ?? 0;
+}
 
 export const countRep = (wrist: Wrist, step: 1 | -1): Wrist => ({
   ...wrist,
   counted: clamp(countedReps(wrist) + step, limits.loggedReps),
 });
 
-/** Runs one of the workout's own steps. The counter goes back to the target. */
+/** Runs one of the workout's own steps. The counter starts afresh. */
 export function stepWorkout(wrist: Wrist, step: (workout: LiveWorkout) => LiveWorkout): Wrist {
   const workout = wrist.workout && step(wrist.workout);
   return workout === wrist.workout ? wrist : { ...wrist, workout, counted: null };

@@ -78,7 +78,7 @@ export function WorkoutFaces({ wrist, workout, store }: Props): ReactElement {
         <Line size="figure" role="timer">
           {minutesAndSeconds(secondsLeft)}
         </Line>
-        <Key kind="secondary" label="Skip rest" onPress={step(skipRest)} />
+        <Key kind="secondary" label="Skip rest" fleeting onPress={step(skipRest)} />
       </Face>
     );
   }
@@ -95,6 +95,7 @@ export function WorkoutFaces({ wrist, workout, store }: Props): ReactElement {
           kind="secondary"
           label="Remove a rep"
           sign="−"
+          repeatable
           onPress={() => store.change((state) => countRep(state, -1))}
         />
         <Line size="figure" role="status" aria-live="polite" aria-label={countOf(reps, 'rep')}>
@@ -104,6 +105,7 @@ export function WorkoutFaces({ wrist, workout, store }: Props): ReactElement {
           kind="secondary"
           label="Add a rep"
           sign="+"
+          repeatable
           onPress={() => store.change((state) => countRep(state, 1))}
         />
       </KeyRow>

@@ -1,13 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  Text,
-  useWindowDimensions,
-  View,
-  type TextProps,
-} from 'react-native';
+import { ScrollView, StyleSheet, Text, useWindowDimensions, View, type TextProps } from 'react-native';
+import { Touchable, type TapBehaviour } from '@/components/ui/Touchable';
 import { palette, type Tone } from '@/data/palette';
 
 // The phone's dark theme on black, in the watch's own typeface.
@@ -49,7 +42,7 @@ export function Line({ size = 'label', tone = 'strong', ...props }: LineProps): 
   );
 }
 
-interface KeyProps {
+interface KeyProps extends TapBehaviour {
   label: string;
   onPress: () => void;
   kind?: 'primary' | 'secondary' | 'danger';
@@ -57,11 +50,12 @@ interface KeyProps {
   sign?: string;
 }
 
-export function Key({ label, onPress, kind = 'primary', sign }: KeyProps): ReactElement {
+export function Key({ label, onPress, kind = 'primary', sign, ...behaviour }: KeyProps): ReactElement {
   const tone = ({ primary: 'page', secondary: 'strong', danger: 'danger' } as const)[kind];
   const backgroundColor = kind === 'primary' ? colors.strong : colors.well;
   return (
-    <Pressable
+    <Touchable
+      {...behaviour}
       role="button"
       aria-label={label}
       onPress={onPress}
@@ -74,7 +68,7 @@ export function Key({ label, onPress, kind = 'primary', sign }: KeyProps): React
       <Line size={sign ? 'title' : 'label'} tone={tone}>
         {sign ?? label}
       </Line>
-    </Pressable>
+    </Touchable>
   );
 }
 
