@@ -1,6 +1,9 @@
+import backupV1 from '@/db/__fixtures__/backup-v1.json';
+import storeV1 from '@/db/__fixtures__/store-v1.json';
 import { longHistory, newTrainee } from '@test/logbooks';
 import { readFileSync } from 'node:fs';
 import { button, expect, expectAccessible, openApp, openTab, press, seed, test, text } from './support/app';
+import { fillStorage, seedEntries } from './support/storage';
 import { doWorkout, logWorkingSets } from './support/training';
 
 async function downloaded(page, name) {
@@ -28,15 +31,7 @@ test('when the browser’s storage is full, the app says so and loses nothing', 
   await openApp(page, longHistory(20));
   await press(page, 'Start');
   await logWorkingSets(page, { count: 1 });
-  await page.evaluate(() => {
-    for (let size = 2 ** 22; size >= 1; size /= 2) {
-      try {
-        localStorage.filler = (localStorage.filler ?? '') + 'x'.repeat(size);
-      } catch {
-        // That much does not fit, so half is tried next.
-      }
-    }
-  });
+  await fillStorage(page);
   await logWorkingSets(page, { count: 3 });
   await expect(page.getByRole('alert')).toContainText('no storage space left');
   await page.getByRole('textbox', { name: 'Reps done' }).fill('15');
@@ -45,11 +40,57 @@ test('when the browser’s storage is full, the app says so and loses nothing', 
   await expectAccessible(page);
   expect((await downloaded(page, 'Save backup file')).sessions).toHaveLength(21);
 
+  const [dialog] = await Promise.all([page.waitForEvent('dialog'), page.close({ runBeforeUnload: true })]);
+  expect(dialog.type()).toBe('beforeunload');
+  await dialog.dismiss();
+
   await page.evaluate(() => localStorage.removeItem('filler'));
   await press(page, 'Retry');
   await expect(page.getByRole('alert')).toBeHidden();
+  const questions = [];
+  page.on('dialog', (question) => (questions.push(question.type()), question.accept()));
   await page.reload();
   await expect(text(page, 'Day passed')).toBeVisible();
+  expect(questions).toEqual([]);
+});
+
+test('a full store with a damaged key opens, offers a backup, and lets a workout be deleted', async ({
+  page,
+}) => {
+  const data = longHistory(20);
+  await seed(page, data);
+  await page.evaluate(() => localStorage.setItem('pullup/data/1/player', '{"cut'));
+  await fillStorage(page);
+  await openApp(page, undefined, { path: '/backup' });
+  await expect(text(page, /could not be read/)).toBeVisible();
+  expect((await downloaded(page, 'Save backup file')).sessions).toHaveLength(20);
+
+  await page.goto(`/session/${data.sessions.at(-1).id}`);
+  await expect(button(page, 'Delete workout')).toBeVisible();
+  await fillStorage(page);
+  await press(page, 'Delete workout');
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.goto('/backup');
+  expect((await downloaded(page, 'Save backup file')).sessions).toHaveLength(19);
+});
+
+test('a format 1 store opens whole in a full browser, and is migrated', async ({ page }) => {
+  await seedEntries(page, Object.entries(storeV1));
+  await fillStorage(page);
+  await openApp(page);
+  await expect(button(page, 'Resume')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.parse(localStorage['pullup/head']).version)).toBe(2);
+  await page.goto('/backup');
+  expect((await downloaded(page, 'Save backup file')).sessions).toHaveLength(backupV1.sessions.length);
+});
+
+test('a damaged profile costs one tap, and not the plan', async ({ page }) => {
+  await seed(page, longHistory(20));
+  await page.evaluate(() => localStorage.setItem('pullup/data/1/profile', '{"weightKg":7'));
+  await openApp(page);
+  await expect(text(page, /^Your profile could not be read/)).toBeVisible();
+  await press(page, 'Continue');
+  await expect(text(page, 'Week 1 · Day 3')).toBeVisible();
 });
 
 test('an unreadable value is reported and can be saved, and the rest opens', async ({ page }) => {

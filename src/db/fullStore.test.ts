@@ -3,6 +3,7 @@ import { MemoryStorage } from '@test/memoryStorage';
 import { comparable, openStore, succeeds } from '@test/stores';
 import { removeSession } from '@/training/progression';
 import { generationPrefix } from './keys';
+import { reserveRoom } from './packing';
 
 const BROWSER_QUOTA = 5 * 2 ** 20;
 
@@ -20,6 +21,17 @@ test('deleting a workout frees a full store, and a kill at any write leaves it w
     if (isDone) expect(storage.used).toBeLessThan(storage.capacity);
     expect(writesLeft).toBeLessThan(40);
   }
+});
+
+test('with nothing left to pack, the reserve makes room for deleting', async () => {
+  const { storage, database, data } = await openFull(storageEntries(trained(longHistory(40))));
+  const withoutLatest = (from) => apply(from, removeSession, from.sessions.at(-1).id);
+  await database.save(withoutLatest(data));
+  await reserveRoom(storage);
+  storage.capacity = storage.used;
+  const next = withoutLatest(withoutLatest(data));
+  await database.save(next);
+  expect((await openStore(storage.values)).data).toEqual(next);
 });
 
 test('a full store with a damaged key opens, and makes room to set it aside', async () => {

@@ -6,6 +6,7 @@ export const HEAD_KEY = 'pullup/head';
 
 export const DATA_PREFIX = 'pullup/data/';
 export const SET_ASIDE_PREFIX = 'pullup/set-aside/';
+export const RESERVE_KEY = 'pullup/reserve';
 
 /** Repeats a generation's format, in case the head is lost. Format 1 did not write it. */
 export const FORMAT_SLOT = 'format';

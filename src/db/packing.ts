@@ -1,10 +1,11 @@
-import { DATA_PREFIX, generationOf } from './keys';
+import { DATA_PREFIX, generationOf, RESERVE_KEY } from './keys';
 import type { KeyValue, Writer } from './keyValue';
 
 // A browser gives the app about 5 million characters. Where a second copy of the data does not fit,
 // the pages of lists are deflated in place. Each reads the same before and after, so a kill is harmless.
 
 const PACKED = 'deflate:';
+const RESERVE_CHARACTERS = 4000;
 const STORAGE_FULL = /quota|disk is full|SQLITE_FULL|ENOSPC|no space|out of space/i;
 
 export const isStorageFull = (error: unknown): boolean => STORAGE_FULL.test(String(error));
@@ -47,7 +48,13 @@ export const trySet = (storage: Writer, key: string, text: string): Promise<bool
     (error) => (isStorageFull(error) ? false : Promise.reject(error)),
   );
 
-/** Packs as little as it must: one generation at a time from the oldest, and last the value itself. */
+/** Holds room for a packed journal, so that deleting works even when nothing is left to pack. */
+export async function reserveRoom(storage: KeyValue): Promise<void> {
+  if ((await storage.getItem(RESERVE_KEY)) === null)
+    await trySet(storage, RESERVE_KEY, ' '.repeat(RESERVE_CHARACTERS));
+}
+
+/** Tries in turn: packing each generation from the oldest, packing the value, and giving up the reserve. */
 export const makingRoom = (storage: KeyValue): Writer => ({
   removeItem: (key) => storage.removeItem(key),
   async setItem(key, text) {
@@ -60,6 +67,9 @@ export const makingRoom = (storage: KeyValue): Writer => ({
       );
       if (await trySet(storage, key, text)) return;
     }
-    await storage.setItem(key, isPackable(key, text) ? await packed(text) : text);
+    const smallest = isPackable(key, text) ? await packed(text) : text;
+    if (await trySet(storage, key, smallest)) return;
+    await storage.removeItem(RESERVE_KEY);
+    await storage.setItem(key, smallest);
   },
 });

@@ -24,7 +24,7 @@ export function ResetSection(): ReactElement {
     const isSure = await askToConfirm({
       title: 'Reset all data?',
       message:
-        'This erases your profile, plans, workouts, tracks, reminders, passcode and Dropbox link from this device, and cannot be undone. Backups you have saved are kept.',
+        'This erases your profile, plans, workouts, tracks, reminders, passcode and Dropbox link from this device, along with any data kept from before a restore. It cannot be undone. Backups you have saved are kept.',
       label: 'Erase everything',
       kind: 'danger',
     });

@@ -1,5 +1,5 @@
 import type { Kept } from '@/db/generations';
-import { isStorageFull } from '@/db/packing';
+import { isStorageFull, reserveRoom } from '@/db/packing';
 import { DAY_MS } from '@/lib/calendar';
 import { causeOf } from '@/lib/errors';
 import type { StoredData } from '@/types/storedData';
@@ -27,6 +27,7 @@ const tidyStorage =
     if (!lifecycle.holdsStorage()) return;
     await database.generations.dropKeptBefore(Date.now() - UNDO_RESTORE_MS);
     if (database.isOutdated) await database.save(getState().data);
+    await reserveRoom(database.storage);
   };
 
 /** Reads the first screen's data, once. Resolves to whether it is in. */
@@ -93,7 +94,7 @@ export const replaceData =
     });
 
 export const saveSetAside =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<unknown>> =>
   async (_dispatch, _getState, { database, files }) => {
     await files.saveTextFile('pull-up-coach-unreadable-data.json', await database.damaged.toJson());
   };

@@ -1,4 +1,5 @@
 import { writeBackup } from '@/db/backup/writeBackup';
+import type { SaveOutcome } from '@/services/files/types';
 import { hasTraining } from '@/training/profileRecovery';
 import type { BackupFile } from '@/types/backup';
 import { loadHistory } from '../app/storage';
@@ -18,8 +19,8 @@ export const makeBackup =
   };
 
 export const saveBackupFile =
-  (): AppThunk<Promise<void>> =>
+  (): AppThunk<Promise<SaveOutcome>> =>
   async (dispatch, _getState, { files }) => {
     const { name, json } = await dispatch(makeBackup());
-    await files.saveTextFile(name, json);
+    return files.saveTextFile(name, json);
   };
