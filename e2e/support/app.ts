@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import { NOW, storageEntries } from '@test/logbooks';
+import { seedEntries } from './storage';
 
 export { expect };
 
@@ -23,13 +24,7 @@ export const test = base.extend({
 });
 
 /** Puts `data` in storage, without starting the app. */
-export async function seed(page: Page, data) {
-  await page.goto('/icon-192.png');
-  await page.evaluate(
-    (entries) => entries.forEach(([key, value]) => localStorage.setItem(key, value)),
-    storageEntries(data),
-  );
-}
+export const seed = (page: Page, data) => seedEntries(page, storageEntries(data));
 
 /** Opens the app on `data`, with the clock running from `now`. Pass `now: null` for the real clock. */
 export async function openApp(page: Page, data?, { path = '/', now = NOW as number | null } = {}) {
