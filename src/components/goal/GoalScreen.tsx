@@ -16,7 +16,6 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
-import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { GoalChoice } from './GoalChoice';
 import { JourneyStory, shareableJourney } from './JourneyStory';
@@ -30,6 +29,7 @@ export function GoalScreen(): ReactElement {
   const reached = useAppSelector(selectGoalReachedBy);
   const [id] = useState(() => nanoid());
   const [picked, setPicked] = useState<ChosenGoal | null>(null);
+  const [hasSeenMoment, setHasSeenMoment] = useState(false);
   const story = useMemo(() => {
     const test = reached ?? bestTestFrom20(book);
     return test && { test, journey: journeyTo(book, test) };
@@ -48,36 +48,49 @@ export function GoalScreen(): ReactElement {
     );
   }
 
+  const share = story && <ShareButton shareable={shareableJourney(story)} />;
+  if (reached && story && !hasSeenMoment) {
+    const next = (
+      <Button label="Choose what is next" className="grow" onPress={() => setHasSeenMoment(true)} />
+    );
+    return (
+      <Page
+        key="moment"
+        footer={
+          <View className="flex-row flex-wrap gap-2">
+            {share}
+            {next}
+          </View>
+        }
+      >
+        <Header eyebrow="Goal reached" title="You did it" onBack={leaveScreen} />
+        <JourneyStory {...story} />
+      </Page>
+    );
+  }
+
   const choose = (): void => {
     dispatch(goalChosen({ goal: chosen, id, now: Date.now() }));
     if (router.canDismiss()) router.dismissAll();
     router.navigate('/');
   };
   return (
-    <Page
-      footer={
-        <View className="flex-row flex-wrap gap-2">
-          {story && <ShareButton shareable={shareableJourney(story)} />}
-          <Button
-            label={chosen.kind === 'keep' ? `Keep ${chosen.reps}` : `Go on to ${chosen.reps}`}
-            className="grow"
-            onPress={choose}
-          />
-        </View>
-      }
-    >
+    <Page key="choice" footer={<Button size="large" label="Set my goal" onPress={choose} />}>
       <Header
-        eyebrow={reached ? 'Goal reached' : 'Your goal'}
-        title={reached ? 'You did it' : goalTitle(goal)}
-        onBack={leaveScreen}
+        eyebrow="Your goal"
+        title={reached ? 'What is next?' : goalTitle(goal)}
+        onBack={reached ? () => setHasSeenMoment(false) : leaveScreen}
       />
-      {story && <JourneyStory {...story} />}
-      <Section label="What is next">
+      <View className="gap-3">
         <GoalChoice goals={goals} chosen={chosen} max={max} onChange={setPicked} />
         <Text variant="small" tone="quiet">
-          {`${choiceStartsRound(book) ? 'Choosing starts your next round.' : 'You keep your place in the plan.'} You can change your goal in Settings.`}
+          {choiceStartsRound(book)
+            ? 'This starts your next round. You can change your goal in Settings.'
+            : 'You keep your place in the plan.'}
         </Text>
-      </Section>
+      </View>
+      {story && !reached && <JourneyStory {...story} />}
+      {!reached && share}
     </Page>
   );
 }

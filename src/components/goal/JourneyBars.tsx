@@ -22,7 +22,7 @@ export function JourneyBars({ tests, height }: { tests: MaxTest[]; height: numbe
             style={{ height: Math.max(2, (test.reps / most) * height) }}
           />
           <Text variant="tab" tone="quiet" allowFontScaling={false} className="text-center">
-            {testDateText(test, 'MMM\nyyyy')}
+            {testDateText(test, 'MMM yyyy')}
           </Text>
         </View>
       ))}

@@ -104,7 +104,7 @@ export function SetupFields({
             onChange={(canLower) => change({ canLower, canHang: canLower || setup.canHang })}
           />
         </Card>
-        <Notice message="Check that your bar is secure before each workout, and keep a steady box or chair beside it." />
+        <Notice message="Check that your bar is secure, and keep a steady box or chair beside it." />
       </Section>
     </>
   );

@@ -113,7 +113,7 @@ export function RowScene({ lift }: { lift: number }): ReactElement {
         hip={along(2 * LEG_BONE + 0.2)}
         heel={ROW.heel}
         toe={along(-1, 8)}
-        elbow={-1}
+        elbow={1}
       />
     </>
   );

@@ -27,9 +27,13 @@ export function WithMovement({ day, index, children }: Props): ReactElement {
       : movement === 'negative' && day.lowerSec && `${day.lowerSec} s down`;
   return (
     <View className="items-center gap-1 self-stretch">
-      <View className="flex-row flex-wrap items-center justify-center gap-x-5">
-        <View role="img" aria-label={`Drawing: ${name}`} className="w-[112px] rounded-button bg-well p-1">
-          <PoseDrawing pose={keyPose(movement)} band={day.band} height={isTall ? 152 : 108} />
+      <View className="flex-row flex-wrap items-center justify-center gap-x-3">
+        <View
+          role="img"
+          aria-label={`Drawing: ${name}`}
+          className={`rounded-button bg-well p-1 ${isTall ? 'w-[128px]' : 'w-[112px]'}`}
+        >
+          <PoseDrawing pose={keyPose(movement)} band={day.band} height={isTall ? 184 : 108} />
         </View>
         {children}
       </View>

@@ -16,7 +16,10 @@ export function SetPills({ day }: { day: PlanDay }): ReactElement {
     <View className="gap-1.5">
       <View accessible role="img" aria-label={`Sets: ${spoken} or more`} className="flex-row flex-wrap gap-1">
         {day.sets.map((_, index) => (
-          <View key={index} className="min-w-11 grow items-center rounded-input bg-well px-0.5 py-2">
+          <View
+            key={index}
+            className={`grow items-center rounded-input bg-well px-0.5 py-2 ${day.movements ? 'min-w-11' : 'basis-[2.75rem]'}`}
+          >
             <Text variant="figure">{targetText(day, index)}</Text>
             {day.movements && (
               <Text variant="tiny" tone="second">

@@ -28,11 +28,7 @@ function changesBetween(before: Fit, after: Fit): Change[] {
     },
     {
       rise: to.negative - from.negative || to.lowerSec - from.lowerSec,
-      text: loadText(
-        to.negative,
-        'negatives',
-        `up to ${countOf(to.negative, 'negative')} of ${to.lowerSec} s`,
-      ),
+      text: loadText(to.negative, 'negatives', `${countOf(to.negative, 'negative')} of ${to.lowerSec} s`),
     },
     {
       rise: thinness(to) - thinness(from) || to.band - from.band,

@@ -1,4 +1,4 @@
-import { bandSchema, type Band } from '@/types/plan';
+import { bandSchema, type Band, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { isShort } from '../scoring';
 import { countOf } from '../wording';
@@ -55,18 +55,26 @@ function bandFigure(first: BandSet | null, best: BandSet | null): Figure | null 
   return { label: `With the ${best.band} band`, value: countOf(best.reps, 'rep'), ...(from && { from }) };
 }
 
-/** Each movement's best beside its first workout. Those that improved come first, the most telling ahead. */
+/** A movement's sets differ from day to day, so where it began is its best in this many workouts. */
+const OPENING_WORKOUTS = 3;
+
+/** Each movement's best beside where it began. Those that improved come first, the most telling ahead. */
 export function ladderFigures(sessions: readonly Session[]): Figure[] {
-  const each = sessions.map((session) => ladderBests([session]));
   const best = ladderBests(sessions);
+  const opening = (movement: Movement): LadderBests =>
+    ladderBests(
+      sessions
+        .filter(({ sets }) => sets.some((set) => set.movement === movement && set.actualReps > 0))
+        .slice(0, OPENING_WORKOUTS),
+    );
   const figure = (key: Exclude<keyof LadderBests, 'bands'>, label: string): Figure | null => {
-    const first = each.find((bests) => bests[key] > 0)?.[key];
-    if (first === undefined) return null;
+    if (best[key] === 0) return null;
+    const first = opening(key === 'lowerSec' ? 'negative' : key)[key];
     const value = key === 'lowerSec' ? `${best[key]} s` : countOf(best[key], 'rep');
-    return { label, value, ...(best[key] > first && { from: String(first) }) };
+    return { label, value, ...(first > 0 && best[key] > first && { from: String(first) }) };
   };
   const figures = [
-    bandFigure(each.map(bestBandSet).find(Boolean) ?? null, bestBandSet(best)),
+    bandFigure(bestBandSet(opening('band')), bestBandSet(best)),
     figure('lowerSec', 'Lowering time'),
     figure('row', 'Rows'),
     figure('assisted', 'Foot-assisted'),
