@@ -1,5 +1,6 @@
 import { newTrainee, NOW, trained } from '@test/logbooks';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { reloadAt } from './support/reload';
 import { doWorkout, logMaxEffort, logWorkingSets } from './support/training';
 
 const trainee = newTrainee({ reps: 8 });
@@ -95,7 +96,7 @@ test('the rest follows the clock through changes, a correction and a reload', as
 
   await page.clock.setFixedTime(NOW + 600_000 + (restSec - 30) * 1000);
   await page.clock.resume();
-  await page.reload();
+  await reloadAt(page, '/workout');
   await expect(timer).toHaveText('0:30');
   await expect(text(page, 'Set 3 of 5 is next')).toBeVisible();
   await page.clock.setFixedTime(NOW + 900_000);
@@ -112,8 +113,9 @@ test('a double tap logs one set and leaves its rest running, and leaves Summary 
   await expect(counter(page)).toHaveAccessibleName(new RegExp(`at ${targets[1]}$`));
 
   await logWorkingSets(page, { count: 3 });
-  await logMaxEffort(page);
-  await button(page, 'Done').dispatchEvent('click', { detail: 2 });
+  await page.getByRole('textbox', { name: 'Reps done' }).fill('9');
+  await button(page, 'Log set').dblclick({ delay: 120 });
+  await expect(button(page, 'Done')).toBeVisible();
   await press(page, 'Undo');
   await expect(heading(page, 'Set 5 of 5')).toBeVisible();
 });
@@ -141,7 +143,7 @@ test('Undo on Summary reopens the last set and takes the progress back, even the
   await logMaxEffort(page);
   await expect(text(page, /^10:\d\d$/)).toBeVisible();
   await page.clock.setSystemTime(NOW + 14 * 3_600_000);
-  await page.reload();
+  await reloadAt(page, '/workout/summary');
   await expect(text(page, /^10:\d\d$/)).toBeVisible();
 
   await press(page, 'Undo');

@@ -1,7 +1,8 @@
 // What a trainee can do. Each turns the data, an arbitrary number and the time into an action.
+import { DAY_MS, toLocalDate } from '@/lib/calendar';
 import { maxTested, newMaxSettled, offerAnswered, planActivated } from '@/store/coach/rules';
 import { customPlanDeleted, customPlanSaved } from '@/store/customPlans/rules';
-import { sessionEdited, sessionRemoved } from '@/store/history/rules';
+import * as history from '@/store/history/rules';
 import { trackMoved, tracksRemoved, trackStored } from '@/store/library/rules';
 import { playerChanged, soundSettingsChanged } from '@/store/music/slice';
 import { profileChanged } from '@/store/profile/rules';
@@ -9,11 +10,14 @@ import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
 import * as workout from '@/store/workout/rules';
 import { currentOffer } from '@/training/coach/offers';
 import { ownPlans } from '@/training/customPlans';
+import { activePlanOf } from '@/training/enrollments';
 import { ladders } from './customPlans';
 import { reminder } from './reminders';
 
 export const pick = (list, n) => list[n % list.length];
 const levels = ['beginner', 'intermediate', 'advanced'];
+/** From tomorrow, which must be refused, to six weeks ago. */
+const someDate = (n, now) => toLocalDate(now + (1 - (n % 44)) * DAY_MS);
 
 function ownPlan(id, weeks) {
   return {
@@ -31,6 +35,9 @@ export const userActions: Record<string, (data, n: number, now: number) => any> 
     const index = liveWorkout.sets.length;
     return workout.setLogged({ index, reps: liveWorkout.day.sets[index] + pick([0, 0, 0, 2, -1], n), now });
   },
+  lighter: (_data, _n, now) => workout.workoutStarted({ id: `workout-${now}`, now, lighter: true }),
+  count: ({ liveWorkout }, n) =>
+    workout.counterChanged({ index: liveWorkout?.sets.length ?? 0, reps: n % 15, isTapping: n % 2 === 0 }),
   undo: (_data, _n, now) => workout.setUndone(now),
   correct: (_data, n) => workout.setCorrected({ index: n % 5, reps: n % 30 }),
   skip: (_data, _n, now) => workout.restSkipped(now),
@@ -39,9 +46,22 @@ export const userActions: Record<string, (data, n: number, now: number) => any> 
   end: (_data, _n, now) => workout.workoutEndedEarly(now),
   reopen: () => workout.workoutReopened(),
   finishPlan: (_data, _n, now) => workout.planFinished(now),
+  repeatTest: () => workout.testRepeatChosen(),
   weigh: (_data, n) => profileChanged({ weightKg: 50 + (n % 700) / 10, units: pick(['kg', 'lb'], n) }),
-  edit: ({ sessions }, n) => sessionEdited({ id: pick(sessions, n)?.id, reps: [n % 9, n % 13] }),
-  remove: ({ sessions }, n) => sessionRemoved(pick(sessions, n)?.id),
+  edit: ({ sessions }, n) => history.sessionEdited({ id: pick(sessions, n)?.id, reps: [n % 9, n % 13] }),
+  remove: ({ sessions }, n) => history.sessionRemoved(pick(sessions, n)?.id),
+  addPast: (data, n, now) =>
+    history.pastWorkoutAdded({
+      id: `past-${now}`,
+      localDate: someDate(n, now),
+      reps: activePlanOf(data)?.day.sets ?? [],
+      now,
+    }),
+  changeDate: ({ sessions }, n, now) =>
+    history.sessionRedated({ id: pick(sessions, n)?.id, localDate: someDate(n, now), now }),
+  correctTest: ({ tests }, n, now) =>
+    history.testCorrected({ id: pick(tests, n)?.id, reps: n % 25, localDate: someDate(n, now), now }),
+  removeTest: ({ tests }, n) => history.testRemoved(pick(tests, n)?.id),
   retest: (_data, n, now) =>
     maxTested({ id: `test-${now}`, reps: n % 25, estimated: n % 2 === 0, corrects: n % 5 === 0, now }),
   refit: (_data, n, now) => newMaxSettled({ level: pick([...levels, null], n), now }),

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { button, expect, press } from './app';
+import { button, expect, press, text } from './app';
 
 export async function onboard(page: Page, { weight = '70', reps = '4' } = {}) {
   await page.getByRole('textbox', { name: 'Body weight' }).fill(weight);
@@ -43,3 +43,11 @@ export async function doWorkout(
 
 export const restDays = async (page: Page, days = 2) =>
   page.clock.setSystemTime((await page.evaluate(() => Date.now())) + days * 86_400_000);
+
+/** The figure of the stat tile with this label. */
+export const figure = (page: Page, label: string) => text(page, label).first().locator('+ *');
+
+export async function secondsOnTimer(page: Page) {
+  const [minutes, seconds] = (await page.getByRole('timer').innerText()).split(':').map(Number);
+  return minutes! * 60 + seconds!;
+}

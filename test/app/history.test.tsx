@@ -1,9 +1,11 @@
 /** @jest-environment ./test/canvasKitEnvironment.js */
+import { Platform } from 'react-native';
 import { act, fireEvent, screen, within } from 'expo-router/testing-library';
 import { replaceData } from '@/store/app/storage';
 import { emptyData } from '@/db/layout';
 import { DAY_MS } from '@/lib/calendar';
 import { editSession } from '@/training/progression';
+import { picker } from '../fakes/@react-native-community+datetimepicker';
 import { apply, longHistory, newTrainee, NOW, trained } from '../logbooks';
 import { settle, startApp } from '../phone';
 import { press, renderApp } from '../renderApp';
@@ -80,4 +82,24 @@ test('a long history draws only the rows in view, and marks those from the watch
   expect(within(latest).getByText('Watch')).toBeOnTheScreen();
   expect(within(previous).queryByText('Watch')).toBeNull();
   expect(others.length).toBeLessThan(40);
+});
+
+/** Android opens its picker on request, and iOS draws it in place. Neither offers a day after today. */
+async function pickDate(day: number) {
+  if (Platform.OS === 'android') await press(/^Date, /);
+  const { mode, maximumDate, onValueChange } = picker.shown;
+  expect([mode, maximumDate.toDateString()]).toEqual(['date', 'Wed Jan 06 2027']);
+  await act(() => onValueChange({}, new Date(2027, 0, day, 12)));
+}
+
+test("a past workout is added, and then moved, with the phone's date picker", async () => {
+  const store = await renderApp(newTrainee(), '/history');
+  await press('Add a past workout');
+  await pickDate(3);
+  await press('Save workout');
+  await press(/^Sunday 3 January/);
+  await press('Change date');
+  await pickDate(4);
+  await press('Save');
+  expect(store.getState().data.sessions).toMatchObject([{ localDate: '2027-01-04', passed: true }]);
 });

@@ -43,9 +43,7 @@ test('a trainee onboards and passes a day by role and name alone, as with a scre
   expect(felt.filter((kind) => kind === 'success')).toHaveLength(5);
   expect(centre.pending.size).toBe(0);
 
-  await press('Done');
-  expect(screen.getByText('Day passed')).toBeOnTheScreen();
-  await act(() => passSeconds(1));
+  expect(await screen.findByText('Day passed')).toBeOnTheScreen();
   await press('Done');
   expect(await screen.findByText('Week 1 · Day 2')).toBeOnTheScreen();
 });

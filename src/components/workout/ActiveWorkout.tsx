@@ -16,7 +16,7 @@ import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
 import { RestControls, SetControls } from './Controls';
 import { LikelyReps } from './LikelyReps';
-import { OpeningNotices } from './OpeningNotices';
+import { SafetyNotice, WarmUpNotice } from './OpeningNotices';
 import { RepPad } from './RepPad';
 import { RestOver, RestRing } from './RestRing';
 import { SetStrip } from './SetStrip';
@@ -36,7 +36,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   const overview = (
     <>
       <SetStrip workout={workout} />
-      {next.index === 0 && <OpeningNotices day={day} />}
+      {next.index === 0 && <WarmUpNotice />}
     </>
   );
   const controls = isResting ? (
@@ -56,6 +56,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       }
     >
       <WorkoutBar workout={workout} />
+      {next.index === 0 && <SafetyNotice day={day} />}
       {isTall && overview}
       <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="heading">{isResting ? 'Rest' : place}</Text>
