@@ -9,6 +9,7 @@ import {
   type RefObject,
 } from 'react';
 import { View, type ViewInstance, type ViewProps } from 'react-native';
+import './List.css';
 import { column } from './Page';
 
 export type ListHandle<Item> = FlashListRef<Item>;
@@ -43,6 +44,7 @@ export function List<Item extends { id: string }>({ data, ...props }: Props<Item
   return (
     <RowCount value={count}>
       <FlashList
+        testID="list"
         contentContainerStyle={column}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={FOLLOW_TOP}
