@@ -36,6 +36,10 @@ const files = {
       `[${times(999_000, (n) => `{"a${n % 300}":0.5,"b${n % 293}":"x${n}","c${n % 283}":0.5}`).join()}]`,
     ),
   manyEnrollments,
+  repeatedIds: () =>
+    manyEnrollments()
+      .replaceAll('"currentWeek"', '"id":"a","currentWeek"')
+      .replaceAll('"totalReps"', '"enrollmentId":"a","totalReps"'),
 };
 
 const bytes = Buffer.from(files[process.argv[2]]());

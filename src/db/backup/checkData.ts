@@ -1,6 +1,7 @@
 import { indexOfDay } from '@/training/planDay';
 import type { Plan } from '@/types/plan';
 import type { LiveWorkout } from '@/types/workout';
+import { checkUniqueIds } from './checkLists';
 import { refuse } from './faults';
 import type { FileData, FileSession } from './parseParts';
 import { totalsFault } from './totals';
@@ -11,10 +12,17 @@ type Path = PropertyKey[];
 
 const [EARLIEST, LATEST] = [Date.UTC(1900, 0), Date.UTC(2200, 0)];
 
-function checkTimes(path: Path, times: Record<string, string | number | null | undefined>): void {
-  for (const [field, value] of Object.entries(times)) {
-    const time = typeof value === 'string' ? Date.parse(value) : (value ?? 0);
-    if (!(time >= EARLIEST && time < LATEST)) refuse([...path, field], 'must be between 1900 and 2199');
+const TIME_FIELD = /^at$|At$|^localDate$/;
+
+/** Finds times by their names, at any depth, so that a new field needs no check of its own. */
+function checkTimes(record: object, path: Path): void {
+  for (const [field, value] of Array.isArray(record) ? record.entries() : Object.entries(record)) {
+    if (value === null || value === undefined) continue;
+    if (typeof value === 'object') checkTimes(value, [...path, field]);
+    else if (typeof field === 'string' && TIME_FIELD.test(field)) {
+      const time = typeof value === 'string' ? Date.parse(value) : value;
+      if (!(time >= EARLIEST && time < LATEST)) refuse([...path, field], 'must be between 1900 and 2199');
+    }
   }
 }
 
@@ -25,16 +33,6 @@ function checkCounts(path: Path, counts: Record<string, number | undefined>): vo
   for (const [field, count = 0] of Object.entries(counts)) {
     if (count > MAX_COUNT) refuse([...path, field], `must be at most ${MAX_COUNT}`);
   }
-}
-
-function checkIds(name: string, records: readonly { id?: string }[]): Set<string> {
-  const ids = new Set<string>();
-  records.forEach(({ id }, index) => {
-    if (id === undefined) return;
-    if (ids.has(id)) refuse([name, index], 'has the same id as an earlier one');
-    ids.add(id);
-  });
-  return ids;
 }
 
 function checkPlan(plan: Plan, path: Path): void {
@@ -48,8 +46,7 @@ function checkPlan(plan: Plan, path: Path): void {
   });
 }
 
-function checkSession({ startedAt, endedAt, localDate, sets, ...session }: FileSession, path: Path): void {
-  checkTimes(path, { startedAt, endedAt, localDate });
+function checkSession({ startedAt, endedAt, sets, ...session }: FileSession, path: Path): void {
   if (endedAt !== null && Date.parse(endedAt) < Date.parse(startedAt)) refuse(path, 'ends before it starts');
   if (new Set(sets.map(({ index }) => index)).size < sets.length)
     refuse(path, 'has two sets with the same index');
@@ -58,32 +55,27 @@ function checkSession({ startedAt, endedAt, localDate, sets, ...session }: FileS
   if (fault) refuse(path, fault);
 }
 
-function checkUnfinished({ startedAt, localDate, sets, rest, day }: LiveWorkout, path: Path): void {
+function checkUnfinished({ sets, day }: LiveWorkout, path: Path): void {
   if (sets.length === day.sets.length) refuse(path, 'has no set left to do');
-  checkTimes(path, { startedAt, localDate });
-  checkTimes([...path, 'rest'], { startedAt: rest?.startedAt, endsAt: rest?.endsAt });
-  sets.forEach(({ loggedAt }, index) => checkTimes([...path, 'sets', index], { loggedAt }));
 }
 
 export function checkData(data: FileData): void {
-  const { profile, plans, enrollments, sessions, liveWorkout, reopenPoint } = data;
-  for (const name of ['plans', 'sessions', 'tests', 'reminders', 'tracks', 'mixes'] as const)
-    checkIds(name, data[name]);
-  const enrollmentIds = checkIds('enrollments', enrollments);
+  const { plans, enrollments, sessions, liveWorkout, reopenPoint } = data;
+  checkTimes(data, []);
+  // Again, because a migration can change a plan's id.
+  checkUniqueIds('plans', plans);
+  const enrollmentIds = new Set(enrollments.map(({ id }) => id));
   const plansById = new Map(plans.map((plan) => [plan.id, plan]));
   const planOf = ({ planId }: { planId: string }, path: Path): Plan =>
     plansById.get(planId) ?? refuse(path, 'names a plan that is not in the file');
 
-  checkTimes(['profile'], { createdAt: profile?.createdAt });
-  data.tests.forEach(({ takenAt }, index) => checkTimes(['tests', index], { takenAt }));
   plans.forEach((plan, index) => checkPlan(plan, ['plans', index]));
 
   const firstActive = enrollments.find(({ status }) => status === 'active');
   enrollments.forEach((enrollment, index) => {
-    const { startedAt, completedAt, currentWeek: week, currentDay: day } = enrollment;
+    const { currentWeek: week, currentDay: day } = enrollment;
     const path = ['enrollments', index];
     const plan = planOf(enrollment, path);
-    checkTimes(path, { startedAt, completedAt });
     checkCounts(path, { workoutCount: enrollment.workoutCount });
     if (enrollment.status !== 'active') return;
     if (enrollment !== firstActive) refuse(path, 'is active, and so is an earlier one');

@@ -38,11 +38,13 @@ const dateOf = (instant: string): string =>
 function marksFromPlan(
   session: FileSession,
   plan: Plan | undefined,
-): Pick<Session, 'planName' | 'isTest' | 'endedEarly'> {
+): Pick<Session, 'planName' | 'lowerSec' | 'isTest' | 'isCheckIn' | 'endedEarly'> {
   const day = plan?.days.find((planned) => samePosition(planned, session));
   return {
     planName: plan?.name,
+    ...(day?.lowerSec && { lowerSec: day.lowerSec }),
     ...(day?.isTest && { isTest: true }),
+    ...(day?.isCheckIn && { isCheckIn: true }),
     ...(day && !session.passed && session.sets.length < day.sets.length && { endedEarly: true }),
   };
 }

@@ -14,6 +14,7 @@ test.each([
   ['numbers', 'over 4,000,000 values'],
   ['fieldNames', 'over 1,000 different field names'],
   ['justInside', '1 restored'],
+  ['repeatedIds', 'the same id as an earlier one'],
   ['manyEnrollments', '50000 restored'],
 ])('in 512 MB and 40 s, the file %s gives "%s"', (file, outcome) => {
   expect(readUnderCap(file)).toContain(outcome);

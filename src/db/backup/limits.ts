@@ -46,8 +46,8 @@ const maxRecordsOf: Record<string, number> = { tracks: 10_000, reminders: 1000, 
 
 export const recordLimit = (part: string): number => maxRecordsOf[part] ?? MAX_RECORDS;
 
-/** A schema reports every fault that it meets, which for a huge record would exhaust memory. */
-const MAX_VALUES_PER_RECORD = 50_000;
+/** A schema reports every fault that it meets, which for a huge record would exhaust memory. A full mix has 2,000. */
+const MAX_VALUES_PER_RECORD = 5000;
 
 export function isOversized(record: unknown): boolean {
   const values = [record];

@@ -4,7 +4,6 @@ import { enrollmentSchema } from '@/types/plan';
 import { sessionSchema } from '@/types/workout';
 import { parts, type Part } from '../layout';
 import { faultOf, refuse } from './faults';
-import { isOversized, recordLimit } from './limits';
 
 // A file may leave out the fields that storage adds to these two records.
 const fileEnrollmentSchema = enrollmentSchema.partial({ id: true });
@@ -28,7 +27,6 @@ const looserSchemas: Record<string, z.ZodType> = {
 const REQUIRED_PARTS = ['profile', 'plans', 'enrollments', 'sessions', 'reminders', 'tracks'];
 
 function parseRecord<T>(schema: z.ZodType<T>, record: unknown, path: PropertyKey[]): T {
-  if (isOversized(record)) refuse(path, 'is far too large');
   const { data, error } = schema.safeParse(record, { reportInput: true });
   const issue = error?.issues[0];
   return issue ? refuse([...path, ...issue.path], faultOf(issue)) : (data as T);
@@ -41,7 +39,6 @@ function parsePart(name: string, part: Part, value: unknown): unknown {
   }
   if (value === undefined) return [];
   if (!Array.isArray(value)) refuse([name], 'must be a list');
-  if (value.length > recordLimit(name)) refuse([name], `must be at most ${recordLimit(name)} items long`);
   return value.map((record, index) => parseRecord(looserSchemas[name] ?? part.schema, record, [name, index]));
 }
 

@@ -5,6 +5,7 @@ import { parseJson } from '@/lib/json';
 import { FORMAT_VERSION } from '../keys';
 import { migrate } from '../migrations';
 import { checkData } from './checkData';
+import { checkLists } from './checkLists';
 import { fillIn } from './fillIn';
 import { checkShape } from './limits';
 import { parseMeta, parseParts } from './parseParts';
@@ -42,6 +43,7 @@ export function readBackup(bytes: Uint8Array): Backup {
   if (typeof schemaVersion === 'number' && schemaVersion > FORMAT_VERSION) {
     throw new Error('This backup needs a newer app version.');
   }
+  checkLists(file);
   const meta = parseMeta(file.meta);
   const data = parseParts(migrate(file, meta.schemaVersion));
   checkData(data);

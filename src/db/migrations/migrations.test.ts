@@ -103,3 +103,26 @@ test.each(['💪', '../head', '__proto__'])(
     expect(readBackup(bytesOf(backupText(data))).data.sessions).toHaveLength(file.sessions.length);
   },
 );
+
+test('a wrong field in a format 1 store costs no record on another page', async () => {
+  const count = ({ sessions, plans, enrollments, tests, profile, liveWorkout }) =>
+    [sessions, plans, enrollments, tests, profile ?? [], liveWorkout ?? []].flat().length;
+  const expected = count(await whole());
+  const sources = entries.filter(([key]) => /plans|enrollments|tests|2026-12/.test(key));
+  const faults = sources.flatMap(([key, text]) =>
+    [...new Set(text.match(/"\w+":(?=[^[{])/g))].flatMap((field) =>
+      ['-5.5', '"x"', '""'].map((wrong) => [
+        key,
+        field + wrong,
+        text.replace(new RegExp(`${field}("[^"]*"|[^,}]*)`, 'g'), field + wrong),
+      ]),
+    ),
+  );
+  const costly = [];
+  for (const [key, fault, text] of faults) {
+    const { data } = await openStore([...entries, [key, text]]);
+    if (count(data) < expected - JSON.parse(text).length) costly.push(`${key} ${fault}`);
+  }
+  expect(faults.length).toBeGreaterThan(100);
+  expect(costly).toEqual([]);
+});
