@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { dailyReminders, reminder } from '@test/reminders';
 import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { reloadAt } from './support/reload';
 
 const day = (page: Page, name: string) => page.getByRole('checkbox', { name });
 const card = (page: Page, name: string) => page.getByRole('group', { name });
@@ -30,7 +31,7 @@ test('a browser keeps the list, and says that it cannot ring', async ({ page }) 
   const saved = card(page, 'Mon, Fri at 18:30');
   await saved.getByRole('switch').click();
   await expectAccessible(page);
-  await page.reload();
+  await reloadAt(page, '/reminders');
   await expect(saved.getByRole('switch')).not.toBeChecked();
 
   await press(page, /^Delete reminder/);

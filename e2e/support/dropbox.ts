@@ -34,9 +34,13 @@ export const test = base.extend<{ dropbox: DropboxStandIn }>({
     await use(`http://127.0.0.1:${server.address().port}`);
     server.close().closeAllConnections();
   },
-  dropbox: async ({ page }, use) => {
-    const dropbox = await standInFor(page);
-    await use(dropbox);
-    dropbox.stop();
-  },
+  // Automatic, so that no test of this build runs without the stand-in.
+  dropbox: [
+    async ({ page }, use) => {
+      const dropbox = await standInFor(page);
+      await use(dropbox);
+      dropbox.stop();
+    },
+    { auto: true },
+  ],
 });

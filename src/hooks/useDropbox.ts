@@ -39,7 +39,10 @@ export function useDropbox(): DropboxControls {
       run(label, async () => {
         setListProblem(null);
         if (step) await dispatch(step);
-        await dispatch(listIfConnected()).then(setBackups, (error) => setListProblem(causeOf(error)));
+        await dispatch(listIfConnected()).then(setBackups, (error) => {
+          setBackups(null);
+          setListProblem(causeOf(error));
+        });
       }),
     [dispatch, run],
   );

@@ -60,7 +60,7 @@ export function usePlanForm(stored: Plan | undefined): PlanFormState {
   const [wasRefused, setRefused] = useState(false);
   const leave = useDiscardGuard(contentOf(draft) !== contentOf(opened));
 
-  /** A refusal turns to the week with the first fault. */
+  /** Null if the draft is refused, and the editor then shows the week with the first fault. */
   function checked(planId: string, takenNames: string[]): Plan | null {
     const plan = parseName(draft.name, takenNames).error ? null : planFrom(draft, planId);
     setRefused(!plan);

@@ -8,7 +8,7 @@ export const ALERT_ID_PREFIX = 'reminder/';
 
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
-/** In order and once each, whatever a backup held. */
+/** A reminder's weekdays, sorted and without the repeats that a backup may hold. */
 export const daysOf = ({ weekdays }: Pick<Reminder, 'weekdays'>): number[] =>
   ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
 

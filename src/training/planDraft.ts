@@ -21,8 +21,8 @@ export interface PlanDraft extends Record<Dimension, string> {
   grid: DayDraft[][];
 }
 
-const grown = <T>(items: T[], length: number): T[] =>
-  items.length < length ? grown([...items, ...items.slice(-1)], length) : items;
+const paddedWithLast = <T>(items: T[], length: number): T[] =>
+  items.length < length ? paddedWithLast([...items, ...items.slice(-1)], length) : items;
 
 /** New weeks and days start as copies of the last. */
 export function resized(draft: PlanDraft, dimension: Dimension, text: string): PlanDraft {
@@ -30,20 +30,20 @@ export function resized(draft: PlanDraft, dimension: Dimension, text: string): P
     ...draft.size,
     [dimension]: parseCount(text, limits[dimension]).value ?? draft.size[dimension],
   };
-  const grid = grown(draft.grid, size.weeks).map((week) => grown(week, size.daysPerWeek));
+  const grid = paddedWithLast(draft.grid, size.weeks).map((week) => paddedWithLast(week, size.daysPerWeek));
   return { ...draft, [dimension]: text, size, grid };
 }
 
 /** Four weeks of three days, with sets at half of the trainee's max. */
 export function starterDraft(max: number): PlanDraft {
   const reps = String(clamp(Math.round(max / 2), limits.targetReps));
-  const day = { sets: grown([reps], 5), restSec: '90' };
+  const day = { sets: paddedWithLast([reps], 5), restSec: '90' };
   return {
     name: '',
     weeks: '4',
     daysPerWeek: '3',
     size: { weeks: 4, daysPerWeek: 3 },
-    grid: grown([grown([day], 3)], 4),
+    grid: paddedWithLast([paddedWithLast([day], 3)], 4),
   };
 }
 

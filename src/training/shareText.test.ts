@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { newTrainee, trained } from '@test/logbooks';
 import { scored } from './scoring';
-import { shareText } from './shareText';
+import { movementTotals, shareText } from './shareText';
 
 const [sample] = trained(newTrainee()).sessions;
 const workout = (reps: number[], movements = [], more = {}) =>
@@ -32,6 +32,10 @@ test('the text gives the total, the date, the sets, the time and, if asked, the 
 test('without calories, body weight leaves no trace in the text', () => {
   const textAt = (weightKg) => shareText(workout([8, 8], [], { weightKg }), { withCalories: false });
   expect(textAt(93)).toBe(textAt(55));
+});
+
+test('the card totals each movement', () => {
+  expect(movementTotals(workout([4, 1, 5], ['row', 'negative', 'row']))).toBe('9 rows · 1 negative');
 });
 
 test('a final test leads with its result', () => {

@@ -1,5 +1,6 @@
 import type { Session } from '@/types/workout';
-import { isStrict, testResultOf } from './scoring';
+import { isStrict, repsIn, testResultOf } from './scoring';
+import { movementOf } from './sets';
 import { countOf, dateText, dayTitle, kcalText, minutesAndSeconds, repsOf } from './wording';
 import { durationSec } from './workoutTime';
 
@@ -9,6 +10,12 @@ export const placeInPlan = (session: Session): string =>
 
 /** Only strict reps are called pull-ups. */
 export const repNoun = ({ sets }: Session): string => (sets.every(isStrict) ? 'pull-up' : 'rep');
+
+/** "9 rows · 3 negatives", in the order that they were first done. */
+export const movementTotals = ({ sets }: Session): string =>
+  [...new Set(sets.map(movementOf))]
+    .map((movement) => repsOf(repsIn(sets.filter((set) => movementOf(set) === movement)), movement))
+    .join(' · ');
 
 export function effortText(session: Session, withCalories: boolean): string {
   const seconds = durationSec(session);

@@ -31,7 +31,7 @@ export interface CloudAccount extends CloudBackup {
   disconnect(): Promise<void>;
 }
 
-/** The one failure that Retry cannot mend. */
+/** The sign-in is no longer valid, so the trainee must connect again rather than retry. */
 export class SignedOutError extends Error {
   constructor() {
     super('Your Dropbox sign-in has expired. Connect again.');

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { instantSchema } from './fields';
 
-/** The part of the lock that is no secret. */
+/** The lock's settings, which are stored and backed up with other data. */
 export const securitySchema = z.object({ biometricEnabled: z.boolean().default(false) });
 export type Security = z.infer<typeof securitySchema>;
 
 export const PASSCODE_LENGTH = 4;
 
-/** The part kept in the keychain, which no backup holds. */
+/** The passcode and its wrong tries. They stay in the keychain, and out of backups. */
 export const secretSchema = z.object({
   passcodeHash: z.string(),
   salt: z.string(),

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
 
-/** It belongs to this phone and its watch, so it outlasts a restore or a reset. */
+/** The sync record belongs to this phone and its watch, so it outlasts a restore or a reset. */
 export const watchLinkSchema = z.object({
   lastSyncAt: instantSchema.nullable().default(null),
   /** The latest workouts taken from the watch, oldest first. None is taken a second time. */

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
+import '../fakes/@react-native-community+datetimepicker';
 import { shareSheet } from '../fakes/expo-sharing';
 import { snapshots } from '../fakes/react-native-view-shot';
 import { newTrainee, NOW, trained } from '../logbooks';

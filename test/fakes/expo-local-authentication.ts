@@ -23,10 +23,14 @@ export async function getEnrolledLevelAsync() {
 }
 
 /** Unless told not to, the system takes the phone's own passcode as well. */
-export async function authenticateAsync({ disableDeviceFallback = false } = {}) {
+export async function authenticateAsync({
+  disableDeviceFallback = false,
+  biometricsSecurityLevel = 'weak',
+} = {}) {
   sensor.prompts += 1;
   if (sensor.answer === 'devicePasscode' && !disableDeviceFallback) return { success: true };
-  if (!(await isEnrolledAsync())) return { success: false, error: 'not_enrolled' };
+  const isTooWeak = sensor.isWeak && biometricsSecurityLevel === 'strong';
+  if (isTooWeak || !(await isEnrolledAsync())) return { success: false, error: 'not_enrolled' };
   if (sensor.answer === 'match') return { success: true };
   return { success: false, error: sensor.answer === 'lockout' ? 'lockout' : 'user_cancel' };
 }

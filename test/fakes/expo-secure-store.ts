@@ -11,7 +11,7 @@ const isIos = Platform.OS === 'ios';
 
 const fresh = () => ({
   values: new Map<string, string>(),
-  /** The `keychainAccessible` of each key, which is fixed by its first write. */
+  /** The `keychainAccessible` of each key, which a later write changes only by naming another. */
   access: new Map<string, number>(),
   failReads: false,
   /** Removals fail too. */
@@ -40,12 +40,12 @@ export async function getItemAsync(key) {
   return keychain.values.get(key) ?? null;
 }
 
-export async function setItemAsync(key, value, { keychainAccessible = WHEN_UNLOCKED } = {}) {
+export async function setItemAsync(key, value, { keychainAccessible = undefined } = {}) {
   checkKey(key);
   if (typeof value !== 'string') throw new Error('Invalid value provided to SecureStore.');
   if (keychain.failWrites || (isIos && Buffer.byteLength(value) > IOS_VALUE_BYTES))
     throw new Error('Could not encrypt the value.');
-  const access = keychain.access.get(key) ?? keychainAccessible;
+  const access = keychainAccessible ?? keychain.access.get(key) ?? WHEN_UNLOCKED;
   checkAccess(access);
   keychain.access.set(key, access);
   keychain.values.set(key, value);

@@ -12,7 +12,7 @@ const withWatchManifest = (config) =>
   withAndroidManifest(config, (mod) => {
     mod.modResults.manifest['uses-feature'] = [{ $: { 'android:name': 'android.hardware.type.watch' } }];
     const application = Manifest.getMainApplicationOrThrow(mod.modResults);
-    // It trains without the phone, but gets its plan from there.
+    // Not standalone: the watch app trains without the phone, but gets its plan from it.
     Manifest.addMetaDataItemToMainApplication(application, 'com.google.android.wearable.standalone', 'false');
     return mod;
   });

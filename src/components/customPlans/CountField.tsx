@@ -14,7 +14,7 @@ interface Props {
   className?: string;
 }
 
-/** Its error shows at once, unless the number is still too short to judge. */
+/** A number field. Its error shows at once, unless the number is still too short to judge. */
 export function CountField({
   label,
   spokenLabel = label,

@@ -40,9 +40,9 @@ export function PasscodeEntry({ prompt, onEntered, corner }: Props): ReactElemen
   useEffect(() => onKeypadKey((key) => void press(key)));
 
   const tries = secret && error === WRONG_PASSCODE ? triesLeft(secret) : 0;
-  const complaint =
+  const errorText =
     tries > 0 && tries < 3 ? `${error} ${countOf(tries, 'attempt')} left before a pause.` : error;
-  const problem = waitSec > 0 ? 'Too many wrong tries.' : complaint;
+  const problem = waitSec > 0 ? 'Too many wrong tries.' : errorText;
   useEffect(() => AccessibilityInfo.announceForAccessibility(problem ?? prompt), [problem, prompt]);
 
   return (

@@ -58,7 +58,7 @@ export function PasscodeScreen(): ReactElement {
   return (
     <Page dense>
       <Header eyebrow="Settings" title={goals[goal].title} onBack={leaveScreen} />
-      {/* Beneath the lock it would take the digits typed to unlock. */}
+      {/* Unmounted while locked, or this keypad would also take the digits typed to unlock. */}
       {!isLocked && <PasscodeEntry prompt={prompts[step.name]} onEntered={enter} />}
       {goal !== 'off' && (
         <Text variant="small" tone="quiet" className="text-center">

@@ -1,4 +1,4 @@
 import type { ViewStyle } from 'react-native';
 
-/** On Android the views survive this, and a hardware keyboard can reach any that are merely transparent. */
+/** Android keeps the views under `display: 'none'`. Transparent ones would still take a hardware keyboard's focus. */
 export const concealed: ViewStyle = { display: 'none' };

@@ -16,7 +16,7 @@ const adviceByAccess: AccessAdvice = {
   },
 };
 
-/** Whatever stands between a reminder and its ringing. */
+/** Says why reminders will not ring, or will ring late, and offers the fix. */
 export function DeliveryNotice(): ReactElement | null {
   const dispatch = useAppDispatch();
   const access = useAppSelector(({ alerts }) => alerts.access);

@@ -4,7 +4,6 @@ import { useReminderActions } from '@/hooks/useReminderActions';
 import { useAppSelector } from '@/hooks/useStore';
 import { threeDaysFrom } from '@/lib/reminders';
 import { daysText, timeText } from '@/lib/reminderWording';
-import { canSchedule } from '@/services/reminders';
 import type { Session } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { LinkRow } from '../ui/Rows';
@@ -17,7 +16,7 @@ export function ReminderOffer({ session }: { session: Session }): ReactElement |
     data.sessions.every(({ id, source }) => id === session.id || source === 'watch'),
   );
   const canRing = useAppSelector(({ alerts }) => alerts.access !== 'denied');
-  if (!canSchedule || !isFirstWorkout) return null;
+  if (!isFirstWorkout) return null;
 
   const offered = { id: 'first-workout', enabled: true, ...threeDaysFrom(Date.parse(session.startedAt)) };
   const shown = reminders.find(({ id, enabled }) => enabled && id === offered.id);

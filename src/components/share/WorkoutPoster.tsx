@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { movements } from '@/data/movements';
 import { isStrict, testResultOf } from '@/training/scoring';
-import { movementOf } from '@/training/sets';
-import { effortText, placeInPlan, repNoun } from '@/training/shareText';
+import { effortText, movementTotals, placeInPlan, repNoun } from '@/training/shareText';
 import { dateText } from '@/training/wording';
 import type { Session, SetLog } from '@/types/workout';
 import { Text } from '../ui/Text';
@@ -12,7 +10,6 @@ const TALLEST_BAR = 48;
 
 function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
   const most = Math.max(1, ...sets.map(({ actualReps }) => actualReps));
-  const namesMovements = !sets.every(isStrict);
   return (
     <View className="flex-row items-end gap-1">
       {sets.map((set, index) => (
@@ -24,11 +21,6 @@ function SetBars({ sets }: { sets: SetLog[] }): ReactElement {
             className={`w-full rounded-mark ${index === sets.length - 1 ? 'bg-strong' : 'bg-hairline'}`}
             style={{ height: Math.max(2, (set.actualReps / most) * TALLEST_BAR) }}
           />
-          {namesMovements && (
-            <Text variant="tab" tone="quiet" allowFontScaling={false}>
-              {movements[movementOf(set)].shortName}
-            </Text>
-          )}
         </View>
       ))}
     </View>
@@ -58,6 +50,11 @@ export function WorkoutPoster({
         </Text>
       </View>
       <SetBars sets={session.sets} />
+      {!session.sets.every(isStrict) && (
+        <Text variant="small" tone="second">
+          {movementTotals(session)}
+        </Text>
+      )}
       <View className="gap-0.5 border-t border-hairline pt-3">
         <Text variant="small" tone="second">
           {effortText(session, withCalories)}

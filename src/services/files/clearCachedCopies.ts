@@ -13,8 +13,8 @@ const androidExternalCache = (): Directory =>
   );
 
 async function deleteFrom(folder: Directory, names: RegExp): Promise<void> {
-  const doomed = folder.exists ? folder.list().filter(({ name }) => names.test(name)) : [];
-  await Promise.allSettled(doomed.map(async (entry) => entry.delete()));
+  const copies = folder.exists ? folder.list().filter(({ name }) => names.test(name)) : [];
+  await Promise.allSettled(copies.map(async (entry) => entry.delete()));
 }
 
 /** Deletes the copies that sharing and picking leave behind. Any that resists is tried at the next launch. */

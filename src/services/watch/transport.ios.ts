@@ -23,7 +23,7 @@ export function listenToWatch({ onReport, onPairingChange, onSendFailure }: Watc
   events?.on('application-context-error', onSendFailure);
 }
 
-/** The library hands these to the listener by itself. */
+/** The library hands waiting reports to the listener by itself. */
 export const waitingReports = async (): Promise<string[]> => [];
 
 /** As one string, because a payload cannot hold null. */

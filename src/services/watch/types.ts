@@ -1,5 +1,5 @@
 export interface WatchEvents {
-  /** A report, as text. It may be late, or one that came before. */
+  /** A report, as text. It may be late, or a repeat. */
   onReport(text: string): void;
   onPairingChange(): void;
   onSendFailure(): void;

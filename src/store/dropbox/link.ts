@@ -28,8 +28,9 @@ export const revokeSignIn =
       });
       await account.disconnect();
     } catch (error) {
-      const advice = 'This device is disconnected. To be sure, remove the app in your Dropbox settings too.';
-      throw new Error(`${causeOf(error)} ${advice}`, { cause: error });
+      const advice =
+        'This device is disconnected, but Dropbox did not confirm it. To be sure, remove the app in your Dropbox settings too.';
+      throw new Error(`${advice} (${causeOf(error)})`, { cause: error });
     }
   };
 

@@ -212,6 +212,14 @@ describe('biometrics', () => {
     expect(isLocked(store)).toBe(true);
   });
 
+  test('a weak face unlock, left after the fingerprint was removed, unlocks nothing', async () => {
+    await withPasscode({ biometrics: true });
+    const store = await startApp();
+    sensor.isWeak = true;
+    await store.dispatch(unlockWithBiometrics());
+    expect(isLocked(store)).toBe(true);
+  });
+
   test('a sensor that fails is reported, and unlocks nothing', async () => {
     await withPasscode({ biometrics: true });
     const passesBiometrics = () => Promise.reject(new Error('No activity.'));

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export const remindersSlice = createSlice({
   name: 'reminders',
-  /** Why the system refused them, the last time it was asked. */
+  /** Why the system refused to schedule the reminders, the last time it was asked. */
   initialState: { problem: null as string | null },
   reducers: {
     reconcileEnded: (state, { payload }: PayloadAction<string | null>) => void (state.problem = payload),

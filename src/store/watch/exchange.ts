@@ -12,7 +12,7 @@ export interface WatchExchange {
   receive(report: string): Promise<void>;
   /** Takes any waiting reports, and briefs the watch afresh. */
   sync(): Promise<void>;
-  /** After a failure, since the watch may have missed it. */
+  /** Has the next briefing sent even if unchanged, since the watch may have missed the last. */
   forgetBriefing(): void;
 }
 
@@ -21,7 +21,7 @@ export function startExchange({ dispatch, getState, services: { watch } }: Effec
   /** The content of the latest briefing, or null if the watch may have missed it. */
   let briefed: string | null = null;
   let briefedAt = 0;
-  /** It stands until the next report, which on iOS a sync does not bring by itself. */
+  /** The last report's problem. It is kept, since on iOS a sync brings no report unless the watch app is open. */
   let reportProblem: string | null = null;
 
   /** The watch answers every briefing with a report, so a report alone must never cause a briefing. */

@@ -7,7 +7,7 @@ import type { WristStore } from './wristStore';
 
 export function WearApp({ store }: { store: WristStore }): ReactElement {
   const { wrist, problems } = useSyncExternalStore(store.subscribe, store.getView);
-  const [putOff, setPutOff] = useState<string[]>([]);
+  const [dismissed, setDismissed] = useState<string[]>([]);
 
   useEffect(() => {
     void store.refresh();
@@ -17,12 +17,14 @@ export function WearApp({ store }: { store: WristStore }): ReactElement {
     return () => watcher.remove();
   }, [store]);
 
-  const problem = Object.values(problems).find((text) => text && !putOff.includes(text));
+  const problem = Object.values(problems).find((text) => text && !dismissed.includes(text));
   if (problem) {
     return (
       <Face
         more={
-          wrist && <Key kind="secondary" label="Carry on" onPress={() => setPutOff([...putOff, problem])} />
+          wrist && (
+            <Key kind="secondary" label="Carry on" onPress={() => setDismissed([...dismissed, problem])} />
+          )
         }
       >
         <Line tone="danger">Problem</Line>

@@ -54,7 +54,7 @@ export class WristStore {
     await this.attempt('read', async () => {
       for (const text of (await this.devices.link?.read('/briefing')) ?? []) this.receive(text);
     });
-    this.keepInStep(this.view.wrist, null);
+    this.applyChanges(this.view.wrist, null);
   }
 
   change(step: (wrist: Wrist, now: number) => Wrist): void {
@@ -62,7 +62,7 @@ export class WristStore {
     const wrist = before && step(before, Date.now());
     if (!wrist || wrist === before) return;
     this.show({ wrist });
-    this.keepInStep(wrist, before);
+    this.applyChanges(wrist, before);
   }
 
   private async open(): Promise<void> {
@@ -83,8 +83,8 @@ export class WristStore {
     this.change((wrist, now) => takeBriefing(wrist, briefing, now));
   }
 
-  /** With no state to compare against, it does everything. */
-  private keepInStep(wrist: Wrist, before: Wrist | null): void {
+  /** Saves, then updates the timer and the report if they changed, or always when `before` is null. */
+  private applyChanges(wrist: Wrist, before: Wrist | null): void {
     const { storage, link, timer } = this.devices;
     const { workout, queue, briefing } = wrist;
     const now = Date.now();
