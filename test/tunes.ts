@@ -17,7 +17,19 @@ const uint32 = (value: number, order: 'BE' | 'LE') => {
 const chunk = (id: string, body: Buffer) =>
   Buffer.concat([Buffer.from(id), uint32(body.length, 'LE'), body, Buffer.alloc(body.length % 2)]);
 
-function id3({ title, artist, cover }: { title?: string; artist?: string; cover?: Buffer }) {
+interface Tags {
+  title?: string;
+  artist?: string;
+  album?: string;
+  track?: number;
+  cover?: Buffer;
+  /** User-defined values by name, such as `{ replaygain_track_gain: '-6 dB' }`. */
+  named?: Record<string, string>;
+  /** Comments by description. */
+  comments?: Record<string, string>;
+}
+
+function id3({ title, artist, album, track, cover, named = {}, comments = {} }: Tags) {
   const frame = (id: string, body: Buffer) =>
     Buffer.concat([Buffer.from(id), uint32(body.length, 'BE'), Buffer.alloc(2), body]);
   const textFrame = (id: string, text?: string) =>
@@ -25,6 +37,10 @@ function id3({ title, artist, cover }: { title?: string; artist?: string; cover?
   const frames = Buffer.concat([
     ...textFrame('TIT2', title),
     ...textFrame('TPE1', artist),
+    ...textFrame('TALB', album),
+    ...textFrame('TRCK', track?.toString()),
+    ...Object.entries(named).map(([name, text]) => frame('TXXX', Buffer.from(`\0${name}\0${text}`))),
+    ...Object.entries(comments).map(([name, text]) => frame('COMM', Buffer.from(`\0eng${name}\0${text}`))),
     ...(cover ? [frame('APIC', Buffer.concat([Buffer.from('\0image/png\0\x03\0'), cover]))] : []),
   ]);
   const size = [21, 14, 7, 0].map((shift) => (frames.length >> shift) & 0x7f);
@@ -39,7 +55,7 @@ export function wav({
   hertz = 400,
   codec = 1,
   ...tags
-}: Parameters<typeof id3>[0] & { seconds?: number; hertz?: number; codec?: number } = {}) {
+}: Tags & { seconds?: number; hertz?: number; codec?: number } = {}) {
   const format = [0x10000 + codec, RATE, RATE, 0x80001].map((field) => uint32(field, 'LE'));
   const second = Uint8Array.from(
     { length: RATE },
@@ -65,4 +81,5 @@ export const listedTracks = (count: number, title = (index: number) => `Song ${i
     fileUri: `track-${index}.wav`,
     durationSec: 180,
     rank: index,
+    gainDb: null,
   }));

@@ -12,6 +12,9 @@ export const file = (name: string, buffer: Buffer) => ({
 export const song = (title: string, seconds = 120) =>
   file(`${title}.wav`, wav({ title, artist: 'The Bars', seconds }));
 
+/** An import goes by name, so these are numbered. */
+export const inOrder = (...files) => files.map((each, at) => ({ ...each, name: `${at + 1} ${each.name}` }));
+
 export async function addTracks(page: Page, files) {
   await chooseFiles(page, 'Add tracks', files);
   await expect(button(page, 'Close report')).toBeVisible();
@@ -54,7 +57,10 @@ export const heard = (page: Page, what: 'currentTime' | 'duration' | 'volume') =
 export const noted = (page: Page, what: 'cues' | 'volumes') => page.evaluate((what) => window[what], what);
 
 export const currentTitle = (page: Page) =>
-  page.getByRole('group', { name: 'Current track' }).getByRole('heading');
+  page.getByRole('group', { name: 'Current track' }).getByTestId('Current title');
+
+/** The position, volume, shuffle and repeat are on this screen. */
+export const openPlayer = (page: Page) => button(page, /^Open player/).click();
 
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name });
 
@@ -78,3 +84,7 @@ export const storedFiles = (page: Page, { clear = false } = {}) =>
     if (clear) files.clear();
     return result(files.count());
   }, clear);
+
+/** A track's row while selecting. */
+export const checkbox = (page: Page, title: string) =>
+  page.getByRole('checkbox', { name: new RegExp(`^${title} `) });

@@ -56,9 +56,9 @@ test('each bad file is named with its cause, and the others are added', async ()
   expect(titles(app)).toEqual(['A', 'B']);
   expect(report.refused).toEqual([
     { name: 'empty.mp3', cause: 'The file is empty.' },
-    { name: 'notes.txt', cause: expect.stringContaining('not an mp3') },
-    { name: 'odd.wav', cause: expect.stringContaining('cannot play') },
     { name: 'huge.wav', cause: 'It is larger than 1.0 GB.' },
+    { name: 'notes.txt', cause: 'It is not an audio file.' },
+    { name: 'odd.wav', cause: expect.stringContaining('cannot play') },
   ]);
   expect(appFiles()).toHaveLength(2);
 });
@@ -67,7 +67,7 @@ test('the same file under another name is added once', async () => {
   const app = await trainee({ files: [song('A', 1)] });
   expect(await app.add([{ ...song('A', 1), name: 'copy.wav' }])).toMatchObject({
     added: 0,
-    alreadyListed: 1,
+    alreadyListed: ['copy.wav'],
   });
   expect(appFiles()).toHaveLength(1);
 });
@@ -97,12 +97,13 @@ test('a track whose list cannot be saved is taken back, file and all', async () 
 
 test('a stopped import keeps what it has added and leaves nothing in the cache', async () => {
   const app = await trainee();
-  pickNext(songs('ABCDEF', 1));
+  pickNext(songs('ABCDEFGHIJ', 1));
   const importing = app.do(importTracks());
   for (let sequence = 0; sequence < 10_000 && app.tracks.length < 2; sequence++) await Promise.resolve();
   await Promise.all([app.do(importStopped()), importing]);
-  expect(titles(app)).toEqual(['A', 'B']);
-  expect(appFiles()).toHaveLength(2);
+  expect(titles(app)).toEqual([...'ABCDEF']);
+  expect(app.state.library.importReport).toMatchObject({ added: 6, left: 4 });
+  expect(appFiles()).toHaveLength(6);
 });
 
 test('2,000 tracks with the longest titles keep their order, a move writes little, and one more is refused', async () => {

@@ -20,6 +20,7 @@ async function playOnMusic() {
   pickNext(songs('AB', 60));
   await press('Add tracks');
   await press('Play');
+  await press('Open player: A');
   return store;
 }
 
@@ -38,6 +39,7 @@ test("the phone's sliders seek and set the volume, and the menu reorders", async
   await act(settle);
   expect(playingQueues()).toMatchObject([{ currentTime: 30, volume: 0.45 }]);
 
+  await press('Back');
   await press('Options for B');
   await press('Move up');
   expect(store.getState().data.tracks.map(({ title }) => title)).toEqual(['B', 'A']);

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { previewAsked } from '@/store/music/commands';
-import { selectCurrentTrack } from '@/store/music/selectors';
 import { maxEffortChosen, maxEffortDropped } from '@/store/library/rules';
-import type { MaxEffortTrack, Track } from '@/types/music';
+import { selectFaults, selectMaxEffortInTurn, selectTrack, selectTracks } from '@/store/library/selectors';
+import { previewAsked } from '@/store/music/commands';
+import { musicLimits, type MaxEffortTrack } from '@/types/music';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -13,106 +13,111 @@ import { TimeSlider } from './TimeSlider';
 import { TrackName } from './TrackName';
 import { TrackPickerDialog } from './TrackPickerDialog';
 
-/** Lasts as long as it is mounted, and follows the start point. */
-function Preview({ trackId, startSec }: MaxEffortTrack): null {
+/** Lasts as long as it is mounted, and follows the start point. A new `press` starts it again. */
+function Preview({ trackId, startSec, press }: MaxEffortTrack & { press: object }): null {
   const dispatch = useAppDispatch();
-  useEffect(() => void dispatch(previewAsked({ trackId, startSec })), [dispatch, trackId, startSec]);
+  useEffect(() => void dispatch(previewAsked({ trackId, startSec })), [dispatch, trackId, startSec, press]);
   useEffect(() => () => void dispatch(previewAsked(null)), [dispatch]);
   return null;
 }
 
-function ChosenTrack({
-  track,
-  startSec,
-  onReplace,
-}: {
-  track: Track;
-  startSec: number;
-  onReplace: () => void;
-}): ReactElement {
+interface ChoiceProps extends MaxEffortTrack {
+  isNext: boolean;
+  isHeard: boolean;
+  onListen: () => void;
+}
+
+function Choice({ trackId, startSec, isNext, isHeard, onListen }: ChoiceProps): ReactElement | null {
   const dispatch = useAppDispatch();
-  const [previews, setPreviews] = useState(0);
-  const isFaulty = useAppSelector(({ library }) => track.id in library.faults);
-  const isHeard = useAppSelector(({ music }) => music.soloId === track.id) && previews > 0;
-  const save = (maxEffort: MaxEffortTrack): void => void dispatch(maxEffortChosen(maxEffort));
+  const track = useAppSelector((state) => selectTrack(state, trackId));
+  const isFaulty = useAppSelector(({ library }) => trackId in library.faults);
+  if (!track) return null;
   return (
-    <>
+    <View role="group" aria-label={track.title} className="gap-1 border-t border-hairline pt-3">
       <View className="flex-row items-center gap-3">
-        <Cover track={track} size={56} />
-        <TrackName track={track} {...(isFaulty && { note: 'Add its file again', noteTone: 'caution' })} />
+        <Cover track={track} size={44} />
+        <TrackName
+          track={track}
+          {...(isNext && { note: 'Next in turn' })}
+          {...(isFaulty && { note: 'Add its file again', noteTone: 'caution' })}
+        />
         <IconButton
           icon="x"
-          label="Use no max-effort track"
+          label={`Drop ${track.title}`}
           className="-mr-2"
-          onPress={() => dispatch(maxEffortDropped(track.id))}
+          onPress={() => dispatch(maxEffortDropped(trackId))}
         />
       </View>
-      <View>
-        <Text variant="smallLabel" tone="second">
-          Start point
-        </Text>
-        <TimeSlider
-          label="Start point"
-          seconds={startSec}
-          durationSec={track.durationSec}
-          onChoose={(seconds) =>
-            save({
-              trackId: track.id,
-              startSec: Math.min(seconds, Math.max(0, Math.floor(track.durationSec) - 1)),
-            })
-          }
-        />
-      </View>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
+      <View className="flex-row items-start gap-3">
+        <IconButton
           kind="secondary"
           icon={isHeard ? 'square' : 'headphones'}
           label={isHeard ? 'Stop' : 'Listen'}
           disabled={isFaulty}
-          className="grow"
-          onPress={() => setPreviews(isHeard ? 0 : previews + 1)}
+          onPress={onListen}
         />
-        <Button kind="secondary" label="Change track" className="grow" onPress={onReplace} />
+        <View className="flex-1">
+          <TimeSlider
+            label="Start point"
+            seconds={startSec}
+            durationSec={track.durationSec}
+            onChoose={(seconds) => dispatch(maxEffortChosen({ trackId, startSec: seconds }))}
+          />
+        </View>
       </View>
-      {previews > 0 && <Preview key={previews} trackId={track.id} startSec={startSec} />}
-    </>
+    </View>
   );
 }
 
 export function MaxEffortCard(): ReactElement {
   const dispatch = useAppDispatch();
   const [isPicking, setIsPicking] = useState(false);
-  const maxEffort = useAppSelector(({ data }) => data.soundSettings.maxEffortTracks.at(-1));
-  const track = useAppSelector(({ data }) => data.tracks.find(({ id }) => id === maxEffort?.trackId));
-  const hasTracks = useAppSelector((state) => selectCurrentTrack(state) !== undefined);
+  const [press, setPress] = useState<{ trackId: string } | null>(null);
+  const choices = useAppSelector(({ data }) => data.soundSettings.maxEffortTracks);
+  const nextId = useAppSelector((state) => selectMaxEffortInTurn(state)?.trackId);
+  const soloId = useAppSelector(({ music }) => music.soloId);
+  const faults = useAppSelector(selectFaults);
+  const others = useAppSelector(selectTracks).filter(
+    ({ id }) => !faults[id] && !choices.some(({ trackId }) => trackId === id),
+  );
+  const previewed = choices.find(({ trackId }) => trackId === press?.trackId);
+  const firstLabel = others.length > 0 ? 'Choose a track' : 'Add a track on Music first';
   return (
     <Card>
       <Text variant="small" tone="second">
-        It comes in at your start point as the last rest ends. After the set, your music goes on where it left
-        off.
+        It comes in at the start point that you slide to, as the last rest ends. After the set, your music
+        goes on. Several take turns, one a workout.
       </Text>
-      {maxEffort && track ? (
-        <ChosenTrack
-          key={track.id}
-          track={track}
-          startSec={maxEffort.startSec}
-          onReplace={() => setIsPicking(true)}
-        />
-      ) : (
+      {choices.map((choice) => {
+        const isHeard = choice === previewed && soloId === choice.trackId;
+        return (
+          <Choice
+            key={choice.trackId}
+            {...choice}
+            isNext={choices.length > 1 && choice.trackId === nextId}
+            isHeard={isHeard}
+            onListen={() => setPress(isHeard ? null : { trackId: choice.trackId })}
+          />
+        );
+      })}
+      {(choices.length === 0 || others.length > 0) && choices.length < musicLimits.maxEffortTracks && (
         <Button
           kind="secondary"
-          icon="zap"
-          label={hasTracks ? 'Choose a track' : 'Add a track on Music first'}
-          disabled={!hasTracks}
+          icon={choices.length === 0 ? 'zap' : 'plus'}
+          label={choices.length === 0 ? firstLabel : 'Add another'}
+          disabled={others.length === 0}
           onPress={() => setIsPicking(true)}
         />
       )}
+      {press && previewed && <Preview {...previewed} press={press} />}
       {isPicking && (
         <TrackPickerDialog
+          tracks={others}
           onClose={() => setIsPicking(false)}
           onPick={({ id }) => {
             setIsPicking(false);
-            if (id !== track?.id) dispatch(maxEffortChosen({ trackId: id, startSec: 0 }));
+            setPress(null);
+            dispatch(maxEffortChosen({ trackId: id, startSec: 0 }));
           }}
         />
       )}

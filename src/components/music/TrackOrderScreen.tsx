@@ -1,11 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
-import { selectTracks } from '@/store/library/selectors';
+import { selectMix, selectTracksOfMix } from '@/store/library/selectors';
 import { trackMoved } from '@/store/library/rules';
 import { groupDigits } from '@/training/wording';
 import type { Track } from '@/types/music';
@@ -15,13 +16,14 @@ import { Icon } from '../ui/Icon';
 import { Header } from '../ui/Header';
 import { column, Page } from '../ui/Page';
 import { Text } from '../ui/Text';
+import { TrackMenu } from './TrackMenu';
 import { TrackName } from './TrackName';
 import { TrackMenuButton } from './TrackRow';
 
 /** A sortable list draws every row, so a long one comes in stretches. They overlap, to let a track cross. */
 const STRETCH = { size: 50, step: 40 };
 
-const renderTrack = ({ item }: { item: Track }): ReactElement => (
+const draggable = (item: Track, onMenu: (track: Track) => void): ReactElement => (
   <View className="flex-row items-center rounded-button border border-hairline bg-card">
     <Sortable.Handle>
       <View testID={`Drag ${item.title}`} className="h-14 w-12 items-center justify-center web:cursor-grab">
@@ -29,13 +31,18 @@ const renderTrack = ({ item }: { item: Track }): ReactElement => (
       </View>
     </Sortable.Handle>
     <TrackName track={item} />
-    <TrackMenuButton track={item} />
+    <TrackMenuButton track={item} onMenu={onMenu} />
   </View>
 );
 
 export function TrackOrderScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const tracks = useAppSelector(selectTracks);
+  const params = useLocalSearchParams<{ mixId?: string }>();
+  const mix = useAppSelector((state) => selectMix(state, params.mixId));
+  const mixId = mix?.id;
+  const tracks = useAppSelector((state) => selectTracksOfMix(state, mixId));
+  const [menuTrack, setMenuTrack] = useState<Track | null>(null);
+  const renderTrack = useCallback(({ item }: { item: Track }) => draggable(item, setMenuTrack), []);
   const scroller = useAnimatedRef<Animated.ScrollView>();
   const [wantedFirst, setFirst] = useState(0);
   const first = Math.max(0, Math.min(wantedFirst, tracks.length - STRETCH.size));
@@ -72,7 +79,7 @@ export function TrackOrderScreen(): ReactElement {
         <Animated.ScrollView key={first} ref={scroller} contentContainerStyle={column}>
           <View className="gap-4 p-4">
             <Header
-              eyebrow="Music"
+              eyebrow={mix?.name ?? 'Music'}
               title="Reorder"
               subtitle="Drag a track by its handle, or use its menu."
               onBack={leaveScreen}
@@ -91,12 +98,13 @@ export function TrackOrderScreen(): ReactElement {
               dragActivationFailOffset={Infinity}
               scrollableRef={scroller}
               onDragEnd={({ key, fromIndex, toIndex }) => {
-                if (fromIndex !== toIndex) dispatch(trackMoved({ id: key, to: first + toIndex }));
+                if (fromIndex !== toIndex) dispatch(trackMoved({ id: key, to: first + toIndex, mixId }));
               }}
             />
           </View>
         </Animated.ScrollView>
       </GestureHandlerRootView>
+      {menuTrack && <TrackMenu track={menuTrack} mixId={mixId} onClose={() => setMenuTrack(null)} />}
     </Page>
   );
 }

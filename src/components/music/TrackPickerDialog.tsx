@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectTracks } from '@/store/library/selectors';
-import { searchTracks } from '@/lib/music/trackText';
+import { searchTracks } from '@/lib/music/search';
 import { groupDigits } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { Button } from '../ui/Button';
@@ -16,18 +14,17 @@ import { TrackSearchField } from './TrackSearchField';
 const SHOWN = 6;
 
 interface Props {
+  tracks: Track[];
   onPick: (track: Track) => void;
   onClose: () => void;
 }
 
-export function TrackPickerDialog({ onPick, onClose }: Props): ReactElement {
+export function TrackPickerDialog({ tracks, onPick, onClose }: Props): ReactElement {
   const [query, setQuery] = useState('');
-  const faults = useAppSelector(({ library }) => library.faults);
-  const playable = useAppSelector(selectTracks).filter(({ id }) => !faults[id]);
-  const found = searchTracks(playable, query);
+  const found = searchTracks(tracks, query);
   return (
     <Dialog title="Choose a track" onClose={onClose}>
-      {playable.length > SHOWN && <TrackSearchField value={query} onChangeText={setQuery} />}
+      {tracks.length > SHOWN && <TrackSearchField value={query} onChangeText={setQuery} />}
       <View>
         {found.slice(0, SHOWN).map((track) => (
           <Touchable

@@ -6,7 +6,7 @@ export function TrackSearchField(props: Omit<ComponentProps<typeof LabelledInput
     <LabelledInput
       hideLabel
       label="Search tracks"
-      placeholder="Search by title or artist"
+      placeholder="Search"
       inputMode="search"
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,11 +1,21 @@
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTracks } from '@/store/library/selectors';
+import { groupDigits } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { MaxEffortCard } from './MaxEffortCard';
 import { SoundSwitch, SoundSwitches } from './SoundSwitches';
+
+function EvenLoudnessSwitch(): ReactElement {
+  const tracks = useAppSelector(selectTracks);
+  const tagged = tracks.filter(({ gainDb }) => typeof gainDb === 'number').length;
+  const detail = `Turns loud tracks down by their loudness tags${tracks.length > 0 ? `, found in ${groupDigits(tagged)} of your ${groupDigits(tracks.length)}` : ''}`;
+  return <SoundSwitch name="evenLoudness" label="Even loudness" detail={detail} />;
+}
 
 export function TrainingSoundScreen(): ReactElement {
   return (
@@ -21,6 +31,7 @@ export function TrainingSoundScreen(): ReactElement {
       </Section>
       <Section label="Your tracks">
         <Card>
+          <EvenLoudnessSwitch />
           <SoundSwitch
             name="startWithWorkout"
             label="Start with the workout"

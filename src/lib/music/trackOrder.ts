@@ -1,4 +1,5 @@
 import type { Track } from '@/types/music';
+import { tracksById } from './mixes';
 
 const PAGES = 16;
 
@@ -30,4 +31,16 @@ export function placeTrack(tracks: readonly Track[], track: Track, index = track
   return low < rank && rank < high
     ? [...before, { ...track, rank }, ...after]
     : [...before, track, ...after].map((each, place) => ({ ...each, rank: place }));
+}
+
+/** Gives these tracks this order, in the places that they hold between them. All others stay as they are. */
+export function arrangeTracks(tracks: readonly Track[], ids: readonly string[]): Track[] {
+  const byId = tracksById(tracks);
+  const arranged = [...new Set(ids)].flatMap((id) => byId.get(id) ?? []);
+  const moving = new Set(arranged);
+  let next = 0;
+  return tracks.map((holder) => {
+    const track = (moving.has(holder) && arranged[next++]) || holder;
+    return track === holder ? track : { ...track, rank: holder.rank };
+  });
 }

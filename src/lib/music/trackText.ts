@@ -1,36 +1,24 @@
 import { musicLimits, type Track } from '@/types/music';
 
 /** A tag or file name as one line that fits a track's record, never cut inside an emoji. */
-export const tidyTag = (text = ''): string =>
+export const tidyTag = (text = '', maxLength = musicLimits.textLength): string =>
   text
     .normalize('NFC')
-    .replace(/[\s\0-\x1f]+/g, ' ')
+    .replace(/[\s\0-\x1f\x7f-\x9f]+/g, ' ')
     .trim()
-    .slice(0, musicLimits.textLength)
-    .replace(/[\ud800-\udbff]$/, '');
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd();
+
+export const stemOf = (fileName: string): string => fileName.replace(/\.[^.]*$/, '');
 
 export const titleFor = (tag: string | undefined, fileName: string): string =>
-  tidyTag(tag) || tidyTag(fileName.replace(/\.[^.]*$/, '')) || tidyTag(fileName);
+  tidyTag(tag) || tidyTag(stemOf(fileName)) || tidyTag(fileName);
 
-const folded = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .toLowerCase();
-
-const searchTexts = new WeakMap<Track, string>();
-
-function searchText(track: Track): string {
-  const text = searchTexts.get(track) ?? folded(`${track.title} ${track.artist ?? ''}`);
-  searchTexts.set(track, text);
-  return text;
-}
-
-/** Tracks whose title and artist hold every word, whatever the case and accents. */
-export function searchTracks(tracks: Track[], query: string): Track[] {
-  const words = folded(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return tracks;
-  return tracks.filter((track) => words.every((word) => searchText(track).includes(word)));
+/** Tags replace what a track has, apart from a name that the trainee typed. */
+export function withTags(track: Track, tags: Partial<Track> = {}): Track {
+  const { title, artist, isRenamed } = track;
+  return { ...track, ...tags, ...(isRenamed && { title, artist }) };
 }
 
 export function sizeText(bytes: number): string {

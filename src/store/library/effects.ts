@@ -1,10 +1,18 @@
-import { dataReplaced } from '../events';
+import { dataReplaced, historyLoaded } from '../events';
 import type { Effects } from '../types';
 import { deleteAllMusic, surveyFiles } from './files';
+import { rereadOldTags } from './rereadTags';
 
 export const libraryEffects: Effects = ({ listen, dispatch }) => {
+  // The tracks play as they are without it, and the next launch tries again.
+  const rereadQuietly = (): void => void Promise.allSettled([dispatch(rereadOldTags())]);
+
+  listen({ actionCreator: historyLoaded, effect: rereadQuietly });
   listen({
     actionCreator: dataReplaced,
-    effect: ({ payload }) => dispatch(payload.reason === 'reset' ? deleteAllMusic() : surveyFiles()),
+    effect: async ({ payload }) => {
+      await dispatch(payload.reason === 'reset' ? deleteAllMusic() : surveyFiles());
+      rereadQuietly();
+    },
   });
 };

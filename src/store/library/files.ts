@@ -46,7 +46,7 @@ export const surveyFiles =
   };
 
 /** A file stays while any track names it, including one that Undo restore would bring back. */
-const deleteIfUnlisted =
+export const deleteIfUnlisted =
   (names: Iterable<string>): AppThunk<Promise<void>> =>
   async (dispatch, getState, { audio }) => {
     const kept = await dispatch(keptTracks());

@@ -1,12 +1,18 @@
 import { sortMixes, withoutTracks, withTrackMoved, withTracks } from '@/lib/music/mixes';
-import { placeTrack } from '@/lib/music/trackOrder';
-import { tidyTag } from '@/lib/music/trackText';
+import { arrangeTracks, placeTrack } from '@/lib/music/trackOrder';
+import { tidyTag, withTags } from '@/lib/music/trackText';
 import { replaceById } from '@/lib/records';
 import { musicLimits, type MaxEffortTrack, type Mix, type PlayerMemory, type Track } from '@/types/music';
 import type { StoredData } from '@/types/storedData';
 import { defineRules } from '../defineRules';
 
 type Change = Partial<StoredData>;
+
+/** What a stored file's tags say, for the track that has that file. */
+export type RereadTags = Partial<Track> & Pick<Track, 'fileUri'>;
+
+const withTrack = (tracks: Track[], track: Track): Track[] =>
+  tracks.some(({ id }) => id === track.id) ? replaceById(tracks, track) : placeTrack(tracks, track);
 
 function changeTrack({ tracks }: StoredData, id: string, change: Partial<Track>): Change {
   const track = tracks.find((each) => each.id === id);
@@ -46,9 +52,17 @@ function chooseMaxEffort(
 
 export const libraryRules = defineRules('library', {
   /** A track that is already listed keeps its place. */
-  trackStored: ({ tracks }, track: Track) => ({
-    tracks: tracks.some(({ id }) => id === track.id) ? replaceById(tracks, track) : placeTrack(tracks, track),
-  }),
+  tracksStored: ({ tracks }, stored: Track[]) => ({ tracks: stored.reduce(withTrack, tracks) }),
+  tracksArranged: ({ tracks }, ids: string[]) =>
+    ids.length > 1 ? { tracks: arrangeTracks(tracks, ids) } : {},
+  tagsReread: ({ tracks }, found: RereadTags[]) => {
+    const byFile = new Map(found.map((tags) => [tags.fileUri, tags]));
+    return {
+      tracks: tracks.map((track) =>
+        byFile.has(track.fileUri) ? withTags(track, byFile.get(track.fileUri)) : track,
+      ),
+    };
+  },
   /** Within one mix, or else in the list of all tracks. */
   trackMoved: (data, { id, to, mixId }: { id: string; to: number; mixId?: string | null }) => {
     if (mixId) return changeMix(data, mixId, (mix) => withTrackMoved(mix, id, to));
@@ -101,7 +115,9 @@ export const libraryRules = defineRules('library', {
 });
 
 export const {
-  trackStored,
+  tracksStored,
+  tracksArranged,
+  tagsReread,
   trackMoved,
   trackRenamed,
   trackLengthCorrected,

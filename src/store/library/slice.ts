@@ -2,18 +2,31 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import type { TrackFault } from '@/types/music';
 import { dataReplaced } from '../events';
-import { trackStored } from './rules';
+import { tracksStored } from './rules';
+
+export interface PlaylistReport {
+  /** The mix that it became, or that had its tracks already. */
+  name: string;
+  isNew: boolean;
+  count: number;
+  missing: string[];
+}
 
 export interface ImportReport {
-  total: number;
   added: number;
   relinked: number;
-  alreadyListed: number;
+  alreadyListed: string[];
+  /** Added, at the length that plays. */
+  cutShort: { name: string; durationSec: number }[];
   refused: { name: string; cause: string }[];
+  playlists: PlaylistReport[];
+  /** How many files were not reached before Stop. */
+  left: number;
 }
 
 interface ImportProgress {
   done: number;
+  /** Zero while a folder is still being listed. */
   total: number;
   name: string;
 }
@@ -75,7 +88,7 @@ export const librarySlice = createSlice({
   },
   extraReducers: (builder) =>
     builder
-      .addCase(trackStored, (library, { payload }) => void delete library.faults[payload.id])
+      .addCase(tracksStored, (library, { payload }) => payload.forEach(({ id }) => delete library.faults[id]))
       .addCase(dataReplaced, () => initialState),
 });
 

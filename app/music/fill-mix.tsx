@@ -1,0 +1,1 @@
+export { FillMixScreen as default } from '@/components/music/FillMixScreen';

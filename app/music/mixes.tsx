@@ -1,0 +1,1 @@
+export { MixesScreen as default } from '@/components/music/MixesScreen';

@@ -1,0 +1,24 @@
+import { Directory } from 'expo-file-system';
+import { isHidden } from '@/lib/music/fileKinds';
+import type { PickedFile } from './types';
+
+function* filesIn(directory: Directory, folder: string): Generator<PickedFile[]> {
+  const entries = directory.list();
+  yield entries.flatMap((entry) =>
+    entry instanceof Directory ? [] : { name: entry.name, folder, uri: entry.uri },
+  );
+  for (const entry of entries)
+    if (entry instanceof Directory && !isHidden(entry.name)) yield* filesIn(entry, `${folder}/${entry.name}`);
+}
+
+/** Each step lists one folder, since listing blocks the screen. Null if the trainee cancels. */
+export async function pickAudioFolder(): Promise<Iterable<PickedFile[]> | null> {
+  try {
+    const directory = await Directory.pickDirectoryAsync();
+    // Android puts the volume before the name of a folder at its root: "primary:Music".
+    return filesIn(directory, directory.name.replace(/^[^:]*:/, ''));
+  } catch (error) {
+    if (/CANCELLED$/.test((error as { code?: string }).code ?? '')) return null;
+    throw error;
+  }
+}

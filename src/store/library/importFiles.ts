@@ -1,0 +1,105 @@
+import { isSameFile, relinked } from '@/lib/music/sameTrack';
+import type { Importer } from '@/services/audio/tracks';
+import type { PickedFile } from '@/services/audio/tracks/types';
+import { groupDigits } from '@/training/wording';
+import { musicLimits, type Track } from '@/types/music';
+import { saveData, storageProblem } from '../app/storage';
+import type { AppThunk, RootState } from '../types';
+import { deleteIfUnlisted, filesOf } from './files';
+import { inspect, keep, type Incoming } from './incoming';
+import { tracksRemoved, tracksStored } from './rules';
+
+type Place = Pick<PickedFile, 'name' | 'folder'>;
+type Listed = Place & { kind: 'added' | 'relinked' | 'alreadyListed'; track: Track; isCutShort?: boolean };
+
+/** What became of one file. */
+export type Outcome = Listed | (Place & { kind: 'refused'; cause: string });
+
+export const refusal = ({ name, folder }: Place, error: unknown): Outcome => ({
+  name,
+  folder,
+  kind: 'refused',
+  cause: storageProblem(error),
+});
+
+/** Where a kept file goes in the list, given those before it that are not listed yet. */
+function listingOf(
+  { data, library }: RootState,
+  { picked, track, isCutShort }: Incoming,
+  before: Listed[],
+): Listed {
+  const isFree = ({ id }: Track): boolean =>
+    library.faults[id] === 'missing' && !before.some((each) => each.track.id === id);
+  const standIn = relinked(data.tracks.filter(isFree), track);
+  const count = data.tracks.length + before.filter(({ kind }) => kind === 'added').length;
+  if (!standIn && count >= musicLimits.tracks)
+    throw new Error(`The list is full at ${groupDigits(musicLimits.tracks)} tracks.`);
+  const { name, folder } = picked;
+  return { name, folder, isCutShort, kind: standIn ? 'relinked' : 'added', track: standIn ?? track };
+}
+
+function outcomeOfRepeat({ data, library }: RootState, { picked, track }: Incoming): Outcome {
+  const listed = data.tracks.find((each) => isSameFile(each, track));
+  if (!listed) return refusal(picked, 'It is a copy of another file that was not added.');
+  if (library.faults[listed.id])
+    return refusal(picked, 'It is in your list already, and could not be played.');
+  return { name: picked.name, folder: picked.folder, kind: 'alreadyListed', track: listed };
+}
+
+/** Lists them in one write. If that fails, they are all taken back and refused. */
+const saveListings =
+  (listings: Listed[]): AppThunk<Promise<Outcome[]>> =>
+  async (dispatch, getState) => {
+    // A reset or a restore clears `importing`, and its data must get nothing from an earlier import.
+    if (listings.length === 0 || !getState().library.importing) return [];
+    const replaced = getState().data.tracks.filter(({ id }) => listings.some(({ track }) => track.id === id));
+    dispatch(tracksStored(listings.map(({ track }) => track)));
+    if (await dispatch(saveData())) return listings;
+
+    const cause = getState().app.saveError ?? 'The track list could not be saved.';
+    dispatch(tracksStored(replaced));
+    dispatch(tracksRemoved(listings.flatMap(({ kind, track }) => (kind === 'added' ? track.id : []))));
+    return listings.map((listing) => refusal(listing, cause));
+  };
+
+/**
+ * Adds a few files, each whole or not at all. They are read and copied side by side but judged in order,
+ * so that timing never decides which of two copies is the duplicate.
+ */
+export const importFiles =
+  (importer: Importer, files: PickedFile[]): AppThunk<Promise<Outcome[]>> =>
+  async (dispatch, getState, { audio }) => {
+    const refused: Outcome[] = [];
+    const refuse = (picked: PickedFile) => (error: unknown) => void refused.push(refusal(picked, error));
+
+    const inspected = await Promise.all(
+      files.map((picked, slot) => inspect(importer, picked, slot).catch(refuse(picked))),
+    );
+    const { data, library } = getState();
+    const known = data.tracks.filter(({ id }) => library.faults[id] !== 'missing');
+    const [fresh, repeats]: [Incoming[], Incoming[]] = [[], []];
+    for (const incoming of inspected.filter((each) => each !== undefined)) {
+      (known.some((track) => isSameFile(track, incoming.track)) ? repeats : fresh).push(incoming);
+      known.push(incoming.track);
+    }
+
+    const kept = await Promise.all(
+      fresh.map((each) => dispatch(keep(importer, each)).catch(refuse(each.picked))),
+    );
+    const listings: Listed[] = [];
+    for (const incoming of kept.filter((each) => each !== undefined)) {
+      const { cover, picked } = incoming;
+      try {
+        const listing = listingOf(getState(), incoming, listings);
+        if (cover && !(await audio.fileUrl(cover.name))) await importer.writeFile(cover.name, cover.bytes);
+        listings.push(listing);
+      } catch (error) {
+        refuse(picked)(error);
+      }
+    }
+
+    const saved = await dispatch(saveListings(listings));
+    if (saved.filter(({ kind }) => kind !== 'refused').length < fresh.length)
+      await dispatch(deleteIfUnlisted(fresh.flatMap(({ track }) => filesOf(track))));
+    return [...saved, ...refused, ...repeats.map((each) => outcomeOfRepeat(getState(), each))];
+  };
