@@ -40,10 +40,11 @@ export default {
     },
     extend: {
       fontFamily: {
-        title: 'Fraunces',
-        text: 'HankenGrotesk',
-        label: 'HankenGroteskBold',
-        figure: 'JetBrainsMono',
+        // A browser draws any letter that these lack in the second face. A phone reads only the first.
+        title: ['Fraunces', 'sans-serif'],
+        text: ['HankenGrotesk', 'sans-serif'],
+        label: ['HankenGroteskBold', 'sans-serif'],
+        figure: ['JetBrainsMono', 'monospace'],
       },
       maxWidth: { column: `${COLUMN_WIDTH}px`, dialog: '420px' },
     },

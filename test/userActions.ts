@@ -3,7 +3,16 @@ import { DAY_MS, toLocalDate } from '@/lib/calendar';
 import { maxTested, newMaxSettled, offerAnswered, planActivated } from '@/store/coach/rules';
 import { customPlanDeleted, customPlanSaved } from '@/store/customPlans/rules';
 import * as history from '@/store/history/rules';
-import { trackMoved, tracksRemoved, trackStored } from '@/store/library/rules';
+import {
+  maxEffortChosen,
+  mixChosen,
+  mixDeleted,
+  mixSaved,
+  trackMoved,
+  trackRenamed,
+  tracksRemoved,
+  tracksStored,
+} from '@/store/library/rules';
 import { playerChanged, soundSettingsChanged } from '@/store/music/slice';
 import { profileChanged } from '@/store/profile/rules';
 import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
@@ -77,9 +86,15 @@ export const userActions: Record<string, (data, n: number, now: number) => any> 
     reminderSaved(reminder(`reminder-${n % 3}`, { hour: n % 24, weekdays: [1 + (n % 7)] })),
   forget: (_data, n) => reminderDeleted(`reminder-${n % 3}`),
   addTrack: (_data, n, now) =>
-    trackStored({ id: `track-${now}`, title: `Ça ira ${n}`, fileUri: `${n}.mp3`, durationSec: n / 7 }),
+    tracksStored([{ id: `track-${now}`, title: `Ça ira ${n}`, fileUri: `${n}.mp3`, durationSec: n / 7 }]),
   moveTrack: ({ tracks }, n) => trackMoved({ id: pick(tracks, n)?.id, to: 0 }),
   removeTrack: ({ tracks }, n) => tracksRemoved([pick(tracks, n)?.id]),
+  renameTrack: ({ tracks }, n) => trackRenamed({ id: pick(tracks, n)?.id, title: `Кино ${n}`, artist: '' }),
+  saveMix: ({ tracks }, n) =>
+    mixSaved({ id: `mix-${n % 3}`, name: `Mix ${n % 3}`, trackIds: tracks.slice(n % 2).map(({ id }) => id) }),
+  chooseMix: ({ mixes }, n) => mixChosen(pick(mixes, n)?.id ?? null),
+  deleteMix: (_data, n) => mixDeleted(`mix-${n % 3}`),
+  chooseMaxEffort: ({ tracks }, n) => maxEffortChosen({ trackId: pick(tracks, n)?.id, startSec: n }),
   listen: (_data, n) => playerChanged({ volume: (n % 11) / 10, positionSec: n }),
   mute: (_data, n) => soundSettingsChanged({ sound: n % 2 === 0, voice: n % 3 === 0 }),
 };

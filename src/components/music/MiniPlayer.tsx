@@ -6,6 +6,7 @@ import { selectCurrentTrack } from '@/store/music/selectors';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { Cover } from './Cover';
+import { MixButton } from './MixButton';
 import { PlayButton, SkipButton } from './TransportButtons';
 
 const NAME_ROW = 'min-h-11 flex-1 flex-row items-center gap-3';
@@ -54,6 +55,7 @@ export const MiniPlayer = memo(function MiniPlayer({
       ) : (
         <View className={NAME_ROW}>{name}</View>
       )}
+      {placement === 'workout' && <MixButton />}
       <PlayButton />
       <SkipButton direction={1} />
     </View>

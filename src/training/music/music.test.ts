@@ -3,7 +3,8 @@ import { listedTracks } from '@test/tunes';
 import { trackSchema } from '@/types/music';
 import { playableFrom, playOrder, tracksFrom } from '@/lib/music/queue';
 import { pageOfTrack, placeTrack, sortByRank } from '@/lib/music/trackOrder';
-import { searchTracks, sizeText, tidyTag, titleFor } from '@/lib/music/trackText';
+import { searchTracks } from '@/lib/music/search';
+import { sizeText, tidyTag, titleFor } from '@/lib/music/trackText';
 
 const ids = (tracks) => tracks.map(({ id }) => id);
 

@@ -4,7 +4,7 @@ import {
   type AudioPlaylist,
   type AudioPlaylistStatus,
 } from 'expo-audio';
-import { checkPlayable } from '../sound/checkPlayable';
+import { checkPlayable } from '../tracks/checkPlayable';
 import type { DeckTrack } from './deckTracks';
 
 /** These reports are the only clock that runs on a locked phone. */
