@@ -1,6 +1,6 @@
 import { limits } from '@/types/limits';
 import type { Movement } from '@/types/plan';
-import type { Counter, LiveSet, LiveWorkout, Rest, Session } from '@/types/workout';
+import type { Counter, LiveSet, LiveWorkout, Rest, Session, UndoneSet } from '@/types/workout';
 import { toInstant, toLocalDate } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { movementAt } from './planDay';
@@ -66,15 +66,8 @@ export const setCounter = (workout: LiveWorkout, counter: Counter | null): LiveW
 });
 
 /** What Undo took back of the set that is next, unless its movement has changed since. */
-function undoneNext({
-  undone,
-  sets,
-  day,
-}: LiveWorkout): NonNullable<LiveWorkout['undone']>[number] | undefined {
-  return undone?.find(
-    ({ set }) => set.index === sets.length && movementOf(set) === movementAt(day, set.index),
-  );
-}
+const undoneNext = ({ undone, sets, day }: LiveWorkout): UndoneSet | undefined =>
+  undone?.find(({ set }) => set.index === sets.length && movementOf(set) === movementAt(day, set.index));
 
 /** Where the counter starts: at the reps that Undo took back, or the target. Max effort starts empty. */
 export function startingReps(workout: LiveWorkout, next: UpcomingSet): number | null {
@@ -88,8 +81,8 @@ export function logSet(workout: LiveWorkout, index: number, reps: number, now: n
   const { day, counter, undone } = workout;
   const { targetReps, movement } = upcoming;
   const planned = movementAt(workout.plannedDay ?? day, index);
-  const taken = undoneNext(workout);
-  const corrected = taken && Math.abs(now - taken.undoneAt) <= CORRECTION_MS ? taken : undefined;
+  const takenBack = undoneNext(workout);
+  const corrected = takenBack && Math.abs(now - takenBack.undoneAt) <= CORRECTION_MS ? takenBack : undefined;
   const set: LiveSet = {
     index,
     targetReps,

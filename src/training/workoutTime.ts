@@ -1,12 +1,12 @@
 import { toLocalDate } from '@/lib/calendar';
 import { sum } from '@/lib/numbers';
 import type { LiveSet, LiveWorkout, Rest, Session, WorkoutDay } from '@/types/workout';
+import { WARM_UP_SEC } from './planDay';
 
 // A workout's date and training time, through long pauses and changes of the clock.
 
 /** A longer gap between two sets is time away. The longest rest is under ten minutes. */
 export const LONGEST_GAP_MS = 15 * 60_000;
-const WARM_UP_SEC = 90;
 const SET_SEC = 20;
 
 /** The usual time from one logged set to the next: a rest, or the warm-up, and then the set. */
@@ -38,20 +38,28 @@ export function datedByFirstSet(workout: LiveWorkout): LiveWorkout {
   };
 }
 
-/** Moves every stored time of the workout, so that it keeps its place on a clock that was changed. */
-export function shiftTimes(workout: LiveWorkout, byMs: number): LiveWorkout {
-  const shiftSet = (set: LiveSet): LiveSet => ({ ...set, loggedAt: set.loggedAt + byMs });
-  const shiftRest = (rest: Rest | null): Rest | null =>
-    rest && { ...rest, startedAt: rest.startedAt + byMs, endsAt: rest.endsAt + byMs };
+/**
+ * Moves the workout's times back with a clock that was set back by `byMs`, so that it keeps its place. After a
+ * large change, a time that is still in the past was taken before the clock went wrong, and stays.
+ */
+export function followClockBack(
+  workout: LiveWorkout,
+  { byMs, now }: { byMs: number; now: number },
+): LiveWorkout {
+  const moveFor = (time: number): number => (byMs > LONGEST_GAP_MS && time <= now ? 0 : byMs);
+  const moved = (time: number): number => time - moveFor(time);
+  const movedSet = (set: LiveSet): LiveSet => ({ ...set, loggedAt: moved(set.loggedAt) });
+  const movedRest = (rest: Rest | null): Rest | null =>
+    rest && { ...rest, startedAt: moved(rest.startedAt), endsAt: rest.endsAt - moveFor(rest.startedAt) };
   return datedByFirstSet({
     ...workout,
-    startedAt: workout.startedAt + byMs,
-    sets: workout.sets.map(shiftSet),
-    rest: shiftRest(workout.rest),
+    startedAt: moved(workout.startedAt),
+    sets: workout.sets.map(movedSet),
+    rest: movedRest(workout.rest),
     undone: workout.undone?.map(({ set, rest, undoneAt }) => ({
-      set: shiftSet(set),
-      rest: shiftRest(rest),
-      undoneAt: undoneAt + byMs,
+      set: movedSet(set),
+      rest: movedRest(rest),
+      undoneAt: moved(undoneAt),
     })),
   });
 }

@@ -96,6 +96,7 @@ export type Counter = z.infer<typeof counterSchema>;
 
 /** A set taken back with Undo, and the rest that was running after it. */
 const undoneSetSchema = z.object({ set: liveSetSchema, rest: restSchema.nullable(), undoneAt: z.number() });
+export type UndoneSet = z.infer<typeof undoneSetSchema>;
 
 export const liveWorkoutSchema = z
   .object({

@@ -50,3 +50,18 @@ test('a clock that was set back before the workout moves nothing', async () => {
   await passSeconds(3);
   expect(workoutIn(store).startedAt).toBe(NOW - HOUR_MS);
 });
+
+test('a clock that is wrong only in the middle of a workout leaves its date alone', async () => {
+  const store = await resting();
+  jest.setSystemTime(Date.now() + 365 * DAY_MS);
+  store.dispatch(setLogged({ index: 1, reps: 4, now: Date.now() }));
+  await passSeconds(10);
+  jest.setSystemTime(Date.now() - 365 * DAY_MS);
+  await passSeconds(5);
+  const { localDate, sets } = workoutIn(store);
+  expect([localDate, sets.map(({ loggedAt }) => loggedAt - NOW), restPassed(store)]).toEqual([
+    toLocalDate(NOW),
+    [0, 20_000],
+    15,
+  ]);
+});

@@ -2,7 +2,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { lastActiveAt } from '@/training/workoutTime';
 import { appHidden, appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
-import { clockChanged } from './rules';
+import { clockSetBack } from './rules';
 
 const CHECK_MS = 1000;
 /** Time servers nudge a clock by less than this. */
@@ -25,10 +25,11 @@ export const clockWatchEffects: Effects = ({ listen, dispatch, getState }) => {
     last = now;
     if (!workout) return;
     if (now.wall < before.wall - SLACK_MS) {
-      dispatch(clockChanged(Math.round(now.wall - before.wall - (now.steady - before.steady))));
+      const byMs = Math.round(before.wall + (now.steady - before.steady) - now.wall);
+      dispatch(clockSetBack({ byMs, now: now.wall }));
     } else if (now.wall < lastActiveAt(workout) - SLACK_MS) {
       // It was set back while the app was closed, so how much of the rest had passed is unknown.
-      dispatch(clockChanged(now.wall - lastActiveAt(workout)));
+      dispatch(clockSetBack({ byMs: lastActiveAt(workout) - now.wall, now: now.wall }));
     }
   }
 

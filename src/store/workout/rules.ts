@@ -7,7 +7,7 @@ import {
   reopenWorkout,
   startWorkout,
 } from '@/training/workoutFlow';
-import { shiftTimes } from '@/training/workoutTime';
+import { followClockBack } from '@/training/workoutTime';
 import type { LiveWorkout } from '@/types/workout';
 import { defineRules, type DataRule } from '../defineRules';
 
@@ -32,7 +32,7 @@ export const workoutRules = defineRules('workout', {
   restAnnounced: onLiveWorkout((workout, endsAt: number) =>
     workout.rest?.endsAt === endsAt ? { ...workout, rest: { ...workout.rest, announced: true } } : workout,
   ),
-  clockChanged: onLiveWorkout(shiftTimes),
+  clockSetBack: onLiveWorkout(followClockBack),
   workoutRecorded: recordWorkout,
   workoutEndedEarly: endWorkoutEarly,
   workoutDiscarded: () => ({ liveWorkout: null }),
@@ -50,7 +50,7 @@ export const {
   restSkipped,
   restShifted,
   restAnnounced,
-  clockChanged,
+  clockSetBack,
   workoutRecorded,
   workoutEndedEarly,
   workoutDiscarded,
