@@ -1,7 +1,7 @@
 import type { Movement, Plan, PlanDay } from '@/types/plan';
 import { sum } from '@/lib/numbers';
 
-const WARM_UP_SEC = 90;
+export const WARM_UP_SEC = 90;
 const SEC_PER_REP = 3;
 
 export interface Position {
