@@ -3,6 +3,7 @@ import { DAY_MS } from '@/lib/calendar';
 import { apply, newTrainee, NOW, trained } from './logbooks';
 import { answerOffer } from '@/training/coach/answers';
 import { currentOffer } from '@/training/coach/offers';
+import { recordTest } from '@/training/maxTests';
 
 export const onTarget = (targets: number[]) => targets;
 export const lastSetOf = (reps: number) => (targets: number[]) => targets.with(-1, reps);
@@ -26,3 +27,20 @@ export const offerOf = (data, now = dayAfter(data)) => currentOffer(data, now);
 
 export const answered = (data, accepted: boolean, now = dayAfter(data)) =>
   apply(data, answerOffer, { offer: offerOf(data, now)!.kind, accepted, now });
+
+/** The day as a typical person with this max would do it: each rep costs a fifth of one for the rest of the workout. */
+export const withMax = (max: number) => (targets: number[]) => {
+  let left = max + 0.5;
+  return targets.map((target, index) => {
+    const reps = Math.max(0, Math.min(Math.floor(left), index === targets.length - 1 ? Infinity : target));
+    left -= reps * (reps > max / 3 ? 0.17 : 0.08);
+    return reps;
+  });
+};
+
+/** A max that moves evenly from one figure to the other over `count` workouts. */
+export const growing = (from: number, to: number, count: number) =>
+  Array.from({ length: count }, (_, index) => withMax(from + ((to - from) * index) / (count - 1)));
+
+export const retested = (data, reps: number, { corrects = false, now = dayAfter(data) } = {}) =>
+  apply(data, recordTest, { id: `test-${now}`, reps, estimated: false, corrects, now });

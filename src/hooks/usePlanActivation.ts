@@ -1,8 +1,10 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { planActivated } from '@/store/coach/rules';
-import { selectIsTraining } from '@/store/coach/selectors';
-import { selectLatestMax, selectActivePlan } from '@/store/selectors';
+import { selectDoubt, selectFittingMax, selectIsTraining } from '@/store/coach/selectors';
+import { selectActivePlan } from '@/store/selectors';
+import { selectFinalTest } from '@/store/workout/selectors';
+import { doubtText } from '@/training/coach/wording';
 import { levelCaution } from '@/training/fitting/planWording';
 import type { Plan } from '@/types/plan';
 import { askToConfirm } from './overlays';
@@ -18,7 +20,9 @@ interface Activation {
 export function usePlanActivation(): Activation {
   const dispatch = useAppDispatch();
   const active = useAppSelector(selectActivePlan);
-  const max = useAppSelector(selectLatestMax);
+  const max = useAppSelector(selectFittingMax);
+  const doubt = useAppSelector(selectDoubt);
+  const isTested = useAppSelector(selectFinalTest) !== undefined;
   const isTraining = useAppSelector(selectIsTraining);
 
   const activate = ({ id, level }: Plan): void => {
@@ -31,10 +35,14 @@ export function usePlanActivation(): Activation {
   const askToActivate = async (plan: Plan): Promise<void> => {
     const isRestart = plan.id === active?.plan.id;
     const message = [
+      plan.level !== 'custom' && doubt && doubtText(doubt),
       plan.level !== 'custom' &&
         (levelCaution(plan.level, max) ?? `It will be fitted to your max of ${max}.`),
       'You start at week 1, day 1.',
-      active && `Your place in ${active.plan.name} is given up, and its workouts stay in History.`,
+      active &&
+        (isTested
+          ? `${active.plan.name} counts as finished.`
+          : `Your place in ${active.plan.name} is given up, and its workouts stay in History.`),
       isTraining && 'The workout under way ends, and any logged sets are saved.',
     ];
     const isConfirmed = await askToConfirm({

@@ -1,7 +1,12 @@
+import { DAY_MS, dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { DAY_MS, dayNumber, toLocalDate } from '@/lib/calendar';
+import type { ActivePlan } from './enrollments';
 import { endOf } from './scoring';
+import { dateText } from './wording';
+
+/** A taper works by the rest that follows it. */
+const DAYS_BEFORE_TEST = 3;
 
 /** Under 24 elapsed hours since the workout, whatever the clocks did. */
 export const isTooSoon = (last: Session | undefined, now: number): boolean =>
@@ -10,14 +15,21 @@ export const isTooSoon = (last: Session | undefined, now: number): boolean =>
 export const testedToday = (test: MaxTest | undefined, today: string): boolean =>
   test !== undefined && !test.estimated && test.reps > 0 && toLocalDate(Date.parse(test.takenAt)) === today;
 
-/** Days from today to the suggested workout: the plan's days spread over a week, and not on a test's day. */
+/** The days that the plan leaves between the last workout and its next. */
+export const gapBefore = ({ plan, day }: Pick<ActivePlan, 'plan' | 'day'>): number =>
+  day.isTest ? DAYS_BEFORE_TEST : Math.floor(7 / plan.daysPerWeek);
+
+/** Days from today to the suggested workout: `gap` after the last one, and not on a test's day. */
 export function daysUntilNext(
   last: Session | undefined,
   test: MaxTest | undefined,
-  daysPerWeek: number,
+  gap: number,
   today: string,
 ): number {
-  const gap = Math.floor(7 / daysPerWeek);
   const afterWorkout = last ? Math.min(gap, dayNumber(last.localDate) + gap - dayNumber(today)) : 0;
   return Math.max(afterWorkout, testedToday(test, today) ? 1 : 0);
 }
+
+/** "today", "tomorrow" or "Friday". */
+export const dayName = (daysAhead: number, today: string): string =>
+  ['today', 'tomorrow'][daysAhead] ?? dateText(dateOfDay(dayNumber(today) + daysAhead), 'EEEE');

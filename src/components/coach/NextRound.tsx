@@ -2,36 +2,55 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCoachBook } from '@/store/coach/selectors';
+import {
+  selectCoachBook,
+  selectDoubt,
+  selectFittingMax,
+  selectLevelPlans,
+  selectPatternAfterFlatRound,
+} from '@/store/coach/selectors';
 import { selectLatestMax } from '@/store/selectors';
-import { nextRoundNumber, planAtLevel } from '@/training/coach/nextRound';
-import { contentText, outlookText } from '@/training/fitting/planWording';
+import { nextRoundNumber } from '@/training/coach/nextRound';
+import { patternReason } from '@/training/fitting/patterns';
+import { contentText } from '@/training/fitting/planWording';
 import { levelFor } from '@/training/maxes';
 import { Button } from '../ui/Button';
 import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
+import { DoubtQuestion } from './DoubtQuestion';
 import { ProposedTargets } from './ProposedTargets';
 
-/** The next round, fitted to the latest max. It goes inside a card. */
-export function NextRound(): ReactElement {
-  const book = useAppSelector(selectCoachBook);
-  const max = useAppSelector(selectLatestMax);
+function RoundProposal(): ReactElement {
+  const max = useAppSelector(selectFittingMax);
+  const tested = useAppSelector(selectLatestMax);
+  const plan = useAppSelector(selectLevelPlans)[levelFor(max)];
+  const pattern = useAppSelector(selectPatternAfterFlatRound);
+  const number = nextRoundNumber(useAppSelector(selectCoachBook));
   const { activate } = usePlanActivation();
-  const plan = planAtLevel(book, levelFor(max));
   const [day] = plan.days;
-  const number = nextRoundNumber(book);
+  const source = max === tested ? '' : ` That weighs your test of ${tested} with all your recent training.`;
   return (
     <>
-      <TickLabel>Up next</TickLabel>
       <View className="gap-1">
         <Text variant="heading">{`Round ${number}: ${plan.name}`}</Text>
-        <Text tone="second">{contentText(max)}</Text>
-        <Text variant="small" tone="quiet">
-          {outlookText(max)}
-        </Text>
+        <Text tone="second">{`${contentText(max)}${source}`}</Text>
+        {pattern && (
+          <Text tone="second">{`The last round brought no clear gain. ${patternReason(pattern)}`}</Text>
+        )}
       </View>
       {day && <ProposedTargets proposal={{ plan, day }} />}
       <Button label={`Start round ${number}`} onPress={() => activate(plan)} />
+    </>
+  );
+}
+
+/** The next round, fitted to the estimate, once any doubt about the last test is settled. It goes inside a card. */
+export function NextRound(): ReactElement {
+  const doubt = useAppSelector(selectDoubt);
+  return (
+    <>
+      <TickLabel>Up next</TickLabel>
+      {doubt ? <DoubtQuestion doubt={doubt} /> : <RoundProposal />}
     </>
   );
 }

@@ -15,9 +15,11 @@ import { Touchable } from '../ui/Touchable';
 export function ProposedTargets({
   proposal,
   current,
+  caption = `Next would be week ${proposal.day.week}, day ${proposal.day.day}`,
 }: {
   proposal: Proposal;
   current?: PlanDay;
+  caption?: string;
 }): ReactElement {
   const { plan, day } = proposal;
   const [showsAll, setShowsAll] = useState(false);
@@ -25,7 +27,9 @@ export function ProposedTargets({
   const isChange = current !== undefined && !isSameWork(day, current);
   return (
     <View className="gap-1.5">
-      <Text variant="smallLabel" tone="second">{`Next would be week ${day.week}, day ${day.day}`}</Text>
+      <Text variant="smallLabel" tone="second">
+        {caption}
+      </Text>
       <SetPills day={day} />
       <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="small" tone="quiet" className="shrink">

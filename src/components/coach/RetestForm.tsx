@@ -18,6 +18,8 @@ import { Page } from '../ui/Page';
 import { SwitchRow } from '../ui/Rows';
 
 export interface SavedTest {
+  reps: number;
+  savedAt: number;
   /** The max before this test. */
   before: number;
   corrects: boolean;
@@ -39,8 +41,9 @@ export function RetestForm({ onSaved }: { onSaved: (saved: SavedTest) => void })
     const { value: reps, error: fault } = parseCount(text, limits.testReps);
     setError(fault);
     if (reps === undefined) return input.current?.focus();
-    dispatch(maxTested({ id, reps, estimated, corrects, now: Date.now() }));
-    onSaved({ before, corrects, estimated });
+    const now = Date.now();
+    dispatch(maxTested({ id, reps, estimated, corrects, now }));
+    onSaved({ reps, savedAt: now, before, corrects, estimated });
   };
   useDiscardGuard(text.trim() !== '');
 

@@ -4,10 +4,10 @@ import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { newMaxSettled } from '@/store/coach/rules';
-import { selectCoachBook } from '@/store/coach/selectors';
-import { selectLatestMax, selectActivePlan } from '@/store/selectors';
+import { selectCoachBook, selectDoubt, selectFittingMax } from '@/store/coach/selectors';
+import { selectActivePlan } from '@/store/selectors';
+import { planAfterTest } from '@/training/coach/answers';
 import { gainText } from '@/training/coach/results';
-import { fitOf, refittedTo } from '@/training/coach/retest';
 import { levelFor } from '@/training/maxes';
 import type { Level } from '@/types/plan';
 import { FirstPullUpCheer } from '../movements/FirstPullUpCheer';
@@ -17,35 +17,37 @@ import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
+import { DoubtQuestion } from './DoubtQuestion';
 import { NextRound } from './NextRound';
 import { ProposedTargets } from './ProposedTargets';
 import type { SavedTest } from './RetestForm';
 
-export function RetestOutcome({ before, corrects, estimated }: SavedTest): ReactElement {
+export function RetestOutcome({ reps, before, corrects, estimated, savedAt }: SavedTest): ReactElement {
   const dispatch = useAppDispatch();
   const book = useAppSelector(selectCoachBook);
   const active = useAppSelector(selectActivePlan);
-  const reps = useAppSelector(selectLatestMax);
-  const suggested = levelFor(reps);
-  const [level, setLevel] = useState(suggested);
+  const doubt = useAppSelector(selectDoubt);
+  const max = useAppSelector(selectFittingMax);
+  const [chosen, setChosen] = useState<Level | null>(null);
+  const suggested = levelFor(max);
+  const level = chosen ?? suggested;
 
-  const fit = active && fitOf(active.plan, book);
-  const plan = active && fit && refittedTo(active.plan, fit, { reps, level, from: active.day });
-  const day = active && plan?.days[active.dayIndex];
+  const proposal = doubt ? null : planAfterTest(book, level, savedAt);
   const settle = (choice: Level | null): void => {
     dispatch(newMaxSettled({ level: choice, now: Date.now() }));
     if (choice) showToast({ message: 'Your plan is updated.' });
     leaveScreen();
   };
 
-  const footer = plan ? (
+  const footer = proposal ? (
     <>
       <Button label="Refit my plan" onPress={() => settle(level)} />
       <Button label="Keep my targets" kind="quiet" onPress={() => settle(null)} />
     </>
   ) : (
-    <Button label="Done" kind="secondary" onPress={leaveScreen} />
+    !doubt && <Button label="Done" kind="secondary" onPress={leaveScreen} />
   );
+  const weighed = max === reps ? '' : `With your other recent results, your estimated max is ${max}. `;
   return (
     <Page dense footer={footer}>
       <Header
@@ -54,22 +56,28 @@ export function RetestOutcome({ before, corrects, estimated }: SavedTest): React
         onBack={leaveScreen}
       />
       {before === 0 && reps > 0 && !corrects && !estimated && <FirstPullUpCheer />}
-      {active && plan && day && (
+      {active && doubt && (
+        <Card>
+          <DoubtQuestion doubt={doubt} />
+        </Card>
+      )}
+      {active && proposal && (
         <>
           <Text tone="second">
+            {weighed}
             {suggested === active.plan.level
               ? 'Your remaining days can be refitted to it, and you keep your place.'
               : `That puts you in the ${levels[suggested].name} band. You can switch level and keep your place.`}
           </Text>
-          <LevelChoice reps={reps} level={level} onChange={setLevel} />
+          <LevelChoice reps={max} level={level} onChange={setChosen} />
           <Card>
-            <ProposedTargets proposal={{ plan, day }} current={active.day} />
+            <ProposedTargets proposal={proposal} current={active.day} />
           </Card>
         </>
       )}
-      {active && !plan && (
+      {active && !proposal && !doubt && (
         <Text tone="second">
-          Your own plan keeps its targets. The next built-in plan will be fitted to this result.
+          {`${weighed}Your own plan keeps its targets. The next built-in plan will be fitted to your max.`}
         </Text>
       )}
       {!active && (

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { focuses } from '@/data/focuses';
 import { useAppSelector } from '@/hooks/useStore';
+import { useSuggestedDay } from '@/hooks/useSuggestedDay';
+import { toLocalDate } from '@/lib/calendar';
+import { selectPastTests } from '@/store/selectors';
 import { selectLastSession } from '@/store/workout/selectors';
-import { dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
-import { dayLengthMin } from '@/training/planDay';
-import { daysUntilNext, isTooSoon, testedToday } from '@/training/recovery';
 import { daysDone, type ActivePlan } from '@/training/enrollments';
-import { dateText, dayTitle } from '@/training/wording';
+import { dayLengthMin } from '@/training/planDay';
+import { testedToday } from '@/training/recovery';
+import { dayTitle } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -14,15 +17,16 @@ import { ProgressMarks } from '../ui/ProgressMarks';
 import { TickLabel } from '../ui/Section';
 import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
-import { TooSoonNotice } from '../workout/TooSoonNotice';
 
 export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: number }): ReactElement {
   const { plan, day, dayIndex } = active;
   const last = useAppSelector(selectLastSession);
-  const test = useAppSelector(({ data }) => data.tests.at(-1));
+  const test = useAppSelector(selectPastTests).at(-1);
   const today = toLocalDate(now);
-  const wait = daysUntilNext(last, test, plan.daysPerWeek, today);
-  const suggested = ['today', 'tomorrow'][wait] ?? dateText(dateOfDay(dayNumber(today) + wait), 'EEEE');
+  const suggested = useSuggestedDay(active, today);
+  const isDone = last?.localDate === today;
+  const focus = day.focus && focuses[day.focus];
+  const focusName = focus?.name ?? (day.isTest && focuses.test.name);
   const facts: [IconName, string][] = [
     ['clock', `About ${dayLengthMin(day)} min`],
     ['pause', `${day.restSec} s rests`],
@@ -31,6 +35,7 @@ export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: numb
 
   return (
     <Card>
+      {isDone && <Notice tone="passed" message="Today is done. You get stronger while you rest." />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <TickLabel>{plan.name}</TickLabel>
         <Text variant="small" tone="quiet">{`${daysDone(active)} of ${plan.days.length} days done`}</Text>
@@ -41,11 +46,18 @@ export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: numb
         current={dayIndex}
         groupSize={plan.daysPerWeek}
       />
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 pt-1">
-        <Text variant="title" aria-level={2}>
-          {dayTitle(day)}
-        </Text>
-        {day.isTest && <Text variant="smallLabel">Final test</Text>}
+      <View className="gap-0.5 pt-1">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+          <Text variant="title" aria-level={2}>
+            {dayTitle(day)}
+          </Text>
+          {focusName && <Text variant="smallLabel">{focusName}</Text>}
+        </View>
+        {focus && (
+          <Text variant="small" tone="second">
+            {focus.purpose}
+          </Text>
+        )}
       </View>
       <SetPills day={day} />
       <View className="flex-row flex-wrap gap-x-4 gap-y-1">
@@ -58,8 +70,7 @@ export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: numb
           </View>
         ))}
       </View>
-      <TooSoonNotice at={now} />
-      {testedToday(test, today) && !isTooSoon(last, now) && (
+      {testedToday(test, today) && !isDone && (
         <Notice message="You took your max test today. Starting tomorrow gives your arms time to recover." />
       )}
     </Card>

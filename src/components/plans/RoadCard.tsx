@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
+import { STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCoachBook } from '@/store/coach/selectors';
-import { selectLatestMax } from '@/store/selectors';
+import { selectCoachBook, selectEstimate, selectTimeline } from '@/store/coach/selectors';
+import { selectGoal } from '@/store/levels/selectors';
+import { forecastText } from '@/training/coach/forecast';
 import { roadOf } from '@/training/coach/road';
-import { personalGoal, roundsToGoal } from '@/training/fitting/outlook';
+import { estimateLabel } from '@/training/coach/wording';
+import { goalTitle } from '@/training/goal/currentGoal';
 import { LadderFigures } from '../ladder/LadderFigures';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,27 +16,27 @@ import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { RoadChart } from './RoadChart';
 
-export function RoadCard(): ReactElement {
+export function RoadCard(): ReactElement | null {
   const book = useAppSelector(selectCoachBook);
-  const max = useAppSelector(selectLatestMax);
-  const road = useMemo(() => roadOf(book), [book]);
-  const rounds = roundsToGoal(max);
+  const timeline = useAppSelector(selectTimeline);
+  const estimate = useAppSelector(selectEstimate);
+  const goal = useAppSelector(selectGoal);
+  const road = useMemo(() => roadOf(book, timeline), [book, timeline]);
+  if (!estimate || goal.kind === 'first') return null;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <TickLabel>{`Road to ${GOAL_REPS}`}</TickLabel>
+        <TickLabel>{goalTitle(goal)}</TickLabel>
         <Text variant="small" tone="quiet">
-          <Text variant="largeFigure">{max}</Text>
-          {road.tests.at(-1)?.estimated ? ' estimated max' : ' tested max'}
+          <Text variant="largeFigure">{estimate.reps}</Text>
+          {` ${estimateLabel(estimate).toLowerCase()}`}
         </Text>
       </View>
-      <RoadChart road={road} />
-      {max < STRICT_FROM && <LadderFigures sessions={book.sessions} />}
+      <RoadChart road={road} goal={goal.reps} />
+      {estimate.reps < STRICT_FROM && <LadderFigures sessions={book.sessions} />}
       <View className="flex-row flex-wrap items-center gap-3">
         <Text variant="small" tone="second" className="shrink grow basis-[8rem]">
-          {rounds
-            ? `${GOAL_REPS - max} to go: likely ${rounds.min} to ${rounds.max} rounds of six weeks.`
-            : `You have reached ${GOAL_REPS}. Next mark: ${personalGoal(max)}.`}
+          {forecastText(timeline, goal)}
         </Text>
         <Button label="Retest" kind="secondary" onPress={() => router.push('/retest')} />
       </View>

@@ -1,16 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Rect, Text as SvgText } from 'react-native-svg';
-import { GOAL_REPS } from '@/data/levels';
+import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 import { usePalette } from '@/hooks/usePalette';
 import type { Road } from '@/training/coach/road';
 import { Text } from '../ui/Text';
 
-const HEIGHT = 140;
-const INSET = { left: 10, right: 24, top: 18, bottom: 20 };
+const HEIGHT = 150;
+const INSET = { left: 10, right: 26, top: 18, bottom: 20 };
 /** Labels closer than this would collide. */
 const LABEL_GAP = 26;
+const ROUND_LABEL_GAP = 64;
+/** Room under the lowest mark, in reps. The scale starts there, so that a gain of a rep or two shows. */
+const MARGIN_REPS = 2;
 const labelFont = { fontFamily: 'JetBrainsMono', fontSize: 11 };
+
+interface Props {
+  road: Road;
+  goal: number;
+}
 
 /** The marks that have room for a label, favouring the latest. */
 function spaced<Mark extends { place: number }>(marks: Mark[], gap: number): Mark[] {
@@ -20,78 +27,70 @@ function spaced<Mark extends { place: number }>(marks: Mark[], gap: number): Mar
   );
 }
 
-function Drawing({
-  road: { steps, bestSets, tests, rounds },
-  width,
-}: {
-  road: Road;
-  width: number;
-}): ReactElement {
+function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width: number }): ReactElement {
   const colors = usePalette();
   const span = width - INSET.left - INSET.right;
   const floor = HEIGHT - INSET.bottom;
-  const top = Math.max(GOAL_REPS, ...bestSets, ...tests.map(({ reps }) => reps));
+  const heights = [goal, ...line.flatMap(({ low, high }) => [low, high]), ...tests.map(({ reps }) => reps)];
+  const bottom = Math.max(0, Math.floor(Math.min(...heights)) - MARGIN_REPS);
+  const top = Math.max(...heights);
   const x = (place: number): number => INSET.left + place * span;
-  const y = (reps: number): number => floor - (reps / top) * (floor - INSET.top);
-  const step = span / steps;
+  const y = (reps: number): number => floor - ((reps - bottom) / (top - bottom)) * (floor - INSET.top);
+  const along = (figure: 'max' | 'low' | 'high'): string[] =>
+    line.map((point) => `${x(point.place)},${y(point[figure])}`);
+  const labelled = spaced(tests, LABEL_GAP / span);
   return (
     <Svg width={width} height={HEIGHT}>
-      {Array.from({ length: steps }, (_, index) => {
-        // Workouts still to come are stubs.
-        const height = Math.max(2, floor - y(bestSets[index] ?? 0));
-        const opacity = index < bestSets.length ? 0.4 : 0.2;
-        return (
-          <Rect
-            key={index}
-            x={x(index / steps) + 1}
-            y={floor - height}
-            width={step - 2}
-            height={height}
-            rx={2}
-            fill={colors.quiet}
-            opacity={opacity}
-          />
-        );
-      })}
-      <Line
-        x1={0}
-        x2={x(1)}
-        y1={y(GOAL_REPS)}
-        y2={y(GOAL_REPS)}
-        stroke={colors.passed}
-        strokeDasharray="4 4"
-      />
-      <SvgText {...labelFont} x={width} y={y(GOAL_REPS) + 4} textAnchor="end" fill={colors.passed}>
-        {GOAL_REPS}
+      <Line x1={0} x2={x(1)} y1={floor} y2={floor} stroke={colors.hairline} />
+      <SvgText {...labelFont} x={width} y={floor + 4} textAnchor="end" fill={colors.quiet}>
+        {bottom}
       </SvgText>
-      {spaced(rounds, (LABEL_GAP * 1.4) / span).map(({ place, number }) => (
+      <Line x1={0} x2={x(1)} y1={y(goal)} y2={y(goal)} stroke={colors.passed} strokeDasharray="4 4" />
+      <SvgText {...labelFont} x={width} y={y(goal) + 4} textAnchor="end" fill={colors.passed}>
+        {goal}
+      </SvgText>
+      {spaced(rounds, ROUND_LABEL_GAP / span).map(({ place, number }) => (
         <G key={number}>
-          <Line x1={x(place)} x2={x(place)} y1={floor + 5} y2={HEIGHT - 2} stroke={colors.quiet} />
+          <Line x1={x(place)} x2={x(place)} y1={floor} y2={HEIGHT - 2} stroke={colors.hairline} />
           <SvgText {...labelFont} x={x(place) + 4} y={HEIGHT - 4} fill={colors.quiet}>
-            {rounds.length > 3 ? `R${number}` : `Round ${number}`}
+            {`Round ${number}`}
           </SvgText>
         </G>
       ))}
+      <Polygon
+        points={[...along('high'), ...along('low').reverse()].join(' ')}
+        fill={colors.quiet}
+        opacity={0.16}
+      />
       <Polyline
-        points={tests.map(({ place, reps }) => `${x(place)},${y(reps)}`).join(' ')}
+        points={along('max').join(' ')}
         fill="none"
         stroke={colors.strong}
         strokeWidth={2}
         strokeLinejoin="round"
+        strokeLinecap="round"
       />
-      {spaced(tests, LABEL_GAP / span).map(({ place, reps, estimated }) => (
-        <G key={place}>
+      {tests.map((test, index) => (
+        <G key={index}>
           <Circle
-            cx={x(place)}
-            cy={y(reps)}
-            r={4}
-            fill={estimated ? colors.card : colors.strong}
-            stroke={colors.strong}
+            cx={x(test.place)}
+            cy={y(test.reps)}
+            r={4.5}
+            fill={colors.strong}
+            stroke={colors.card}
             strokeWidth={1.5}
           />
-          <SvgText {...labelFont} x={x(place)} y={y(reps) - 9} textAnchor="middle" fill={colors.strong}>
-            {reps}
-          </SvgText>
+          {labelled.includes(test) && (
+            <SvgText
+              {...labelFont}
+              x={x(test.place)}
+              y={y(test.reps) - 9}
+              textAnchor="middle"
+              fill={colors.strong}
+            >
+              {test.reps}
+            </SvgText>
+          )}
         </G>
       ))}
     </Svg>
@@ -109,22 +108,23 @@ function Key({ mark, label }: { mark: string; label: string }): ReactElement {
   );
 }
 
-export function RoadChart({ road }: { road: Road }): ReactElement {
+function description({ road: { line, tests }, goal }: Props): string {
+  const [from, to] = [line[0], line.at(-1)].map((point) => Math.round(point?.max ?? 0));
+  const results = tests.length > 0 ? tests.map(({ reps }) => reps).join(', ') : 'none';
+  return `Estimate: from ${from} to ${to}. Tests: ${results}. Goal: ${goal}.`;
+}
+
+export function RoadChart(props: Props): ReactElement {
   const [width, setWidth] = useState(0);
-  const maxes = road.tests.map(({ reps }) => reps).join(', ');
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`Tested maxes: ${maxes}. Best set: ${Math.max(0, ...road.bestSets)}. Goal: ${GOAL_REPS}.`}
-      className="gap-2"
-    >
+    <View accessible role="img" aria-label={description(props)} className="gap-2">
       <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-        {width > 0 && <Drawing road={road} width={width} />}
+        {width > 0 && <Drawing {...props} width={width} />}
       </View>
       <View className="flex-row flex-wrap gap-x-4">
-        <Key mark="h-2 w-2 rounded-full bg-strong" label="Tested max" />
-        <Key mark="h-3 w-2 bg-quiet opacity-40" label="Best set in a workout" />
+        <Key mark="h-2 w-2 rounded-full bg-strong" label="Test" />
+        <Key mark="h-0.5 w-4 rounded-full bg-strong" label="Estimate" />
+        <Key mark="h-2.5 w-4 bg-quiet opacity-20" label="Likely range" />
       </View>
     </View>
   );

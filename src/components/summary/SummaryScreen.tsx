@@ -4,20 +4,22 @@ import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectActivePlan } from '@/store/selectors';
-import { workoutReopened } from '@/store/workout/rules';
+import { testRepeatChosen, workoutReopened } from '@/store/workout/rules';
 import { testResultOf } from '@/training/scoring';
 import { dayTitle } from '@/training/wording';
 import type { Session } from '@/types/workout';
-import { CoachCard } from '../coach/CoachCard';
 import { FinalTestResult } from '../coach/FinalTestResult';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { ShareButton } from '../share/ShareButton';
 import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { SessionFigures, SetResults } from './SessionReport';
 import { Verdict } from './Verdict';
+import { WhatIsNext } from './WhatIsNext';
+import { WorkoutResult } from './WorkoutResult';
 
 const goHome = (): void => router.dismissTo('/');
 
@@ -26,11 +28,12 @@ function Summary({ session }: { session: Session }): ReactElement {
   const { finishPlan } = useWorkoutControls();
   const active = useAppSelector(selectActivePlan);
   const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
-  const isPlanOver = useAppSelector(({ data }) =>
-    data.enrollments.some(({ id, status }) => id === session.enrollmentId && status === 'completed'),
-  );
   const isFinalTest = testResultOf(session) !== null;
   const mustChoose = isFinalTest && active?.enrollment.id === session.enrollmentId && active.day.isTest;
+  const repeatTest = (): void => {
+    dispatch(testRepeatChosen());
+    goHome();
+  };
 
   return (
     <Page
@@ -39,7 +42,7 @@ function Summary({ session }: { session: Session }): ReactElement {
         <>
           {mustChoose && (
             <View className="flex-row flex-wrap gap-2">
-              <Button kind="secondary" label="Repeat test" className="grow" onPress={goHome} />
+              <Button kind="secondary" label="Repeat test" className="grow" onPress={repeatTest} />
               <Button label="Finish plan" className="grow" onPress={finishPlan} />
             </View>
           )}
@@ -71,8 +74,11 @@ function Summary({ session }: { session: Session }): ReactElement {
         }
       />
       {isFinalTest && <FinalTestResult session={session} />}
-      <Verdict session={session} isPlanOver={isFinalTest && isPlanOver} />
-      <CoachCard />
+      <Card>
+        {!isFinalTest && <WorkoutResult session={session} />}
+        <Verdict session={session} />
+      </Card>
+      {active && !isFinalTest && <WhatIsNext active={active} />}
       <FirstPullUpSteps session={session} />
       <SessionFigures session={session} />
       <SetResults session={session} />

@@ -1,13 +1,27 @@
-import { answerOffer, settleNewMax } from '@/training/coach/answers';
+import { keepOldTargets, markAdjustmentSeen, setAutomaticAdjusting } from '@/training/coach/adjusting';
+import { answerOffer, settleDoubt, settleNewMax } from '@/training/coach/answers';
 import { activatePlan } from '@/training/coach/nextRound';
 import { recordTest } from '@/training/maxTests';
 import { defineRules } from '../defineRules';
 
 export const coachRules = defineRules('coach', {
   offerAnswered: answerOffer,
+  adjustmentSeen: markAdjustmentSeen,
+  oldTargetsKept: keepOldTargets,
+  automaticAdjustingSet: setAutomaticAdjusting,
   maxTested: recordTest,
+  doubtSettled: settleDoubt,
   newMaxSettled: settleNewMax,
   planActivated: activatePlan,
 });
 
-export const { offerAnswered, maxTested, newMaxSettled, planActivated } = coachRules.actions;
+export const {
+  offerAnswered,
+  adjustmentSeen,
+  oldTargetsKept,
+  automaticAdjustingSet,
+  maxTested,
+  doubtSettled,
+  newMaxSettled,
+  planActivated,
+} = coachRules.actions;

@@ -33,9 +33,10 @@ const NEGLIGIBLE_WEIGHT = 1e-6;
 
 /** A test is usually right, sometimes cut short or generously counted, and now and then mistyped. */
 const FIRST_TEST = [
-  { weight: 0.6, spread: DAILY_SPREAD },
-  { weight: 0.37, spread: 0.22 },
-  { weight: 0.03, spread: 1 },
+  { weight: 0.62, shift: 0, spread: DAILY_SPREAD },
+  { weight: 0.19, shift: 0.22, spread: 0.16 },
+  { weight: 0.15, shift: -0.12, spread: 0.12 },
+  { weight: 0.04, shift: 0, spread: 1 },
 ];
 
 /** Why a set may differ from what was foreseen. `change` is a lasting one, such as an injury. */
@@ -45,7 +46,7 @@ const CAUSES = {
   mistyped: { weight: 0.015, shift: 0, spread: 1, change: 0 },
   lasting: { weight: 0.005, shift: 0, spread: 0, change: 0.45 },
 };
-const causes = Object.values(CAUSES);
+type Cause = typeof CAUSES.ordinary;
 
 function normalised(belief: Belief): Belief {
   const total = belief.reduce((all, { weight }) => all + weight, 0);
@@ -64,7 +65,7 @@ export const beliefFrom = (reps: number, doubt = 0): Belief =>
     FIRST_TEST.map((test) => ({
       weight: weight * test.weight,
       tiring,
-      level: Math.log(reps + PART_REP),
+      level: Math.log(reps + PART_REP) + test.shift,
       levelVariance: test.spread ** 2 + doubt ** 2 + 1 / 12 / (reps + 1) ** 2,
       gain: FIRST_GAIN.mean,
       gainVariance: FIRST_GAIN.spread ** 2,
@@ -95,7 +96,8 @@ export const afterLoss = (belief: Belief, loss: number): Belief =>
   }));
 
 /** One Kalman update for each cause, merged by their likelihoods. */
-function updated(guess: Guess, seen: number, noise: number, density: number): Guess {
+function updated(guess: Guess, reading: Reading, causes: Cause[]): Guess {
+  const { seen, noise, density } = formShown(reading, guess.tiring);
   const { level, levelVariance, gain, gainVariance, covariance } = guess;
   let [total, moved, movedSquared, gained, gainedSquared, together] = [0, 0, 0, 0, 0, 0];
   for (const { weight, shift, spread, change } of causes) {
@@ -137,13 +139,10 @@ function formShown(
   return { seen: Math.log(form), noise, density };
 }
 
-export function afterReading(belief: Belief, reading: Reading): Belief {
-  return normalised(
-    belief.map((guess) => {
-      const { seen, noise, density } = formShown(reading, guess.tiring);
-      return updated(guess, seen, noise, density);
-    }),
-  );
+/** `isCertain` rules out a mistyped set, and leaves a mistyped test to explain a wild reading. */
+export function afterReading(belief: Belief, reading: Reading, isCertain = false): Belief {
+  const causes = Object.values(CAUSES).filter((cause) => !isCertain || cause !== CAUSES.mistyped);
+  return normalised(belief.map((guess) => updated(guess, reading, causes)));
 }
 
 /** The fresh max on an average day, as a logarithm, with its standard deviation. */
@@ -154,3 +153,12 @@ export function levelOf(belief: Belief): { level: number; spread: number } {
   const between = averaged(belief, (guess) => (guess.level - level) ** 2);
   return { level, spread: Math.sqrt(own ** 2 + between) };
 }
+
+/** Four sets at half the max, two minutes apart. */
+const ORDINARY_DAY = Array.from({ length: 4 }, () => ({ reps: 0.5, restSec: 120 }));
+/** The share of the max that such a day takes. Between the two, the last verdict stands. */
+const QUICK_TO_TIRE = { from: 0.45, until: 0.38 };
+
+export const isQuickToTire = (belief: Belief, wasQuick = false): boolean =>
+  averaged(belief, ({ tiring }) => tiredAfter(ORDINARY_DAY, 1, tiring)) >
+  (wasQuick ? QUICK_TO_TIRE.until : QUICK_TO_TIRE.from);

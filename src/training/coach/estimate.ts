@@ -21,9 +21,10 @@ const DEVIATIONS_FOR_80_PERCENT = 1.28;
 
 const wholeMax = (max: number): number => clamp(Math.round(max), limits.testReps);
 
-export function estimateOf({ belief, recentBests, soleTest }: Moment): Estimate {
+export function estimateOf(moment: Moment): Estimate {
+  const { belief, recentBests, soleTest } = moment;
   const { level, spread } = levelOf(belief);
-  const max = maxOf(belief);
+  const max = maxOf(moment);
   const reps = wholeMax(Math.max(max, ...recentBests));
   const bound = (side: number): number =>
     wholeMax(Math.exp(level + side * DEVIATIONS_FOR_80_PERCENT * spread) - PART_REP);

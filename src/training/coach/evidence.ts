@@ -1,45 +1,59 @@
+import { DAY_MS } from '@/lib/calendar';
+import type { Answer, OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
 import type { Enrollment } from '@/types/plan';
-import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { DAY_MS } from '@/lib/calendar';
 import { endOf, isShort } from '../scoring';
 
-// What the coach reads from the logbook. `turns` are an enrollment's workouts in order.
+// What the coach's offers read from the logbook. `workouts` are one enrollment's, in order.
 
-const AT_LEAST_OVER = 3;
+export const answerTo = ({ answers }: Enrollment, offer: OfferKind): Answer | undefined =>
+  answers?.find((answer) => answer.offer === offer);
 
-/** Tests prove nothing here, nor does stopping early with every set on target. */
-export const countedWorkouts = (workouts: Session[]): Session[] =>
-  workouts.filter((session) => !session.isTest && (session.passed || session.sets.some(isShort)));
-
-export const sinceLastAnswer = (workouts: Session[], { lastAnswer }: Enrollment): Session[] =>
-  workouts.filter(({ sequence }) => sequence > (lastAnswer?.sequence ?? 0));
-
-export const failuresInARow = (workouts: Session[]): number =>
-  workouts.length - 1 - workouts.findLastIndex(({ passed }) => passed);
-
-export const maxEffortOf = (session: Session): number => session.sets.at(-1)?.actualReps ?? 0;
-
-/** Twice the minimum, and at least three over it. */
-export function isWellAbove({ passed, sets }: Session): boolean {
-  const last = sets.at(-1);
-  if (!passed || !last) return false;
-  return last.actualReps - last.targetReps >= Math.max(AT_LEAST_OVER, last.targetReps);
+/** Each kind of offer keeps its own latest answer, so that answering one never ends another's pause. */
+export function withAnswer(enrollment: Enrollment, answer: Omit<Answer, 'sequence'>): Enrollment {
+  const others = enrollment.answers?.filter(({ offer }) => offer !== answer.offer) ?? [];
+  return { ...enrollment, answers: [...others, { ...answer, sequence: enrollment.workoutCount }] };
 }
 
-/** Whole days since the last workout, test or fresh start. Starting a plan is not training. */
+/** Editing a custom plan answers its failed workouts, which were at other targets. */
+export const afterPlanEdit = (enrollment: Enrollment): Enrollment =>
+  enrollment.status === 'active' && enrollment.workoutCount > 0
+    ? withAnswer(enrollment, { offer: 'stuck', accepted: false })
+    : enrollment;
+
+/** The offers that deal with failed workouts. Any answer to one settles the failures before it. */
+const ABOUT_FAILURES: OfferKind[] = ['back', 'lighter', 'stuck'];
+
+/** Tests are no failures here, nor is stopping early with every set on target. */
+const isJudged = (session: Session): boolean =>
+  !session.isTest && (session.passed || session.sets.some(isShort));
+
+/** The failures since the last pass that call for an offer: two, or one straight after the plan was eased. */
+export function failuresToAnswer(workouts: Session[], { answers = [] }: Enrollment): Session[] {
+  const judged = workouts.filter(isJudged);
+  const run = judged.slice(judged.findLastIndex(({ passed }) => passed) + 1);
+  const settling = answers.findLast(
+    ({ offer, accepted }) =>
+      ABOUT_FAILURES.includes(offer) || (accepted && (offer === 'return' || offer === 'refit')),
+  );
+  const unsettled = run.filter(({ sequence }) => sequence > (settling?.sequence ?? 0));
+  const wasEased = settling?.accepted && (settling.offer === 'back' || settling.offer === 'lighter');
+  const isStillFailing = wasEased && unsettled.length < run.length;
+  return unsettled.length >= (isStillFailing ? 1 : 2) ? unsettled : [];
+}
+
+/** Whole days since the last workout, test or easier return. Starting a plan is not training. */
 export function daysAway(
-  { sessions }: Pick<Logbook, 'sessions'>,
-  { lastAnswer }: Enrollment,
-  latestTest: MaxTest | undefined,
+  { sessions, tests }: Pick<Logbook, 'sessions' | 'tests'>,
+  enrollment: Enrollment,
   now: number,
 ): number {
-  const lastSession = sessions.at(-1);
+  const [session, test, eased] = [sessions.at(-1), tests.at(-1), answerTo(enrollment, 'return')];
   const times = [
-    lastSession && endOf(lastSession),
-    latestTest && Date.parse(latestTest.takenAt),
-    lastAnswer?.offer === 'return' || lastAnswer?.offer === 'refit' ? Date.parse(lastAnswer.at) : undefined,
+    session && endOf(session),
+    test && Date.parse(test.takenAt),
+    eased?.accepted && eased.at && Date.parse(eased.at) <= now + DAY_MS ? Date.parse(eased.at) : undefined,
   ].filter((time) => time !== undefined);
   return times.length === 0 ? 0 : Math.floor((now - Math.max(...times)) / DAY_MS);
 }

@@ -2,7 +2,7 @@ import { STRICT_FROM } from '@/data/levels';
 import { DAY_MS } from '@/lib/calendar';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
-import { bestStrictSet, endOf, testResultOf } from '../scoring';
+import { bestStrictSet, endOf, isShort, testResultOf } from '../scoring';
 import {
   afterLoss,
   afterReading,
@@ -29,6 +29,8 @@ export interface Moment {
   isTestInDoubt: boolean;
   /** The test that the belief last began from, until a set adds to it. */
   soleTest: MaxTest | null;
+  /** The result that the belief began from, until a set or a break changes it. */
+  soleResult: number | null;
   /** How many all-out sets the belief rests on, and when the latest was. */
   backing: { sets: number; at: number };
   /** Workouts since the belief last moved. No gain is assumed until a set shows it. */
@@ -46,15 +48,17 @@ const RECENT_BESTS = 3;
 /** A set further above the estimate than this is more likely a slip of the finger. */
 const BELIEVABLE = { share: 1.3, reps: 1 };
 
-export const maxOf = (belief: Belief): number => Math.max(0, Math.exp(levelOf(belief).level) - PART_REP);
+export const maxOf = ({ belief, soleResult }: Moment): number =>
+  soleResult ?? Math.max(0, Math.exp(levelOf(belief).level) - PART_REP);
 
-const unbacked = (belief: Belief): Moment => ({
-  belief,
+const unbacked = (reps: number, doubt = 0): Moment => ({
+  belief: beliefFrom(reps, doubt),
   at: null,
   workout: null,
   test: null,
   isTestInDoubt: false,
   soleTest: null,
+  soleResult: reps,
   backing: { sets: 0, at: -Infinity },
   unread: 0,
   recentBests: [],
@@ -65,7 +69,7 @@ const starts = new Map<string, Moment>();
 /** The same object for the same figures, so that the moments after it can be reused. */
 export function startingFrom(reps: number, doubt: number): Moment {
   const key = `${reps} ${doubt}`;
-  const start = starts.get(key) ?? unbacked(beliefFrom(reps, doubt));
+  const start = starts.get(key) ?? unbacked(reps, doubt);
   starts.set(key, start);
   return start;
 }
@@ -74,19 +78,26 @@ export function startingFrom(reps: number, doubt: number): Moment {
 export function waitedUntil(moment: Moment, at: number): Moment {
   const loss = moment.at === null ? 0 : lossAfter((at - moment.at) / DAY_MS);
   const later = { ...moment, at, workout: null, test: null, isTestInDoubt: false };
-  if (loss === 0 || maxOf(moment.belief) < STRICT_FROM - PART_REP) return later;
-  return { ...later, belief: afterLoss(moment.belief, loss), soleTest: null, recentBests: [] };
+  if (loss === 0 || maxOf(moment) < STRICT_FROM - PART_REP) return later;
+  return {
+    ...later,
+    belief: afterLoss(moment.belief, loss),
+    soleTest: null,
+    soleResult: null,
+    recentBests: [],
+  };
 }
 
 function withBest(moment: Moment, reps: number): Moment {
-  const isBelievable = reps <= maxOf(moment.belief) * BELIEVABLE.share + BELIEVABLE.reps;
+  const isBelievable = reps <= maxOf(moment) * BELIEVABLE.share + BELIEVABLE.reps;
   return { ...moment, recentBests: [...moment.recentBests, isBelievable ? reps : 0].slice(-RECENT_BESTS) };
 }
 
-const withReading = (moment: Moment, reading: Reading, at: number): Moment => ({
+const withReading = (moment: Moment, reading: Reading, at: number, isCertain = false): Moment => ({
   ...moment,
-  belief: afterReading(afterTraining(moment.belief, moment.unread), reading),
+  belief: afterReading(afterTraining(moment.belief, moment.unread), reading, isCertain),
   soleTest: null,
+  soleResult: null,
   backing: reading.isAllOut ? { sets: moment.backing.sets + 1, at } : moment.backing,
   unread: 0,
 });
@@ -97,11 +108,10 @@ const excessOf = (belief: Belief, { reps, before }: Reading, part: number): numb
 
 function contradicts(belief: Belief, reading: Reading): boolean {
   const excess = excessOf(belief, reading, PART_REP);
-  const max = maxOf(belief);
   const spread = Math.hypot(levelOf(belief).spread, DAILY_SPREAD);
   return (
     Math.abs(excess) > CONTRADICTION.deviations * spread &&
-    Math.abs(Math.expm1(excess)) * (max + PART_REP) >= CONTRADICTION.reps
+    Math.abs(Math.expm1(excess)) * Math.exp(levelOf(belief).level) >= CONTRADICTION.reps
   );
 }
 
@@ -123,7 +133,7 @@ function withTest(moment: Moment, test: MaxTest, reading: Reading): Moment {
     soleTest.reps > test.reps &&
     at - Date.parse(soleTest.takenAt) <= BEST_COUNTS_MS;
   if (isOutdone && !test.isTrusted) return tested;
-  return { ...unbacked(beliefFrom(test.reps, test.estimated ? GUESS_DOUBT : 0)), at, test, soleTest: test };
+  return { ...unbacked(test.reps, test.estimated ? GUESS_DOUBT : 0), at, test, soleTest: test };
 }
 
 export const afterTest = (before: Moment, test: MaxTest): Moment =>
@@ -135,14 +145,16 @@ export const afterTest = (before: Moment, test: MaxTest): Moment =>
 
 function afterTrainingDay(moment: Moment, workout: Session): Moment {
   const best = bestStrictSet(workout.sets);
-  const max = Math.round(maxOf(moment.belief));
+  const max = Math.round(maxOf(moment));
   // Singles and doubles are too coarse to weigh. Only doing more of them tells anything.
-  if (max < STRICT_FROM) return best > max ? { ...unbacked(beliefFrom(best)), at: moment.at } : moment;
+  if (max < STRICT_FROM) return best > max ? { ...unbacked(best), at: moment.at } : moment;
 
   const reading = readingOf(workout);
   if (!reading) return moment;
   const isNews = reading.isAllOut || excessOf(moment.belief, reading, 0) > 0;
-  return withBest(isNews ? withReading(moment, reading, endOf(workout)) : moment, best);
+  // Several short sets are no typing slip, so with only a test to go on, it is the test that was wrong.
+  const isCertain = moment.backing.sets === 0 && workout.sets.filter(isShort).length > 1;
+  return withBest(isNews ? withReading(moment, reading, endOf(workout), isCertain) : moment, best);
 }
 
 export function afterWorkout(before: Moment, workout: Session): Moment {

@@ -1,15 +1,33 @@
+import { STRICT_FROM } from '@/data/levels';
 import type { Logbook, LogbookChange } from '@/types/logbook';
-import type { Level, Plan } from '@/types/plan';
+import type { Level, Pattern, Plan } from '@/types/plan';
+import { asOf } from '../asOf';
+import { builtInEnrollments, enroll } from '../enrollments';
 import { carriedOver } from '../fitting/carriedOver';
 import { fitPlan } from '../fitting/fitPlan';
+import { nextPattern } from '../fitting/patterns';
 import { latestMax } from '../maxes';
-import { builtInEnrollments, enroll } from '../enrollments';
 import { endWorkoutEarly } from '../workoutFlow';
+import { estimateAt } from './estimate';
+import { wasFlat } from './progress';
+import { timelineOf } from './timeline';
 
-/** A built-in plan as it would be if started now. */
-export function planAtLevel(book: Logbook, level: Level, id: string = level): Plan {
-  const max = latestMax(book);
-  return fitPlan({ id, level, max, ...carriedOver(book) });
+/** The pattern to try next, if the last round ended without a gain. */
+export function patternAfterFlatRound(book: Logbook, now: number): Pattern | null {
+  const last = builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0);
+  const fit = last?.plan.fit;
+  const isKeeping = fit?.pattern === 'upkeep' || carriedOver(book).pattern === 'upkeep';
+  if (!last || !fit || fit.max < STRICT_FROM || isKeeping) return null;
+  return wasFlat(timelineOf(book, now), last.enrollment) ? nextPattern(fit.pattern) : null;
+}
+
+/** A built-in plan as it would be if started now, fitted to the estimate. */
+export function planAtLevel(book: Logbook, level: Level, now: number, id: string = level): Plan {
+  const tested = latestMax(asOf(book, now));
+  const max = estimateAt(book, now)?.reps ?? tested;
+  const pattern = patternAfterFlatRound(book, now);
+  const plan = fitPlan({ id, level, max, ...carriedOver(book), ...(pattern && { pattern }) });
+  return { ...plan, fit: plan.fit && { ...plan.fit, tested } };
 }
 
 export const nextRoundNumber = (book: Pick<Logbook, 'enrollments' | 'plans'>): number =>
@@ -25,7 +43,7 @@ export function activatePlan(
 ): LogbookChange {
   const plan =
     'level' in choice
-      ? planAtLevel(book, choice.level, id)
+      ? planAtLevel(book, choice.level, now, id)
       : book.plans.find((stored) => stored.id === choice.planId && !stored.archived);
   if (!plan || !book.profile || book.enrollments.some((enrollment) => enrollment.id === id)) return {};
   const ended = { ...endWorkoutEarly(book, now), liveWorkout: null };

@@ -1,26 +1,26 @@
+import { GOAL_REPS } from '@/data/levels';
+import type { OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
-import type { Fit, OfferKind, Plan, PlanDay } from '@/types/plan';
+import type { Fit, Plan, PlanDay } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
-import type { Session } from '@/types/workout';
-import { refitPlan } from '../fitting/fitPlan';
-import { levelFor, testedMaxes } from '../maxes';
+import { asOf } from '../asOf';
+import { activePlanOf, finalTestOf, workoutsOf, type ActivePlan } from '../enrollments';
+import { countedTest, levelFor } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
-import { activePlanOf, workoutsOf, type ActivePlan } from '../enrollments';
 import { countOf } from '../wording';
-import { harderFit, lighterFit, returnFit } from './adjust';
-import {
-  daysAway,
-  failuresInARow,
-  isWellAbove,
-  maxEffortOf,
-  sinceLastAnswer,
-  countedWorkouts,
-} from './evidence';
-import { fitOf, refittedTo } from './retest';
+import { dueAdjustment } from './adjustments';
+import { lossAfter } from './breaks';
+import { lighterFit, returnFit } from './easing';
+import { estimateOf, type Estimate } from './estimate';
+import { answerTo, daysAway, failuresToAnswer } from './evidence';
+import { waitedUntil, type Moment } from './moment';
+import { doubtIn, isReadyForFinal } from './progress';
+import { fitOf, hasSameDays, refitted, refittedTo } from './refitting';
+import { timelineOf } from './timeline';
+import { doubtText } from './wording';
 
 const AWAY_DAYS = 14;
-/** Workouts without an offer of harder targets, after one was declined or the plan was eased. */
-const HARDER_PAUSE = 6;
+const SMALL_LOSS = 0.04;
 
 /** The plan and its next day, as they would be after accepting. */
 export interface Proposal {
@@ -32,117 +32,129 @@ export interface Offer {
   kind: OfferKind;
   /** One sentence. */
   reason: string;
-  /** Null for an offer that only points the way: to a test, or to the plan's editor. */
+  /** Null for an offer that changes no target: a question, or a pointer to a test or the plan's editor. */
   proposal: Proposal | null;
 }
 
-interface Case extends ActivePlan {
+/** All that an offer is decided from. */
+interface Situation extends ActivePlan {
   book: Logbook;
   now: number;
   /** Null for a custom plan, whose targets are the trainee's own. */
   fit: Fit | null;
-  latestTest: MaxTest | undefined;
-  /** The workouts that tell something, and those among them that no answer has settled. */
-  workouts: Session[];
-  unsettled: Session[];
+  test: MaxTest | undefined;
+  timeline: Moment[];
+  estimate: Estimate;
 }
 
-/** Null if the next day would be just what it is now. */
-function proposalOf(plan: Plan, position: Position, next: PlanDay): Proposal | null {
+/** Null if nothing from the next day on would differ from now. */
+function proposalOf(now: ActivePlan, plan: Plan, position: Position = now.day): Proposal | null {
   const day = plan.days[indexOfDay(plan, position)];
-  return day && !isSameWork(day, next) ? { plan, day } : null;
+  return day && !(isSameWork(day, now.day) && hasSameDays(plan, now.plan)) ? { plan, day } : null;
 }
 
-const proposalFor = ({ plan, day }: Case, fit: Fit | null, from: Position = day): Proposal | null =>
-  proposalOf(fit ? refitPlan(plan, fit, from) : plan, from, day);
+const proposalFrom = (now: ActivePlan, fit: Fit | null, from: Position): Proposal | null =>
+  proposalOf(now, fit ? refitted(now.plan, fit, from) : now.plan, from);
 
-function afterBreak(coaching: Case): Offer | null {
-  const { book, enrollment, latestTest, now, fit, day } = coaching;
-  const { lastAnswer, workoutCount } = enrollment;
-  const isDeclined =
-    lastAnswer?.offer === 'return' && !lastAnswer.accepted && lastAnswer.sequence === workoutCount;
-  const days = daysAway(book, enrollment, latestTest, now);
-  if (days < AWAY_DAYS || isDeclined) return null;
-  const proposal = fit
-    ? proposalFor(coaching, returnFit(fit, days), { week: day.week, day: 1 })
-    : proposalFor(coaching, null, { week: Math.max(1, day.week - 1), day: 1 });
-  const reason = `You have been away for ${countOf(days, 'day')}, and strength slips a little in that time.`;
-  return { kind: 'return', reason, proposal };
+function afterBreak(situation: Situation): Offer | null {
+  const { book, enrollment, now, fit, day } = situation;
+  const answer = answerTo(enrollment, 'return');
+  const isDeclined = answer?.accepted === false && answer.sequence === enrollment.workoutCount;
+  const days = daysAway(book, enrollment, now);
+  if (days < AWAY_DAYS || isDeclined || finalTestOf(book)) return null;
+  const isShortBreak = lossAfter(days) < SMALL_LOSS;
+  const week = fit || isShortBreak ? day.week : Math.max(1, day.week - 1);
+  const proposal = proposalFrom(situation, fit && returnFit(fit, days), { week, day: 1 });
+  const effect = isShortBreak ? 'which costs most people very little' : 'and strength slips in that time';
+  return { kind: 'return', reason: `You have been away for ${countOf(days, 'day')}, ${effect}.`, proposal };
 }
 
-function afterNewMax({ plan, day, fit, latestTest }: Case): Offer | null {
-  if (!fit || !latestTest || latestTest.reps === fit.tested || day.isTest) return null;
-  const { reps } = latestTest;
-  const proposal = proposalOf(refittedTo(plan, fit, { reps, level: levelFor(reps), from: day }), day, day);
-  const level = proposal?.plan.level === plan.level ? '' : `, which suits the ${proposal?.plan.name} plan`;
-  return (
-    proposal && { kind: 'refit', reason: `Your max went from ${fit.tested} to ${reps}${level}.`, proposal }
-  );
+/** A final test in doubt is questioned where the next round is proposed. */
+function afterOddTest({ timeline }: Situation): Offer | null {
+  const doubt = timeline.at(-1)?.workout ? null : doubtIn(timeline);
+  return doubt && { kind: 'doubt', reason: doubtText(doubt), proposal: null };
 }
 
-function afterFailures(coaching: Case): Offer | null {
-  const { enrollment, fit, day, workouts, unsettled } = coaching;
-  const inARow = failuresInARow(unsettled);
-  const failure = unsettled.at(-1);
-  if (!failure || inARow === 0 || day.isTest) return null;
+function afterNewMax(situation: Situation): Offer | null {
+  const { plan, day, fit, test, estimate } = situation;
+  if (!fit || !test || test.reps === fit.tested || test.isTrusted === false || day.isTest) return null;
+  const max = estimate.reps;
+  const next = refittedTo(plan, fit, { max, tested: test.reps, level: levelFor(max), from: day });
+  const proposal = proposalOf(situation, next);
+  const level = next.level === plan.level ? '' : `, which suits the ${next.name} plan`;
+  const reason = `Your plan was made for a max of ${fit.max}, and your test puts you at ${max}${level}.`;
+  return proposal && { kind: 'refit', reason, proposal };
+}
 
-  const eased = enrollment.lastAnswer?.accepted ? enrollment.lastAnswer.offer : null;
-  const isFirstSinceBack = eased === 'back' && unsettled.filter(({ passed }) => !passed).length === inARow;
-  const isStillFailing = eased === 'lighter' && failuresInARow(workouts) > inARow;
-  const needsLighter = fit !== null && (isFirstSinceBack || isStillFailing);
-  if (inARow < 2 && !needsLighter) return null;
+function afterFailures(situation: Situation): Offer | null {
+  const { book, enrollment, fit, day, estimate } = situation;
+  const failures = failuresToAnswer(workoutsOf(book.sessions, enrollment), enrollment);
+  const failure = failures.at(-1);
+  if (!failure || day.isTest || (failures.length === 1 && !fit)) return null;
 
-  const streak = `${inARow === 2 ? 'Two' : inARow} workouts in a row fell short`;
-  if (day.week > 1 && !needsLighter) {
-    const proposal = proposalFor(coaching, fit, { week: day.week - 1, day: 1 });
-    return { kind: 'back', reason: `${streak}, and a week back lets you build up to this one.`, proposal };
+  const goesBack = failures.length > 1 && day.week > 1;
+  const from = goesBack ? { week: day.week - 1, day: 1 } : day;
+  const proposal = proposalFrom(situation, fit && lighterFit(fit, failure, estimate.reps, from), from);
+  const cause =
+    failures.length === 1
+      ? 'A set fell short again after easing off'
+      : `${failures.length === 2 ? 'Two' : failures.length} workouts in a row had a set fall short`;
+  if (goesBack) {
+    const way = fit ? 'a week back at lighter targets' : 'a week back';
+    return { kind: 'back', reason: `${cause}, and ${way} lets you build up to this one.`, proposal };
   }
-  const cause = needsLighter
-    ? `A set fell short after ${eased === 'back' ? 'going back' : 'easing off'}`
-    : streak;
-  const proposal = fit && proposalFor(coaching, lighterFit(fit, failure));
   if (proposal)
     return { kind: 'lighter', reason: `${cause}, so the targets are too high for now.`, proposal };
   const way = fit ? 'let your legs take as much weight as you need' : 'try lower targets or longer rests';
   return { kind: 'stuck', reason: `${cause}, so ${way}.`, proposal: null };
 }
 
-function afterEasyDays(coaching: Case): Offer | null {
-  const { enrollment, fit, day, unsettled } = coaching;
-  const { lastAnswer, workoutCount } = enrollment;
-  const lastTwo = unsettled.slice(-2);
-  if (!fit || day.isTest || lastTwo.length < 2 || !lastTwo.every(isWellAbove)) return null;
-  const pausedBy: OfferKind[] = lastAnswer?.accepted ? ['back', 'lighter'] : ['harder'];
-  if (lastAnswer && pausedBy.includes(lastAnswer.offer) && workoutCount - lastAnswer.sequence < HARDER_PAUSE)
-    return null;
-
-  const reps = lastTwo.map(maxEffortOf);
-  // Assisted reps say nothing about a strict max.
-  const strictReps = lastTwo.some(({ sets }) => sets.at(-1)?.movement) ? 0 : Math.min(...reps);
-  const proposal = proposalFor(coaching, harderFit(fit, strictReps));
-  const reason = `Your last two max-effort sets, ${reps.join(' and ')}, were well above their minimum.`;
-  return proposal && { kind: 'harder', reason, proposal };
+function afterReachingGoal(situation: Situation): Offer | null {
+  const { plan, timeline, estimate } = situation;
+  const final = plan.days.at(-1);
+  if (!final || estimate.reps < GOAL_REPS || !isReadyForFinal(situation, timeline)) return null;
+  const reason = `Your estimated max is ${estimate.reps}, so you can skip the days that are left and go for ${GOAL_REPS} in your next workout.`;
+  return { kind: 'final', reason, proposal: { plan, day: final } };
 }
 
-function afterEstimate({ latestTest, fit }: Case): Offer | null {
-  if (!fit || !latestTest?.estimated || latestTest.promptDeclined) return null;
-  const reason = `Your max of ${latestTest.reps} is an estimate, so test it when you are next at a bar.`;
+/** With automatic adjusting switched off, each adjustment waits for a tap. */
+function afterWorkout({ book, dayIndex }: Situation): Offer | null {
+  const due = book.profile?.asksBeforeAdjusting ? dueAdjustment(book) : null;
+  const day = due?.plan.days[dayIndex];
+  if (!due || !day) return null;
+  const { isRaise, reason } = due.adjustment;
+  return { kind: isRaise ? 'raise' : 'lower', reason, proposal: { plan: due.plan, day } };
+}
+
+function afterGuess({ test, fit, timeline }: Situation): Offer | null {
+  if (!fit || !test?.estimated || test.promptDeclined || !timeline.at(-1)?.soleTest) return null;
+  const reason = `Your max of ${test.reps} is an estimate, so test it when you are next at a bar.`;
   return { kind: 'test', reason, proposal: null };
 }
 
-/** The one thing that the coach has to say now. It needs the whole history, and keeps quiet during a workout. */
-export function currentOffer(book: Logbook, now: number): Offer | null {
+/** The one thing that the coach has to ask now. It needs the whole history, and keeps quiet during a workout. */
+export function currentOffer(wholeBook: Logbook, now: number): Offer | null {
+  const book = asOf(wholeBook, now);
   const active = activePlanOf(book);
-  if (!active || book.liveWorkout) return null;
-  const latestTest = testedMaxes(book).at(-1);
-  const workouts = countedWorkouts(workoutsOf(book.sessions, active.enrollment));
-  const unsettled = sinceLastAnswer(workouts, active.enrollment);
-  const coaching = { ...active, book, now, fit: fitOf(active.plan, book), latestTest, workouts, unsettled };
+  const timeline = timelineOf(book, now);
+  const latest = timeline.at(-1);
+  if (!active || !latest || book.liveWorkout) return null;
+  const situation: Situation = {
+    ...active,
+    book,
+    now,
+    fit: fitOf(active.plan, book),
+    test: countedTest(book),
+    timeline,
+    estimate: estimateOf(waitedUntil(latest, now)),
+  };
   return (
-    afterBreak(coaching) ??
-    afterNewMax(coaching) ??
-    afterFailures(coaching) ??
-    afterEasyDays(coaching) ??
-    afterEstimate(coaching)
+    afterBreak(situation) ??
+    afterOddTest(situation) ??
+    afterNewMax(situation) ??
+    afterFailures(situation) ??
+    afterReachingGoal(situation) ??
+    afterWorkout(situation) ??
+    afterGuess(situation)
   );
 }

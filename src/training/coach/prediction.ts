@@ -68,16 +68,11 @@ export function predictionFor(
   };
 }
 
-/** Null when there is nothing to go on, or when the minimum is more than the trainee is likely to do. */
-export function numberToBeat(
-  book: Evidence,
-  day: PlanDay,
-  now: number,
-  logged: readonly SetLog[] = [],
-): number | null {
-  const reps = predictionFor(book, day, now, logged)?.reps ?? 0;
+/** Absent when there is nothing to go on, or when the minimum is more than the trainee is likely to do. */
+export function numberToBeat(book: Evidence, day: PlanDay, now: number): number | undefined {
+  const reps = predictionFor(book, day, now)?.reps ?? 0;
   const minimum = day.isTest ? 1 : (day.sets.at(-1) ?? 1);
-  return reps >= minimum ? reps : null;
+  return reps >= minimum ? reps : undefined;
 }
 
 /** Counts to offer for the max-effort set: five around the prediction, or seven when it is less sure. */

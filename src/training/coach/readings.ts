@@ -1,6 +1,6 @@
 import type { Movement } from '@/types/plan';
 import type { Session, SetLog } from '@/types/workout';
-import { isShort, isStrict } from '../scoring';
+import { bestStrictSet, isShort, isStrict } from '../scoring';
 import { movementOf } from '../sets';
 import { formFor, TYPICAL_TIRING, type Effort } from './tiring';
 
@@ -13,7 +13,7 @@ const ASSISTED_COST = 0.3;
 const SHORTEST_REAL_REST_SEC = 20;
 const USUAL_REST_SEC = 105;
 
-/** The set that shows the most strength, once the work before it is allowed for. */
+/** The first set that went to failure, or any before it that shows more strength. */
 export interface Reading {
   reps: number;
   before: Effort[];
@@ -38,10 +38,14 @@ export function readingOf({ sets, endedEarly, lighter }: Session): Reading | nul
     if (!isStrict(set)) continue;
     const isMaxEffort = index === sets.length - 1 && !endedEarly;
     // Many people stop at the minimum, so a max-effort set that equals it may have had more in it.
-    const isAllOut = isShort(set) || (isMaxEffort && set.actualReps > set.targetReps);
+    const isPastMinimum = isMaxEffort && set.actualReps > set.targetReps;
+    // A short set that a later one beats was cut short by something other than strength.
+    const isAllOut = isPastMinimum || (isShort(set) && bestStrictSet(sets.slice(index)) === set.actualReps);
     const reading = { reps: set.actualReps, before: efforts.slice(0, index), isAllOut };
     const form = formFor(reading.reps + (isAllOut ? PART_REP : 0), reading.before, TYPICAL_TIRING);
     if (form > (best?.form ?? 1)) best = { reading, form };
+    // The first set to failure needs the least allowance for tiredness.
+    if (isAllOut) break;
   }
   return best?.reading ?? null;
 }

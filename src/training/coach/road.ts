@@ -1,58 +1,47 @@
 import type { Logbook } from '@/types/logbook';
-import { testedMaxes } from '../maxes';
 import { activePlanOf, builtInEnrollments } from '../enrollments';
-import { bestStrictSet, endOf } from '../scoring';
+import { estimateOf } from './estimate';
+import type { Moment } from './moment';
 
-/** However long the history, the picture has this many steps at most. */
-export const MAX_STEPS = 36;
-const MIN_STEPS = 18;
+const FEWEST_STEPS = 18;
 
-/** The trainee's workouts from left to right, with room for the rest of this round. Places run from 0 to 1. */
+/** The recent workouts from left to right, with room for the rest of this round. Places run from 0 to 1. */
 export interface Road {
-  steps: number;
-  /** The best strict set in each step so far. */
-  bestSets: number[];
-  tests: { place: number; reps: number; estimated: boolean }[];
-  /** Where each round after a finished one began. */
+  /** The estimate at the start and after each workout, with its likely range. */
+  line: { place: number; max: number; low: number; high: number }[];
+  /** Real tests only. A guess at onboarding starts the line, and is no point. */
+  tests: { place: number; reps: number }[];
+  /** Where each round in view began. */
   rounds: { place: number; number: number }[];
 }
 
-/** How many of these ascending times are at or before `time`. */
-function countUpTo(times: number[], time: number): number {
-  let [low, high] = [0, times.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((times[middle] ?? 0) <= time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-export function roadOf(book: Logbook): Road {
+export function roadOf(book: Pick<Logbook, 'enrollments' | 'plans'>, timeline: Moment[]): Road {
   const active = activePlanOf(book);
-  const length = Math.max(
-    MIN_STEPS,
-    book.sessions.length + (active ? active.plan.days.length - active.dayIndex : 0),
+  const moments = timeline.filter(({ at }) => at !== null);
+  const workouts = moments.flatMap(({ workout }) => workout ?? []);
+  const steps = Math.max(
+    FEWEST_STEPS,
+    workouts.length + (active ? active.plan.days.length - active.dayIndex : 0),
   );
-  const perStep = Math.ceil(length / MAX_STEPS);
-  const steps = Math.ceil(length / perStep);
 
-  const bestSets: number[] = [];
-  book.sessions.forEach(({ sets }, index) => {
-    const step = Math.floor(index / perStep);
-    bestSets[step] = Math.max(bestSets[step] ?? 0, bestStrictSet(sets));
+  let done = 0;
+  const placed = moments.map((moment) => ({ moment, place: (done += moment.workout ? 1 : 0) / steps }));
+  const line = placed.map(({ moment, place }) => {
+    const { max, low, high } = estimateOf(moment);
+    return { place, max, low: Math.min(low, max), high: Math.max(high, max) };
   });
-
-  const ends = book.sessions.map(endOf);
-  const placeOf = (instant: string): number =>
-    Math.ceil(countUpTo(ends, Date.parse(instant)) / perStep) / steps;
-  const tests = testedMaxes(book)
-    .map(({ takenAt, reps, estimated }) => ({ place: placeOf(takenAt), reps, estimated }))
-    .filter(({ place }, index, all) => place !== all[index + 1]?.place);
+  const tests = placed.flatMap(({ moment: { test }, place }) =>
+    test && !test.estimated ? { place, reps: test.reps } : [],
+  );
 
   const enrollments = builtInEnrollments(book).map(({ enrollment }) => enrollment);
   const rounds = enrollments
     .filter((_, index) => index === 0 || enrollments[index - 1]?.status === 'completed')
-    .map(({ startedAt }, index) => ({ place: placeOf(startedAt), number: index + 1 }));
-  return { steps, bestSets, tests, rounds };
+    .map(({ startedAt }, index) => ({ start: Date.parse(startedAt), number: index + 1 }))
+    .filter(({ start }, index, all) => (all[index + 1]?.start ?? Infinity) > (moments[0]?.at ?? start))
+    .map(({ start, number }) => ({
+      place: placed.findLast(({ moment }) => (moment.at ?? 0) <= start)?.place ?? 0,
+      number,
+    }));
+  return { line, tests, rounds };
 }

@@ -29,9 +29,9 @@ const DROPS = [
   { drop: 0.43, weight: 0.08 },
 ];
 const CURVES = [
-  { curve: 0.9, weight: 0.35 },
-  { curve: 1.3, weight: 0.35 },
-  { curve: 2, weight: 0.3 },
+  { curve: 0.8, weight: 0.3 },
+  { curve: 1.05, weight: 0.4 },
+  { curve: 1.7, weight: 0.3 },
 ];
 
 /** Each with its share of people. In public logs a second set is 58 to 88% of the first. */
@@ -39,7 +39,7 @@ export const WAYS_OF_TIRING: (Tiring & { weight: number })[] = DROPS.flatMap(({ 
   CURVES.map(({ curve, weight: share }) => ({ drop, curve, weight: weight * share })),
 );
 
-export const TYPICAL_TIRING: Tiring = { drop: 0.27, curve: 1.3 };
+export const TYPICAL_TIRING: Tiring = { drop: 0.27, curve: 1.15 };
 
 /** The share of `form`, the day's fresh max, that is missing after these sets and their rests. */
 export function tiredAfter(efforts: Effort[], form: number, { drop, curve }: Tiring): number {

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { showToast } from '@/hooks/overlays';
+import { useAppDispatch } from '@/hooks/useStore';
+import { adjustmentSeen, oldTargetsKept } from '@/store/coach/rules';
+import type { ActivePlan } from '@/training/enrollments';
+import type { Adjustment } from '@/types/plan';
+import { Button } from '../ui/Button';
+import { CoachPanel } from './CoachPanel';
+import { ProposedTargets } from './ProposedTargets';
+
+interface Props {
+  adjustment: Adjustment;
+  active: ActivePlan;
+  /** Introduces the new targets. Without it they are left out, for a screen that shows them already. */
+  caption?: string;
+}
+
+/** What the coach has just changed by itself, and the way to overrule it. */
+export function AdjustmentCard({ adjustment, active, caption }: Props): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isRaise, reason, before } = adjustment;
+  const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
+  const keepOld = (): void => {
+    dispatch(oldTargetsKept());
+    showToast({ message: 'Your old targets are back.' });
+  };
+  return (
+    <CoachPanel title={isRaise ? 'Your targets go up' : 'Your targets ease off'} reason={`${reason}${level}`}>
+      {caption && <ProposedTargets proposal={active} current={before.days[0]} caption={caption} />}
+      <View className="flex-row flex-wrap gap-2">
+        {!caption && (
+          <Button
+            label="Got it"
+            kind="secondary"
+            className="grow"
+            onPress={() => dispatch(adjustmentSeen())}
+          />
+        )}
+        <Button
+          label="Keep the old targets"
+          kind={caption ? 'secondary' : 'quiet'}
+          className="grow"
+          onPress={keepOld}
+        />
+      </View>
+    </CoachPanel>
+  );
+}

@@ -1,0 +1,45 @@
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { STRICT_FROM } from '@/data/levels';
+import { useAppSelector } from '@/hooks/useStore';
+import { selectTimeline } from '@/store/coach/selectors';
+import { reviewOf } from '@/training/coach/review';
+import type { Session } from '@/types/workout';
+import { Hairline } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+/** What a training day showed. It heads the verdict's card. */
+export function WorkoutResult({ session }: { session: Session }): ReactElement | null {
+  const timeline = useAppSelector(selectTimeline);
+  const review = useMemo(() => reviewOf(timeline, session), [timeline, session]);
+  if (!review) return null;
+  const { estimate, change, comparison } = review;
+  const hasMax = estimate.reps > 0;
+  if (!hasMax && !comparison) return null;
+  return (
+    <>
+      <View className="gap-1">
+        {hasMax && (
+          <Text variant="title" aria-level={2}>
+            <Text variant="title" role="none" aria-level={undefined}>
+              Estimated max
+            </Text>
+            {` ${estimate.reps}${change ? `, ${change}` : ''}`}
+          </Text>
+        )}
+        {estimate.reps >= STRICT_FROM && estimate.low < estimate.high && (
+          <Text
+            variant="small"
+            tone="quiet"
+          >{`A test on a normal day would likely give ${estimate.low} to ${estimate.high}.`}</Text>
+        )}
+        {comparison && (
+          <Text tone="second" className={hasMax ? 'pt-1' : ''}>
+            {comparison}
+          </Text>
+        )}
+      </View>
+      <Hairline />
+    </>
+  );
+}

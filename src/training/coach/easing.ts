@@ -1,0 +1,47 @@
+import { STRICT_FROM } from '@/data/levels';
+import { sum } from '@/lib/numbers';
+import type { Fit, PlanDay } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { fitDay } from '../fitting/fitPlan';
+import { easeLadder, lighterLadder } from '../ladder/adjust';
+import { movementAt, type Position } from '../planDay';
+import { bestStrictSet, isShort } from '../scoring';
+import { movementOf } from '../sets';
+import { lossAfter } from './breaks';
+
+// How far the offers after failures and breaks lower the targets.
+
+/** From here on a break always costs a rep, even where its share of a small max rounds to nothing. */
+const LONG_BREAK_DAYS = 28;
+/** The share of the max that one step down the ladder stands for. */
+const LOSS_PER_LADDER_STEP = 0.06;
+const STEP_DOWN = 0.92;
+
+const strictReps = (day: PlanDay): number =>
+  sum(day.sets.filter((_, index) => movementAt(day, index) === 'pullup'));
+
+/** Fewer strict reps than were asked for in the failed workout, and none of them in a longer set. */
+function isLighter(day: PlanDay, { sets }: Session): boolean {
+  const failed = sets.filter((set) => movementOf(set) === 'pullup').map((set) => set.targetReps);
+  const longest = Math.max(0, ...day.sets.filter((_, index) => movementAt(day, index) === 'pullup'));
+  return sets.length < day.sets.length || (strictReps(day) < sum(failed) && longest <= Math.max(...failed));
+}
+
+/** A clear step down, or to the estimate if that is lower, and on until both days are lighter than the failure. */
+export function lighterFit(fit: Fit, failure: Session, estimated: number, from: Position): Fit {
+  if (fit.max < STRICT_FROM) return lighterLadder(fit, failure);
+  // Short while fresh and short again after it: that first set was the max.
+  const wasAllOut = failure.sets.length > 1 && failure.sets.slice(0, 2).every(isShort);
+  let max = Math.min(Math.floor(fit.max * STEP_DOWN), wasAllOut ? bestStrictSet(failure.sets) : estimated);
+  const isLightEnough = (): boolean =>
+    [from, failure].every((position) => isLighter(fitDay({ ...fit, max }, position), failure));
+  while (max >= STRICT_FROM && !failure.isCheckIn && !isLightEnough()) max -= 1;
+  return { ...fit, max };
+}
+
+export function returnFit(fit: Fit, daysAway: number): Fit {
+  const loss = lossAfter(daysAway);
+  if (fit.max < STRICT_FROM) return easeLadder(fit, Math.round(loss / LOSS_PER_LADDER_STEP));
+  const round = daysAway >= LONG_BREAK_DAYS ? Math.floor : Math.round;
+  return { ...fit, max: round(fit.max * (1 - loss)) };
+}

@@ -1,0 +1,82 @@
+import { GOAL_REPS } from '@/data/levels';
+import { DAY_MS } from '@/lib/calendar';
+import type { Enrollment } from '@/types/plan';
+import type { MaxTest } from '@/types/profile';
+import type { ActivePlan } from '../enrollments';
+import { estimateOf, type Estimate } from './estimate';
+import { answerTo } from './evidence';
+import type { Moment } from './moment';
+
+// What the timeline says about a round, and about the trend.
+
+/** The estimate that a round began with. */
+function estimateAtStart(timeline: Moment[], { startedAt }: Enrollment): Estimate | null {
+  const start = timeline.findLast(({ at }) => at === null || at <= Date.parse(startedAt));
+  return start ? estimateOf(start) : null;
+}
+
+/** Just after a round's first workout. Gains count from here, since putting a wrong test right is no gain. */
+export const afterFirstWorkout = (timeline: Moment[], enrollmentId: string | null): Moment | undefined =>
+  timeline.find(({ workout }) => workout?.enrollmentId === enrollmentId && workout.sequence > 0);
+
+/** One good day is too little to end a round on. */
+const SETS_BEFORE_FINAL = 3;
+
+/** Workouts have taken the estimate to 20 in a round that began below it, and no test has shown 20 yet. */
+export function isReadyForFinal({ plan, day, enrollment }: ActivePlan, timeline: Moment[]): boolean {
+  const latest = timeline.at(-1);
+  if (!latest || !plan.days.at(-1)?.isTest || day.isTest || answerTo(enrollment, 'final')) return false;
+  const tested = timeline.findLast(({ test }) => test !== null && test.isTrusted !== false)?.test?.reps ?? 0;
+  const before = Math.max(tested, estimateAtStart(timeline, enrollment)?.reps ?? 0);
+  const isFounded = latest.backing.sets >= SETS_BEFORE_FINAL || Math.max(...latest.recentBests) >= GOAL_REPS;
+  return isFounded && before < GOAL_REPS && estimateOf(latest).reps >= GOAL_REPS;
+}
+
+export interface Doubt {
+  test: MaxTest;
+  /** The max that the workouts before it point to. */
+  expected: number;
+}
+
+/** The latest record, if it is a test that the workouts contradict and the trainee has not been asked. */
+export function doubtIn(timeline: Moment[]): Doubt | null {
+  const latest = timeline.at(-1);
+  return latest?.test && latest.isTestInDoubt
+    ? { test: latest.test, expected: estimateOf(latest).reps }
+    : null;
+}
+
+/** Neither the estimate nor the tests rose by a rep from the round's first workout to now. */
+export function wasFlat(timeline: Moment[], enrollment: Enrollment): boolean {
+  const first = afterFirstWorkout(timeline, enrollment.id);
+  const last = timeline.at(-1);
+  const final = timeline.findLast(({ workout, test }) => test && workout?.enrollmentId === enrollment.id);
+  const start = estimateAtStart(timeline, enrollment);
+  if (!first || !last || !final?.test || !start) return false;
+  return estimateOf(last).max - estimateOf(first).max < 1 && final.test.reps <= start.reps;
+}
+
+export interface Trend {
+  gain: number;
+  months: number;
+}
+
+const MONTH_MS = 30.4 * DAY_MS;
+const ENOUGH_FOR_TREND = { workouts: 9, ms: 18 * DAY_MS };
+/** A longer gap is a break, and says nothing about the pace while training. */
+const LONGEST_GAP_MS = 7 * DAY_MS;
+
+/** How the estimate has moved over the recent months of training. Null for the first three weeks. */
+export function trendOf(timeline: Moment[]): Trend | null {
+  const workouts = timeline.filter(({ workout }) => workout !== null);
+  const [first, last] = [workouts[0], timeline.at(-1)];
+  const trainedMs = workouts
+    .slice(1)
+    .reduce(
+      (total, { at }, index) => total + Math.min(LONGEST_GAP_MS, (at ?? 0) - (workouts[index]?.at ?? 0)),
+      0,
+    );
+  if (!first || !last || workouts.length < ENOUGH_FOR_TREND.workouts || trainedMs < ENOUGH_FOR_TREND.ms)
+    return null;
+  return { gain: estimateOf(last).max - estimateOf(first).max, months: trainedMs / MONTH_MS };
+}

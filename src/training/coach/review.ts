@@ -1,0 +1,89 @@
+import { STRICT_FROM } from '@/data/levels';
+import { sum } from '@/lib/numbers';
+import type { Session } from '@/types/workout';
+import { isShort } from '../scoring';
+import { movementOf } from '../sets';
+import { countOf, repsOf } from '../wording';
+import { estimateOf, type Estimate } from './estimate';
+import type { Moment } from './moment';
+import { afterFirstWorkout } from './progress';
+
+/** What one workout showed, for its Summary. */
+export interface Review {
+  estimate: Estimate;
+  /** "up 2 since week 1". Null in a round's first workout. */
+  change: string | null;
+  /** Its max-effort set beside the last like it. Null if it had none. */
+  comparison: string | null;
+}
+
+/** This much more work before the max-effort set explains a rep fewer in it. */
+const HEAVIER_SHARE = 1.08;
+
+const hasMaxEffort = ({ endedEarly, lighter, isTest }: Session): boolean =>
+  !endedEarly && !lighter && !isTest;
+const workBeforeLast = ({ sets }: Session): number => sum(sets.slice(0, -1).map((set) => set.actualReps));
+
+/** The same day of the week, ending in the same movement. The check-in and week 6 have no match. */
+function isAlike(a: Session, b: Session): boolean {
+  const [setA, setB] = [a.sets.at(-1), b.sets.at(-1)];
+  const [lighter, heavier] = [workBeforeLast(a), workBeforeLast(b)].sort((x, y) => x - y);
+  return (
+    hasMaxEffort(b) &&
+    a.planId === b.planId &&
+    a.day === b.day &&
+    a.isCheckIn === b.isCheckIn &&
+    setA?.movement === setB?.movement &&
+    setA?.band === setB?.band &&
+    (lighter ?? 0) >= (heavier ?? 0) * 0.65
+  );
+}
+
+function comparisonOf(session: Session, earlier: Session[]): string | null {
+  const set = session.sets.at(-1);
+  if (!set || !hasMaxEffort(session)) return null;
+  const result = `Max effort: ${repsOf(set.actualReps, movementOf(set))}`;
+  const last = earlier.findLast((other) => isAlike(session, other));
+  const before = last?.sets.at(-1);
+  if (!last || !before) {
+    if (session.isCheckIn) return `${result}, nearly fresh. No other training day says more about your max.`;
+    const isAtMinimum = set.actualReps === set.targetReps && movementOf(set) === 'pullup';
+    return isAtMinimum
+      ? `${result}, just the minimum. Going on until you must stop shows the coach your max.`
+      : `${result}, after ${countOf(workBeforeLast(session), 'rep')} of work.`;
+  }
+
+  const gap = set.actualReps - before.actualReps;
+  const extra = workBeforeLast(session) - workBeforeLast(last);
+  const isHeavier = workBeforeLast(session) >= workBeforeLast(last) * HEAVIER_SHARE && extra > 0;
+  const load = isHeavier ? `, after ${countOf(extra, 'more rep')} of work` : '';
+  const likeIt = 'on the last day like it';
+  if (gap > 0) return `${result}, ${gap} more than ${likeIt}${load}.`;
+  if (gap === 0)
+    return `${result}, the same as ${likeIt}${load}.${isHeavier ? '' : ' Flat days are part of training.'}`;
+  const isExplained = isHeavier && !isShort(set);
+  return `${result}, ${-gap} fewer than ${likeIt}${load}.${isExplained ? '' : ' Form varies, and one day changes little.'}`;
+}
+
+function changeOf(timeline: Moment[], moment: Moment, session: Session): string | null {
+  const first = afterFirstWorkout(timeline, session.enrollmentId);
+  if (!first || timeline.indexOf(first) >= timeline.indexOf(moment)) return null;
+  const gain = estimateOf(moment).reps - estimateOf(first).reps;
+  const since =
+    first.workout?.week === session.week ? `day ${first.workout.day}` : `week ${first.workout?.week}`;
+  if (gain === 0) return estimateOf(moment).reps < STRICT_FROM ? null : `steady since ${since}`;
+  return `${gain > 0 ? 'up' : 'down'} ${Math.abs(gain)} since ${since}`;
+}
+
+/** Null for a workout that the timeline does not reach. */
+export function reviewOf(timeline: Moment[], session: Session): Review | null {
+  const index = timeline.findLastIndex(({ workout }) => workout?.id === session.id);
+  const moment = timeline[index];
+  if (!moment) return null;
+  const earlier = timeline.slice(0, index).flatMap(({ workout }) => workout ?? []);
+  return {
+    estimate: estimateOf(moment),
+    change: changeOf(timeline, moment, session),
+    comparison: comparisonOf(session, earlier),
+  };
+}
