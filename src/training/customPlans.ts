@@ -1,5 +1,6 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan } from '@/types/plan';
+import { afterPlanEdit } from './coach/evidence';
 import { indexOfDay } from './planDay';
 import { replaceById } from '@/lib/records';
 import { abandonActive, activePlanOf, isSkipped, movedTo, positionOf } from './enrollments';
@@ -44,7 +45,7 @@ export function saveCustomPlan(book: Logbook, plan: Plan): LogbookChange {
   return {
     plans: replaceById(book.plans, plan),
     enrollments: book.enrollments.map((enrollment) =>
-      enrollment.planId === plan.id ? carriedOver(enrollment, stored, plan) : enrollment,
+      enrollment.planId === plan.id ? afterPlanEdit(carriedOver(enrollment, stored, plan)) : enrollment,
     ),
     ...withoutUndoFor(book, plan.id),
   };

@@ -20,6 +20,8 @@ export interface UpcomingSet {
   targetReps: number;
   movement: Movement;
   isMaxEffort: boolean;
+  /** On a max-effort set, when the coach has a prediction. */
+  toBeat?: number;
 }
 
 export function beginWorkout(start: Omit<LiveWorkout, 'localDate' | 'sets' | 'rest'>): LiveWorkout {
@@ -27,11 +29,14 @@ export function beginWorkout(start: Omit<LiveWorkout, 'localDate' | 'sets' | 're
 }
 
 /** Null once every set is logged. */
-export function upcomingSet({ day, sets }: LiveWorkout): UpcomingSet | null {
+export function upcomingSet({ day, plannedDay = day, sets, toBeat }: LiveWorkout): UpcomingSet | null {
   const index = sets.length;
   const targetReps = day.sets[index];
   if (targetReps === undefined) return null;
-  return { index, targetReps, movement: movementAt(day, index), isMaxEffort: isMaxEffortSet(day, index) };
+  const isMaxEffort = isMaxEffortSet(day, index);
+  const movement = movementAt(day, index);
+  const isPredicted = isMaxEffort && movement === movementAt(plannedDay, index);
+  return { index, targetReps, movement, isMaxEffort, ...(isPredicted && { toBeat }) };
 }
 
 /** Never more than the whole rest, even if the clock was set back. */

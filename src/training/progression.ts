@@ -3,6 +3,7 @@ import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { clamp } from '@/lib/numbers';
+import { coached } from './coach/adjusting';
 import { indexOfDay, samePosition } from './planDay';
 import { insertByStart, replaceById, withoutId } from '@/lib/records';
 import { activePlanOf, completed, movedTo, positionOf, workoutsOf, type ActivePlan } from './enrollments';
@@ -47,7 +48,7 @@ export function fileSession(book: Logbook, added: Session): LogbookChange {
     return { sessions: insertByStart(book.sessions, { ...session, sequence: 0 }) };
   }
   const sequence = active.enrollment.workoutCount + 1;
-  return {
+  const change = {
     sessions: insertByStart(book.sessions, { ...session, sequence }),
     enrollments: replaceById(book.enrollments, {
       ...enrollmentAfter(active, session),
@@ -55,6 +56,7 @@ export function fileSession(book: Logbook, added: Session): LogbookChange {
     }),
     reopenPoint: null,
   };
+  return coached(book, change, session.id);
 }
 
 /** `reps` has one count for each logged set. */
@@ -67,23 +69,24 @@ export function editSession(book: Logbook, { id, reps }: { id: string; reps: num
   }));
   const session = scored({ ...before, sets });
   const active = session.passed === before.passed ? null : planLastMovedBy(book, before);
-  return {
+  const change = {
     sessions: replaceById(book.sessions, session),
     reopenPoint: null,
     ...(active && { enrollments: replaceById(book.enrollments, enrollmentAfter(active, session)) }),
   };
+  return coached(book, change, id);
 }
 
 export function removeSession(book: Logbook, id: string): LogbookChange {
   const session = book.sessions.find((stored) => stored.id === id);
   if (!session) return {};
   const active = planLastMovedBy(book, session);
-  return {
+  return coached(book, {
     sessions: withoutId(book.sessions, id),
     reopenPoint: null,
     ...(session.source === 'watch' && { deletedSessionIds: [...book.deletedSessionIds, id] }),
     ...(active && { enrollments: replaceById(book.enrollments, movedTo(active.enrollment, session)) }),
-  };
+  });
 }
 
 /** A deleted session, with the active enrollment on either side of the deletion. */
@@ -97,9 +100,10 @@ export interface Removal {
 export function undoRemoval(book: Logbook, { session, before, after }: Removal): LogbookChange {
   if (book.sessions.some(({ id }) => id === session.id)) return {};
   const isUntouched = before && after && !book.liveWorkout && book.enrollments.includes(after);
-  return {
+  const change = {
     sessions: insertByStart(book.sessions, session),
     deletedSessionIds: book.deletedSessionIds.filter((id) => id !== session.id),
     ...(isUntouched && { enrollments: replaceById(book.enrollments, before) }),
   };
+  return coached(book, change, session.id);
 }

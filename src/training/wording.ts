@@ -14,8 +14,10 @@ export const countOf = (count: number, unit: string): string =>
 export const repsOf = (count: number, movement: Movement = 'pullup'): string =>
   countOf(count, movements[movement].unit);
 
-export const targetOf = ({ targetReps, movement, isMaxEffort }: UpcomingSet): string =>
-  `${isMaxEffort ? 'max effort, aim for ' : ''}${repsOf(targetReps, movement)}`;
+export function targetOf({ targetReps, movement, isMaxEffort, toBeat }: UpcomingSet): string {
+  if (!isMaxEffort) return repsOf(targetReps, movement);
+  return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? targetReps, movement)}`;
+}
 
 /** "Set 3 of 5: 5 reps". */
 export const setTitle = (set: UpcomingSet, setCount: number): string =>

@@ -1,6 +1,8 @@
 import { replaceById, withoutId } from '@/lib/records';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { LiveWorkout } from '@/types/workout';
+import { coached } from './coach/adjusting';
+import { numberToBeat } from './coach/prediction';
 import { activePlanOf } from './enrollments';
 import { lighterDay } from './lighterDay';
 import {
@@ -35,6 +37,7 @@ export function nextWorkout(book: Logbook, { id, now, lighter }: Start): LiveWor
     planName: plan.name,
     enrollmentId: enrollment.id,
     day: lighter ? lighterDay(day) : day,
+    toBeat: lighter ? undefined : numberToBeat(book, day, now),
     weightKg: book.profile.weightKg,
     startedAt: now,
   });
@@ -105,10 +108,10 @@ export function endWorkoutEarly(book: Logbook, now: number): LogbookChange {
 export function reopenWorkout(book: Logbook): LogbookChange {
   if (!book.reopenPoint || book.liveWorkout) return {};
   const { workout, enrollment } = book.reopenPoint;
-  return {
+  return coached(book, {
     liveWorkout: workout,
     reopenPoint: null,
     sessions: withoutId(book.sessions, workout.id),
     ...(enrollment && { enrollments: replaceById(book.enrollments, enrollment) }),
-  };
+  });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { idSchema, instantSchema, wholeNumber } from './fields';
+import { answerSchema } from './coach';
+import { idSchema, instantSchema, localDateSchema, wholeNumber } from './fields';
 import { limits } from './limits';
 
 /** `assisted` is with the feet on a box, and `band` is with a resistance band. */
@@ -104,6 +105,27 @@ const fitSchema = z.object({
 });
 export type Fit = z.infer<typeof fitSchema>;
 
+/** A change of targets that the coach made, or offered, after one workout. */
+const adjustmentSchema = z.object({
+  workoutId: idSchema,
+  /** That workout's place in its enrollment, and its date. */
+  sequence: z.int().min(0),
+  localDate: localDateSchema,
+  reason: z.string().max(500),
+  isRaise: z.boolean(),
+  fit: fitSchema,
+  /** What it replaced. `days` run from the day that was next to the end. */
+  before: z.object({
+    level: levelSchema,
+    fit: fitSchema,
+    days: z.array(planDaySchema).max(limits.weeks.max * limits.daysPerWeek.max),
+  }),
+  wasSeen: z.boolean().optional(),
+  /** The trainee kept the old targets. */
+  wasRefused: z.boolean().optional(),
+});
+export type Adjustment = z.infer<typeof adjustmentSchema>;
+
 export const planSchema = z.object({
   id: idSchema,
   name: z.string().min(limits.planNameLength.min).max(limits.planNameLength.max),
@@ -119,19 +141,10 @@ export const planSchema = z.object({
   /** A deleted custom plan stays stored for the history that names it. */
   archived: z.boolean().optional(),
   fit: fitSchema.optional(),
+  /** The last two, oldest first. */
+  adjustments: z.array(adjustmentSchema).optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
-
-const offerKindSchema = z.enum(['refit', 'return', 'back', 'lighter', 'stuck', 'harder', 'test']);
-export type OfferKind = z.infer<typeof offerKindSchema>;
-
-const answerSchema = z.object({
-  offer: offerKindSchema,
-  accepted: z.boolean(),
-  /** Workouts up to this turn are settled, and lead to no further offer. */
-  sequence: z.int().min(0),
-  at: instantSchema,
-});
 
 export const enrollmentSchema = z.object({
   id: idSchema,
@@ -148,7 +161,7 @@ export const enrollmentSchema = z.object({
     .optional(),
   /** How many workouts have counted toward it, deleted ones included. */
   workoutCount: z.int().min(0).default(0),
-  /** The trainee's latest answer to the coach. */
-  lastAnswer: answerSchema.optional(),
+  /** The trainee's latest answer to each kind of offer, oldest first. */
+  answers: z.array(answerSchema).optional(),
 });
 export type Enrollment = z.infer<typeof enrollmentSchema>;

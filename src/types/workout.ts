@@ -116,6 +116,8 @@ export const liveWorkoutSchema = z
     rest: restSchema.nullable(),
     /** While it is set, no set is logged. */
     handsFree: handsFreeSchema.optional(),
+    /** The coach's prediction for the max-effort set, made at the start. */
+    toBeat: wholeNumber(limits.loggedReps).optional(),
     counter: counterSchema.optional(),
     undone: z.array(undoneSetSchema).max(limits.setsPerDay.max).optional(),
   })

@@ -11,6 +11,7 @@ import { selectActivePlan } from '@/store/selectors';
 import { selectFinalTest } from '@/store/workout/selectors';
 import { dateText } from '@/training/wording';
 import { CoachCard } from '../coach/CoachCard';
+import { EstimateCard } from '../coach/EstimateCard';
 import { NoPlanCard } from '../coach/NoPlanCard';
 import { GoalReached } from '../goal/GoalReached';
 import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
@@ -96,6 +97,7 @@ export function HomeScreen(): ReactElement {
       {cards}
       {!isTall && othersRow}
       <FirstPullUpSteps />
+      <EstimateCard />
       <LifetimeFigures today={today} />
     </Page>
   );

@@ -4,18 +4,17 @@ import { View } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCoachBook } from '@/store/coach/selectors';
+import { selectCoachBook, selectLevelPlans } from '@/store/coach/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { markedDays, unmarked } from '@/training/coach/dayMarks';
 import { daysDone } from '@/training/enrollments';
-import { planAtLevel } from '@/training/coach/nextRound';
 import { contentText } from '@/training/fitting/planWording';
 import { sum } from '@/lib/numbers';
 import { dayLengthSec } from '@/training/planDay';
 import type { ActivePlan } from '@/training/enrollments';
 import { groupDigits } from '@/training/wording';
 import type { Logbook } from '@/types/logbook';
-import { levelSchema, type Plan } from '@/types/plan';
+import { levelSchema, type Level, type Plan } from '@/types/plan';
 import { GuideList } from '../movements/GuideList';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -26,10 +25,15 @@ import { Text } from '../ui/Text';
 import { WeekList } from './WeekList';
 
 /** A level stands for the active plan at that level, or else for the plan that activating it would give. */
-function planFor(id: string, book: Logbook, active: ActivePlan | null): Plan | undefined {
+function planFor(
+  id: string,
+  book: Logbook,
+  active: ActivePlan | null,
+  fresh: Record<Level, Plan>,
+): Plan | undefined {
   const level = levelSchema.safeParse(id).data;
   if (!level) return book.plans.find((plan) => plan.id === id && !plan.archived);
-  return active?.plan.level === level ? active.plan : planAtLevel(book, level);
+  return active?.plan.level === level ? active.plan : fresh[level];
 }
 
 export function PlanScreen(): ReactElement {
@@ -37,7 +41,8 @@ export function PlanScreen(): ReactElement {
   const book = useAppSelector(selectCoachBook);
   const current = useAppSelector(selectActivePlan);
   const { askToActivate } = usePlanActivation();
-  const plan = book.profile && planFor(id, book, current);
+  const fresh = useAppSelector(selectLevelPlans);
+  const plan = book.profile && planFor(id, book, current, fresh);
   if (!plan) {
     return (
       <Page>

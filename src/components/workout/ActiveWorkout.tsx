@@ -74,8 +74,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       ) : (
         <>
           {rest && <RestOver />}
-          {next.isMaxEffort && <LikelyReps day={day} count={count} />}
-          <RepPad count={count} day={day} index={next.index} />
+          {next.isMaxEffort && <LikelyReps workout={workout} count={count} />}
+          <RepPad count={count} day={day} index={next.index} toBeat={next.toBeat} />
         </>
       )}
       <MovementHelp workout={workout} isResting={isResting} />

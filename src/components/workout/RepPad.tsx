@@ -11,12 +11,16 @@ export function RepPad({
   count: { reps, tap },
   day,
   index,
+  toBeat,
 }: {
   count: RepCount;
   day: PlanDay;
   index: number;
+  /** Shown in grey until something is counted. It is never logged. */
+  toBeat?: number;
 }): ReactElement {
   const isTall = useIsTallScreen();
+  const figure = reps ?? toBeat;
   return (
     <Touchable
       repeatable
@@ -25,14 +29,18 @@ export function RepPad({
       onPress={tap}
       className="grow select-none items-center justify-center rounded-card border border-hairline bg-card px-3 py-3 active:bg-well"
     >
+      {toBeat !== undefined && (
+        <Text variant="largeControl" tone="second">
+          {reps === undefined ? 'Number to beat' : `Number to beat: ${toBeat}`}
+        </Text>
+      )}
       <WithMovement day={day} index={index}>
-        
         <Text
-          variant={isTall && reps !== undefined && reps < 100 ? 'counterLarge' : 'counter'}
+          variant={isTall && figure !== undefined && figure < 100 ? 'counterLarge' : 'counter'}
           tone={reps === undefined ? 'quiet' : 'strong'}
           aria-live="polite"
         >
-          {reps ?? '–'}
+          {figure ?? '–'}
         </Text>
       </WithMovement>
       <Text variant="small" tone="quiet" className="text-center">

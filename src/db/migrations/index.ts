@@ -2,6 +2,7 @@ import { nameOf, type Slots } from '../slots';
 import { applyStep, type RawData, type Step } from './step';
 import { v2Ids } from './v2Ids';
 import { v2Ladder } from './v2Ladder';
+import { v2Coach } from './v2Coach';
 import { v2Music } from './v2Music';
 import { v2Names } from './v2Names';
 import { v2Workouts } from './v2Workouts';
@@ -13,6 +14,7 @@ const chain: { to: number; step: Step }[] = [
   { to: 2, step: v2Ids },
   { to: 2, step: v2Workouts },
   { to: 2, step: v2Ladder },
+  { to: 2, step: v2Coach },
   { to: 2, step: v2Music },
 ];
 

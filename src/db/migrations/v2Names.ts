@@ -9,6 +9,6 @@ export const v2Names: Step = {
   enrollments: ({ turns, lastAnswer, ...enrollment }) => ({
     ...enrollment,
     ...(turns !== undefined && { workoutCount: turns }),
-    ...(lastAnswer !== undefined && { lastAnswer: withSequence(lastAnswer) }),
+    ...(lastAnswer !== undefined && { lastAnswer: withSequence(lastAnswer as Record<string, unknown>) }),
   }),
 };

@@ -1,4 +1,3 @@
-import { numberToBeat } from '@/training/coach/prediction';
 import { upcomingSet } from '@/training/liveWorkout';
 import { loweringCues, workoutCues } from '@/training/sound/cues';
 import { spokenResult, spokenSet } from '@/training/sound/phrases';
@@ -7,11 +6,10 @@ import { hasBegun, hasFinished } from '../music/workoutChanges';
 import { onChangeOf } from '../onChangeOf';
 import type { Effects, RootState } from '../types';
 
-function cuesIn({ data, music, app }: RootState, now: number): Cue[] {
+function cuesIn({ data, music, app }: RootState): Cue[] {
   const { liveWorkout: workout, soundSettings } = data;
   if (app.isTabReplaced) return [];
-  const isSpoken = soundSettings.voice && workout?.rest && upcomingSet(workout)?.isMaxEffort;
-  const toBeat = isSpoken ? numberToBeat(data, workout.day, now, workout.sets) : null;
+  const toBeat = (workout && upcomingSet(workout)?.toBeat) ?? null;
   return [
     ...(workout ? workoutCues(workout, soundSettings, toBeat) : []),
     ...(music.lowering ? loweringCues(music.lowering, soundSettings) : []),
@@ -32,7 +30,7 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
       shownAt = getState().app.isVisible ? Math.min(shownAt ?? Infinity, Date.now()) : null;
       sound.run((engine) => {
         const state = getState();
-        engine.cue({ cues: cuesIn(state, Date.now()), shownAt, canAlert: state.alerts.access === 'granted' });
+        engine.cue({ cues: cuesIn(state), shownAt, canAlert: state.alerts.access === 'granted' });
       });
     },
   });

@@ -4,8 +4,7 @@ import type { Level, PlanDay } from '@/types/plan';
 import { levelFor } from '../maxes';
 import { clamp } from '@/lib/numbers';
 import { dayLengthMin } from '../planDay';
-import { countOf } from '../wording';
-import { personalGoal, roundsToGoal } from './outlook';
+import { personalGoal } from './outlook';
 
 /** "4 3 3 3 3+". */
 export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;
@@ -43,12 +42,11 @@ export function contentText(max: number): string {
   return `${start ?? 'Singles and then doubles, among easier movements.'} They climb with what you log.`;
 }
 
+/** Before there is a trend to go by. It promises no number, as many people gain nothing in a round. */
 export function outlookText(tested: number): string {
-  const rounds = roundsToGoal(tested);
-  if (!rounds) return `You are already at ${GOAL_REPS} or more. A good next mark is ${personalGoal(tested)}.`;
-  const pace =
-    tested === 0
-      ? 'A first pull-up often takes a round or two, and after it most people gain 2 to 4 reps a round.'
-      : 'Most people gain 2 to 4 reps in a six-week round.';
-  return `${pace} From ${countOf(tested, 'rep')}, ${GOAL_REPS} is likely to take ${rounds.min} to ${rounds.max} rounds.`;
+  if (tested >= GOAL_REPS)
+    return `You are already at ${GOAL_REPS} or more. A good next mark is ${personalGoal(tested)}.`;
+  return tested === 0
+    ? 'A first pull-up often takes a few months, and it is your goal for now. Plans shows each step to it.'
+    : 'Think in months, since people gain at very different speeds. After three weeks, Plans gives a forecast from your own workouts.';
 }
