@@ -141,6 +141,16 @@ test('an older watch app is told to update, and updating it loses no workout', a
   expect(phone.getState().watch.problem).toBeNull();
 });
 
+test('a clock set back an hour does not freeze the rest', async () => {
+  await startBoth();
+  watch.change((state, now) =>
+    stepWorkout(startOnWrist(state, 'w-1', now), (live) => logSet(live, 0, 5, now)),
+  );
+  jest.setSystemTime(Date.now() - 3_600_000);
+  await watch.refresh();
+  expect(wrist().workout!.rest!.endsAt - Date.now()).toBe(wrist().workout!.day.restSec * 1000);
+});
+
 test('after Undo the counter shows the reps that were logged', async () => {
   await startBoth();
   watch.change((state, now) =>

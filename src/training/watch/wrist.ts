@@ -14,6 +14,7 @@ import { liveWorkoutSchema, type LiveWorkout } from '@/types/workout';
 import { beginWorkout, skipRest, startingReps, upcomingSet } from '../liveWorkout';
 import { clamp } from '@/lib/numbers';
 import { samePosition } from '../planDay';
+import { followClockBack, lastActiveAt } from '../workoutTime';
 import { sessionFrom, toDoneWorkout } from './doneWorkout';
 
 // The watch's side of the protocol. A step that does not apply returns the state itself.
@@ -76,6 +77,13 @@ export const countRep = (wrist: Wrist, step: 1 | -1): Wrist => ({
 export function stepWorkout(wrist: Wrist, step: (workout: LiveWorkout) => LiveWorkout): Wrist {
   const workout = wrist.workout && step(wrist.workout);
   return workout === wrist.workout ? wrist : { ...wrist, workout, counted: null };
+}
+
+/** A set logged in the future means that the clock was set back, which would freeze the rest. */
+export function followClockOnWrist(wrist: Wrist, now: number): Wrist {
+  const { workout } = wrist;
+  const byMs = workout ? lastActiveAt(workout) - now : 0;
+  return workout && byMs > 0 ? { ...wrist, workout: followClockBack(workout, { byMs, now }) } : wrist;
 }
 
 export const discardOnWrist = (wrist: Wrist): Wrist => ({ ...wrist, workout: null, counted: null });

@@ -1,6 +1,13 @@
 import type { KeyValue } from '@/db/keyValue';
 import { parseJson } from '@/lib/json';
-import { emptyWrist, reportFrom, takeBriefing, wristSchema, type Wrist } from '@/training/watch/wrist';
+import {
+  emptyWrist,
+  followClockOnWrist,
+  reportFrom,
+  takeBriefing,
+  wristSchema,
+  type Wrist,
+} from '@/training/watch/wrist';
 import { causeOf } from '@/lib/errors';
 import { briefingSchema } from '@/types/watchMessages';
 import type { WearLink } from '@modules/wear-link/types';
@@ -51,6 +58,7 @@ export class WristStore {
   async refresh(): Promise<void> {
     if (!this.view.wrist) await this.attempt('open', () => this.open());
     if (!this.view.wrist) return;
+    this.change(followClockOnWrist);
     await this.attempt('read', async () => {
       for (const text of (await this.devices.link?.read('/briefing')) ?? []) this.receive(text);
     });
