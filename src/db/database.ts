@@ -3,7 +3,7 @@ import type { StoredData } from '@/types/storedData';
 import { GenerationReader } from './generationReader';
 import { Generations, type Generation, type Kept } from './generations';
 import { writeEach, writeTogether, type Write } from './journal';
-import { FORMAT_VERSION, generationPrefix } from './keys';
+import { FORMAT_VERSION, generationPrefix, HEAD_KEY, JOURNAL_SLOT } from './keys';
 import type { KeyValue } from './keyValue';
 import { emptyData } from './layout';
 import { letScreenDraw } from './letScreenDraw';
@@ -91,17 +91,25 @@ export class Database {
   async save(data: StoredData): Promise<void> {
     if (this.unread) throw new Error('Your history has not finished loading.');
     if (this.isOutdated) return this.replace(data);
-    await this.damaged.copyAll();
+    const prefix = generationPrefix(this.generations.current.generation);
+    // A damaged value with no room for its copy is left in place, for as long as no change needs its key.
+    const writes = this.changesIn(data).filter(
+      ([slot, value]) =>
+        !this.damaged.isUncopied(prefix + slot) || !isSameValue(value ?? undefined, this.stored.get(slot)),
+    );
+    await this.damaged.clearWayFor([
+      HEAD_KEY,
+      prefix + JOURNAL_SLOT,
+      ...writes.map(([slot]) => prefix + slot),
+    ]);
     await this.generations.storeHead();
 
-    const writes = this.changesIn(data);
     // Deleting is how a full store is freed, so it must not fail for want of room for its journal.
     const isDeleting = writes.some(([slot, value]) => losesRecord(this.stored.get(slot), value));
     const writer = isDeleting ? makingRoom(this.storage) : this.storage;
     for (const [slot] of writes) this.unsure.add(slot);
     // An older journal must be replaced, or the next launch would play it over these writes.
     this.mayHaveJournal ||= writes.length > 1;
-    const prefix = generationPrefix(this.generations.current.generation);
     await (this.mayHaveJournal ? writeTogether : writeEach)(writer, prefix, writes);
 
     for (const [slot, value] of writes) {

@@ -56,6 +56,16 @@ test('a damaged value that cannot be copied is still reported, and is not overwr
   expect([...storage.values.values()]).toContain('{"cut');
 });
 
+test('a damaged value too large to copy holds up only the changes that need its key', async () => {
+  const [key, garbage] = [`${generationPrefix(1)}player`, '?'.repeat(100_000)];
+  const { storage, database, data } = await openFull([...storageEntries(longHistory(30)), [key, garbage]]);
+  const next = trained(data);
+  await database.save(next);
+  await expect(database.save({ ...next, player: { ...next.player, volume: 0.5 } })).rejects.toThrow('quota');
+  expect(storage.values.get(key)).toBe(garbage);
+  expect((await openStore(storage.values)).data).toEqual(next);
+});
+
 test('a damaged packed page is set aside like any other', async () => {
   const key = `${generationPrefix(1)}sessions/2026-11`;
   const { database } = await openStore([...storageEntries(longHistory(30)), [key, 'deflate:cut!']]);

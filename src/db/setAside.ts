@@ -29,6 +29,15 @@ export class DamagedValues {
     }
   }
 
+  /** Rejects if any of these keys holds a damaged value that cannot be copied first. */
+  async clearWayFor(keys: readonly string[]): Promise<void> {
+    if (keys.some((key) => this.isUncopied(key))) await this.copyAll();
+  }
+
+  isUncopied(key: string): boolean {
+    return this.uncopied.has(key);
+  }
+
   async count(): Promise<number> {
     return (await setAsideKeys(this.storage)).length + this.uncopied.size;
   }

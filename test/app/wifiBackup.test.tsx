@@ -55,6 +55,10 @@ test('an upload replaces the data only once it is confirmed on the phone', async
   expect((await accepted.reply).body).toMatch(/^Restored/);
   expect(store.getState().data.sessions).toHaveLength(3);
   await allClosed();
+
+  await press('Settings');
+  await press('Undo restore');
+  expect(store.getState().data).toEqual(newTrainee());
 });
 
 test('locking stops it and declines a waiting upload, and a new start lasts 10 minutes', async () => {

@@ -106,6 +106,7 @@ function resumable(data: PortableData): LiveWorkout | null {
   return {
     id: session.id,
     planId: session.planId,
+    planName: session.planName,
     enrollmentId: active.enrollment.id,
     day: active.day,
     startedAt: Date.parse(session.startedAt),
