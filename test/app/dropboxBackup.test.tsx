@@ -48,6 +48,11 @@ test('connect, back up, delete a workout and restore', async () => {
     ...threeWorkouts(),
     cloudLink: expect.objectContaining({ connected: true }),
   });
+
+  await press('Settings');
+  await press('Undo restore');
+  expect(store.getState().data.sessions).toHaveLength(2);
+  expect(store.getState().data.cloudLink.connected).toBe(true);
 });
 
 test('in airplane mode, Back up now shows the cause with Retry, and the data stays as it is', async () => {
