@@ -1,9 +1,11 @@
-import { clear, createStore, delMany, entries, get, set, type UseStore } from 'idb-keyval';
+import { clear, createStore, delMany, get, getMany, keys, set, type UseStore } from 'idb-keyval';
 import type { FileSizes } from './types';
 
 // IndexedDB keeps blobs on disk, so neither storing nor playing one loads it into memory.
 const folder: UseStore = createStore('pull-up-coach-tracks', 'files');
 const urls = new Map<string, string>();
+/** A name always has the same content, and fetching thousands of blobs for their sizes is slow. */
+const knownSizes: FileSizes = new Map();
 
 function forgetUrl(name: string): void {
   URL.revokeObjectURL(urls.get(name) ?? '');
@@ -14,6 +16,7 @@ export const getBlob = (name: string): Promise<Blob | undefined> => get<Blob>(na
 
 export async function putBlob(name: string, blob: Blob): Promise<void> {
   await set(name, blob, folder);
+  knownSizes.set(name, blob.size);
   forgetUrl(name);
 }
 
@@ -27,7 +30,11 @@ export async function fileUrl(name: string): Promise<string | null> {
 }
 
 export async function listFiles(): Promise<FileSizes> {
-  return new Map((await entries<string, Blob>(folder)).map(([name, blob]) => [name, blob.size]));
+  const names = await keys<string>(folder);
+  const unknown = names.filter((name) => !knownSizes.has(name));
+  const blobs = await getMany<Blob | undefined>(unknown, folder);
+  unknown.forEach((name, at) => knownSizes.set(name, blobs[at]?.size ?? 0));
+  return new Map(names.map((name) => [name, knownSizes.get(name) ?? 0]));
 }
 
 export async function deleteFiles(names: string[]): Promise<void> {
