@@ -1,5 +1,7 @@
 import { act, screen } from 'expo-router/testing-library';
 import { NativeModules } from 'react-native';
+import { selectActivePlan } from '@/store/selectors';
+import { setLogged, workoutStarted } from '@/store/workout/rules';
 import { reportFrom } from '@/training/watch/wrist';
 import { appleWatch } from '../fakes/react-native-watch-connectivity';
 import { newTrainee, NOW } from '../logbooks';
@@ -32,6 +34,21 @@ test('reports that came before launch, one of them twice, are stored once and co
   expect(store.getState().data.sessions).toMatchObject([{ id: 'w-1', source: 'watch' }]);
   expect(briefing().storedIds).toEqual(['w-1']);
   expect(briefing().days[0].title).toBe('Week 1 · Day 2');
+});
+
+test('a workout on the phone that adjusts the targets sends them to the watch, labels included', async () => {
+  Object.assign(appleWatch, { paired: true, installed: true });
+  const store = await startApp(trainee);
+  const [today, fitted] = briefing().days;
+  store.dispatch(workoutStarted({ id: 'on-phone', now: NOW }));
+  today.assignment.day.sets.with(-1, 14).forEach((reps, index) => {
+    store.dispatch(setLogged({ index, reps, now: NOW + (index + 1) * 110_000 }));
+  });
+  await settle();
+  const [next] = briefing().days;
+  expect(next.title).toBe(fitted.title);
+  expect(next.assignment.day).toEqual(selectActivePlan(store.getState()).day);
+  expect(next.setLabels).not.toEqual(fitted.setLabels);
 });
 
 test("opening Settings does not clear an older watch app's need for an update", async () => {

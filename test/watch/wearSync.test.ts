@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { emptyData } from '@/db/layout';
+import { sum } from '@/lib/numbers';
 import { replaceData, saveData } from '@/store/app/storage';
 import { sessionRemoved } from '@/store/history/rules';
 import { selectActivePlan } from '@/store/selectors';
@@ -69,6 +70,15 @@ test('a workout stays on the watch until the phone has stored it', async () => {
   expect(wrist().queue).toEqual([]);
   phone = await startApp();
   expect(storedIds()).toHaveLength(41);
+});
+
+test('the watch gets the targets that the coach adjusted', async () => {
+  await startBoth();
+  const fitted = wrist().briefing!.days[1].assignment.day;
+  await train('w-1', (targets) => targets.with(-1, 14));
+  const adjusted = nextAssignment(wrist())!.day;
+  expect(adjusted).toEqual(selectActivePlan(phone.getState())!.day);
+  expect(sum(adjusted.sets)).toBeGreaterThan(sum(fitted.sets));
 });
 
 test('a queue longer than one report arrives whole', async () => {
