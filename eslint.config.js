@@ -11,6 +11,12 @@ const layers = [
 ];
 const tests = ['**/*.test.*', 'test/**'];
 
+const iteratorHelpers = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|flatMap|reduce|forEach|some|every|find|take|drop|toArray)$/] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/]:not([callee.object.name="Object"])',
+  message: 'Hermes lacks iterator helpers. Spread it into an array first.',
+};
+
 module.exports = defineConfig([
   { ignores: ['**/dist*/', '**/.expo/', 'android/', 'ios/', 'watch/wear/android/', 'test-results/'] },
   expo,
@@ -57,6 +63,29 @@ module.exports = defineConfig([
     },
   },
   {
+    // Node and browsers have these, so no test would miss them. Hermes, which runs the phone apps, does not.
+    files: ['{app,src,watch,modules}/**/*.{ts,tsx}'],
+    ignores: [...tests, '**/*.web.*'],
+    rules: {
+      'no-restricted-syntax': ['error', iteratorHelpers],
+      'no-restricted-properties': [
+        'error',
+        ...[
+          { property: 'toSorted' },
+          { object: 'Array', property: 'fromAsync' },
+          ...[
+            'DisplayNames',
+            'DurationFormat',
+            'ListFormat',
+            'PluralRules',
+            'RelativeTimeFormat',
+            'Segmenter',
+          ].map((property) => ({ object: 'Intl', property })),
+        ].map((feature) => ({ ...feature, message: 'Hermes lacks it.' })),
+      ],
+    },
+  },
+  {
     files: ['src/{training,lib}/**'],
     ignores: tests,
     rules: {
@@ -66,6 +95,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        iteratorHelpers,
         {
           selector:
             'MemberExpression[object.name="Date"][property.name="now"], NewExpression[callee.name="Date"][arguments.length=0]',

@@ -6,10 +6,15 @@ import { COLUMN_WIDTH } from './src/data/sizes';
 const variables = (colors: Palette): Record<string, string> =>
   Object.fromEntries(Object.entries(colors).map(([role, value]) => [`--${role}`, value]));
 
-// Space is in pixels and type in rem, so large text grows without pushing the gutters out.
+// Space is in pixels, so large text grows without pushing the gutters out.
 const steps = [
   0, 0.5, 1, 1.5, 2, 2.5, 3, 3.5, 4, 5, 6, 7, 8, 9, 10, 11, 12, 14, 16, 20, 24, 28, 32, 40, 48, 56, 64,
 ];
+
+// A phone enlarges type by itself, so type in rem would grow twice there.
+const isPhone = ['ios', 'android', 'native'].includes(process.env.NATIVEWIND_OS ?? '');
+const typeSize = (px: number): string => (isPhone ? `${px}px` : `${px / 16}rem`);
+const font = (size: number, line: number): [string, string] => [typeSize(size), typeSize(line)];
 
 // On phones the preset makes `border-hairline` a width too, which would box in every ruled line.
 const preset = require('nativewind/preset');
@@ -29,6 +34,16 @@ export default {
       ...Object.fromEntries(Object.keys(palette.light).map((role) => [role, `var(--${role})`])),
     },
     spacing: { px: '1px', ...Object.fromEntries(steps.map((step) => [step, `${step * 4}px`])) },
+    fontSize: {
+      xs: font(12, 16),
+      sm: font(14, 20),
+      base: font(16, 24),
+      xl: font(20, 28),
+      '2xl': font(24, 32),
+      '3xl': font(30, 36),
+      field: typeSize(16),
+      'number-field': typeSize(20),
+    },
     borderRadius: {
       none: '0px',
       mark: '4px',

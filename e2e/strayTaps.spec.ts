@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { newTrainee, NOW } from '@test/logbooks';
 import { button, expect, openApp, press, test, text } from './support/app';
+import { setAnimationSpeed } from './support/doubleTap';
 import { logWorkingSets } from './support/training';
 
 async function centreOf(control: Locator) {
@@ -28,20 +29,13 @@ for (const pointer of ['mouse', 'finger']) {
     const tap = (page: Page, [x, y]: readonly [number, number]) =>
       pointer === 'finger' ? page.touchscreen.tap(x, y) : page.mouse.click(x, y);
 
-    // The shields are timed by animations. Holding those makes "at once" true on a busy machine too.
-    async function holdShields(page: Page) {
-      const devtools = await page.context().newCDPSession(page);
-      await devtools.send('Animation.setPlaybackRate', { playbackRate: 0 });
-      return () => devtools.send('Animation.setPlaybackRate', { playbackRate: 1 });
-    }
-
     test('a double tap on Undo takes back one set, and quick taps on a stepper all count', async ({
       page,
     }) => {
       await startWorkout(page);
       await logWorkingSets(page, { count: 3 });
       const [undo, add] = [await centreOf(button(page, 'Undo')), await centreOf(button(page, 'Add a rep'))];
-      await holdShields(page);
+      await setAnimationSpeed(page, 0);
       await tap(page, undo);
       await tap(page, [undo[0] + 8, undo[1] - 8]);
       await expect(text(page, 'Set 3 of 5')).toBeVisible();
@@ -58,11 +52,11 @@ for (const pointer of ['mouse', 'finger']) {
         await centreOf(button(page, '15 seconds more')),
       ];
       await expect(page.locator('.tap-shield')).toHaveCount(0);
-      const release = await holdShields(page);
+      await setAnimationSpeed(page, 0);
       await page.clock.fastForward('05:00');
       const target = await counter(page);
       for (const place of [more, more, less]) await tap(page, place);
-      await release();
+      await setAnimationSpeed(page, 1);
       await press(page, 'Add a rep');
       await expect.poll(() => counter(page)).toBe(target + 1);
     });

@@ -1,17 +1,7 @@
-import { execFileSync } from 'node:child_process';
-import { cssToReactNativeRuntime } from 'react-native-css-interop/dist/css-to-rn';
 import { palette } from '@/data/palette';
+import { nativeStyles } from './layout/nativeStyles';
 
-// Component tests do not resolve classes, and the browser gets other CSS, so this reads what a phone gets.
-const css = execFileSync(
-  process.execPath,
-  [require.resolve('tailwindcss/lib/cli.js'), '--input', 'global.css'],
-  {
-    env: { ...process.env, NATIVEWIND_OS: 'ios' },
-    stdio: ['ignore', 'pipe', 'ignore'],
-  },
-);
-const { rules, rootVariables } = cssToReactNativeRuntime(css);
+const { rules, rootVariables } = nativeStyles('ios');
 
 test('a phone has every colour in both themes', () => {
   for (const role of Object.keys(palette.light)) {
@@ -22,4 +12,10 @@ test('a phone has every colour in both themes', () => {
 test('a border colour sets no width', () => {
   expect(JSON.stringify(rules['border-hairline'])).toContain('borderColor');
   expect(JSON.stringify(rules['border-hairline'])).not.toContain('borderWidth');
+});
+
+test('no type is sized in rem, which the text size would enlarge twice', () => {
+  const inRem = Object.keys(rules).filter((name) => JSON.stringify(rules[name]).includes('"rem"'));
+  expect(inRem).not.toEqual([]);
+  expect(inRem.filter((name) => /^(text|leading|tracking)-/.test(name))).toEqual([]);
 });

@@ -19,7 +19,7 @@ function ToastBar({ message, action }: Toast): ReactElement | null {
           variant="small"
           tone="page"
           maxFontSizeMultiplier={1.4}
-          className="grow basis-[9rem] py-2 web:text-[length:min(0.875rem,6vw)] web:leading-[1.4]"
+          className="grow basis-[7rem] py-2 web:text-[length:min(0.875rem,6vw)] web:leading-[1.4]"
         >
           {message}
         </Text>

@@ -18,7 +18,7 @@ export function Header({ eyebrow, title, subtitle, onBack, actions }: Props): Re
   return (
     <View className="flex-row flex-wrap items-center gap-x-1 gap-y-2 border-b border-hairline pb-4">
       {onBack && <IconButton icon="chevron-left" label="Back" onPress={onBack} className="-ml-3" />}
-      <View className="grow basis-[8rem] web:basis-[min(8rem,196px)] gap-0.5">
+      <View className="max-w-full grow basis-[7.5rem] web:basis-[min(8rem,196px)] gap-0.5">
         <Text variant="eyebrow" tone="quiet">
           {eyebrow}
         </Text>

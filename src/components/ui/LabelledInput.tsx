@@ -35,7 +35,7 @@ export function LabelledInput({
           aria-label={label}
           aria-invalid={error !== undefined}
           maxFontSizeMultiplier={2}
-          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong placeholder:text-quiet ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-[1.25rem]' : 'font-text text-[1rem]'} ${error ? 'border-danger' : 'border-hairline'}`}
+          className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong placeholder:text-quiet ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-number-field' : 'font-text text-field'} ${error ? 'border-danger' : 'border-hairline'}`}
           {...input}
         />
         {suffix !== undefined && <Text tone="second">{suffix}</Text>}

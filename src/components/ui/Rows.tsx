@@ -56,9 +56,12 @@ export function SwitchRow({
       disabled={row.disabled}
       onPress={() => onChange(!value)}
       {...(!row.disabled && onSpaceKey(() => onChange(!value)))}
-      className={ROW}
+      className={`${ROW} flex-wrap justify-end`}
     >
-      <RowText {...row} />
+      {/* At large text the switch moves below, before a word would break. */}
+      <View className="grow basis-[7rem] flex-row items-center gap-3">
+        <RowText {...row} />
+      </View>
       <View
         className={`h-7 w-12 justify-center rounded-full border px-1 ${value ? 'items-end border-strong bg-strong' : 'items-start border-quiet bg-well'} ${row.disabled ? 'opacity-40' : 'opacity-100'}`}
       >

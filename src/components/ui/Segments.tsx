@@ -23,7 +23,8 @@ export function Segments<Value extends string | number>({
   onChange,
   as = 'radio',
 }: Props<Value>): ReactElement {
-  const width = options.length > MOST_IN_A_ROW ? 'w-1/6' : 'grow';
+  // `w-1/6` is 16.67% on a phone, and six of those wrap.
+  const width = options.length > MOST_IN_A_ROW ? 'w-[16.66%]' : 'grow px-1.5';
   return (
     <View
       role={as === 'tab' ? 'tablist' : 'radiogroup'}
@@ -39,7 +40,7 @@ export function Segments<Value extends string | number>({
             {...(as === 'tab' ? { 'aria-selected': isChosen } : { 'aria-checked': isChosen })}
             onPress={() => onChange(option.value)}
             {...onSpaceKey(() => onChange(option.value))}
-            className={`min-h-11 min-w-11 ${width} items-center justify-center rounded-input border px-1.5 active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
+            className={`min-h-11 min-w-11 ${width} items-center justify-center rounded-input border active:opacity-60 ${isChosen ? 'border-quiet bg-card' : 'border-transparent'}`}
           >
             <Text variant="label" tone={isChosen ? 'strong' : 'quiet'}>
               {option.label}

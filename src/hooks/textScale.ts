@@ -1,4 +1,0 @@
-import { PixelRatio } from 'react-native';
-
-/** How much the system enlarges text. */
-export const textScale = (): number => PixelRatio.getFontScale();
