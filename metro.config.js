@@ -21,4 +21,4 @@ config.resolver.resolveRequest = (context, name, platform) => {
   );
 };
 
-module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: false });

@@ -22,7 +22,7 @@ export function RemoteBackupList({ backups, disabled, onRestore }: Props): React
     <Card>
       {backups.slice(0, shown).map(({ name, modifiedAt }) => (
         <View key={name} className="flex-row flex-wrap items-center gap-2">
-          <View className="shrink grow basis-[9rem]">
+          <View className="max-w-full grow basis-[9rem]">
             <Text variant="label">{momentText(modifiedAt)}</Text>
             <Text variant="tiny" tone="quiet" numberOfLines={1}>
               {name}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Position } from '@/training/planDay';
 import type { DayDraft } from '@/training/planDraft';
 import { dayTitle } from '@/training/wording';
@@ -20,8 +20,6 @@ export function DayFields({ day, onChange, onCopy }: Props): ReactElement {
   const { sets, restSec } = day;
   const { min, max } = limits.setsPerDay;
   const name = `Day ${day.day}`;
-  // On a phone, rem does not grow with the system's text size.
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between">
@@ -47,7 +45,7 @@ export function DayFields({ day, onChange, onCopy }: Props): ReactElement {
             spokenLabel={`${name}, set ${index + 1} reps`}
             range={limits.targetReps}
             text={text}
-            className={hasLargeText ? 'w-24' : 'w-[3.6rem]'}
+            className="w-[3.6rem]"
             onChange={(typed) =>
               onChange({ restSec, sets: sets.map((old, at) => (at === index ? typed : old)) })
             }
@@ -61,7 +59,7 @@ export function DayFields({ day, onChange, onCopy }: Props): ReactElement {
           suffix="sec"
           range={limits.restSec}
           text={restSec}
-          className={hasLargeText ? 'w-40' : 'w-[6.5rem]'}
+          className="w-[6.5rem]"
           onChange={(typed) => onChange({ sets, restSec: typed })}
         />
         <View className="gap-1.5">

@@ -46,7 +46,7 @@ export const LogEntry = memo(function LogEntry({ session, isInFuture, thisYear }
         )}
       </View>
       <View className="flex-1 flex-row flex-wrap items-center gap-2">
-        <View className="max-w-full shrink grow basis-[7rem] gap-0.5">
+        <View className="max-w-full grow basis-[7rem] gap-0.5">
           <Text variant="label">{dayTitle(session)}</Text>
           {planName !== undefined && (
             <Text variant="small" tone="quiet" numberOfLines={1}>

@@ -18,7 +18,7 @@ export function StepRow({ step: { label, isDone, check }, isNext, isNew, onTry }
   const status = isDone ? 'Done' : isNext ? 'Next' : 'To come';
   return (
     <View role="listitem" className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
-      <View className="shrink grow basis-[9rem] flex-row items-center gap-3">
+      <View className="max-w-full grow basis-[9rem] flex-row items-center gap-3">
         <View accessible role="img" aria-label={status}>
           <Icon
             name={isDone ? 'check-circle' : isNext ? 'arrow-right-circle' : 'circle'}

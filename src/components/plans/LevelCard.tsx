@@ -34,7 +34,7 @@ export function LevelCard({ level, plan, nextDay, isSuggested, onActivate }: Pro
         onPress={nextDay ? open : onActivate}
         className="flex-row flex-wrap items-center gap-3 active:opacity-60"
       >
-        <View className="shrink grow basis-[9rem] gap-0.5">
+        <View className="max-w-full grow basis-[9rem] gap-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2">
             <Text variant="heading" role="none" aria-level={undefined}>
               {plan.name}

@@ -35,7 +35,7 @@ export function RoadCard(): ReactElement | null {
       <RoadChart road={road} goal={goal.reps} />
       {estimate.reps < STRICT_FROM && <LadderFigures sessions={book.sessions} />}
       <View className="flex-row flex-wrap items-center gap-3">
-        <Text variant="small" tone="second" className="shrink grow basis-[8rem]">
+        <Text variant="small" tone="second" className="grow basis-[7rem]">
           {forecastText(timeline, goal)}
         </Text>
         <Button label="Retest" kind="secondary" onPress={() => router.push('/retest')} />

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { useInstall } from '@/hooks/useInstall';
 import { usePalette } from '@/hooks/usePalette';
+import { useScaledRem } from '@/hooks/useScaledRem';
 import { useShippedFonts } from '@/hooks/useShippedFonts';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { loadHistory } from '@/store/app/storage';
@@ -24,6 +25,7 @@ void SplashScreen.preventAutoHideAsync();
 function Frame({ children }: { children: ReactNode }): ReactElement {
   const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const { page } = usePalette();
+  useScaledRem();
   return (
     <Provider store={runningStore()}>
       <ThemeProvider value={{ ...base, colors: { ...base.colors, background: page } }}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -34,10 +34,10 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   useAnnouncement(spoken);
 
   const overview = (
-    <>
+    <Fragment key="overview">
       <SetStrip workout={workout} />
       {next.index === 0 && <WarmUpNotice />}
-    </>
+    </Fragment>
   );
   const controls = isResting ? (
     <RestControls next={next} />
