@@ -6,7 +6,7 @@ import { DAY_MS } from '@/lib/calendar';
 import { fitPlan } from '@/training/fitting/fitPlan';
 import { levelFor } from '@/training/maxes';
 import { onboard } from '@/training/onboarding';
-import { activePlanOf, enroll, finishPlan } from '@/training/enrollments';
+import { activePlanOf, enroll } from '@/training/enrollments';
 import { recordSet, startWorkout } from '@/training/workoutFlow';
 import type { StoredData } from '@/types/storedData';
 
@@ -54,14 +54,14 @@ export function longHistory(count: number, now = NOW): StoredData {
       at,
       reps: (targets) => targets.with(-1, isTest ? max + 1 : targets.at(-1)! + (index % 2)),
     });
-    // Filing into an empty list keeps this linear.
-    sessions.push(...data.sessions);
-    data = { ...data, sessions: [], reopenPoint: null };
     if (isTest) {
       const [id, later] = [`round-${at}`, at + 3_600_000];
       const plan = fitPlan({ id, level: levelFor(max + 1), max: max + 1 });
-      data = apply(apply(data, finishPlan, later), enroll, { id, plan, now: later });
+      data = apply(data, enroll, { id, plan, now: later });
     }
+    // Filing into an empty list keeps this linear.
+    sessions.push(...data.sessions);
+    data = { ...data, sessions: [], reopenPoint: null };
   }
   return { ...data, sessions };
 }

@@ -185,3 +185,11 @@ describe('the final test', () => {
     ]);
   });
 });
+
+test('a long history completes each of its rounds', () => {
+  expect(longHistory(40).enrollments.map(({ status }) => status)).toEqual([
+    'completed',
+    'completed',
+    'active',
+  ]);
+});

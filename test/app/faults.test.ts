@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, toLocalDate } from '@/lib/calendar';
 import { replaceData, saveData } from '@/store/app/storage';
 import { selectLatestMax } from '@/store/selectors';
 import { selectLastSession, selectLifetime } from '@/store/workout/selectors';
+import { currentOffer } from '@/training/coach/offers';
 import { latestMax } from '@/training/maxes';
 import { durationSec } from '@/training/workoutTime';
 import { phoneStorage } from '../fakes/@react-native-async-storage+async-storage';
@@ -87,6 +88,8 @@ function expectFutureToBeIgnored(state) {
   // Selectors read the clock once for each state, so they get a state that they have not seen.
   expect(selectLastSession({ ...state })).toBe(past.sessions.at(-1));
   expect(selectLatestMax({ ...state })).toBe(latestMax(past));
+  const isReturnOffered = (book) => currentOffer(book, Date.now())?.kind === 'return';
+  expect(isReturnOffered(data)).toBe(isReturnOffered(past));
   return past.sessions.length < data.sessions.length;
 }
 
