@@ -19,8 +19,6 @@ export const handsFreeSchema = z.object({
   reps: z.record(z.string(), wholeNumber(limits.loggedReps)),
   /** How many sets were really done, if the review has cut some. */
   keptSets: wholeNumber({ min: 1, max: limits.setsPerDay.max }).optional(),
-  /** The coach's number for the max-effort set. */
-  toBeat: wholeNumber(limits.loggedReps).nullable(),
   /** Every moment up to this position is spent. */
   announcedMs: z.number(),
 });

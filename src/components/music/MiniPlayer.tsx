@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCurrentTrack } from '@/store/music/selectors';
@@ -11,9 +11,12 @@ import { PlayButton, SkipButton } from './TransportButtons';
 
 const NAME_ROW = 'min-h-11 flex-1 flex-row items-center gap-3';
 
+const CARD = 'rounded-card border border-hairline bg-card py-1 pl-2 pr-1';
+
 const frames = {
   tabs: 'border-b border-hairline py-1.5 pl-4 pr-2',
-  workout: 'rounded-card border border-hairline bg-card py-1 pl-2 pr-1',
+  workout: CARD,
+  summary: CARD,
 };
 
 export const MiniPlayer = memo(function MiniPlayer({
@@ -23,7 +26,11 @@ export const MiniPlayer = memo(function MiniPlayer({
 }): ReactElement | null {
   const track = useAppSelector(selectCurrentTrack);
   const isSolo = useAppSelector(({ music }) => music.soloId !== null);
-  if (!track) return null;
+  // After a workout it is there only for music that plays, and stays when that is paused.
+  const isPlaying = useAppSelector(({ music }) => placement === 'summary' && music.isPlaying);
+  const [hasPlayed, setHasPlayed] = useState(isPlaying);
+  if (isPlaying && !hasPlayed) setHasPlayed(true);
+  if (!track || (placement === 'summary' && !hasPlayed)) return null;
 
   const note = isSolo ? 'Max-effort track' : track.artist;
   const name = (

@@ -26,7 +26,7 @@ export function SoundSwitches(): ReactElement {
   return (
     <>
       <SoundSwitch name="sound" label="Sound" detail="A 3-2-1 count and a chime end each rest" />
-      <SoundSwitch name="voice" label="Voice" detail="Says the next set: “Set 3, five reps”" />
+      <SoundSwitch name="voice" label="Voice" detail="Says each set, as “Set 3, five reps”, and the result" />
       <SoundSwitch name="vibration" label="Vibration" detail="As you count reps, and as each rest ends" />
     </>
   );

@@ -1,4 +1,4 @@
-import type { AccessAdvice } from './types';
+import type { AccessAdvice, LockedHearing } from './types';
 
 export const accessAdvice: AccessAdvice = {
   unasked: {
@@ -13,4 +13,10 @@ export const accessAdvice: AccessAdvice = {
     message: 'Without “Alarms & reminders”, the rest alert may not arrive on time.',
     button: 'Open settings',
   },
+};
+
+export const lockedHearing: LockedHearing = {
+  everything: 'With this app’s music, hands-free speaks even when locked.',
+  alerts: 'Hands-free speaks while open. Locked, it notifies each set.',
+  nothing: 'Hands-free speaks while open. Locked, it needs alerts allowed.',
 };

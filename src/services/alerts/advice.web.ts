@@ -1,4 +1,4 @@
-import type { AccessAdvice } from './types';
+import type { AccessAdvice, LockedHearing } from './types';
 
 export const accessAdvice: AccessAdvice = {
   unasked: {
@@ -13,4 +13,10 @@ export const accessAdvice: AccessAdvice = {
   unsupported: {
     message: 'This browser has no notifications, so the rest alert may not arrive on time in a hidden tab.',
   },
+};
+
+export const lockedHearing: LockedHearing = {
+  everything: 'With this app’s music, hands-free speaks from a hidden tab too.',
+  alerts: 'Hands-free speaks while open. Hidden, it notifies each set.',
+  nothing: 'Hands-free speaks while this tab is open, so keep the screen on.',
 };

@@ -30,3 +30,6 @@ export interface RestButtonPress {
 
 /** What to tell the trainee about each kind of missing access that the platform has, and the button that mends it. */
 export type AccessAdvice = Partial<Record<AlertAccess, { message: string; button?: string }>>;
+
+/** What hands-free tells of a locked phone: with this app's music, with only notifications, or with neither. */
+export type LockedHearing = Record<'everything' | 'alerts' | 'nothing', string>;

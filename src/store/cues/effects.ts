@@ -9,9 +9,8 @@ import type { Effects, RootState } from '../types';
 function cuesIn({ data, music, app }: RootState): Cue[] {
   const { liveWorkout: workout, soundSettings } = data;
   if (app.isTabReplaced) return [];
-  const toBeat = (workout && upcomingSet(workout)?.toBeat) ?? null;
   return [
-    ...(workout ? workoutCues(workout, soundSettings, toBeat) : []),
+    ...(workout ? workoutCues(workout, soundSettings) : []),
     ...(music.lowering ? loweringCues(music.lowering, soundSettings) : []),
   ].sort((a, b) => a.at - b.at);
 }
@@ -40,7 +39,7 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
     effect: () => {
       const { liveWorkout: workout, soundSettings } = getState().data;
       const first = soundSettings.voice && workout && !workout.handsFree && upcomingSet(workout);
-      if (first) sound.run((engine) => engine.say(`Warm up first. ${spokenSet(first, null)}`));
+      if (first) sound.run((engine) => engine.say(`Warm up first. ${spokenSet(first)}`));
     },
   });
   listen({

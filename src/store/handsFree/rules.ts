@@ -21,13 +21,13 @@ const onHandsFree =
     isHandsFree(liveWorkout) ? { liveWorkout: step(liveWorkout, payload) } : {};
 
 export const handsFreeRules = defineRules('handsFree', {
-  handsFreeStarted(data, { toBeat, ...start }: { id: string; now: number; toBeat: number | null }) {
+  handsFreeStarted(data, start: { id: string; now: number }) {
     const started = startWorkout(data, start);
     if (!started.liveWorkout) return {};
     const { soundSettings } = data;
     return {
       ...started,
-      liveWorkout: beginHandsFree(started.liveWorkout, toBeat),
+      liveWorkout: beginHandsFree(started.liveWorkout),
       ...(!soundSettings.hasTriedHandsFree && {
         soundSettings: { ...soundSettings, hasTriedHandsFree: true },
       }),

@@ -7,12 +7,15 @@ import { isHandsFree, positionAt, stageAt, stagesOf, timeOf, type HandsFreeWorko
 // The only two ways in which hands-free sets become logged sets. Both need the trainee's word.
 
 export interface ReviewSet extends UpcomingSet {
-  /** What the trainee entered, or else the target. Max effort has no default. */
   reps: number | null;
   isOver: boolean;
   /** When its window closed, or when the workout was stopped in it. */
   endedAt: number;
 }
+
+/** What the trainee entered, or else the target. Max effort has no default. */
+export const repsFor = ({ handsFree }: HandsFreeWorkout, set: UpcomingSet): number | null =>
+  handsFree.reps[set.index] ?? (set.isMaxEffort ? null : set.targetReps);
 
 /** The timeline has run out, or the trainee has stopped it to save. */
 export const awaitsReview = (workout: HandsFreeWorkout, now: number): boolean =>
@@ -25,7 +28,7 @@ export function begunSets(workout: HandsFreeWorkout, now: number): ReviewSet[] {
     .filter(({ kind, startMs }) => kind === 'set' && startMs <= positionMs)
     .map(({ set, endMs }) => ({
       ...set,
-      reps: workout.handsFree.reps[set.index] ?? (set.isMaxEffort ? null : set.targetReps),
+      reps: repsFor(workout, set),
       isOver: endMs <= positionMs,
       endedAt: timeOf(workout, Math.min(endMs, positionMs)),
     }));

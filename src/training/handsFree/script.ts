@@ -1,4 +1,4 @@
-import { spokenSet, spokenTarget } from '../sound/phrases';
+import { namedWork, spokenSet, spokenTarget } from '../sound/phrases';
 import { countOf, setTitle } from '../wording';
 import { countedWords, stageAt, stageLeftSec, stagesOf, type HandsFreeWorkout, type Stage } from './timeline';
 
@@ -27,7 +27,7 @@ export interface Moment {
 export const warmUpStep = (positionMs: number): string =>
   WARM_UP_STEPS.filter(({ atMs }) => atMs <= positionMs).at(-1)?.words ?? '';
 
-function beforeSet({ day, handsFree }: HandsFreeWorkout, { kind, set, startMs, endMs }: Stage): Moment[] {
+function beforeSet({ day }: HandsFreeWorkout, { kind, set, startMs, endMs }: Stage): Moment[] {
   const warningMs = endMs - WARNING_SEC * 1000;
   const opening: Moment =
     kind === 'rest'
@@ -39,16 +39,16 @@ function beforeSet({ day, handsFree }: HandsFreeWorkout, { kind, set, startMs, e
   const warning: Moment = {
     kind: 'advice',
     atMs: warningMs,
-    words: `${WARNING_SEC} seconds. ${spokenSet(set, handsFree.toBeat)}.`,
+    words: `${WARNING_SEC} seconds. ${spokenSet(set, namedWork)}.`,
   };
   return [opening, ...steps, ...(warningMs >= startMs + PHRASE_MS ? [warning] : [])];
 }
 
-function duringSet({ day, handsFree }: HandsFreeWorkout, { set, startMs }: Stage): Moment[] {
+function duringSet({ day }: HandsFreeWorkout, { set, startMs }: Stage): Moment[] {
   const start: Moment = {
     kind: 'setStart',
     atMs: startMs,
-    words: `Go. ${spokenTarget(set, handsFree.toBeat)}.`,
+    words: `Go. ${spokenTarget(set)}.`,
     alert: { title: 'Go', body: setTitle(set, day.sets.length) },
   };
   // The count's last word is "Done", which the start of the rest says better.
@@ -75,7 +75,7 @@ export function momentsOf(workout: HandsFreeWorkout): Moment[] {
 export function resumeWords(workout: HandsFreeWorkout, now: number): string | undefined {
   const stage = stageAt(workout, now);
   if (!stage) return undefined;
-  if (stage.kind === 'set') return `Resuming. ${spokenSet(stage.set, workout.handsFree.toBeat)}.`;
+  if (stage.kind === 'set') return `Resuming. ${spokenSet(stage.set)}.`;
   return `Resuming. Set ${stage.set.index + 1} in ${countOf(stageLeftSec(workout, now), 'second')}.`;
 }
 

@@ -12,9 +12,9 @@ const changed = (workout: HandsFreeWorkout, change: Partial<HandsFree>): HandsFr
   handsFree: { ...workout.handsFree, ...change },
 });
 
-export const beginHandsFree = (workout: LiveWorkout, toBeat: number | null): HandsFreeWorkout => ({
+export const beginHandsFree = (workout: LiveWorkout): HandsFreeWorkout => ({
   ...workout,
-  handsFree: { pauses: [], pause: null, lengthsMs: {}, reps: {}, toBeat, announcedMs: -1 },
+  handsFree: { pauses: [], pause: null, lengthsMs: {}, reps: {}, announcedMs: -1 },
 });
 
 /** An interruption never replaces a pause that the trainee chose, since its end would resume the workout. */

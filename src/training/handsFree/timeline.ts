@@ -1,9 +1,8 @@
 import { sum } from '@/lib/numbers';
 import type { HandsFree } from '@/types/handsFree';
 import type { LiveWorkout, WorkoutDay } from '@/types/workout';
-import type { UpcomingSet } from '../liveWorkout';
-import { movementAt } from '../planDay';
-import { isMaxEffortSet } from '../sets';
+import { setAt, type UpcomingSet } from '../liveWorkout';
+import { WARM_UP_SEC } from '../planDay';
 import { loweringWords, type CountWord } from '../sound/loweringWords';
 
 // A hands-free workout is a row of stages. Where it stands follows from the stored start and pauses alone.
@@ -12,8 +11,6 @@ export type HandsFreeWorkout = LiveWorkout & { handsFree: HandsFree };
 
 export const isHandsFree = (workout: LiveWorkout | null): workout is HandsFreeWorkout =>
   workout?.handsFree !== undefined;
-
-const WARM_UP_MS = 90_000;
 
 /** From "Go" to the first rep, and from the last rep to the rest. */
 const REACH_BAR_MS = 5000;
@@ -44,30 +41,25 @@ export function countedWords(day: WorkoutDay, { movement, targetReps }: Upcoming
   return count.map(({ atMs, words }) => ({ atMs: REACH_BAR_MS + atMs, words }));
 }
 
-function windowMs(day: WorkoutDay, set: UpcomingSet, toBeat: number | null): number {
+function windowMs(day: WorkoutDay, set: UpcomingSet): number {
   const countedMs = countedWords(day, set).at(-1)?.atMs;
   if (!set.isMaxEffort) return (countedMs ?? REACH_BAR_MS + set.targetReps * REP_MS) + LET_GO_MS;
-  const reps = Math.max(set.targetReps, toBeat ?? 0);
+  const reps = Math.max(set.targetReps, set.toBeat ?? 0);
   return (countedMs ?? REACH_BAR_MS + reps * MAX_EFFORT.repMs) + MAX_EFFORT.spareMs;
 }
 
-export function stagesOf({ day, handsFree }: HandsFreeWorkout): Stage[] {
+export function stagesOf(workout: HandsFreeWorkout): Stage[] {
+  const { day, handsFree } = workout;
   const stages: Stage[] = [];
   const add = (kind: Stage['kind'], set: UpcomingSet, plannedMs: number): void => {
     const [number, startMs] = [stages.length, stages.at(-1)?.endMs ?? 0];
     stages.push({ number, kind, set, startMs, endMs: startMs + (handsFree.lengthsMs[number] ?? plannedMs) });
   };
-  day.sets.forEach((targetReps, index) => {
-    const set = {
-      index,
-      targetReps,
-      movement: movementAt(day, index),
-      isMaxEffort: isMaxEffortSet(day, index),
-    };
-    if (index === 0) add('warmUp', set, WARM_UP_MS);
+  for (const set of day.sets.flatMap((_, index) => setAt(workout, index) ?? [])) {
+    if (set.index === 0) add('warmUp', set, WARM_UP_SEC * 1000);
     else add('rest', set, day.restSec * 1000);
-    add('set', set, windowMs(day, set, handsFree.toBeat));
-  });
+    add('set', set, windowMs(day, set));
+  }
   return stages;
 }
 
@@ -92,3 +84,7 @@ export function stageAt(workout: HandsFreeWorkout, now: number): Stage | undefin
 /** Whole seconds left of the stage under way. */
 export const stageLeftSec = (workout: HandsFreeWorkout, now: number): number =>
   Math.ceil(Math.max(0, (stageAt(workout, now)?.endMs ?? 0) - positionAt(workout, now)) / 1000);
+
+/** "Warm up", "Rest" or "Set 2 of 5". */
+export const stageName = ({ day }: HandsFreeWorkout, { kind, set }: Stage): string =>
+  ({ warmUp: 'Warm up', rest: 'Rest', set: `Set ${set.index + 1} of ${day.sets.length}` })[kind];

@@ -14,7 +14,7 @@ const PHRASE_STALE_MS = 2000;
 type Switches = Pick<SoundSettings, 'sound' | 'voice' | 'vibration'>;
 
 /** The end of the rest in a workout that is logged by hand. */
-function restCues(workout: LiveWorkout, switches: Switches, toBeat: number | null): Cue[] {
+function restCues(workout: LiveWorkout, switches: Switches): Cue[] {
   const [{ rest }, next] = [workout, upcomingSet(workout)];
   if (!rest || !next) return [];
   return [
@@ -23,7 +23,7 @@ function restCues(workout: LiveWorkout, switches: Switches, toBeat: number | nul
       at: rest.endsAt,
       until: rest.endsAt + REST_END_STALE_MS,
       countsIn: switches.sound,
-      words: switches.voice ? spokenSet(next, toBeat) : undefined,
+      words: switches.voice ? spokenSet(next) : undefined,
       tone: 'chime',
       vibrates: switches.vibration,
       hasAlert: true,
@@ -53,8 +53,8 @@ function handsFreeCues(workout: HandsFreeWorkout, { sound, vibration }: Switches
   });
 }
 
-export const workoutCues = (workout: LiveWorkout, switches: Switches, toBeat: number | null): Cue[] =>
-  isHandsFree(workout) ? handsFreeCues(workout, switches) : restCues(workout, switches, toBeat);
+export const workoutCues = (workout: LiveWorkout, switches: Switches): Cue[] =>
+  isHandsFree(workout) ? handsFreeCues(workout, switches) : restCues(workout, switches);
 
 /** A count of negatives that the trainee started on the workout screen. */
 export interface Lowering {

@@ -4,18 +4,21 @@ import { countOf, repsOf } from '../wording';
 
 // What the voice says. The speech engine reads digits as words.
 
-/** "5 reps", or for max effort "Beat 11". */
-export function spokenTarget(
-  { targetReps, movement, isMaxEffort }: UpcomingSet,
-  toBeat: number | null,
-): string {
-  if (!isMaxEffort) return repsOf(targetReps, movement);
-  return toBeat === null ? `Aim for ${repsOf(targetReps, movement)}` : `Beat ${toBeat}`;
+/** "5 reps", or for max effort "Beat 11". `work` words a count of the set's movement. */
+export function spokenTarget(set: UpcomingSet, work = repsOf): string {
+  const { targetReps, movement, isMaxEffort, toBeat } = set;
+  if (!isMaxEffort) return work(targetReps, movement);
+  if (!toBeat) return `Aim for ${work(targetReps, movement)}`;
+  return `Beat ${movement === 'pullup' ? toBeat : work(toBeat, movement)}`;
 }
 
 /** "Set 3, 5 reps". */
-export const spokenSet = (set: UpcomingSet, toBeat: number | null): string =>
-  `${set.isMaxEffort ? 'Last set, max effort.' : `Set ${set.index + 1},`} ${spokenTarget(set, toBeat)}`;
+export const spokenSet = (set: UpcomingSet, work = repsOf): string =>
+  `${set.isMaxEffort ? 'Last set, max effort.' : `Set ${set.index + 1},`} ${spokenTarget(set, work)}`;
+
+/** Names pull-ups too, for a trainee who is not looking at the screen. */
+export const namedWork: typeof repsOf = (count, movement = 'pullup') =>
+  movement === 'pullup' ? countOf(count, 'pull-up') : repsOf(count, movement);
 
 export function spokenResult({ sets, totalReps, passed, isTest, lighter, endedEarly }: Session): string {
   const total = `${countOf(totalReps, 'rep')} in all.`;

@@ -10,8 +10,7 @@ const TOO_LATE_MS = 300;
 /** The music stays dipped between cues that are closer than this, as in a count of seconds. */
 const HOLD_MS = 1500;
 
-/** How long a remark waits for a scheduled cue to end. */
-const REMARK_WAITS_MS = 3000;
+const REMARK_STALE_MS = 2000;
 
 interface Parts extends Omit<CueOutput, 'takeFloor'> {
   mode: AudioMode;
@@ -43,7 +42,8 @@ export class Announcer {
   }
 
   say(words: string, now: number): void {
-    this.remark = { id: `remark@${now}`, at: now, until: now + REMARK_WAITS_MS, words };
+    if (this.run?.isOver === false && this.run.cue !== this.remark) return;
+    this.remark = { id: `remark@${now}`, at: now, until: now + REMARK_STALE_MS, words };
   }
 
   advance(now: number): void {
@@ -55,6 +55,7 @@ export class Announcer {
     const due = coming.filter((cue) => startOf(cue) <= now).at(-1);
     const remark = !this.run && this.remark && this.mayStart(this.remark, now) ? this.remark : undefined;
     const starting = due ?? remark;
+    if (due) this.remark = null;
     if (starting) {
       this.run?.end();
       this.run = new CueRun(starting, { ...this.parts, takeFloor: () => this.takeFloor() });

@@ -49,7 +49,7 @@ export class CueRun {
   private volume: Promise<number> | null = null;
   private reachedAt: number | null = null;
   private toneAt = -Infinity;
-  private wasHeard = false;
+  private wasClipHeard = false;
   private hasFailed = false;
 
   constructor(
@@ -76,8 +76,9 @@ export class CueRun {
     if (this.voice === 'waiting' && !cue.countsIn && !this.volume) this.sound('hush');
     if (this.voice === 'waiting' && now >= wordsAt) this.speak().catch(this.fail);
 
-    const { isHeard } = this;
-    this.wasHeard ||= isHeard;
+    const isClipHeard = this.clip !== null && this.output.clips.isSounding(this.clip);
+    const isHeard = isClipHeard || this.voice === 'speaking';
+    this.wasClipHeard ||= isClipHeard;
     if (!this.hasAnnounced && (leftMs <= 0 || (cue.hasAlert && isHeard && leftMs <= BEFORE.takeOver))) {
       this.hasAnnounced = true;
       this.output.onStatus({ type: 'cueAnnounced', cue });
@@ -87,7 +88,7 @@ export class CueRun {
     const soundedMs = Math.min(sinceMs, now - this.toneAt);
     const shortestMs = cue.countsIn ? AFTER.voice : this.clip ? AFTER.tone : 0;
     if (this.voice === 'done' && (soundedMs >= AFTER.longestSound || (soundedMs >= shortestMs && !isHeard))) {
-      if (this.clip && !this.wasHeard) this.fail('The device did not start the sound.');
+      if (this.clip && !this.wasClipHeard) this.fail('The device did not start the sound.');
       return this.end();
     }
     this.output.pulse.wakeAt(Math.min(now + STEP_MS, ...[cue.at, wordsAt].filter((at) => at > now)));
@@ -99,10 +100,6 @@ export class CueRun {
     this.isOver = true;
     if (this.voice === 'asked' || this.voice === 'speaking') this.output.voice.stop().catch(this.fail);
     if (this.clip) this.output.clips.stop(this.clip);
-  }
-
-  private get isHeard(): boolean {
-    return this.voice === 'speaking' || (this.clip !== null && this.output.clips.isSounding(this.clip));
   }
 
   private readonly isWanted = (): boolean => !this.isOver;

@@ -1,8 +1,8 @@
 import * as Speech from 'expo-speech';
 import { createTaskQueue } from '@/lib/taskQueue';
 
-/** A browser with no voices never answers, so the search is given this long. */
-const SEARCH_MS = 1000;
+/** A browser with no voices never answers, while Android's speech engine can be slow to start. */
+const SEARCH_MS = 2500;
 
 export interface Phrase {
   words: string;

@@ -7,12 +7,20 @@ const SOUNDED_SEC = 0.1;
 /** A listed length this close to the real one is left alone, as positions come only with each report. */
 const CLOSE_ENOUGH_SEC = 2;
 
+interface Progress {
+  id: string;
+  positionSec: number;
+  seenAt: number;
+  hasSounded: boolean;
+  hasEnded: boolean;
+}
+
 /**
  * Learns from playback what a file's header did not tell: that it holds no sound, or has another length.
- * A press of Next on a headset looks just like a track's end, so an early end counts only the second time.
+ * Next on a headset looks just like a track's end, so an end that is not certain counts the second time.
  */
 export class FileWatch {
-  private current: { id: string; reachedSec: number } | null = null;
+  private current: Progress | null = null;
   private readonly earlyEnds = new Map<string, number>();
 
   constructor(
@@ -22,35 +30,46 @@ export class FileWatch {
 
   /** Whether the track being played has made a sound. */
   get hasSounded(): boolean {
-    return (this.current?.reachedSec ?? 0) >= SOUNDED_SEC;
+    return this.current?.hasSounded ?? false;
   }
 
-  /** Call it when a new deck takes over. */
-  reset(): void {
-    this.current = null;
+  /** Call it when the app starts a track, or moves within one. */
+  startAt(id: string, positionSec: number): Progress {
+    this.current = { id, positionSec, seenAt: Date.now(), hasSounded: positionSec > 0, hasEnded: false };
+    return this.current;
   }
 
   observe({ track: { id }, positionSec, durationSec, state, move }: DeckReport): void {
     if (this.current && move === 'advanced') this.judgeEnd(this.current, false);
-    if (!this.current || move) this.current = { id, reachedSec: 0 };
-    this.current.reachedSec = Math.max(this.current.reachedSec, positionSec);
-    if (state === 'ended') return this.judgeEnd(this.current, true);
+    const current = this.current && !move ? this.current : this.startAt(id, 0);
+    const [now, listedSec] = [Date.now(), this.listedSecOf(id) ?? durationSec];
 
-    const listedSec = this.listedSecOf(id) ?? durationSec;
-    const isShorter = this.hasSounded && durationSec > 0 && durationSec < listedSec - CLOSE_ENOUGH_SEC;
+    // When a file runs out early, Chromium leaps to the end that its header gave.
+    const leapSec = positionSec - current.positionSec - (now - current.seenAt) / 1000;
+    if (positionSec === durationSec && leapSec > CLOSE_ENOUGH_SEC) return this.judgeEnd(current, true);
+
+    current.hasSounded ||= positionSec >= SOUNDED_SEC;
+    current.hasEnded &&= positionSec >= current.positionSec;
+    [current.positionSec, current.seenAt] = [positionSec, now];
+    if (state === 'ended') return this.judgeEnd(current, true);
+
+    const isShorter = current.hasSounded && durationSec > 0 && durationSec < listedSec - CLOSE_ENOUGH_SEC;
     if (isShorter || positionSec > listedSec + CLOSE_ENOUGH_SEC)
       this.onStatus({ type: 'lengthFound', trackId: id, durationSec: Math.max(durationSec, positionSec) });
   }
 
-  private judgeEnd({ id, reachedSec }: { id: string; reachedSec: number }, isCertain: boolean): void {
+  private judgeEnd(progress: Progress, isCertain: boolean): void {
+    const { id, positionSec, hasEnded } = progress;
+    if (hasEnded) return;
+    progress.hasEnded = true;
     const lastTimeSec = this.earlyEnds.get(id);
     this.earlyEnds.delete(id);
-    const hasSounded = reachedSec >= SOUNDED_SEC;
-    if (hasSounded && reachedSec >= (this.listedSecOf(id) ?? 0) - CLOSE_ENOUGH_SEC) return;
+    const isSilent = positionSec < SOUNDED_SEC;
+    if (!isSilent && positionSec >= (this.listedSecOf(id) ?? 0) - CLOSE_ENOUGH_SEC) return;
 
-    const isRepeated = lastTimeSec !== undefined && Math.abs(lastTimeSec - reachedSec) < 0.5;
-    if (!isCertain && !isRepeated) this.earlyEnds.set(id, reachedSec);
-    else if (hasSounded) this.onStatus({ type: 'lengthFound', trackId: id, durationSec: reachedSec });
-    else this.onStatus({ type: 'trackFailed', trackId: id });
+    const isRepeated = lastTimeSec !== undefined && Math.abs(lastTimeSec - positionSec) < 0.5;
+    if (!isCertain && !isRepeated) this.earlyEnds.set(id, positionSec);
+    else if (isSilent) this.onStatus({ type: 'trackFailed', trackId: id });
+    else this.onStatus({ type: 'lengthFound', trackId: id, durationSec: positionSec });
   }
 }

@@ -73,6 +73,8 @@ export class QueuePlayer {
       if (missingIds.length > 0) continue;
       const deck: Deck = new Deck(tracks, behind.length, (report) => this.observe(deck, report));
       this.deck = deck;
+      this.watch.startAt(track.id, startSec);
+      this.applyRepeat(deck);
       // iOS never finishes a seek in a file that fails to load.
       await Promise.race([this.host.start(deck), ...(startSec > 0 ? [deck.seek(startSec)] : [])]);
       break;
@@ -104,7 +106,9 @@ export class QueuePlayer {
   async seek(positionSec: number): Promise<void> {
     const track = playableFrom(this.host.source.queue, this.place.trackId);
     if (track) this.remember(track.id, positionSec);
-    await this.deck?.seek(positionSec);
+    if (!this.deck?.trackId) return;
+    this.watch.startAt(this.deck.trackId, positionSec);
+    await this.deck.seek(positionSec);
   }
 
   /** Brings the queued tracks in line with the list and the modes, without touching the current one. */
@@ -141,13 +145,14 @@ export class QueuePlayer {
 
   /** A file with no sound in it would loop without end, so a track repeats only once it has sounded. */
   private applyRepeat(deck: Deck): void {
-    deck.repeatsTrack = this.host.source.player.repeat === 'one' && this.watch.hasSounded;
+    const { player, queue } = this.host.source;
+    deck.repeatsTrack =
+      player.repeat === 'one' && this.watch.hasSounded && !queue.skipped.has(deck.trackId ?? '');
   }
 
   private retire(): void {
     const { deck } = this;
     this.positionSec = null;
-    this.watch.reset();
     if (!deck) return;
     this.deck = null;
     deck.pause();
@@ -183,7 +188,7 @@ export class QueuePlayer {
     if (move || hasStopped || Math.abs(positionSec - savedSec) >= SAVE_EVERY_SEC)
       this.remember(track.id, positionSec, move && move !== 'back' ? track.shuffle : null);
     this.watch.observe(report);
-    if (this.watch.hasSounded !== hadSounded) this.applyRepeat(deck);
+    if (this.watch.hasSounded && !hadSounded) this.applyRepeat(deck);
     if (move) this.host.enqueue(() => this.refill());
     this.host.onReport(deck, report);
     if (state === 'playing' && positionSec !== savedSec) this.closeOutgoing();

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useClockValue } from '@/hooks/useClockValue';
+import { awaitsReview } from '@/training/handsFree/review';
+import { stageAt, stagesOf, type HandsFreeWorkout } from '@/training/handsFree/timeline';
+import { Review } from './Review';
+import { RunningStage } from './RunningStage';
+
+/** The default export, since Workout loads it on demand. */
+export default function HandsFreeScreen({ workout }: { workout: HandsFreeWorkout }): ReactElement {
+  const number = useClockValue((now) =>
+    awaitsReview(workout, now) ? undefined : stageAt(workout, now)?.number,
+  );
+  const stage = stagesOf(workout).find((each) => each.number === number);
+  return stage ? <RunningStage workout={workout} stage={stage} /> : <Review workout={workout} />;
+}
