@@ -24,6 +24,7 @@ export function usePlanActivation(): Activation {
   const doubt = useAppSelector(selectDoubt);
   const isTested = useAppSelector(selectFinalTest) !== undefined;
   const isTraining = useAppSelector(selectIsTraining);
+  const isUnconfirmed = useAppSelector(({ data }) => data.liveWorkout?.handsFree !== undefined);
 
   const activate = ({ id, level }: Plan): void => {
     const choice = level === 'custom' ? { planId: id } : { level };
@@ -43,7 +44,9 @@ export function usePlanActivation(): Activation {
         (isTested
           ? `${active.plan.name} counts as finished.`
           : `Your place in ${active.plan.name} is given up, and its workouts stay in History.`),
-      isTraining && 'The workout under way ends, and any logged sets are saved.',
+      isUnconfirmed
+        ? 'Your hands-free workout is not saved, and will be lost. To keep it, confirm it from Home first.'
+        : isTraining && 'The workout under way ends, and any logged sets are saved.',
     ];
     const isConfirmed = await askToConfirm({
       title: `${isRestart ? 'Restart' : 'Activate'} ${plan.name}?`,

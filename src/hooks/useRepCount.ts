@@ -23,7 +23,11 @@ export interface RepCount {
 type Count = Omit<Counter, 'index'>;
 
 /** Edits `count`. Text is shown as it was typed, until a button is used or `setKey` names another set. */
-function useCountEditor(count: Count | null, onChange: (count: Count | null) => void, setKey = ''): RepCount {
+export function useCountEditor(
+  count: Count | null,
+  onChange: (count: Count | null) => void,
+  setKey = '',
+): RepCount {
   const dispatch = useAppDispatch();
   const [typed, setTyped] = useState<{ setKey: string; text: string } | null>(null);
   if (typed && typed.setKey !== setKey) setTyped(null);

@@ -28,9 +28,8 @@ export function beginWorkout(start: Omit<LiveWorkout, 'localDate' | 'sets' | 're
   return { ...start, localDate: toLocalDate(start.startedAt), sets: [], rest: null };
 }
 
-/** Null once every set is logged. */
-export function upcomingSet({ day, plannedDay = day, sets, toBeat }: LiveWorkout): UpcomingSet | null {
-  const index = sets.length;
+/** Null past the last set. */
+export function setAt({ day, plannedDay = day, toBeat }: LiveWorkout, index: number): UpcomingSet | null {
   const targetReps = day.sets[index];
   if (targetReps === undefined) return null;
   const isMaxEffort = isMaxEffortSet(day, index);
@@ -38,6 +37,9 @@ export function upcomingSet({ day, plannedDay = day, sets, toBeat }: LiveWorkout
   const isPredicted = isMaxEffort && movement === movementAt(plannedDay, index);
   return { index, targetReps, movement, isMaxEffort, ...(isPredicted && { toBeat }) };
 }
+
+/** Null once every set is logged. */
+export const upcomingSet = (workout: LiveWorkout): UpcomingSet | null => setAt(workout, workout.sets.length);
 
 /** Never more than the whole rest, even if the clock was set back. */
 export const restLeftSec = ({ startedAt, endsAt }: Rest, now: number): number =>

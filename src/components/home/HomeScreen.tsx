@@ -14,6 +14,7 @@ import { CoachCard } from '../coach/CoachCard';
 import { EstimateCard } from '../coach/EstimateCard';
 import { NoPlanCard } from '../coach/NoPlanCard';
 import { GoalReached } from '../goal/GoalReached';
+import { HandsFreeHint, StartHandsFree } from '../handsFree/StartHandsFree';
 import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { Button, IconButton } from '../ui/Button';
 import { Header } from '../ui/Header';
@@ -62,7 +63,9 @@ function useLayout(now: number): Layout {
     main: <Button size="large" label="Start" onPress={open} />,
     others: (
       <>
+        <StartHandsFree />
         <Button kind="secondary" label="Lighter today" className="grow" onPress={openLighter} />
+        <HandsFreeHint />
       </>
     ),
   };

@@ -5,10 +5,12 @@ import { showToast } from '@/hooks/overlays';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectLiveWorkout } from '@/store/selectors';
+import { isHandsFree } from '@/training/handsFree/timeline';
 import { upcomingSet } from '@/training/liveWorkout';
 import { begunText, doneSoFarText, hasWorkToSave, wasLeftOpen } from '@/training/unfinished';
 import { dayTitle, setTitle } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
+import { HandsFreeCard } from '../handsFree/HandsFreeCard';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ProgressMarks } from '../ui/ProgressMarks';
@@ -52,6 +54,7 @@ export function UnfinishedWorkoutCard({ now }: { now: number }): ReactElement | 
   // Home stays mounted beneath Workout, where it need not follow each set and rep.
   const workout = useAppSelector(selectLiveWorkout, (shown, stored) => shown === stored || !isFocused);
   if (!workout) return null;
+  if (isHandsFree(workout)) return <HandsFreeCard workout={workout} now={now} />;
   const { day, sets } = workout;
   const isLeftOpen = wasLeftOpen(workout, now);
   return (

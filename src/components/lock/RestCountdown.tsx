@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { useAppSelector } from '@/hooks/useStore';
-import { minutesAndSeconds } from '@/training/wording';
-import { Text } from '../ui/Text';
+import { selectLiveWorkout } from '@/store/selectors';
+import { isHandsFree } from '@/training/handsFree/timeline';
+import { StageCountdown } from '../handsFree/StageCountdown';
+import { Countdown } from '../workout/Countdown';
 
 export function RestCountdown(): ReactElement | null {
-  const rest = useAppSelector(({ data }) => data.liveWorkout?.rest ?? null);
+  const workout = useAppSelector(selectLiveWorkout);
+  const rest = workout?.rest ?? null;
   const secondsLeft = useRestLeft(rest, (seconds) => seconds);
-  if (!rest) return null;
-  return (
-    <View className="items-end gap-0.5">
-      <Text variant="eyebrow" tone={secondsLeft > 0 ? 'quiet' : 'passed'}>
-        {secondsLeft > 0 ? 'Rest' : 'Rest is over'}
-      </Text>
-      <Text role="timer" variant="largeFigure">
-        {minutesAndSeconds(secondsLeft)}
-      </Text>
-    </View>
-  );
+  if (isHandsFree(workout)) return <StageCountdown workout={workout} />;
+  return rest && <Countdown label={secondsLeft > 0 ? 'Rest' : 'Rest is over'} seconds={secondsLeft} />;
 }

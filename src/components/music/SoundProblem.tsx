@@ -23,3 +23,8 @@ export function NoVoiceNotice(): ReactElement | null {
     <Notice message="This device has no English voice of its own, so tones take the place of words." />
   ) : null;
 }
+
+/** The same, where only the Voice switch asks for words. */
+export function VoiceNotice(): ReactElement | null {
+  return useAppSelector(({ data }) => data.soundSettings.voice) ? <NoVoiceNotice /> : null;
+}

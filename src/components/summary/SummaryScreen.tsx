@@ -9,6 +9,7 @@ import { testResultOf } from '@/training/scoring';
 import { dayTitle } from '@/training/wording';
 import type { Session } from '@/types/workout';
 import { FinalTestResult } from '../coach/FinalTestResult';
+import { MiniPlayer } from '../music/MiniPlayer';
 import { ReminderOffer } from '../reminders/ReminderOffer';
 import { FirstPullUpSteps } from '../ladder/FirstPullUpSteps';
 import { ShareButton } from '../share/ShareButton';
@@ -40,6 +41,7 @@ function Summary({ session }: { session: Session }): ReactElement {
       dense
       footer={
         <>
+          <MiniPlayer placement="summary" />
           {mustChoose && (
             <View className="flex-row flex-wrap gap-2">
               <Button kind="secondary" label="Repeat test" className="grow" onPress={repeatTest} />

@@ -11,6 +11,7 @@ import { setTitle } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
 import { MovementHelp } from '../movements/MovementHelp';
 import { MiniPlayer } from '../music/MiniPlayer';
+import { SoundProblem, VoiceNotice } from '../music/SoundProblem';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
@@ -78,6 +79,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
           <RepPad count={count} day={day} index={next.index} toBeat={next.toBeat} />
         </>
       )}
+      <SoundProblem />
+      {next.index === 0 && <VoiceNotice />}
       <MovementHelp workout={workout} isResting={isResting} />
       {/* A short screen gives its room to the figure first. */}
       {!isTall && overview}

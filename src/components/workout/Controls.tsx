@@ -8,8 +8,7 @@ import type { WorkoutDay } from '@/types/workout';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { RepField, RepStepper } from './RepStepper';
-
-const REST_STEP_SEC = 15;
+import { RestStepper } from './RestStepper';
 
 function BottomRow({ next, children }: { next: UpcomingSet; children: ReactNode }): ReactElement {
   const { undo } = useWorkoutControls();
@@ -63,27 +62,7 @@ export function RestControls({ next }: { next: UpcomingSet }): ReactElement {
   const { skipRest, shiftRest } = useWorkoutControls();
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <IconButton
-          size="large"
-          kind="secondary"
-          repeatable
-          fleeting
-          icon={{ text: `−${REST_STEP_SEC}` }}
-          label={`${REST_STEP_SEC} seconds less`}
-          onPress={() => shiftRest(-REST_STEP_SEC)}
-        />
-        <Button size="large" fleeting label="Skip rest" className="flex-1" onPress={skipRest} />
-        <IconButton
-          size="large"
-          kind="secondary"
-          repeatable
-          fleeting
-          icon={{ text: `+${REST_STEP_SEC}` }}
-          label={`${REST_STEP_SEC} seconds more`}
-          onPress={() => shiftRest(REST_STEP_SEC)}
-        />
-      </View>
+      <RestStepper onShift={shiftRest} onSkip={skipRest} />
       <BottomRow next={next}>
         <View className="min-h-16 justify-center rounded-button bg-well px-3 py-1">
           <Text variant="control" className="text-center">{`Next: ${targetOf(next)}`}</Text>

@@ -7,16 +7,19 @@ import { LabelledInput } from '../ui/LabelledInput';
 export function RepStepper({
   count,
   labels,
+  fleeting,
   children,
 }: {
   count: RepCount;
   labels: [fewer: string, more: string];
+  fleeting?: boolean;
   children: ReactNode;
 }): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <IconButton
         repeatable
+        fleeting={fleeting}
         size="large"
         kind="secondary"
         icon="minus"
@@ -27,6 +30,7 @@ export function RepStepper({
       <View className="flex-1 gap-0.5">{children}</View>
       <IconButton
         repeatable
+        fleeting={fleeting}
         size="large"
         kind="secondary"
         icon="plus"

@@ -1,10 +1,14 @@
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { lazy, Suspense, useCallback, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { selectLiveWorkout } from '@/store/selectors';
+import { isHandsFree } from '@/training/handsFree/timeline';
 import { upcomingSet } from '@/training/liveWorkout';
+import { Spinner } from '../ui/EmptyState';
 import { ActiveWorkout } from './ActiveWorkout';
+
+const HandsFreeScreen = lazy(() => import('../handsFree/HandsFreeScreen'));
 
 export function WorkoutScreen(): ReactElement | null {
   useWholeHistory();
@@ -22,5 +26,12 @@ export function WorkoutScreen(): ReactElement | null {
     }, [isOver, filedId]),
   );
 
+  if (isHandsFree(workout)) {
+    return (
+      <Suspense fallback={<Spinner label="Loading hands-free" />}>
+        <HandsFreeScreen workout={workout} />
+      </Suspense>
+    );
+  }
   return next ? <ActiveWorkout workout={workout} next={next} /> : null;
 }
