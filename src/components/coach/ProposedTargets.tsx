@@ -11,6 +11,9 @@ import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
+const hasSameMovements = (a: PlanDay, b: PlanDay): boolean =>
+  String(a.movements) === String(b.movements) && a.lowerSec === b.lowerSec && a.band === b.band;
+
 /** The next workout as it would be, against what it is now, with every later day one tap away. */
 export function ProposedTargets({
   proposal,
@@ -24,13 +27,24 @@ export function ProposedTargets({
   const { plan, day } = proposal;
   const [showsAll, setShowsAll] = useState(false);
   const close = (): void => setShowsAll(false);
-  const isChange = current !== undefined && !isSameWork(day, current);
+  const differs = current !== undefined && !isSameWork(day, current);
+  // Bare figures would hide a change of movement, band or lowering time.
+  const showsMovements = differs && !hasSameMovements(day, current);
+  const isChange = differs && !showsMovements;
   return (
     <View className="gap-1.5">
       <Text variant="smallLabel" tone="second">
         {caption}
       </Text>
       <SetPills day={day} />
+      {showsMovements && (
+        <>
+          <Text variant="small" tone="quiet">
+            Instead of
+          </Text>
+          <SetPills day={current} />
+        </>
+      )}
       <View className="-mb-2 flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="small" tone="quiet" className="shrink">
           {isChange ? 'Instead of ' : timingText(day)}

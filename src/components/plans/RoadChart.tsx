@@ -10,8 +10,9 @@ const INSET = { left: 10, right: 26, top: 18, bottom: 20 };
 /** Labels closer than this would collide. */
 const LABEL_GAP = 26;
 const ROUND_LABEL_GAP = 64;
-/** Room under the lowest mark, in reps. The scale starts there, so that a gain of a rep or two shows. */
-const MARGIN_REPS = 2;
+/** Room under the lowest mark, in reps. The scale starts at the multiple of five below, so that a gain of a rep or two shows. */
+const MARGIN_REPS = 0.5;
+const SCALE_STEP = 5;
 const labelFont = { fontFamily: 'JetBrainsMono', fontSize: 11 };
 
 interface Props {
@@ -31,8 +32,12 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
   const colors = usePalette();
   const span = width - INSET.left - INSET.right;
   const floor = HEIGHT - INSET.bottom;
-  const heights = [goal, ...line.flatMap(({ low, high }) => [low, high]), ...tests.map(({ reps }) => reps)];
-  const bottom = Math.max(0, Math.floor(Math.min(...heights)) - MARGIN_REPS);
+  const heights = [
+    goal,
+    ...line.flatMap(({ low, max, high }) => [low, max, high]),
+    ...tests.map(({ reps }) => reps),
+  ];
+  const bottom = Math.max(0, Math.floor((Math.min(...heights) - MARGIN_REPS) / SCALE_STEP) * SCALE_STEP);
   const top = Math.max(...heights);
   const x = (place: number): number => INSET.left + place * span;
   const y = (reps: number): number => floor - ((reps - bottom) / (top - bottom)) * (floor - INSET.top);

@@ -24,7 +24,12 @@ export function WorkoutResult({ session }: { session: Session }): ReactElement |
             <Text variant="title" role="none" aria-level={undefined}>
               Estimated max
             </Text>
-            {` ${estimate.reps}${change ? `, ${change}` : ''}`}
+            {` ${estimate.reps}${change ? ',\n' : ''}`}
+            {change && (
+              <Text variant="heading" role="none" aria-level={undefined} tone="second">
+                {change}
+              </Text>
+            )}
           </Text>
         )}
         {estimate.reps >= STRICT_FROM && estimate.low < estimate.high && (

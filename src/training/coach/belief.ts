@@ -24,25 +24,25 @@ export const DAILY_SPREAD = 0.08;
 /** The part of a set's allowance for tiredness that may be wrong on any one day. */
 const TIRING_ERROR = 0.1;
 const WORKOUTS_IN_ROUND = 18;
-const FIRST_GAIN = { mean: 1.5, spread: 2.3 };
+const FIRST_GAIN = { mean: 1.5, spread: 2.8 };
 /** How far the level and the gain may wander in one workout. */
-const DRIFT = { level: 0.006, gain: 0.25 };
+const DRIFT = { level: 0.003, gain: 0.2 };
 /** Below this strength a rep is too large a share for the logarithm to be a straight line. */
 const SMALLEST_SCALE = 3;
 const NEGLIGIBLE_WEIGHT = 1e-6;
 
 /** A test is usually right, sometimes cut short or generously counted, and now and then mistyped. */
 const FIRST_TEST = [
-  { weight: 0.62, shift: 0, spread: DAILY_SPREAD },
-  { weight: 0.19, shift: 0.22, spread: 0.16 },
-  { weight: 0.15, shift: -0.12, spread: 0.12 },
-  { weight: 0.04, shift: 0, spread: 1 },
+  { weight: 0.72, shift: 0, spread: DAILY_SPREAD },
+  { weight: 0.16, shift: 0.22, spread: 0.16 },
+  { weight: 0.09, shift: -0.12, spread: 0.12 },
+  { weight: 0.03, shift: 0, spread: 1 },
 ];
 
 /** Why a set may differ from what was foreseen. `change` is a lasting one, such as an injury. */
 const CAUSES = {
-  ordinary: { weight: 0.92, shift: 0, spread: 0, change: 0 },
-  badDay: { weight: 0.06, shift: -0.22, spread: 0.18, change: 0 },
+  ordinary: { weight: 0.94, shift: 0, spread: 0, change: 0 },
+  badDay: { weight: 0.04, shift: -0.22, spread: 0.18, change: 0 },
   mistyped: { weight: 0.015, shift: 0, spread: 1, change: 0 },
   lasting: { weight: 0.005, shift: 0, spread: 0, change: 0.45 },
 };

@@ -21,15 +21,21 @@ const DEVIATIONS_FOR_80_PERCENT = 1.28;
 
 const wholeMax = (max: number): number => clamp(Math.round(max), limits.testReps);
 
-export function estimateOf(moment: Moment): Estimate {
-  const { belief, recentBests, soleTest } = moment;
+/** The likely range, unrounded. */
+export function rangeOf({ belief }: Moment): { low: number; high: number } {
   const { level, spread } = levelOf(belief);
+  const bound = (side: number): number =>
+    clamp(Math.exp(level + side * DEVIATIONS_FOR_80_PERCENT * spread) - PART_REP, limits.testReps);
+  return { low: bound(-1), high: bound(1) };
+}
+
+export function estimateOf(moment: Moment): Estimate {
+  const { recentBests, soleTest } = moment;
   const max = maxOf(moment);
   const reps = wholeMax(Math.max(max, ...recentBests));
-  const bound = (side: number): number =>
-    wholeMax(Math.exp(level + side * DEVIATIONS_FOR_80_PERCENT * spread) - PART_REP);
+  const { low, high } = rangeOf(moment);
   const isTest = soleTest !== null && !soleTest.estimated;
-  return { max, reps, low: Math.min(reps, bound(-1)), high: Math.max(reps, bound(1)), isTest };
+  return { max, reps, low: Math.min(reps, wholeMax(low)), high: Math.max(reps, wholeMax(high)), isTest };
 }
 
 /** What is known at `now`, with any break since the last record allowed for. Null before onboarding. */

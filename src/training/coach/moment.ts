@@ -146,20 +146,23 @@ export const afterTest = (before: Moment, test: MaxTest): Moment =>
 function afterTrainingDay(moment: Moment, workout: Session): Moment {
   const best = bestStrictSet(workout.sets);
   const max = Math.round(maxOf(moment));
+  const unread = { ...moment, unread: moment.unread + 1 };
   // Singles and doubles are too coarse to weigh. Only doing more of them tells anything.
   if (max < STRICT_FROM) return best > max ? { ...unbacked(best), at: moment.at } : moment;
 
   const reading = readingOf(workout);
-  if (!reading) return moment;
-  const isNews = reading.isAllOut || excessOf(moment.belief, reading, 0) > 0;
+  if (!reading) return unread;
+  if (!reading.isAllOut && excessOf(moment.belief, reading, 0) <= 0) return withBest(unread, best);
   // Several short sets are no typing slip, so with only a test to go on, it is the test that was wrong.
   const isCertain = moment.backing.sets === 0 && workout.sets.filter(isShort).length > 1;
-  return withBest(isNews ? withReading(moment, reading, endOf(workout), isCertain) : moment, best);
+  const read = withReading(moment, reading, endOf(workout), isCertain);
+  // A workout shows the strength that it began with, and then adds to it.
+  return withBest({ ...read, belief: afterTraining(read.belief, 1) }, best);
 }
 
 export function afterWorkout(before: Moment, workout: Session): Moment {
   const { id, sets, isTrusted, endedAt, startedAt } = workout;
-  const moment = { ...waitedUntil(before, endOf(workout)), unread: before.unread + 1 };
+  const moment = waitedUntil(before, endOf(workout));
   const reps = testResultOf(workout);
   if (reps === null) return { ...afterTrainingDay(moment, workout), workout };
   const test = { id, reps, takenAt: endedAt ?? startedAt, estimated: false, isTrusted };

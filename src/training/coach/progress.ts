@@ -19,8 +19,8 @@ function estimateAtStart(timeline: Moment[], { startedAt }: Enrollment): Estimat
 export const afterFirstWorkout = (timeline: Moment[], enrollmentId: string | null): Moment | undefined =>
   timeline.find(({ workout }) => workout?.enrollmentId === enrollmentId && workout.sequence > 0);
 
-/** One good day is too little to end a round on. */
-const SETS_BEFORE_FINAL = 3;
+/** A few good days are too little to end a round on. */
+const SETS_BEFORE_FINAL = 5;
 
 /** Workouts have taken the estimate to 20 in a round that began below it, and no test has shown 20 yet. */
 export function isReadyForFinal({ plan, day, enrollment }: ActivePlan, timeline: Moment[]): boolean {

@@ -68,10 +68,13 @@ function comparisonOf(session: Session, earlier: Session[]): string | null {
 function changeOf(timeline: Moment[], moment: Moment, session: Session): string | null {
   const first = afterFirstWorkout(timeline, session.enrollmentId);
   if (!first || timeline.indexOf(first) >= timeline.indexOf(moment)) return null;
-  const gain = estimateOf(moment).reps - estimateOf(first).reps;
+  const [now, then] = [estimateOf(moment), estimateOf(first)];
+  const gain = now.reps - then.reps;
   const since =
     first.workout?.week === session.week ? `day ${first.workout.day}` : `week ${first.workout?.week}`;
-  if (gain === 0) return estimateOf(moment).reps < STRICT_FROM ? null : `steady since ${since}`;
+  if (gain === 0) return now.reps < STRICT_FROM ? null : `steady since ${since}`;
+  // A small fall is more often the coach knowing the trainee better than the trainee growing weaker.
+  if (gain < 0 && then.reps <= now.high) return `close to ${since}`;
   return `${gain > 0 ? 'up' : 'down'} ${Math.abs(gain)} since ${since}`;
 }
 

@@ -1,7 +1,7 @@
 import type { Logbook } from '@/types/logbook';
 import { activePlanOf, builtInEnrollments } from '../enrollments';
-import { estimateOf } from './estimate';
-import type { Moment } from './moment';
+import { rangeOf } from './estimate';
+import { maxOf, type Moment } from './moment';
 
 const FEWEST_STEPS = 18;
 
@@ -26,10 +26,7 @@ export function roadOf(book: Pick<Logbook, 'enrollments' | 'plans'>, timeline: M
 
   let done = 0;
   const placed = moments.map((moment) => ({ moment, place: (done += moment.workout ? 1 : 0) / steps }));
-  const line = placed.map(({ moment, place }) => {
-    const { max, low, high } = estimateOf(moment);
-    return { place, max, low: Math.min(low, max), high: Math.max(high, max) };
-  });
+  const line = placed.map(({ moment, place }) => ({ place, max: maxOf(moment), ...rangeOf(moment) }));
   const tests = placed.flatMap(({ moment: { test }, place }) =>
     test && !test.estimated ? { place, reps: test.reps } : [],
   );

@@ -16,7 +16,7 @@ export interface Effort {
 const REFERENCE_REST_SEC = 120;
 const REST_POWER = 0.45;
 /** The share of older tiredness that outlasts the reference rest. */
-const CARRIED = 0.8;
+const CARRIED = 0.87;
 const MOST_TIRED = 0.9;
 const SOLVER_STEPS = 5;
 
@@ -29,9 +29,9 @@ const DROPS = [
   { drop: 0.43, weight: 0.08 },
 ];
 const CURVES = [
-  { curve: 0.8, weight: 0.3 },
-  { curve: 1.05, weight: 0.4 },
-  { curve: 1.7, weight: 0.3 },
+  { curve: 0.9, weight: 0.55 },
+  { curve: 1.4, weight: 0.2 },
+  { curve: 2.4, weight: 0.25 },
 ];
 
 /** Each with its share of people. In public logs a second set is 58 to 88% of the first. */
@@ -39,7 +39,7 @@ export const WAYS_OF_TIRING: (Tiring & { weight: number })[] = DROPS.flatMap(({ 
   CURVES.map(({ curve, weight: share }) => ({ drop, curve, weight: weight * share })),
 );
 
-export const TYPICAL_TIRING: Tiring = { drop: 0.27, curve: 1.15 };
+export const TYPICAL_TIRING: Tiring = { drop: 0.27, curve: 1.3 };
 
 /** The share of `form`, the day's fresh max, that is missing after these sets and their rests. */
 export function tiredAfter(efforts: Effort[], form: number, { drop, curve }: Tiring): number {
