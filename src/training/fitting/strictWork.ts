@@ -11,9 +11,9 @@ import { spread } from './spread';
 // so the calendar itself adds very little.
 
 /** The mean working set in weeks 1 to 5. */
-const MEAN_SHARES = [0.47, 0.5, 0.51, 0.52, 0.53];
+const MEAN_SHARES = [0.47, 0.54, 0.55, 0.55, 0.55];
 /** For days whose shape or rests make the same reps harder. */
-const GENTLER_SHARES = [0.46, 0.49, 0.49, 0.5, 0.5];
+const GENTLER_SHARES = [0.46, 0.53, 0.54, 0.54, 0.53];
 const gentlerDays: Focus[] = ['wave', 'pyramid', 'shortRests', 'volume'];
 /** Three strict sets tire less than four, so they can be a little bigger. */
 const BACK_OFF_SCALE = { usual: 1.05, heavy: 1.1 };
@@ -24,14 +24,14 @@ const MINIMUM_SHARE = 0.27;
 const PEAK = { mean: 0.43, minimum: 0.22 };
 const UPKEEP = { mean: 0.36, longSets: [0.7, 0.55, 0.62] };
 const QUICK_TIRING = { mean: 0.96, minimum: 0.75, weights: [1.08, 1, 0.93, 0.86] };
-const LIGHT_SHARES = [0.25, 0.2, 0.15, 0.1];
+const LIGHT_SHARES = [0.16, 0.11, 0.07, 0.05];
 const CHECK_IN_MINIMUM_SHARE = 0.45;
 
 /** How a day's reps are shared among its working sets. Each shape ends low, as that is where people fail. */
 const shapes: Partial<Record<Focus, number[]>> = {
   heavy: [68, 54, 44, 36],
   wave: [60, 40, 58, 37],
-  pyramid: [42, 52, 62, 40],
+  pyramid: [44, 53, 60, 43],
   shortRests: [56, 53, 46, 39],
 };
 const EVEN_SHAPE = [54, 52, 49, 45];
