@@ -13,7 +13,7 @@ import { spread } from './spread';
 /** The mean working set in weeks 1 to 5. */
 const MEAN_SHARES = [0.47, 0.54, 0.55, 0.55, 0.55];
 /** For days whose shape or rests make the same reps harder. */
-const GENTLER_SHARES = [0.46, 0.53, 0.54, 0.54, 0.53];
+const GENTLER_SHARES = [0.46, 0.53, 0.53, 0.53, 0.53];
 const gentlerDays: Focus[] = ['wave', 'pyramid', 'shortRests', 'volume'];
 /** Three strict sets tire less than four, so they can be a little bigger. */
 const BACK_OFF_SCALE = { usual: 1.05, heavy: 1.1 };
@@ -31,7 +31,7 @@ const CHECK_IN_MINIMUM_SHARE = 0.45;
 const shapes: Partial<Record<Focus, number[]>> = {
   heavy: [68, 54, 44, 36],
   wave: [60, 40, 58, 37],
-  pyramid: [44, 53, 60, 43],
+  pyramid: [43, 52, 62, 43],
   shortRests: [56, 53, 46, 39],
 };
 const EVEN_SHAPE = [54, 52, 49, 45];
