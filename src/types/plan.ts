@@ -83,8 +83,8 @@ const ladderSchema = z.object({
   /** A whole day's negatives. */
   negative: wholeNumber({ min: 0, max: 10 }),
   lowerSec: lowerSecSchema,
-  /** At a max of 1 or 2: how many more strict sets a day has than that max starts with. */
-  extraStrictSets: wholeNumber({ min: -3, max: 1 }),
+  /** At a max of 1 or 2: how many more strict sets a day has than that max. */
+  extraStrictSets: wholeNumber({ min: -2, max: 1 }),
 });
 export type Ladder = z.infer<typeof ladderSchema>;
 
@@ -94,7 +94,7 @@ const fitSchema = z.object({
   tested: wholeNumber(limits.testReps),
   /** The max that the targets suit. A chosen level or an accepted offer moves it away from `tested`. */
   max: wholeNumber(limits.testReps),
-  /** Absent until a plan has been fitted below 3 reps. */
+  /** Absent until the trainee's sets or answers have moved it from its start. */
   ladder: ladderSchema.optional(),
   /** A copy of the profile's. */
   setup: setupSchema.optional(),

@@ -7,7 +7,7 @@ import { selectGoal, selectSetup } from '@/store/levels/selectors';
 import { selectSessions } from '@/store/selectors';
 import { goalTitle } from '@/training/goal/currentGoal';
 import { ladderBests } from '@/training/ladder/progress';
-import { stepsToFirstPullUp, type Check } from '@/training/ladder/steps';
+import { frontier, stepsToFirstPullUp, type Check, type Step } from '@/training/ladder/steps';
 import type { Session } from '@/types/workout';
 import { FirstPullUp } from '../movements/FirstPullUp';
 import { Button } from '../ui/Button';
@@ -21,7 +21,7 @@ import { LevelLinks } from './LevelLinks';
 import { StepRow } from './StepRow';
 
 interface Props {
-  /** Every step and each movement's best, rather than the steps around the next. */
+  /** Each movement's steps and best, rather than the few steps around the next. */
   isWhole?: boolean;
   /** The workout that was just finished, whose steps are marked as new. */
   session?: Session;
@@ -35,22 +35,21 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
   const goal = useAppSelector(selectGoal);
   const [check, setCheck] = useState<Check | null>(null);
   const [steps, before] = useMemo(() => {
-    const stepsAfter = (logged: Session[]): ReturnType<typeof stepsToFirstPullUp> =>
-      stepsToFirstPullUp(ladderBests(logged), setup);
+    const stepsAfter = (logged: Session[]): Step[] => stepsToFirstPullUp(ladderBests(logged), setup);
     return [stepsAfter(sessions), session && stepsAfter(sessions.filter(({ id }) => id !== session.id))];
   }, [sessions, setup, session]);
 
-  const done = steps.filter(({ isDone }) => isDone);
-  const coming = steps.filter(({ isDone }) => !isDone);
-  const fresh = steps.filter(({ isDone }, index) => isDone && before?.[index]?.isDone === false);
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const { done, coming } = frontier(steps);
+  const fresh = done.filter((step) => before?.[steps.indexOf(step)]?.isDone === false);
   const brief = [...(fresh.length > 0 ? fresh : done.slice(-1)), ...coming.slice(0, COMING_IN_BRIEF)];
   return (
     <Card role="group" aria-label={goalTitle(goal)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <TickLabel>{goalTitle(goal)}</TickLabel>
-        <Text variant="small" tone="quiet">{`${done.length} of ${steps.length} steps`}</Text>
+        <Text variant="small" tone="quiet">{`${doneCount} of ${steps.length} steps`}</Text>
       </View>
-      <ProgressMarks label="Steps done" count={steps.length} current={done.length} />
+      <ProgressMarks label="Steps done" count={steps.length} current={doneCount} />
       <View role="list" className="gap-2">
         {(isWhole ? [...done, ...coming] : brief).map((step) => (
           <StepRow

@@ -7,7 +7,7 @@ import { setSwapped, setSwappedBack } from '@/store/levels/rules';
 import { selectGoal } from '@/store/levels/selectors';
 import type { Goal } from '@/training/goal/currentGoal';
 import { easierMovement, swappedFrom } from '@/training/ladder/swap';
-import { upcomingSet } from '@/training/liveWorkout';
+import { pendingCounter, upcomingSet } from '@/training/liveWorkout';
 import type { LiveWorkout } from '@/types/workout';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -64,7 +64,10 @@ export function MovementHelp({
   const hasCount = set.movement === 'negative' && lowerSec !== undefined;
   const easier = fit && easierMovement(workout, fit);
   const planned = swappedFrom(workout);
-  const note = isTest && set.isMaxEffort && fit ? goalText(goal) : null;
+  const counter = pendingCounter(workout);
+  const isFallingShort = easier && counter && !counter.isTapping && counter.reps < set.targetReps;
+  const testNote = isTest && set.isMaxEffort && fit ? goalText(goal) : null;
+  const note = isFallingShort ? 'Too hard today? The easier movement also passes.' : testNote;
   return (
     <View>
       {note !== null && (

@@ -12,6 +12,11 @@ import { Text } from '../ui/Text';
 import { LevelChoice, type LevelProps } from './LevelChoice';
 import { WeekList } from './WeekList';
 
+function outlookLabel(reps: number): string {
+  if (reps === 0) return 'How long to a first pull-up?';
+  return reps < GOAL_REPS ? `How long to ${GOAL_REPS}?` : `Beyond ${GOAL_REPS}`;
+}
+
 export function LevelStep({ reps, level, setup, onChange }: LevelProps & { setup?: Setup }): ReactElement {
   const firstWeek = fitPlan({ id: level, level, max: reps, setup }).days.filter(({ week }) => week === 1);
   return (
@@ -23,7 +28,7 @@ export function LevelStep({ reps, level, setup, onChange }: LevelProps & { setup
         </Text>
         <LevelChoice reps={reps} level={level} onChange={onChange} />
       </View>
-      <Section label={reps < GOAL_REPS ? `How long to ${GOAL_REPS}?` : `Beyond ${GOAL_REPS}`}>
+      <Section label={outlookLabel(reps)}>
         <Text tone="second">{outlookText(reps)}</Text>
       </Section>
       <WeekList days={unmarked(firstWeek)} />

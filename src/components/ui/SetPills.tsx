@@ -12,16 +12,17 @@ import { Text } from './Text';
 export function SetPills({ day }: { day: PlanDay }): ReactElement {
   const spoken = day.sets.map((reps, index) => repsOf(reps, movementAt(day, index))).join(', ');
   const details = movementDetailsText(day);
+  const isMixed = new Set(day.movements).size > 1;
   return (
     <View className="gap-1.5">
       <View accessible role="img" aria-label={`Sets: ${spoken} or more`} className="flex-row flex-wrap gap-1">
         {day.sets.map((_, index) => (
           <View
             key={index}
-            className={`grow items-center rounded-input bg-well px-0.5 py-2 ${day.movements ? 'min-w-11' : 'basis-[2.75rem]'}`}
+            className={`grow items-center rounded-input bg-well py-2 ${isMixed ? 'min-w-11' : 'basis-[2.75rem]'}`}
           >
             <Text variant="figure">{targetText(day, index)}</Text>
-            {day.movements && (
+            {isMixed && (
               <Text variant="tiny" tone="second">
                 {movements[movementAt(day, index)].shortName}
               </Text>

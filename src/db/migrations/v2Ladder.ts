@@ -12,8 +12,9 @@ const rungs: Rung[] = [
 ];
 const LAST_CLIMBING_WEEK = 5;
 const STRICT_FROM = 3;
-/** The rung from which a max of 1 had a second single. */
+/** The rungs from which a max of 1 had a second single, and a max of 2 a third. */
 const SECOND_SINGLE_RUNG = 7;
+const THIRD_SINGLE_RUNG = 5;
 
 /** The loads of the week that a ladder plan had reached. Null for any other plan. */
 function ladderReached(plan: OldRecord<'plans'> | undefined, old: OldData): Ladder | null {
@@ -31,7 +32,7 @@ function ladderReached(plan: OldRecord<'plans'> | undefined, old: OldData): Ladd
     // Format 1 gave a set of this size on most days, and two or three on its heavy day.
     negative: 2 * negativesPerSet,
     lowerSec: lowerSec || 3,
-    extraStrictSets: max === 1 && index >= SECOND_SINGLE_RUNG ? 1 : 0,
+    extraStrictSets: max > 0 && index >= (max === 1 ? SECOND_SINGLE_RUNG : THIRD_SINGLE_RUNG) ? 1 : 0,
   };
 }
 

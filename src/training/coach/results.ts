@@ -41,6 +41,8 @@ export function resultText(reps: number, before: number, isKeeping: boolean): st
       reps >= GOAL_REPS ? `It is past ${GOAL_REPS}, but ${-change} fewer` : `That is ${-change} fewer`;
     return `${lead} than you began with. If you were tired or unwell, rest a few days and test again.`;
   }
+  if (change < 0)
+    return 'A small dip is within what one day can change. Sleep, stress or a short rest can each cost a rep.';
   if (isKeeping) return 'You held your max with less work, as this round set out to.';
   return 'Many rounds end level, and one test is one day. Sleep, stress or a short rest can each hide a gain.';
 }

@@ -1,7 +1,6 @@
 import { levels, STRICT_FROM } from '@/data/levels';
 import { clamp, sum } from '@/lib/numbers';
 import type { Fit, Focus, Level, Plan, PlanDay } from '@/types/plan';
-import { ladderOf } from '../ladder/ladder';
 import { ladderTaper, ladderWork } from '../ladder/ladderWork';
 import { dayLengthSec, indexOfDay, type Position } from '../planDay';
 import { DAYS_PER_WEEK, focusOf, WEEKS, type Work } from './schedule';
@@ -66,9 +65,8 @@ export type Carried = Omit<Fit, 'tested' | 'max'>;
 /** A level outside the trainee's band is fitted to the nearest max inside it. */
 export function fitFor(level: Level, tested: number, carried: Carried & { max?: number } = {}): Fit {
   const fit = { ...carried, tested, max: clamp(tested, levels[level].band) };
-  if (fit.max >= STRICT_FROM) return fit;
   const isSameMax = carried.max === undefined || carried.max === fit.max;
-  return { ...fit, ladder: { ...ladderOf(fit), ...(!isSameMax && { extraStrictSets: 0 }) } };
+  return fit.ladder && !isSameMax ? { ...fit, ladder: { ...fit.ladder, extraStrictSets: 0 } } : fit;
 }
 
 interface Request extends Carried {

@@ -1,21 +1,24 @@
 import { GOAL_REPS, levels, STRICT_FROM } from '@/data/levels';
-import { bandNames } from '@/data/movements';
+import { bandNames, movementName } from '@/data/movements';
 import type { Level, PlanDay } from '@/types/plan';
+import { goalAbove } from '../goal/currentGoal';
 import { levelFor } from '../maxes';
 import { clamp } from '@/lib/numbers';
 import { dayLengthMin } from '../planDay';
-import { personalGoal } from './outlook';
 
 /** "4 3 3 3 3+". */
 export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;
 
 export const timingText = (day: PlanDay): string => `${day.restSec} s rest · ${dayLengthMin(day)} min`;
 
-/** What a day's figures cannot show: its band and its lowering time. Empty if there is nothing. */
-export const movementDetailsText = ({ band, lowerSec }: PlanDay): string =>
-  [band && `${bandNames[band]} band`, lowerSec && `Lower each negative for ${lowerSec} s`]
+/** What a day's figures cannot show: its one movement if they all share it, its band and its lowering time. */
+export function movementDetailsText({ movements, band, lowerSec }: PlanDay): string {
+  const [first = 'pullup', ...others] = new Set(movements);
+  const sole = others.length === 0 && first !== 'pullup' && `All ${movementName(first).toLowerCase()}`;
+  return [sole, band && `${bandNames[band]} band`, lowerSec && `Lower each negative for ${lowerSec} s`]
     .filter(Boolean)
     .join(' · ');
+}
 
 export function bandText(level: Level): string {
   const { min, max } = levels[level].band;
@@ -45,7 +48,7 @@ export function contentText(max: number): string {
 /** Before there is a trend to go by. It promises no number, as many people gain nothing in a round. */
 export function outlookText(tested: number): string {
   if (tested >= GOAL_REPS)
-    return `You are already at ${GOAL_REPS} or more. A good next mark is ${personalGoal(tested)}.`;
+    return `You are already at ${GOAL_REPS} or more, so the goal becomes ${goalAbove(tested)}. You can change it in Settings.`;
   return tested === 0
     ? 'A first pull-up often takes a few months, and it is your goal for now. Plans shows each step to it.'
     : 'Think in months, since people gain at very different speeds. After three weeks, Plans gives a forecast from your own workouts.';

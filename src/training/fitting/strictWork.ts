@@ -94,7 +94,8 @@ export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
   const minimum = repsAt(max, share * (tiresQuickly ? QUICK_TIRING.minimum : 1));
   if (!hasBackOff(fit, focus)) return { sets: [...workingSets(fit, position, focus, 4), minimum] };
 
-  const growth = position.week > 2 && focus !== 'peak' ? 1 : 0;
+  // A max of 3 has so few strict reps that the assisted set makes up the day's work.
+  const growth = (position.week > 2 && focus !== 'peak' ? 1 : 0) + (max === STRICT_FROM ? 2 : 0);
   const { movement, reps, band } = backOffSet(fit, (backOffReps[focus] ?? USUAL_BACK_OFF_REPS) + growth);
   return {
     sets: [...workingSets(fit, position, focus, 3), reps, minimum],

@@ -16,11 +16,12 @@ import { goalAbove } from './currentGoal';
 
 type Records = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
 
-/** The test that has reached the goal, until the trainee chooses the next one. An estimate reaches nothing. */
+/** The test that has reached the goal, until the trainee chooses the next one. An estimate or a disowned test reaches nothing. */
 export function goalReachedBy(book: Records): MaxTest | null {
   const { profile } = book;
   const test = countedTest(book);
-  if (!profile || !test || test.estimated || profile.goal?.kind === 'keep') return null;
+  if (!profile || !test || test.estimated || test.isTrusted === false || profile.goal?.kind === 'keep')
+    return null;
   const goal = profile.goal?.reps ?? Math.max(GOAL_REPS, goalAbove(profile.initialTestReps));
   return test.reps >= goal && goal > profile.initialTestReps ? test : null;
 }

@@ -12,16 +12,17 @@ import { strictSetCount } from './ladderWork';
 
 // The coach's adjustments below 3 reps.
 
-/** A movement stays where it is for this many workouts after it was too hard. */
-const HOLD_WORKOUTS = 5;
-/** A movement that was set aside is tried again after this many, once assisted reps are solid. */
-const RETRY = { workouts: 9, assistedReps: 8 };
+/** A movement stays where it is for this many workouts, for each recent set in which it was too hard. */
+const HOLD_WORKOUTS = 6;
+const MOST_HOLDS = 3;
+/** A movement that was set aside is tried again once assisted reps have come this far. */
+const RETRY_AT_ASSISTED_REPS = 8;
 const EASE_SHARE = 0.85;
 
 const loadOf = (fit: Fit, movement: Movement): number =>
   movement === 'pullup' ? strictSetCount(fit) : ladderOf(fit)[movement];
 
-/** How many reps to add. A max-effort set just past its minimum shows that there are none to spare. */
+/** How many reps to add. A max-effort set that passes its minimum but not the load shows that there are none to spare. */
 function repsEarned(fit: Fit, movement: Movement, workouts: readonly Session[]): number {
   const load = loadOf(fit, movement);
   const best = Math.max(0, ...setsOf(workouts, movement).map((set) => set.actualReps));
@@ -29,7 +30,7 @@ function repsEarned(fit: Fit, movement: Movement, workouts: readonly Session[]):
   if (movement === 'pullup' || movement === 'negative') return 1;
   const lastSets = workouts.flatMap(({ sets, endedEarly }) => (endedEarly ? [] : sets.slice(-1)));
   const allOut = lastSets.filter((set) => movementOf(set) === movement && set.actualReps > set.targetReps);
-  if (allOut.length > 0 && allOut.every((set) => set.actualReps < load)) return 0;
+  if (allOut.length > 0 && allOut.every((set) => set.actualReps <= load)) return 0;
   return best >= load + 3 ? 2 : 1;
 }
 
@@ -47,10 +48,11 @@ function reviewed(
   const struggles = strugglesWith(lastTry ? [lastTry] : [], movement);
   if (struggles.length > 0) return lowered(fit, movement, struggles);
 
-  const isSetAside = loadOf(fit, movement) === 0;
-  const recent = history.slice(-(isSetAside ? RETRY.workouts : HOLD_WORKOUTS));
-  if (strugglesWith([...recent, ...workouts], movement).length > 0) return ladder;
-  if (isSetAside) return ladder.assisted >= RETRY.assistedReps ? raised(fit, movement, 1, history) : ladder;
+  const holds = clamp(strugglesWith(history, movement).length, { min: 1, max: MOST_HOLDS });
+  if (strugglesWith([...history.slice(-holds * HOLD_WORKOUTS), ...workouts], movement).length > 0)
+    return ladder;
+  if (loadOf(fit, movement) === 0)
+    return ladder.assisted >= RETRY_AT_ASSISTED_REPS ? raised(fit, movement, 1, history) : ladder;
   // One workout can show that a load is far too light, but not that it is time for a little more.
   const reps = repsEarned(fit, movement, workouts);
   return reps > (workouts.length > 1 ? 0 : 1) ? raised(fit, movement, reps, history) : ladder;
@@ -87,12 +89,14 @@ export function reviewLadder(
   return reason === null ? null : { fit: next, reason };
 }
 
-/** Lowers each movement that was too hard in this workout, far enough for it to have passed. */
-export const lighterLadder = (fit: Fit, failure: Session): Fit =>
-  movementSchema.options.reduce((current, movement) => {
+/** After repeated failures: what fell short drops far enough to have passed, and everything eases a step. */
+export function lighterLadder(fit: Fit, failure: Session): Fit {
+  const managed = movementSchema.options.reduce((current, movement) => {
     const struggles = strugglesWith([failure], movement);
     return struggles.length > 0 ? { ...current, ladder: lowered(current, movement, struggles) } : current;
   }, fit);
+  return easeLadder(managed, 1);
+}
 
 /** Lowers every load by about a seventh for each step, as after a break. Negatives begin under their early cap. */
 export function easeLadder(fit: Fit, steps: number): Fit {

@@ -17,13 +17,15 @@ import { strictSetCount } from './ladderWork';
 
 // How one movement's load goes up or down.
 
-const mostReps = { assisted: 12, scapular: 8, row: 12, band: 10 };
+const mostReps = { assisted: 15, scapular: 8, row: 13, band: 10 };
 const THINNER_BAND_AT = 6;
 const MOST_LOWER_SEC = 10;
 /** Negatives grow in number before they get slower. */
 const SLOWER_FROM_NEGATIVES = 4;
 const USUAL_NEGATIVES = 6;
 const EARLY_DAYS = 14;
+const SHARE_AFTER_SWAP = 0.67;
+const SPARE_REP_ABOVE = 3;
 
 export const setsOf = (sessions: readonly Session[], movement: Movement): SetLog[] =>
   sessions.flatMap(({ sets }) => sets.filter((set) => movementOf(set) === movement));
@@ -42,11 +44,10 @@ function isUsedToNegatives(history: readonly Session[]): boolean {
   return Math.max(...times) - Math.min(...times) >= EARLY_DAYS * DAY_MS;
 }
 
-const withStrictSets = (fit: Fit, count: number): Ladder => {
-  const ladder = ladderOf(fit);
-  const start = strictSetCount({ ...fit, ladder: { ...ladder, extraStrictSets: 0 } });
-  return { ...ladder, extraStrictSets: clamp(count, { min: 0, max: fit.max + 1 }) - start };
-};
+const withStrictSets = (fit: Fit, count: number): Ladder => ({
+  ...ladderOf(fit),
+  extraStrictSets: clamp(count, { min: 0, max: fit.max + 1 }) - fit.max,
+});
 
 function bandBeside(fit: Fit, step: 1 | -1): Ladder['thickness'] {
   const bands = bandsOf(setupOf(fit));
@@ -73,27 +74,26 @@ export function raised(fit: Fit, movement: Movement, reps: number, history: read
   };
 }
 
-/** What a load must drop to for these sets to be managed. A swap says only that it was too much. */
+/** The load at which these sets would have been managed with a little to spare. A swap says only that it was too much. */
 function managedLoad(load: number, movement: EasierMovement, struggles: readonly SetLog[]): number {
   const shares = struggles.map((set) =>
-    set.swappedFrom === movement ? 0.6 : set.actualReps / set.targetReps,
+    set.swappedFrom === movement ? SHARE_AFTER_SWAP : set.actualReps / set.targetReps,
   );
-  return Math.max(0, Math.min(load - 1, Math.floor(load * Math.min(...shares))));
+  const managed = Math.min(load - 1, Math.floor(load * Math.min(...shares)));
+  return Math.max(0, managed > SPARE_REP_ABOVE ? managed - 1 : managed);
 }
 
 export function lowered(fit: Fit, movement: Movement, struggles: readonly SetLog[]): Ladder {
   const ladder = ladderOf(fit);
   if (movement === 'pullup') {
-    // Missing a single while fresh leaves no strict set that is safe to ask for.
+    // Missing a single while fresh leaves no strict set that is safe to ask for. Anything else leaves one.
     const missedFirst = struggles.some((set) => set.index === 0 && isShort(set) && set.actualReps === 0);
-    return withStrictSets(fit, missedFirst && fit.max === 1 ? 0 : strictSetCount(fit) - 1);
+    return withStrictSets(fit, missedFirst ? 0 : Math.min(1, strictSetCount(fit) - 1));
   }
   const load = managedLoad(ladder[movement], movement, struggles);
   if (movement === 'assisted') return { ...ladder, assisted: Math.max(1, load) };
   if (movement === 'negative')
     return { ...ladder, negative: load, lowerSec: Math.max(FIRST_LOWER_SEC, ladder.lowerSec - 1) };
   const thicker = movement === 'band' && load < FIRST_BAND_REPS && bandBeside(fit, -1);
-  return thicker
-    ? { ...ladder, thickness: thicker, band: THINNER_BAND_AT - 2 }
-    : { ...ladder, [movement]: load };
+  return thicker ? { ...ladder, thickness: thicker, band: FIRST_BAND_REPS } : { ...ladder, [movement]: load };
 }

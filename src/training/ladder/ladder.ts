@@ -25,9 +25,9 @@ export function startingLadder(max: number, setup: Setup): Ladder {
   const isBandEnough = max > 0 || thickness !== 'thin';
   return {
     assisted: 4 + max,
-    scapular: 3 + max,
+    scapular: 3,
     row: 4 + max,
-    band: isBandEnough ? FIRST_BAND_REPS + (thickness === 'thin' ? 0 : max) : 0,
+    band: isBandEnough ? FIRST_BAND_REPS + (max > 0 && thickness !== 'thin' ? 1 : 0) : 0,
     ...(thickness && { thickness }),
     negative: 2,
     lowerSec: FIRST_LOWER_SEC,

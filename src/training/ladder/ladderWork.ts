@@ -38,12 +38,12 @@ const MOST_NEGATIVES_IN_SET = 4;
 
 export function strictSetCount(fit: Fit): number {
   if (fit.max === 0) return 0;
-  return clamp((fit.max === 1 ? 1 : 3) + ladderOf(fit).extraStrictSets, { min: 0, max: fit.max + 1 });
+  return clamp(fit.max + ladderOf(fit).extraStrictSets, { min: 0, max: fit.max + 1 });
 }
 
 /** At a max of 2, one day opens with a double from week 2, and two days from week 4. */
 function hasDouble(fit: Fit, week: number, focus: Focus): boolean {
-  if (strictSetCount(fit) < STRICT_PLACES.length) return false;
+  if (fit.max < 2 || strictSetCount(fit) < 2) return false;
   return (focus === 'pulls' && week >= 2) || (focus === 'base' && week >= 4) || focus === 'peak';
 }
 
@@ -58,8 +58,10 @@ function workOf(fit: Fit, movements: Movement[], sets: number[]): Work {
   };
 }
 
-function movementsFor(fit: Fit, focus: Focus): Movement[] {
-  const strictPlaces = STRICT_PLACES.slice(0, strictSetCount(fit));
+function movementsFor(fit: Fit, week: number, focus: Focus): Movement[] {
+  // At a max of 1 every single is an all-out attempt, and the very first day comes straight after the test.
+  const followsTest = fit.max === 1 && !fit.ladder && week === 1 && focus === 'pulls';
+  const strictPlaces = STRICT_PLACES.slice(0, followsTest ? 0 : strictSetCount(fit));
   const slots =
     strictPlaces.length > 0
       ? (slotsBesideStrict[focus] ?? pullsBesideStrict)
@@ -76,7 +78,7 @@ function negativesIn(total: number, earlierSets: number, takesRest: boolean): nu
 function trainingDay(fit: Fit, week: number, focus: Focus): Work {
   const ladder = ladderOf(fit);
   // A lone negative cannot be shared between two sets.
-  const movements = movementsFor(fit, focus).map((movement, index, all) =>
+  const movements = movementsFor(fit, week, focus).map((movement, index, all) =>
     movement === 'negative' && ladder.negative === 1 && all.indexOf(movement) < index ? 'assisted' : movement,
   );
   const sets = movements.map((movement, index) => {
