@@ -1,5 +1,6 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
+import { STRICT_FROM } from '@/data/levels';
 import { planActivated } from '@/store/coach/rules';
 import { selectDoubt, selectFittingMax, selectIsTraining } from '@/store/coach/selectors';
 import { selectActivePlan } from '@/store/selectors';
@@ -40,6 +41,9 @@ export function usePlanActivation(): Activation {
       plan.level !== 'custom' &&
         (levelCaution(plan.level, max) ?? `It will be fitted to your max of ${max}.`),
       'You start at week 1, day 1.',
+      plan.fit?.ladder &&
+        plan.fit.max < STRICT_FROM &&
+        'Your easier movements stay at the reps that you have climbed to.',
       active &&
         (isTested
           ? `${active.plan.name} counts as finished.`

@@ -36,7 +36,7 @@ export function lighterFit(fit: Fit, failure: Session, estimated: number, from: 
   const isLightEnough = (): boolean =>
     [from, failure].every((position) => isLighter(fitDay({ ...fit, max }, position), failure));
   while (max >= STRICT_FROM && !failure.isCheckIn && !isLightEnough()) max -= 1;
-  return { ...fit, max };
+  return max < STRICT_FROM ? lighterLadder({ ...fit, max }, failure) : { ...fit, max };
 }
 
 export function returnFit(fit: Fit, daysAway: number): Fit {
