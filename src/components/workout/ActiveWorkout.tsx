@@ -30,6 +30,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
   const isResting = useRestLeft(rest, (seconds) => seconds > 0);
   const count = useLiveCount(workout, next);
   const place = `Set ${next.index + 1} of ${day.sets.length}`;
+  // A day that mixes movements names each beside its drawing.
+  const kind = [!day.movements && movements[next.movement].name, next.isMaxEffort && 'max effort'];
   const spoken = `${isResting ? 'Rest. Next is ' : ''}${setTitle(next, day.sets.length)}`;
 
   useAnnouncement(spoken);
@@ -62,9 +64,7 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="heading">{isResting ? 'Rest' : place}</Text>
         <Text variant="label" tone="second">
-          {isResting
-            ? `${place} is next`
-            : `${movements[next.movement].name}${next.isMaxEffort ? ' · max effort' : ''}`}
+          {isResting ? `${place} is next` : kind.filter(Boolean).join(' · ')}
         </Text>
       </View>
       {rest && isResting ? (
@@ -75,8 +75,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       ) : (
         <>
           {rest && <RestOver />}
-          {next.isMaxEffort && <LikelyReps workout={workout} count={count} />}
           <RepPad count={count} day={day} index={next.index} toBeat={next.toBeat} />
+          {next.isMaxEffort && <LikelyReps workout={workout} count={count} />}
         </>
       )}
       <SoundProblem />

@@ -55,7 +55,7 @@ export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): 
           );
         })}
       </View>
-      {last && (
+      {last && !last.lighter && !day.lighter && (
         <Text variant="small" tone="quiet">
           {`Last time: ${last.sets.map((set) => set.actualReps).join(', ')}`}
         </Text>
