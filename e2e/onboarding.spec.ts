@@ -1,4 +1,5 @@
 import { expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { reloadAt } from './support/reload';
 import { onboard } from './support/training';
 
 test('70 kg and 4 reps lead to the Beginner plan at week 1 day 1, which outlasts a reload', async ({
@@ -10,7 +11,7 @@ test('70 kg and 4 reps lead to the Beginner plan at week 1 day 1, which outlasts
   await expect(text(page, 'Beginner')).toBeVisible();
   await expect(text(page, /Starting tomorrow/)).toBeVisible();
   await expectAccessible(page);
-  await page.reload();
+  await reloadAt(page, '/');
   await expect(text(page, 'Week 1 · Day 1')).toBeVisible();
 });
 

@@ -1,5 +1,6 @@
 import type { Movement, Plan, PlanDay } from '@/types/plan';
 import { sum } from '@/lib/numbers';
+import { movementOf } from './sets';
 
 export const WARM_UP_SEC = 90;
 const SEC_PER_REP = 3;
@@ -14,7 +15,8 @@ export const samePosition = (a: Position, b: Position): boolean => a.week === b.
 export const indexOfDay = (plan: Plan, position: Position): number =>
   plan.days.findIndex((day) => samePosition(day, position));
 
-export const movementAt = (day: PlanDay, setIndex: number): Movement => day.movements?.[setIndex] ?? 'pullup';
+export const movementAt = (day: PlanDay, setIndex: number): Movement =>
+  movementOf({ movement: day.movements?.[setIndex] });
 
 const workOf = (day: PlanDay): string =>
   `${day.sets.map((reps, index) => `${reps} ${movementAt(day, index)}`).join()} ${day.lowerSec} ${day.band}`;

@@ -3,6 +3,7 @@ import { movements } from '@/data/movements';
 import { noonOf } from '@/lib/calendar';
 import type { Movement } from '@/types/plan';
 import type { UpcomingSet } from './liveWorkout';
+import { movementOf } from './sets';
 
 /** 12,345. `toLocaleString` would load the locale data at start-up. */
 export const groupDigits = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
@@ -11,8 +12,8 @@ export const countOf = (count: number, unit: string): string =>
   `${groupDigits(count)} ${unit}${count === 1 ? '' : 's'}`;
 
 /** "5 reps", "3 negatives". */
-export const repsOf = (count: number, movement: Movement = 'pullup'): string =>
-  countOf(count, movements[movement].unit);
+export const repsOf = (count: number, movement?: Movement): string =>
+  countOf(count, movements[movementOf({ movement })].unit);
 
 export function targetOf({ targetReps, movement, isMaxEffort, toBeat }: UpcomingSet): string {
   if (!isMaxEffort) return repsOf(targetReps, movement);

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { bandText } from '@/training/fitting/planWording';
+import { bandText, targetsText } from '@/training/fitting/planWording';
 import type { Level, Plan, PlanDay } from '@/types/plan';
 import { Card, Hairline } from '../ui/Card';
 import { LinkRow } from '../ui/Rows';
@@ -19,7 +19,7 @@ interface Props {
 }
 
 function startText([first]: PlanDay[]): string {
-  if (first && !first.movements) return `Starts at ${first.sets.join(', ')}+`;
+  if (first && !first.movements) return `Starts at ${targetsText(first, ', ')}`;
   return first?.movements?.includes('pullup')
     ? 'Starts with strict and assisted sets'
     : 'Starts with easier movements';

@@ -5,9 +5,11 @@ import { goalAbove } from '../goal/currentGoal';
 import { levelFor } from '../maxes';
 import { clamp } from '@/lib/numbers';
 import { dayLengthMin } from '../planDay';
+import { targetText } from '../sets';
 
 /** "4 3 3 3 3+". */
-export const targetsText = (day: PlanDay): string => `${day.sets.join(' ')}+`;
+export const targetsText = (day: PlanDay, separator = ' '): string =>
+  day.sets.map((_, index) => targetText(day, index)).join(separator);
 
 export const timingText = (day: PlanDay): string => `${day.restSec} s rest · ${dayLengthMin(day)} min`;
 

@@ -1,5 +1,6 @@
 import type { Session } from '@/types/workout';
 import type { UpcomingSet } from '../liveWorkout';
+import { movementOf } from '../sets';
 import { countOf, repsOf } from '../wording';
 
 // What the voice says. The speech engine reads digits as words.
@@ -17,8 +18,8 @@ export const spokenSet = (set: UpcomingSet, work = repsOf): string =>
   `${set.isMaxEffort ? 'Last set, max effort.' : `Set ${set.index + 1},`} ${spokenTarget(set, work)}`;
 
 /** Names pull-ups too, for a trainee who is not looking at the screen. */
-export const namedWork: typeof repsOf = (count, movement = 'pullup') =>
-  movement === 'pullup' ? countOf(count, 'pull-up') : repsOf(count, movement);
+export const namedWork: typeof repsOf = (count, movement) =>
+  movementOf({ movement }) === 'pullup' ? countOf(count, 'pull-up') : repsOf(count, movement);
 
 export function spokenResult({ sets, totalReps, passed, isTest, lighter, endedEarly }: Session): string {
   const total = `${countOf(totalReps, 'rep')} in all.`;
