@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { bytesOf, portable } from '@test/backups';
 import { comparable, openStore } from '@test/stores';
 import backupV1 from './__fixtures__/backup-v1.json';
+import backupV2 from './__fixtures__/backup-v2.json';
 import storeV1 from './__fixtures__/store-v1.json';
+import storeV2 from './__fixtures__/store-v2.json';
 import { readBackup } from './backup/readBackup';
 
 // A format's two fixtures hold the same trainee. A new format gets new ones, and these must still open.
@@ -10,6 +12,8 @@ import { readBackup } from './backup/readBackup';
 test.each([
   ['backup-v1', backupV1, '6128ec7bd006e60cb04ef2a84e8ed62189dcb0aa43244e701372ee901ee2a6b1'],
   ['store-v1', storeV1, 'fdfcd022b56bc12c49ae7882725a0496a937e9397c1dbd42e6e26d0c6c482497'],
+  ['backup-v2', backupV2, '5c8600c382da949ff08462180269eedeee9ad54c7d2c72f88bf751f7ce4c9a46'],
+  ['store-v2', storeV2, '67ccf414fb7637e6c1e33d357e626340e6331fa07cea44daab210ce3ddff30fc'],
 ])('%s never changes', (_name, fixture, checksum) => {
   expect(createHash('sha256').update(JSON.stringify(fixture)).digest('hex')).toBe(checksum);
 });
@@ -36,4 +40,12 @@ test('format 1 keeps each workout, test, reminder and track, and its place in th
   );
   expect(data.liveWorkout?.sets).toMatchObject(backupV1.liveWorkout.sets);
   expect(data.reopenPoint?.enrollment?.workoutCount).toBe(backupV1.reopenPoint.enrollment.turns);
+});
+
+test('the format 2 store and backup open with every field as it was written', async () => {
+  const { meta, ...written } = backupV2;
+  const { data, database } = await openStore(Object.entries(storeV2));
+  expect(await database.damaged.count()).toBe(0);
+  expect(portable(data)).toMatchObject(comparable(portable(written)));
+  expect(readBackup(bytesOf(backupV2))).toMatchObject({ meta, data: portable(written) });
 });
