@@ -72,6 +72,14 @@ test('the first workout catches a test that was stopped early, and Undo takes th
   await expect(text(page, /less than 24 hours ago/)).toBeVisible();
 });
 
+test('the first workout catches a mistyped test, and leads to correcting it', async ({ page }) => {
+  const data = traineeAfter(77, [withMax(7)]);
+  await openApp(page, data, { path: `/workout/summary?id=${data.sessions[0].id}` });
+  await expect(coach(page)).toContainText('the plan was made for 77. You are now on the Intermediate plan.');
+  await press(page, 'Correct my test of 77');
+  await expect(page).toHaveURL(/max-tests/);
+});
+
 test('one tap keeps the old targets', async ({ page }) => {
   await openApp(page, newTrainee({ reps: 8 }));
   await doWorkout(page, { max: 10 });

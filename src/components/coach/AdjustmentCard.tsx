@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { showToast } from '@/hooks/overlays';
@@ -9,6 +10,9 @@ import { Button } from '../ui/Button';
 import { CoachPanel } from './CoachPanel';
 import { ProposedTargets } from './ProposedTargets';
 
+/** A test this many times the estimate was more likely mistyped than done. */
+const MISTYPED_RATIO = 2;
+
 interface Props {
   adjustment: Adjustment;
   active: ActivePlan;
@@ -19,7 +23,8 @@ interface Props {
 /** What the coach has just changed by itself, and the way to overrule it. */
 export function AdjustmentCard({ adjustment, active, caption }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { isRaise, reason, before } = adjustment;
+  const { isRaise, reason, fit, before } = adjustment;
+  const looksMistyped = before.fit.max >= fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
   const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
   const keepOld = (): void => {
     dispatch(oldTargetsKept());
@@ -35,6 +40,14 @@ export function AdjustmentCard({ adjustment, active, caption }: Props): ReactEle
             kind="secondary"
             className="grow"
             onPress={() => dispatch(adjustmentSeen())}
+          />
+        )}
+        {looksMistyped && (
+          <Button
+            label={`Correct my test of ${fit.tested}`}
+            kind="secondary"
+            className="grow"
+            onPress={() => router.push('/max-tests')}
           />
         )}
         <Button

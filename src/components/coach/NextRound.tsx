@@ -28,7 +28,7 @@ function RoundProposal(): ReactElement {
   const number = nextRoundNumber(useAppSelector(selectCoachBook));
   const { activate } = usePlanActivation();
   const [day] = plan.days;
-  const source = max === tested ? '' : ` That weighs your test of ${tested} with all your recent training.`;
+  const source = max === tested ? '' : ' That is what your recent tests and workouts point to together.';
   return (
     <>
       <View className="gap-1">

@@ -80,7 +80,7 @@ function Summary({ session }: { session: Session }): ReactElement {
         {!isFinalTest && <WorkoutResult session={session} />}
         <Verdict session={session} />
       </Card>
-      {active && !isFinalTest && <WhatIsNext active={active} />}
+      {active && !isFinalTest && <WhatIsNext active={active} workoutId={session.id} />}
       <FirstPullUpSteps session={session} />
       <SessionFigures session={session} />
       <SetResults session={session} />

@@ -15,7 +15,7 @@ import { SetPills } from '../ui/SetPills';
 import { Text } from '../ui/Text';
 
 /** One card: the coach's change or question if there is one, and otherwise just the next workout. */
-export function WhatIsNext({ active }: { active: ActivePlan }): ReactElement {
+export function WhatIsNext({ active, workoutId }: { active: ActivePlan; workoutId: string }): ReactElement {
   const [today] = useState(() => toLocalDate(Date.now()));
   const suggested = useSuggestedDay(active, today);
   const adjustment = useAppSelector(selectFreshAdjustment);
@@ -25,7 +25,7 @@ export function WhatIsNext({ active }: { active: ActivePlan }): ReactElement {
   const next = `${day.isTest ? 'the final test' : `week ${day.week}, day ${day.day}`}, ${when}`;
 
   if (offer) return <OfferCard offer={offer} active={active} />;
-  if (adjustment && !adjustment.wasRefused)
+  if (adjustment?.workoutId === workoutId && !adjustment.wasRefused)
     return <AdjustmentCard adjustment={adjustment} active={active} caption={`Next is ${next}`} />;
   return (
     <Card>

@@ -83,10 +83,9 @@ function isPaused({ plan, enrollment }: ActivePlan, isRaise: boolean): boolean {
 
 /** A level chosen outside the trainee's band holds, unless it proves too hard. */
 function withinChosenLevel(max: number, { level }: Plan, fit: Fit, hasFailed: boolean): number {
-  const band = level === 'custom' ? null : levels[level].band;
-  const isChosen = band && fit.max !== fit.tested && fit.max === clamp(fit.tested, band);
-  if (!isChosen) return max;
-  return fit.tested > band.max ? Math.min(max, band.max) : hasFailed ? max : Math.max(max, band.min);
+  if (!fit.isLevelChosen || level === 'custom') return max;
+  const { band } = levels[level];
+  return clamp(max, { min: hasFailed ? 0 : band.min, max: band.max });
 }
 
 function reasonFor(max: number, fit: Fit, best: number, isFirst: boolean): string {
@@ -185,7 +184,7 @@ export function dueAdjustment(book: Logbook): DueAdjustment | null {
     localDate: latest.localDate,
     reason: change.reason,
     isRaise: change.isRaise,
-    fit: nextFit,
+    fit: next.fit ?? nextFit,
     before: { level: plan.level, fit, days: plan.days.slice(dayIndex) },
   };
   return { plan: withAdjustment(next, adjustment), adjustment };

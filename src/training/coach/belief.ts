@@ -33,8 +33,8 @@ const NEGLIGIBLE_WEIGHT = 1e-6;
 
 /** A test is usually right, sometimes cut short or generously counted, and now and then mistyped. */
 const FIRST_TEST = [
-  { weight: 0.72, shift: 0, spread: DAILY_SPREAD },
-  { weight: 0.16, shift: 0.22, spread: 0.16 },
+  { weight: 0.68, shift: 0, spread: DAILY_SPREAD },
+  { weight: 0.2, shift: 0.26, spread: 0.14 },
   { weight: 0.09, shift: -0.12, spread: 0.12 },
   { weight: 0.03, shift: 0, spread: 1 },
 ];

@@ -5,8 +5,7 @@ import type { Session } from '@/types/workout';
 import { fitDay } from '../fitting/fitPlan';
 import { easeLadder, lighterLadder } from '../ladder/adjust';
 import { movementAt, type Position } from '../planDay';
-import { bestStrictSet, isShort } from '../scoring';
-import { movementOf } from '../sets';
+import { bestStrictSet, isShort, isStrict } from '../scoring';
 import { lossAfter } from './breaks';
 
 // How far the offers after failures and breaks lower the targets.
@@ -20,22 +19,31 @@ const STEP_DOWN = 0.92;
 const strictReps = (day: PlanDay): number =>
   sum(day.sets.filter((_, index) => movementAt(day, index) === 'pullup'));
 
-/** Fewer strict reps than were asked for in the failed workout, and none of them in a longer set. */
-function isLighter(day: PlanDay, { sets }: Session): boolean {
-  const failed = sets.filter((set) => movementOf(set) === 'pullup').map((set) => set.targetReps);
-  const longest = Math.max(0, ...day.sets.filter((_, index) => movementAt(day, index) === 'pullup'));
-  return sets.length < day.sets.length || (strictReps(day) < sum(failed) && longest <= Math.max(...failed));
+interface Setback {
+  failure: Session;
+  failedDay: PlanDay;
+  /** The day that the plan goes on from. */
+  from: Position;
+  estimated: number;
 }
 
-/** A clear step down, or to the estimate if that is lower, and on until both days are lighter than the failure. */
-export function lighterFit(fit: Fit, failure: Session, estimated: number, from: Position): Fit {
+/** A clear step down, or to the estimate if that is lower, and on until both days ask for fewer strict reps. */
+export function lighterFit(fit: Fit, { failure, failedDay, from, estimated }: Setback): Fit {
   if (fit.max < STRICT_FROM) return lighterLadder(fit, failure);
   // Short while fresh and short again after it: that first set was the max.
   const wasAllOut = failure.sets.length > 1 && failure.sets.slice(0, 2).every(isShort);
   let max = Math.min(Math.floor(fit.max * STEP_DOWN), wasAllOut ? bestStrictSet(failure.sets) : estimated);
+  // A workout that ended early holds only some of its targets.
+  const asked = failure.endedEarly
+    ? strictReps(failedDay)
+    : sum(failure.sets.filter(isStrict).map((set) => set.targetReps));
+  // Any ordinary day is heavier than a check-in or a taper, so after those the one step is enough.
+  const isLightDay = failedDay.isCheckIn || failedDay.focus === 'taper';
   const isLightEnough = (): boolean =>
-    [from, failure].every((position) => isLighter(fitDay({ ...fit, max }, position), failure));
-  while (max >= STRICT_FROM && !failure.isCheckIn && !isLightEnough()) max -= 1;
+    (isLightDay ? [] : [from, failure]).every(
+      (position) => strictReps(fitDay({ ...fit, max }, position)) < asked,
+    );
+  while (max >= STRICT_FROM && !isLightEnough()) max -= 1;
   return max < STRICT_FROM ? lighterLadder({ ...fit, max }, failure) : { ...fit, max };
 }
 

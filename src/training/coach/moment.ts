@@ -145,10 +145,11 @@ export const afterTest = (before: Moment, test: MaxTest): Moment =>
 
 function afterTrainingDay(moment: Moment, workout: Session): Moment {
   const best = bestStrictSet(workout.sets);
-  const max = Math.round(maxOf(moment));
+  const { soleResult } = moment;
   const unread = { ...moment, unread: moment.unread + 1 };
   // Singles and doubles are too coarse to weigh. Only doing more of them tells anything.
-  if (max < STRICT_FROM) return best > max ? { ...unbacked(best), at: moment.at } : moment;
+  if (soleResult !== null && soleResult < STRICT_FROM)
+    return best > soleResult ? { ...unbacked(best), at: moment.at } : moment;
 
   const reading = readingOf(workout);
   if (!reading) return unread;

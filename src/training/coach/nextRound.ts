@@ -1,4 +1,5 @@
 import { STRICT_FROM } from '@/data/levels';
+import { withoutId } from '@/lib/records';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Level, Pattern, Plan } from '@/types/plan';
 import { asOf } from '../asOf';
@@ -9,7 +10,7 @@ import { nextPattern } from '../fitting/patterns';
 import { latestMax } from '../maxes';
 import { endWorkoutEarly } from '../workoutFlow';
 import { estimateAt } from './estimate';
-import { wasFlat } from './progress';
+import { doubtIn, wasFlat } from './progress';
 import { timelineOf } from './timeline';
 
 /** The pattern to try next, if the last round ended without a gain. */
@@ -23,7 +24,14 @@ export function patternAfterFlatRound(book: Logbook, now: number): Pattern | nul
 
 /** A built-in plan as it would be if started now, fitted to the estimate. */
 export function planAtLevel(book: Logbook, level: Level, now: number, id: string = level): Plan {
-  const tested = latestMax(asOf(book, now));
+  // A test in doubt is not yet taken into account, so trusting it later leads to a refit.
+  const { tests, sessions, profile } = asOf(book, now);
+  const doubted = doubtIn(timelineOf(book, now))?.test.id ?? '';
+  const tested = latestMax({
+    profile,
+    tests: withoutId(tests, doubted),
+    sessions: withoutId(sessions, doubted),
+  });
   const max = estimateAt(book, now)?.reps ?? tested;
   const pattern = patternAfterFlatRound(book, now);
   const plan = fitPlan({ id, level, max, ...carriedOver(book), ...(pattern && { pattern }) });

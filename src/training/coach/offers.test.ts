@@ -171,3 +171,8 @@ test('an estimate prompts a test until that is declined', () => {
   expect(offerOf(data).kind).toBe('test');
   expect(offerOf(answered(data, false))).toBeNull();
 });
+
+test('failing the light taper day twice does not sink the plan', () => {
+  const data = traineeAfter(30, [...times(16, onTarget), oneShort, oneShort]);
+  expect(offerOf(data).proposal.plan.fit.max).toBeGreaterThan(24);
+});

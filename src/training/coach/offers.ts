@@ -69,15 +69,15 @@ function afterBreak(situation: Situation): Offer | null {
   return { kind: 'return', reason: `You have been away for ${countOf(days, 'day')}, ${effect}.`, proposal };
 }
 
-/** A final test in doubt is questioned where the next round is proposed. */
-function afterOddTest({ timeline }: Situation): Offer | null {
-  const doubt = timeline.at(-1)?.workout ? null : doubtIn(timeline);
+/** This round's own final test is questioned where the next round is proposed. */
+function afterOddTest({ timeline, enrollment }: Situation): Offer | null {
+  const doubt = timeline.at(-1)?.workout?.enrollmentId === enrollment.id ? null : doubtIn(timeline);
   return doubt && { kind: 'doubt', reason: doubtText(doubt), proposal: null };
 }
 
 function afterNewMax(situation: Situation): Offer | null {
   const { plan, day, fit, test, estimate } = situation;
-  if (!fit || !test || test.reps === fit.tested || test.isTrusted === false || day.isTest) return null;
+  if (!fit || !test || test.reps === fit.tested || day.isTest) return null;
   const max = estimate.reps;
   const next = refittedTo(plan, fit, { max, tested: test.reps, level: levelFor(max), from: day });
   const proposal = proposalOf(situation, next);
@@ -94,7 +94,11 @@ function afterFailures(situation: Situation): Offer | null {
 
   const goesBack = failures.length > 1 && day.week > 1;
   const from = goesBack ? { week: day.week - 1, day: 1 } : day;
-  const proposal = proposalFrom(situation, fit && lighterFit(fit, failure, estimate.reps, from), from);
+  const proposal = proposalFrom(
+    situation,
+    fit && lighterFit(fit, { failure, failedDay: day, from, estimated: estimate.reps }),
+    from,
+  );
   const cause =
     failures.length === 1
       ? 'A set fell short again after easing off'

@@ -14,6 +14,7 @@ import {
 import { apply, newTrainee, NOW, oneShort } from '@test/logbooks';
 import { DAY_MS } from '@/lib/calendar';
 import { activePlanOf, enroll, finishPlan } from '../enrollments';
+import { latestMax } from '../maxes';
 import { dayName, daysUntilNext, gapBefore } from '../recovery';
 import { settleDoubt } from './answers';
 import { forecastText } from './forecast';
@@ -104,6 +105,20 @@ describe('a test that contradicts the workouts', () => {
   test('is not one that is a rep off, nor one with no all-out sets before it', () => {
     expect(doubtIn(timelineIn(roundAt14(15)))).toBeNull();
     expect(nextFit(finished(traineeAfter(4, [...times(17, onTarget), lastSetOf(12)]))).max).toBe(12);
+  });
+
+  test('is still asked about if the next round was started first', () => {
+    const now = dayAfter(roundAt14(19));
+    const data = apply(roundAt14(19), activatePlan, { id: 'second', now, choice: { level: 'advanced' } });
+    expect(offerOf(data)!.kind).toBe('doubt');
+    expect([offerOf(answered(data, true))!.proposal!.plan.fit!.max, offerOf(answered(data, false))]).toEqual([
+      19,
+      null,
+    ]);
+  });
+
+  test('counts for nothing once it is disowned', () => {
+    expect(latestMax(answered(retested(traineeAfter(14, times(6, withMax(14))), 44), false))).toBe(14);
   });
 
   test('in mid-round is asked about before any refit', () => {

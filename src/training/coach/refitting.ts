@@ -25,7 +25,8 @@ export const atLevel = (plan: Plan, level: Level): Plan => ({ ...plan, level, na
 export function refitted(plan: Plan, fit: Fit, from: Position): Plan {
   const band = plan.level === 'custom' ? null : levels[plan.level].band;
   const hasLeftBand = band && (fit.max <= band.min - LEVEL_SLACK || fit.max >= band.max + LEVEL_SLACK);
-  return refitPlan(hasLeftBand ? atLevel(plan, levelFor(fit.max)) : plan, fit, from);
+  if (!hasLeftBand) return refitPlan(plan, fit, from);
+  return refitPlan(atLevel(plan, levelFor(fit.max)), { ...fit, isLevelChosen: undefined }, from);
 }
 
 interface NewMax {

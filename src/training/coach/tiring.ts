@@ -29,9 +29,9 @@ const DROPS = [
   { drop: 0.43, weight: 0.08 },
 ];
 const CURVES = [
-  { curve: 0.9, weight: 0.55 },
-  { curve: 1.4, weight: 0.2 },
-  { curve: 2.4, weight: 0.25 },
+  { curve: 0.9, weight: 0.6 },
+  { curve: 1.4, weight: 0.18 },
+  { curve: 2.4, weight: 0.22 },
 ];
 
 /** Each with its share of people. In public logs a second set is 58 to 88% of the first. */
