@@ -22,7 +22,13 @@ export function testedMaxes({ tests, sessions }: Pick<Logbook, 'tests' | 'sessio
     const takenAt = session.endedAt ?? session.startedAt;
     return reps === null
       ? []
-      : { id: session.id, reps: clamp(reps, limits.testReps), takenAt, estimated: false };
+      : {
+          id: session.id,
+          reps: clamp(reps, limits.testReps),
+          takenAt,
+          estimated: false,
+          isTrusted: session.isTrusted,
+        };
   });
   return sortByTime([...tests, ...finals], (test) => test.takenAt);
 }
@@ -31,7 +37,8 @@ const WEEK_MS = 7 * DAY_MS;
 
 /** The latest test, or a better one from the week before it, so that a tired second try costs nothing. */
 export function countedTest(book: Pick<Logbook, 'tests' | 'sessions'>): MaxTest | undefined {
-  const tests = testedMaxes(book);
+  // The coach questions a result that the workouts contradict, and the trainee may disown it.
+  const tests = testedMaxes(book).filter(({ isTrusted }) => isTrusted !== false);
   const latest = tests.at(-1);
   if (!latest || latest.estimated) return latest;
   const since = Date.parse(latest.takenAt) - WEEK_MS;

@@ -98,6 +98,8 @@ const fitSchema = z.object({
   ladder: ladderSchema.optional(),
   /** A copy of the profile's. */
   setup: setupSchema.optional(),
+  /** The trainee chose a level outside their own band, which the coach respects. */
+  isLevelChosen: z.boolean().optional(),
   /** Later sets are smaller, and the day of short rests is less short. */
   tiresQuickly: z.boolean().optional(),
   /** Absent for `standard`. */

@@ -64,7 +64,8 @@ export type Carried = Omit<Fit, 'tested' | 'max'>;
 
 /** A level outside the trainee's band is fitted to the nearest max inside it. */
 export function fitFor(level: Level, tested: number, carried: Carried & { max?: number } = {}): Fit {
-  const fit = { ...carried, tested, max: clamp(tested, levels[level].band) };
+  const max = clamp(tested, levels[level].band);
+  const fit = { ...carried, tested, max, isLevelChosen: max !== tested || undefined };
   const isSameMax = carried.max === undefined || carried.max === fit.max;
   return fit.ladder && !isSameMax ? { ...fit, ladder: { ...fit.ladder, extraStrictSets: 0 } } : fit;
 }

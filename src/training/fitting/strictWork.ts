@@ -104,5 +104,5 @@ export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
   };
 }
 
-/** A first set of ordinary size keeps the feel of the movement, and the others fall away. */
-export const strictTaper = (total: number): Work => ({ sets: spread(total, [42, 26, 20, 16, 14]) });
+/** The first set keeps the feel of the movement. The next three are so light that the last is a second check-in. */
+export const strictTaper = (total: number): Work => ({ sets: spread(total, [34, 17, 12, 9, 40]) });
