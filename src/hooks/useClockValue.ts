@@ -1,17 +1,27 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { useAppSelector } from './useStore';
 
-const CHECK_MS = 200;
-
-/** A value that follows the clock, and never counted ticks. It renders only when that value changes. */
-export function useClockValue<T>(read: (now: number) => T, isRunning = true): T {
-  const isCounting = useAppSelector(({ app }) => app.isVisible) && isRunning;
+/**
+ * A value that follows the clock, and never counted ticks. It is read again at each whole second before or
+ * after `tickAt`, or never if that is null, and renders only when it changes.
+ */
+export function useClockValue<T>(read: (now: number) => T, tickAt: number | null): T {
+  const isVisible = useAppSelector(({ app }) => app.isVisible);
   const subscribe = useCallback(
     (check: () => void) => {
-      const timer = isCounting ? setInterval(check, CHECK_MS) : undefined;
-      return () => clearInterval(timer);
+      if (!isVisible || tickAt === null) return () => undefined;
+      let timer: ReturnType<typeof setTimeout>;
+      const wait = (): void => {
+        const sinceTickMs = (((Date.now() - tickAt) % 1000) + 1000) % 1000;
+        timer = setTimeout(() => {
+          wait();
+          check();
+        }, 1000 - sinceTickMs);
+      };
+      wait();
+      return () => clearTimeout(timer);
     },
-    [isCounting],
+    [isVisible, tickAt],
   );
   return useSyncExternalStore(subscribe, () => read(Date.now()));
 }

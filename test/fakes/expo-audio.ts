@@ -20,6 +20,8 @@ const fresh = () => ({
   heard: [] as string[],
   /** Makes every cue clip fail to start. */
   refusesClips: false,
+  /** How long a player takes from `play` to sounding. */
+  startLagMs: 0,
 });
 
 export const sound = fresh();
@@ -75,7 +77,10 @@ abstract class Player {
     return !this.isDead && this.duration > 0;
   }
   get currentTime() {
-    return Math.min(this.duration, this.position + (this.playing ? (Date.now() - this.since) / 1000 : 0));
+    return Math.min(
+      this.duration,
+      this.position + (this.playing ? Math.max(0, Date.now() - this.since) / 1000 : 0),
+    );
   }
   get currentStatus() {
     if (!sound.players.has(this)) throw new Error('Cannot use a shared object that was already released');
@@ -110,6 +115,7 @@ abstract class Player {
     if (this.playing || this.isDead) return;
     sound.hasSession = true;
     this.moveTo(this.currentTime, true);
+    this.since += sound.startLagMs;
     this.begin();
     this.emit();
   }

@@ -35,6 +35,19 @@ test("the count is timed so that its chime falls on the rest's end", async () =>
   expect(spoken).toEqual([]);
 });
 
+test('on a device that is slow to start a sound, the next count makes up for it', async () => {
+  sound.startLagMs = 200;
+  const app = await resting({ music: false });
+  const chimeSec: number[] = [];
+  for (let rest = 0; rest < 2; rest++) {
+    await app.untilRestEnd();
+    chimeSec.push([...sound.players].find(({ playing }) => playing)!.currentTime);
+    await listenFor(5);
+    await app.logSet();
+  }
+  expect(chimeSec).toEqual([expect.closeTo(3.3), expect.closeTo(3.5)]);
+});
+
 test.each(['open', 'locked'])(
   '%s, music dips smoothly under the cue and the voice, and comes back',
   async (phone) => {
@@ -118,6 +131,14 @@ test('locked with the voice alone, it speaks in place of the notification', asyn
   await lockPhone();
   await app.untilRestEnd(5);
   expect([spoken.length, announcements(), volume()]).toEqual([1, { ...BY_CUE, cues: 0 }, 1]);
+});
+
+test('locking just after the voice alone has begun does not bring the notification as well', async () => {
+  const app = await resting({ music: false, settings: { sound: false, voice: true } });
+  await app.untilRestEnd(-1.5);
+  await lockPhone();
+  await listenFor(5);
+  expect([spoken.length, restEndAlerts(), sound.otherApp]).toEqual([1, [], 'playing']);
 });
 
 test('with sound off and vibration on it only vibrates, open or locked, and never dips', async () => {

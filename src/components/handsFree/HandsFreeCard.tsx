@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useTimeline } from '@/hooks/useTimeline';
 import { useHandsFreeControls } from '@/hooks/useHandsFreeControls';
 import { awaitsReview } from '@/training/handsFree/review';
 import { stageAt, type HandsFreeWorkout } from '@/training/handsFree/timeline';
@@ -17,8 +17,8 @@ export function HandsFreeCard({ workout, now }: { workout: HandsFreeWorkout; now
   const { askToDiscard } = useHandsFreeControls();
   const { day, handsFree } = workout;
   const isFocused = useIsFocused();
-  const isWaiting = useClockValue((at) => awaitsReview(workout, at), isFocused);
-  const setsRun = useClockValue((at) => stageAt(workout, at)?.set.index ?? day.sets.length, isFocused);
+  const isWaiting = useTimeline(workout, (at) => awaitsReview(workout, at), isFocused);
+  const setsRun = useTimeline(workout, (at) => stageAt(workout, at)?.set.index ?? day.sets.length, isFocused);
   const state = isWaiting ? 'not saved yet' : handsFree.pause ? 'paused' : 'under way';
   return (
     <Card>

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useTimeline } from '@/hooks/useTimeline';
 import { awaitsReview } from '@/training/handsFree/review';
 import { stageAt, stagesOf, type HandsFreeWorkout } from '@/training/handsFree/timeline';
 import { Review } from './Review';
@@ -7,7 +7,7 @@ import { RunningStage } from './RunningStage';
 
 /** The default export, since Workout loads it on demand. */
 export default function HandsFreeScreen({ workout }: { workout: HandsFreeWorkout }): ReactElement {
-  const number = useClockValue((now) =>
+  const number = useTimeline(workout, (now) =>
     awaitsReview(workout, now) ? undefined : stageAt(workout, now)?.number,
   );
   const stage = stagesOf(workout).find((each) => each.number === number);

@@ -14,7 +14,7 @@ import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { LikelyReps } from '../workout/LikelyReps';
-import { RepField, RepStepper } from '../workout/RepStepper';
+import { RepField } from '../workout/RepStepper';
 
 function WorkingSet({ set }: { set: ReviewSet }): ReactElement {
   const { reps = 0, step } = useSetCount(set.index, set.reps);
@@ -61,9 +61,7 @@ function MaxEffortSet({ set, workout }: { set: ReviewSet; workout: HandsFreeWork
         </Text>
       </View>
       <LikelyReps workout={workout} count={count} />
-      <RepStepper count={count} labels={['Remove a rep', 'Add a rep']}>
-        <RepField label="Reps done" count={count} onSubmit={save} />
-      </RepStepper>
+      <RepField label="Reps done" count={count} onSubmit={save} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useClockValue } from '@/hooks/useClockValue';
+import { useTimeline } from '@/hooks/useTimeline';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import type { RepCount } from '@/hooks/useRepCount';
 import { warmUpStep } from '@/training/handsFree/script';
@@ -26,8 +26,8 @@ interface Props {
 }
 
 export function WaitFigure({ workout, stage }: Props): ReactElement {
-  const seconds = useClockValue((now) => stageLeftSec(workout, now));
-  const step = useClockValue((now) =>
+  const seconds = useTimeline(workout, (now) => stageLeftSec(workout, now));
+  const step = useTimeline(workout, (now) =>
     stage.kind === 'warmUp' ? warmUpStep(positionAt(workout, now)) : null,
   );
   const name = stageName(workout, stage);
@@ -52,7 +52,7 @@ export function WaitFigure({ workout, stage }: Props): ReactElement {
 }
 
 function SetBanner({ workout, stage }: Props): ReactElement {
-  const seconds = useClockValue((now) => stageLeftSec(workout, now));
+  const seconds = useTimeline(workout, (now) => stageLeftSec(workout, now));
   const isPaused = workout.handsFree.pause !== null;
   const label = `${isPaused ? 'Paused' : 'Go'} · ${stageName(workout, stage)}`;
   return <GoBanner label={label} seconds={seconds} isHeld={isPaused} />;
@@ -67,7 +67,8 @@ export function SetFigure({
   const { day } = workout;
   const { set, startMs } = stage;
   const isTall = useIsTallScreen();
-  const countedWord = useClockValue(
+  const countedWord = useTimeline(
+    workout,
     (now) => countedWords(day, set).findLast(({ atMs }) => startMs + atMs <= positionAt(workout, now))?.words,
   );
   const figure = count.reps ?? (set.toBeat || set.targetReps);

@@ -13,8 +13,14 @@ export type Clip = keyof typeof files;
 
 const REPORT_MS = 60;
 
+/** A player's start-up delay is read this far into a clip. A longer one was a stall, and tells nothing. */
+const START_LAG = { readAtSec: 0.2, longestMs: 400 };
+
 /** The short sounds that ship with the app, each on a player of its own. */
 export class Clips {
+  /** How long the device last took from being told to play to sounding, which a timed clip must make up. */
+  startLagMs = 0;
+  private lastStart: { clip: Clip; at: number; sec: number } | null = null;
   private readonly players = new Map<Clip, AudioPlayer>();
 
   constructor(
@@ -29,6 +35,7 @@ export class Clips {
     const player = createAudioPlayer(files[clip], { updateInterval: REPORT_MS });
     player.addListener('playbackStatusUpdate', ({ error }) => {
       if (error && clip !== 'hush') this.onError(error);
+      this.measureLag(clip, player);
       this.pulse.beat();
     });
     this.players.set(clip, player);
@@ -40,7 +47,9 @@ export class Clips {
     const player = this.prepare(clip);
     if (player.volume !== from.volume) player.volume = from.volume;
     await player.seekTo(from.sec, 0, 0);
-    if (isWanted()) player.play();
+    if (!isWanted()) return;
+    this.lastStart = player.playing ? null : { clip, at: Date.now(), sec: from.sec };
+    player.play();
   }
 
   isSounding(clip: Clip): boolean {
@@ -54,5 +63,15 @@ export class Clips {
   /** iOS keeps the audio after a playlist pauses, but gives it up when a plain player does. */
   releaseFocus(): void {
     if (Platform.OS === 'ios' && !this.isSounding('hush')) this.prepare('hush').pause();
+  }
+
+  private measureLag(clip: Clip, player: AudioPlayer): void {
+    const { lastStart } = this;
+    if (lastStart?.clip !== clip || !player.playing) return;
+    const playedSec = player.currentTime - lastStart.sec;
+    if (playedSec < START_LAG.readAtSec) return;
+    this.lastStart = null;
+    const lagMs = Math.round(Date.now() - lastStart.at - playedSec * 1000);
+    if (lagMs >= 0 && lagMs <= START_LAG.longestMs) this.startLagMs = lagMs;
   }
 }

@@ -12,7 +12,7 @@ const COUNT_IN_MS = 3500;
 const BEFORE = {
   /** With no chime, the voice starts here, to be heard before the notification is due. */
   loneVoice: 1800,
-  /** A cue that is sounding calls its notification off. */
+  /** A count that is sounding calls its notification off. Words do so as soon as they start. */
   takeOver: 1000,
   /** The music starts to dip, so that the first word is clear. */
   dip: 400,
@@ -79,7 +79,8 @@ export class CueRun {
     const isClipHeard = this.clip !== null && this.output.clips.isSounding(this.clip);
     const isHeard = isClipHeard || this.voice === 'speaking';
     this.wasClipHeard ||= isClipHeard;
-    if (!this.hasAnnounced && (leftMs <= 0 || (cue.hasAlert && isHeard && leftMs <= BEFORE.takeOver))) {
+    const takesOver = this.voice === 'speaking' || (isClipHeard && leftMs <= BEFORE.takeOver);
+    if (!this.hasAnnounced && (leftMs <= 0 || takesOver)) {
       this.hasAnnounced = true;
       this.output.onStatus({ type: 'cueAnnounced', cue });
     }
@@ -115,7 +116,8 @@ export class CueRun {
     this.volume
       .then((volume) => {
         // A count that starts late skips ahead, so that its chime is on time.
-        const sec = clip === 'countIn' ? Math.max(0, COUNT_IN_MS - (this.cue.at - Date.now())) / 1000 : 0;
+        const leftMs = this.cue.at - Date.now() - this.output.clips.startLagMs;
+        const sec = clip === 'countIn' ? Math.max(0, COUNT_IN_MS - leftMs) / 1000 : 0;
         return this.output.clips.play(clip, { sec, volume }, this.isWanted);
       })
       .catch(this.fail);

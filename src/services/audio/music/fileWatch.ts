@@ -11,7 +11,8 @@ interface Progress {
   id: string;
   positionSec: number;
   seenAt: number;
-  hasSounded: boolean;
+  /** A player may give the next track's position just before it gives its index. */
+  furthestSec: number;
   hasEnded: boolean;
 }
 
@@ -30,36 +31,37 @@ export class FileWatch {
 
   /** Whether the track being played has made a sound. */
   get hasSounded(): boolean {
-    return this.current?.hasSounded ?? false;
+    return (this.current?.furthestSec ?? 0) >= SOUNDED_SEC;
   }
 
   /** Call it when the app starts a track, or moves within one. */
   startAt(id: string, positionSec: number): Progress {
-    this.current = { id, positionSec, seenAt: Date.now(), hasSounded: positionSec > 0, hasEnded: false };
+    this.current = { id, positionSec, seenAt: Date.now(), furthestSec: positionSec, hasEnded: false };
     return this.current;
   }
 
   observe({ track: { id }, positionSec, durationSec, state, move }: DeckReport): void {
-    if (this.current && move === 'advanced') this.judgeEnd(this.current, false);
+    if (this.current && move === 'advanced') this.judgeEnd(this.current, this.current.furthestSec, false);
     const current = this.current && !move ? this.current : this.startAt(id, 0);
     const [now, listedSec] = [Date.now(), this.listedSecOf(id) ?? durationSec];
 
     // When a file runs out early, Chromium leaps to the end that its header gave.
     const leapSec = positionSec - current.positionSec - (now - current.seenAt) / 1000;
-    if (positionSec === durationSec && leapSec > CLOSE_ENOUGH_SEC) return this.judgeEnd(current, true);
+    if (positionSec === durationSec && leapSec > CLOSE_ENOUGH_SEC)
+      return this.judgeEnd(current, current.positionSec, true);
 
-    current.hasSounded ||= positionSec >= SOUNDED_SEC;
+    current.furthestSec = Math.max(current.furthestSec, positionSec);
     current.hasEnded &&= positionSec >= current.positionSec;
     [current.positionSec, current.seenAt] = [positionSec, now];
-    if (state === 'ended') return this.judgeEnd(current, true);
+    if (state === 'ended') return this.judgeEnd(current, current.furthestSec, true);
 
-    const isShorter = current.hasSounded && durationSec > 0 && durationSec < listedSec - CLOSE_ENOUGH_SEC;
+    const isShorter = this.hasSounded && durationSec > 0 && durationSec < listedSec - CLOSE_ENOUGH_SEC;
     if (isShorter || positionSec > listedSec + CLOSE_ENOUGH_SEC)
       this.onStatus({ type: 'lengthFound', trackId: id, durationSec: Math.max(durationSec, positionSec) });
   }
 
-  private judgeEnd(progress: Progress, isCertain: boolean): void {
-    const { id, positionSec, hasEnded } = progress;
+  private judgeEnd(progress: Progress, positionSec: number, isCertain: boolean): void {
+    const { id, hasEnded } = progress;
     if (hasEnded) return;
     progress.hasEnded = true;
     const lastTimeSec = this.earlyEnds.get(id);
