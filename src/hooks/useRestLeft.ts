@@ -4,4 +4,4 @@ import { useClockValue } from './useClockValue';
 
 /** Whole seconds left. It renders only when `pick` changes. */
 export const useRestLeft = <T>(rest: Rest | null, pick: (secondsLeft: number) => T): T =>
-  useClockValue((now) => pick(rest ? restLeftSec(rest, now) : 0), rest !== null);
+  useClockValue((now) => pick(rest ? restLeftSec(rest, now) : 0), rest?.endsAt ?? null);

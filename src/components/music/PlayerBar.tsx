@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
@@ -10,7 +10,10 @@ import { PlayButton, SkipButton } from './TransportButtons';
 
 /** Apart, so that nothing else renders as a track plays. */
 function Progress({ durationSec }: { durationSec: number }): ReactElement {
-  const percent = Math.min(100, (100 * useAppSelector(selectPositionSec)) / Math.max(1, durationSec));
+  const isFocused = useIsFocused();
+  // Music stays mounted beneath Workout, where each second would cost a frame.
+  const positionSec = useAppSelector(selectPositionSec, (shown, stored) => shown === stored || !isFocused);
+  const percent = Math.min(100, (100 * positionSec) / Math.max(1, durationSec));
   return <View className="absolute bottom-0 left-0 h-0.5 bg-strong" style={{ width: `${percent}%` }} />;
 }
 

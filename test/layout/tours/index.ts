@@ -1,4 +1,5 @@
 import { coachTours } from './coach';
+import { handsFreeTours } from './handsFree';
 import { levelTours } from './levels';
 import { musicTours } from './music';
 import { planTours } from './plans';
@@ -8,6 +9,7 @@ import { workoutTours } from './workout';
 /** Walks that between them open every screen and dialog of the phone app. */
 export const tours = {
   ...workoutTours,
+  ...handsFreeTours,
   ...planTours,
   ...levelTours,
   ...coachTours,
