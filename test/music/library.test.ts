@@ -63,6 +63,16 @@ test('each bad file is named with its cause, and the others are added', async ()
   expect(appFiles()).toHaveLength(2);
 });
 
+test('an encoding that has played is not loaded again, and any other still is', async () => {
+  const app = await trainee();
+  const loads = jest.spyOn(require('../fakes/expo-audio'), 'createAudioPlayer');
+  const odd = { name: 'z.wav', content: wav({ codec: 0x1234 }) };
+  const report = await app.add([...songs('ABCDEFGHIJKL', 1), odd]);
+  expect(report).toMatchObject({ added: 12, refused: [{ name: 'z.wav' }] });
+  expect(loads).toHaveBeenCalledTimes(7);
+  loads.mockRestore();
+});
+
 test('the same file under another name is added once', async () => {
   const app = await trainee({ files: [song('A', 1)] });
   expect(await app.add([{ ...song('A', 1), name: 'copy.wav' }])).toMatchObject({

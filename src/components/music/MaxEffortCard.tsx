@@ -4,6 +4,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { maxEffortChosen, maxEffortDropped } from '@/store/library/rules';
 import { selectFaults, selectMaxEffortInTurn, selectTrack, selectTracks } from '@/store/library/selectors';
 import { previewAsked } from '@/store/music/commands';
+import { minutesAndSeconds } from '@/training/wording';
 import { musicLimits, type MaxEffortTrack } from '@/types/music';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -33,12 +34,12 @@ function Choice({ trackId, startSec, isNext, isHeard, onListen }: ChoiceProps): 
   const isFaulty = useAppSelector(({ library }) => trackId in library.faults);
   if (!track) return null;
   return (
-    <View role="group" aria-label={track.title} className="gap-1 border-t border-hairline pt-3">
+    <View role="group" aria-label={track.title} className="gap-2 border-t border-hairline pt-3">
       <View className="flex-row items-center gap-3">
         <Cover track={track} size={44} />
         <TrackName
           track={track}
-          {...(isNext && { note: 'Next in turn' })}
+          note={`Starts at ${minutesAndSeconds(startSec)}${isNext ? ' · next in turn' : ''}`}
           {...(isFaulty && { note: 'Add its file again', noteTone: 'caution' })}
         />
         <IconButton
@@ -85,8 +86,8 @@ export function MaxEffortCard(): ReactElement {
   return (
     <Card>
       <Text variant="small" tone="second">
-        It comes in at the start point that you slide to, as the last rest ends. After the set, your music
-        goes on. Several take turns, one a workout.
+        It comes in at your start point as the last rest ends. After the set, your music goes on. Several take
+        turns, one a workout.
       </Text>
       {choices.map((choice) => {
         const isHeard = choice === previewed && soloId === choice.trackId;

@@ -34,6 +34,9 @@ function Row({
 
 const idOf = ({ id }: { id: string }): string => id;
 
+/** How far beyond the screen rows are drawn. It is FlashList's default on phones, and half that in browsers. */
+const DRAW_DISTANCE = 250;
+
 /** It would hold the rows still, and push the header away, when one is added at the top. */
 const FOLLOW_TOP = { disabled: true };
 
@@ -47,6 +50,7 @@ export function List<Item extends { id: string }>({ data, ...props }: Props<Item
         testID="list"
         contentContainerStyle={column}
         keyboardShouldPersistTaps="handled"
+        drawDistance={DRAW_DISTANCE}
         maintainVisibleContentPosition={FOLLOW_TOP}
         {...props}
         data={data}

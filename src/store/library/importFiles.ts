@@ -1,12 +1,11 @@
 import { isSameFile, relinked } from '@/lib/music/sameTrack';
-import type { Importer } from '@/services/audio/tracks';
 import type { PickedFile } from '@/services/audio/tracks/types';
 import { groupDigits } from '@/training/wording';
 import { musicLimits, type Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk, RootState } from '../types';
 import { deleteIfUnlisted, filesOf } from './files';
-import { inspect, keep, type Incoming } from './incoming';
+import { inspect, keep, type ImportRun, type Incoming } from './incoming';
 import { tracksRemoved, tracksStored } from './rules';
 
 type Place = Pick<PickedFile, 'name' | 'folder'>;
@@ -67,13 +66,13 @@ const saveListings =
  * so that timing never decides which of two copies is the duplicate.
  */
 export const importFiles =
-  (importer: Importer, files: PickedFile[]): AppThunk<Promise<Outcome[]>> =>
+  (run: ImportRun, files: PickedFile[]): AppThunk<Promise<Outcome[]>> =>
   async (dispatch, getState, { audio }) => {
     const refused: Outcome[] = [];
     const refuse = (picked: PickedFile) => (error: unknown) => void refused.push(refusal(picked, error));
 
     const inspected = await Promise.all(
-      files.map((picked, slot) => inspect(importer, picked, slot).catch(refuse(picked))),
+      files.map((picked, slot) => inspect(run.importer, picked, slot).catch(refuse(picked))),
     );
     const { data, library } = getState();
     const known = data.tracks.filter(({ id }) => library.faults[id] !== 'missing');
@@ -83,15 +82,14 @@ export const importFiles =
       known.push(incoming.track);
     }
 
-    const kept = await Promise.all(
-      fresh.map((each) => dispatch(keep(importer, each)).catch(refuse(each.picked))),
-    );
+    const kept = await Promise.all(fresh.map((each) => dispatch(keep(run, each)).catch(refuse(each.picked))));
     const listings: Listed[] = [];
     for (const incoming of kept.filter((each) => each !== undefined)) {
       const { cover, picked } = incoming;
       try {
         const listing = listingOf(getState(), incoming, listings);
-        if (cover && !(await audio.fileUrl(cover.name))) await importer.writeFile(cover.name, cover.bytes);
+        if (cover && !(await audio.fileUrl(cover.name)))
+          await run.importer.writeFile(cover.name, cover.bytes);
         listings.push(listing);
       } catch (error) {
         refuse(picked)(error);

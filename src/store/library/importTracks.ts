@@ -45,13 +45,14 @@ const importAll =
   async (dispatch) => {
     const sorted = [...picked].sort(comparePlaces);
     const audioFiles = sorted.filter(({ name }) => !isPlaylist(name));
+    const run = { importer, playedEncodings: new Set<string>() };
     const outcomes: Outcome[] = [];
     for (let done = 0; done < audioFiles.length; done += FILES_AT_ONCE) {
       const files = audioFiles.slice(done, done + FILES_AT_ONCE);
       try {
         if (dispatch(isStopped)) continue;
         dispatch(importProgressed({ done, total: audioFiles.length, name: files[0]?.name ?? '' }));
-        outcomes.push(...(await dispatch(importFiles(importer, files))));
+        outcomes.push(...(await dispatch(importFiles(run, files))));
       } finally {
         files.forEach(importer.releasePicked);
       }

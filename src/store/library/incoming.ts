@@ -7,15 +7,16 @@ import type { Track } from '@/types/music';
 import type { AppThunk } from '../types';
 
 /** A picked file that has been read, and the track that it would be. */
-export interface Incoming extends Pick<Description, 'cover' | 'isCutShort'> {
+export interface Incoming extends Pick<Description, 'cover' | 'isCutShort' | 'encoding'> {
   picked: PickedFile;
   file: IncomingFile;
   mimeType: string;
   track: Track;
 }
 
-const isLength = (seconds?: number): seconds is number =>
-  seconds !== undefined && seconds > 0 && seconds < Infinity;
+/** To the millisecond, or 0 if it is unknown. */
+const storedLength = (seconds = 0): number =>
+  seconds > 0 && seconds < Infinity ? Math.round(seconds * 1000) / 1000 : 0;
 
 /** Reads a file without keeping it. It rejects with why the file cannot be a track, as a sentence. */
 export async function inspect(importer: Importer, picked: PickedFile, slot: number): Promise<Incoming> {
@@ -26,7 +27,10 @@ export async function inspect(importer: Importer, picked: PickedFile, slot: numb
   if (file.size === 0) throw new Error('The file is empty.');
   const stored = await importer.identify(file, picked.name);
   if (!stored) throw new Error('It is not an audio file.');
-  const { tags, cover, durationSec, isSilent, isCutShort } = await importer.describe(file, stored.name);
+  const { tags, cover, durationSec, isSilent, isCutShort, encoding } = await importer.describe(
+    file,
+    stored.name,
+  );
   if (isSilent) throw new Error(isCutShort ? 'It is cut short before its sound begins.' : 'It has no sound.');
   const track: Track = {
     ...tags,
@@ -34,20 +38,29 @@ export async function inspect(importer: Importer, picked: PickedFile, slot: numb
     title: titleFor(tags.title, picked.name),
     fileUri: stored.name,
     fileName: tidyTag(picked.name),
-    durationSec: isLength(durationSec) ? durationSec : 0,
+    durationSec: storedLength(durationSec),
     ...(cover && { cover: cover.name }),
   };
-  return { picked, file, mimeType: stored.mimeType, track, cover, isCutShort };
+  return { picked, file, mimeType: stored.mimeType, track, cover, isCutShort, encoding };
 }
 
-/** Copies the file into the tracks folder and has the player load it, which also gives a length that is lacking. */
+/** What lasts from one file of an import to the next. */
+export interface ImportRun {
+  importer: Importer;
+  /** Loading a file in the player is slow, so an encoding that it has played is not tried again. */
+  playedEncodings: Set<string>;
+}
+
+/** Copies the file into the tracks folder, and has the player load it, which gives any length that is lacking. */
 export const keep =
-  (importer: Importer, incoming: Incoming): AppThunk<Promise<Incoming>> =>
+  ({ importer, playedEncodings }: ImportRun, incoming: Incoming): AppThunk<Promise<Incoming>> =>
   async (_dispatch, _getState, { audio }) => {
-    const { file, mimeType, track } = incoming;
+    const { file, mimeType, track, encoding } = incoming;
     await file.keepAs(track.fileUri, mimeType);
+    if (encoding && playedEncodings.has(encoding)) return incoming;
+
     const playsForSec = await importer.checkPlayable((await audio.fileUrl(track.fileUri)) ?? '');
     if (playsForSec === null) throw new Error('It is damaged, or in a format that this device cannot play.');
-    const seconds = [track.durationSec, playsForSec].find(isLength) ?? 0;
-    return { ...incoming, track: { ...track, durationSec: Math.round(seconds * 1000) / 1000 } };
+    if (encoding) playedEncodings.add(encoding);
+    return { ...incoming, track: { ...track, durationSec: track.durationSec || storedLength(playsForSec) } };
   };

@@ -12,7 +12,7 @@ export interface PickedFile {
   isPickerCopy?: boolean;
 }
 
-/** Audio is read in pieces, never whole. */
+/** Read in pieces, so that a large file needs little memory. */
 export interface ReadableFile {
   size: number;
   read(position: number, length: number): Promise<Uint8Array>;

@@ -1,4 +1,4 @@
-import { parseFromTokenizer, selectCover, type IAudioMetadata } from 'music-metadata';
+import { parseFromTokenizer, selectCover, type IAudioMetadata, type IFormat } from 'music-metadata';
 import { musicLimits } from '@/types/music';
 import type { ReadableFile } from '../types';
 import { hashOf } from './identify';
@@ -15,6 +15,8 @@ export interface Description extends Length {
   cover?: { name: string; bytes: Uint8Array };
   /** It is a video with no sound, or a header with nothing after it. */
   isSilent: boolean;
+  /** The same for files that any player treats alike. Absent unless the file was read to a length. */
+  encoding?: string;
 }
 
 /** Damage ends the reading, and what came before it stands: whether the audio plays is for the player to say. */
@@ -39,6 +41,20 @@ async function coverOf(parsed: IAudioMetadata | undefined): Promise<Description[
   return { name: `${await hashOf(bytes)}.${/png/i.test(picture.format) ? 'png' : 'jpg'}`, bytes };
 }
 
+/** MP4 is left out: its index may be damaged or its audio encrypted, and neither shows here. */
+function encodingOf({
+  container = '',
+  codec,
+  sampleRate,
+  bitsPerSample,
+  numberOfChannels,
+}: IFormat): string | undefined {
+  const isPlain = ['MPEG', 'FLAC', 'WAVE', 'Ogg'].includes(container);
+  return isPlain && codec
+    ? [container, codec, sampleRate, bitsPerSample, numberOfChannels].join()
+    : undefined;
+}
+
 /** What a file's content says about it. `name` is its stored name, whose extension gives the format. */
 export async function describe(file: ReadableFile, name: string): Promise<Description> {
   const parsed = await parse(file, name);
@@ -50,6 +66,7 @@ export async function describe(file: ReadableFile, name: string): Promise<Descri
   const isMuteVideo = format?.hasVideo === true && (!format.hasAudio || !format.codec);
   return {
     ...length,
+    encoding: format && length.durationSec && !length.isCutShort ? encodingOf(format) : undefined,
     tags: trackTagsOf(tagged),
     cover: await coverOf(tagged),
     isSilent: isMuteVideo || length.durationSec === 0,
