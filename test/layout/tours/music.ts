@@ -32,7 +32,7 @@ export const musicTours: Tours = {
     await press(/Two/);
     await press('Add another');
     await press(/A long title/);
-    await look('Next in turn');
+    await look(/next in turn$/);
     await goTo('/');
     await look('Total reps');
     await press('Start');
