@@ -1,5 +1,5 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
@@ -29,6 +29,8 @@ function Summary({ session }: { session: Session }): ReactElement {
   const { finishPlan } = useWorkoutControls();
   const active = useAppSelector(selectActivePlan);
   const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
+  // The result is drawn first. The details lie below it, mostly out of view, and follow in the next render.
+  const showsDetails = useDeferredValue(true, false);
   const isFinalTest = testResultOf(session) !== null;
   const mustChoose = isFinalTest && active?.enrollment.id === session.enrollmentId && active.day.isTest;
   const repeatTest = (): void => {
@@ -81,10 +83,14 @@ function Summary({ session }: { session: Session }): ReactElement {
         <Verdict session={session} />
       </Card>
       {active && !isFinalTest && <WhatIsNext active={active} workoutId={session.id} />}
-      <FirstPullUpSteps session={session} />
-      <SessionFigures session={session} />
-      <SetResults session={session} />
-      <ReminderOffer session={session} />
+      {showsDetails && (
+        <>
+          <FirstPullUpSteps session={session} />
+          <SessionFigures session={session} />
+          <SetResults session={session} />
+          <ReminderOffer session={session} />
+        </>
+      )}
     </Page>
   );
 }

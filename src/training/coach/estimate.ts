@@ -10,7 +10,7 @@ export interface Estimate {
   max: number;
   /** The whole number to show and to fit to. It is never below a set that was just done. */
   reps: number;
-  /** The max lies between these about four times in five. */
+  /** The max very likely lies between these. */
   low: number;
   high: number;
   /** No set has added to the latest test, so this is that test's result. */
