@@ -7,6 +7,7 @@ import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { gainText, isFirstPullUp, maxAtStart, resultText } from '@/training/coach/results';
 import { ladderHeadline } from '@/training/ladder/progress';
+import { testedMaxes } from '@/training/maxes';
 import { testResultOf } from '@/training/scoring';
 import type { Session } from '@/types/workout';
 import { GoalReached } from '../goal/GoalReached';
@@ -18,7 +19,7 @@ import { Text } from '../ui/Text';
 import { NextRound } from './NextRound';
 
 /** Without a strict rep to show, the round's news is in the easier movements. */
-function LadderResult({ round }: { round: Session[] }): ReactElement {
+function LadderResult({ round, hasPulledUp }: { round: Session[]; hasPulledUp: boolean }): ReactElement {
   return (
     <Card>
       <TickLabel>This round</TickLabel>
@@ -27,7 +28,7 @@ function LadderResult({ round }: { round: Session[] }): ReactElement {
       </Text>
       <LadderFigures sessions={round} />
       <Text tone="second">
-        A first pull-up often takes more than one round. The next starts where this one ended.
+        {`${hasPulledUp ? 'You have done a pull-up, though it does not come every day yet.' : 'A first pull-up often takes more than one round.'} The next round starts where this one ended.`}
       </Text>
       <Text variant="small" tone="quiet">{`No strict pull-up today. The far goal is ${GOAL_REPS}.`}</Text>
     </Card>
@@ -46,7 +47,7 @@ export function FinalTestResult({ session }: { session: Session }): ReactElement
   return (
     <View className="gap-3">
       {reps === 0 && before === 0 ? (
-        <LadderResult round={round} />
+        <LadderResult round={round} hasPulledUp={testedMaxes(book).some((test) => test.reps > 0)} />
       ) : (
         <Card>
           <TickLabel>Your max</TickLabel>

@@ -24,8 +24,8 @@ export function GoalChoice({ goals, chosen, max, onChange }: Props): ReactElemen
         const label = kind === 'keep' ? `Keep ${reps}` : `Go on to ${reps}`;
         const detail =
           kind === 'keep'
-            ? 'About a quarter less work. Twice a week is fine.'
-            : `${countOf(reps - max, 'more rep')}, with full rounds fitted to your max.`;
+            ? 'Rounds with a quarter less work.'
+            : `${countOf(reps - max, 'more rep')}, through full rounds.`;
         return (
           <Touchable
             key={label}

@@ -11,7 +11,7 @@ const WHOLE_SHEET = { viewBox: '0 8 100 158', arrowAt: '20 88' };
 /** The shoulder blades move too little to see from a distance, and a row lies along the floor. */
 const framings: Partial<Record<Pose['scene'], typeof WHOLE_SHEET>> = {
   closeUp: { viewBox: '10 22 80 92', arrowAt: '20 88' },
-  row: { viewBox: '4 84 118 84', arrowAt: '72 106' },
+  row: { viewBox: '4 84 118 84', arrowAt: '80 108' },
 };
 
 /** A trainee in one frame of a movement, drawn for a `well` background. */

@@ -23,13 +23,12 @@ interface Joints {
   hip: Point;
   heel: Point;
   toe: Point;
-  /** Which way the elbow bends. */
-  elbow: 1 | -1;
+  elbow: Point;
 }
 
 function SideFigure({ hand, head, shoulder, hip, heel, toe, elbow }: Joints): ReactElement {
   const { strong, quiet, well } = usePalette();
-  const arm = pointsOf(hand, jointBetween(hand, shoulder, ARM_BONE, elbow), shoulder);
+  const arm = pointsOf(hand, elbow, shoulder);
   return (
     <G stroke={strong}>
       <Polyline points={pointsOf(shoulder, hip)} strokeWidth={12} />
@@ -49,7 +48,12 @@ const HAND: Point = [56, BAR_Y];
 /** The upper body of someone who hangs from the bar, seen from the side. */
 function hanging(lift: number): Pick<Joints, 'hand' | 'head' | 'shoulder' | 'elbow'> {
   const shoulder: Point = [47 - 6 * lift, shoulderY(lift) + 1];
-  return { hand: HAND, shoulder, head: [shoulder[0] - 5 + 6 * lift, shoulder[1] - 15], elbow: -1 };
+  return {
+    hand: HAND,
+    shoulder,
+    head: [shoulder[0] - 5 + 6 * lift, shoulder[1] - 15],
+    elbow: jointBetween(HAND, shoulder, ARM_BONE, -1),
+  };
 }
 
 function Gallows(): ReactElement {
@@ -93,12 +97,12 @@ export function BandScene({ lift, band }: { lift: number; band: Band }): ReactEl
   );
 }
 
-const ROW = { heel: [112, FLOOR_Y - 4.5], hand: [35, 108] } satisfies Record<string, Point>;
+const ROW = { heel: [112, FLOOR_Y - 4.5], hand: [46, 110] } satisfies Record<string, Point>;
 
 /** The body is one straight line, which turns about the heels. */
 export function RowScene({ lift }: { lift: number }): ReactElement {
   const { hairline } = usePalette();
-  const angle = 0.17 + 0.31 * lift;
+  const angle = 0.18 + 0.33 * lift;
   const along = (length: number, aside = 0): Point => [
     ROW.heel[0] - length * Math.cos(angle) + aside * Math.sin(angle),
     ROW.heel[1] - length * Math.sin(angle) - aside * Math.cos(angle),
@@ -113,7 +117,7 @@ export function RowScene({ lift }: { lift: number }): ReactElement {
         hip={along(2 * LEG_BONE + 0.2)}
         heel={ROW.heel}
         toe={along(-1, 8)}
-        elbow={1}
+        elbow={[38.5 + 16 * lift, 127 + 9 * lift]}
       />
     </>
   );

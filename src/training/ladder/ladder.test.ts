@@ -251,7 +251,7 @@ describe('progress', () => {
   test('a thinner band is progress, and more reps on a thicker one are no record', () => {
     const sessions = [...Array(3).fill(withBand('thick', 4)), withBand('thin', 2), withBand('thick', 12)];
     expect(ladderFigures(sessions)).toEqual([
-      { label: 'With the thin band', value: '2 reps', from: 'the thick band' },
+      { label: 'Thin band', value: '2 reps', from: 'the thick band' },
     ]);
   });
 
@@ -259,7 +259,7 @@ describe('progress', () => {
     const round = daysOf(fitAt(0))
       .slice(0, 17)
       .map((day) => sessionOn(day, NOW));
-    expect(ladderHeadline(round)).toBe('17 workouts toward your first pull-up');
+    expect(ladderHeadline(round)).toBe('17 workouts of groundwork');
     expect(ladderHeadline(climb(fitAt(0), 17).history)).toMatch(/, up from/);
   });
 

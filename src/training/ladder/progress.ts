@@ -1,3 +1,4 @@
+import { bandNames } from '@/data/movements';
 import { bandSchema, type Band, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { isShort } from '../scoring';
@@ -52,7 +53,7 @@ function bandFigure(first: BandSet | null, best: BandSet | null): Figure | null 
   if (!first || !best) return null;
   const from =
     best.band !== first.band ? `the ${first.band} band` : best.reps > first.reps && String(first.reps);
-  return { label: `With the ${best.band} band`, value: countOf(best.reps, 'rep'), ...(from && { from }) };
+  return { label: `${bandNames[best.band]} band`, value: countOf(best.reps, 'rep'), ...(from && { from }) };
 }
 
 /** A movement's sets differ from day to day, so where it began is its best in this many workouts. */
@@ -86,6 +87,6 @@ export function ladderFigures(sessions: readonly Session[]): Figure[] {
 /** The most telling gain of a round, as a heading. */
 export function ladderHeadline(round: readonly Session[]): string {
   const [best] = ladderFigures(round);
-  if (!best?.from) return `${countOf(round.length, 'workout')} toward your first pull-up`;
+  if (!best?.from) return `${countOf(round.length, 'workout')} of groundwork`;
   return `${best.label}: ${best.value}, up from ${best.from}`;
 }
