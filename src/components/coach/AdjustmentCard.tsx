@@ -24,7 +24,8 @@ interface Props {
 export function AdjustmentCard({ adjustment, active, caption }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const { isRaise, reason, fit, before } = adjustment;
-  const looksMistyped = before.fit.max >= fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
+  const looksMistyped =
+    fit.max > 0 && before.fit.max >= fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
   const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
   const keepOld = (): void => {
     dispatch(oldTargetsKept());
