@@ -100,27 +100,34 @@ async function tapAt(page: Page, [x, y]: number[]): Promise<string | undefined> 
   return (await drawn.jsonValue())[0] || undefined;
 }
 
+const aimAt = (page: Page, kind?: string) => page.evaluate((wanted) => tapper.aim(wanted), kind);
+
+/** Taps a control if it is showing. */
+export async function tap(page: Page, kind?: string) {
+  const point = await aimAt(page, kind);
+  if (point) await tapAt(page, point);
+}
+
 /**
  * Taps twice in one place, letting the screen change in between. Resolves to the controls that each tap
  * pressed, or to null if the control is not showing. Animations must be stopped.
  */
-export async function doubleTap(page: Page, { kind }: Control) {
-  const point = await page.evaluate((wanted) => tapper.aim(wanted), kind);
-  if (!point) return null;
-  return [await tapAt(page, point), await tapAt(page, point)];
+export async function doubleTap(page: Page, kind: string) {
+  const point = await aimAt(page, kind);
+  return point && { first: await tapAt(page, point), second: await tapAt(page, point) };
 }
+
+/** `opener` is the control that was pressed last. */
+export const whereIs = (page: Page) => page.evaluate(() => tapper.place());
 
 /** Returns a quick attempt to come back here after a tap, by going back or by opening this again. */
 export async function markPlace(page: Page) {
-  const { url, isDialog, opener } = await page.evaluate(() => tapper.place());
+  const { url, isDialog, opener } = await whereIs(page);
   return async () => {
-    const now = await page.evaluate(() => tapper.place());
+    const now = await whereIs(page);
     if (now.isDialog && !isDialog) await page.keyboard.press('Escape');
     else if (now.url !== url && now.previousUrl === url) await page.goBack();
-    else {
-      const point = await page.evaluate((wanted) => tapper.aim(wanted), opener);
-      if (point) await tapAt(page, point);
-    }
+    else if (now.url !== url || now.isDialog !== isDialog) await tap(page, opener);
     await page.evaluate(() => tapper.drawn());
   };
 }

@@ -2,7 +2,7 @@
 import { act, render, screen } from 'expo-router/testing-library';
 import { globSync, readFileSync } from 'node:fs';
 import { relative } from 'node:path';
-import { Text as PlainText, View } from 'react-native';
+import { ScrollView, Text as PlainText, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { showToast } from '@/hooks/overlays';
@@ -109,6 +109,12 @@ describe('a planted fault is found', () => {
       <Text key="" style={{ marginTop: -50 }}>
         High
       </Text>,
+    ],
+    [
+      /“Long” has too little room to scroll in/,
+      <ScrollView key="" style={{ height: 60, flexGrow: 0 }}>
+        <Text style={{ height: 200 }}>Long</Text>
+      </ScrollView>,
     ],
   ])('%s', async (fault, planted) => {
     await render(<View style={{ paddingTop: 50 }}>{planted}</View>);

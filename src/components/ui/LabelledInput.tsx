@@ -34,7 +34,8 @@ export function LabelledInput({
         <TextInput
           aria-label={label}
           aria-invalid={error !== undefined}
-          maxFontSizeMultiplier={2}
+          // A number is set large to begin with.
+          maxFontSizeMultiplier={isNumber ? 1.5 : 2}
           className={`min-h-12 w-0 flex-1 rounded-input border bg-well px-3 py-2 text-strong placeholder:text-quiet ${centred ? 'text-center' : ''} ${isNumber ? 'font-figure text-number-field' : 'font-text text-field'} ${error ? 'border-danger' : 'border-hairline'}`}
           {...input}
         />

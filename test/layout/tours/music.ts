@@ -1,6 +1,8 @@
+import { act } from 'expo-router/testing-library';
 import { pickNext } from '../../fakes/expo-document-picker';
 import { newTrainee } from '../../logbooks';
 import { song } from '../../music/listening';
+import { passSeconds } from '../../phone';
 import { press, renderApp } from '../../renderApp';
 import { choose, goTo, type, type Tours } from './steps';
 
@@ -72,5 +74,26 @@ export const musicTours: Tours = {
     await press('Start');
     await press('Change mix');
     await look('What plays');
+  },
+
+  async handsFree(look) {
+    await renderApp(newTrainee(), '/music');
+    await addSongs();
+    await goTo('/');
+    await press('Start hands-free');
+    await look('Skip warm-up');
+    await press('Skip warm-up');
+    await press('Pause workout');
+    await look('Paused · Set 1 of 5');
+    await press('Log set');
+    await look('Skip rest');
+    await press('Leave hands-free');
+    await look('Go on by hand');
+    await press('Stay hands-free');
+    await press('Resume workout');
+    await act(() => passSeconds(20 * 60));
+    await look('How many in the last set?');
+    await press('Back');
+    await look(/not saved yet/);
   },
 };
