@@ -52,7 +52,6 @@ export const TrackRow = memo(function TrackRow({
     ? ({
         role: 'checkbox',
         'aria-checked': isSelected,
-        repeatable: true,
         onPress: toggle,
         ...onSpaceKey(toggle),
       } as const)
