@@ -80,6 +80,12 @@ test('the first workout catches a mistyped test, and leads to correcting it', as
   await expect(page).toHaveURL(/max-tests/);
 });
 
+test('a climb from 0 is announced without doubting the test', async ({ page }) => {
+  const data = traineeAfter(0, [lastSetOf(9)]);
+  await openApp(page, data, { path: `/workout/summary?id=${data.sessions[0].id}` });
+  await expect(coach(page).getByRole('button')).toHaveText(['See every day', 'Keep the old targets']);
+});
+
 test('one tap keeps the old targets', async ({ page }) => {
   await openApp(page, newTrainee({ reps: 8 }));
   await doWorkout(page, { max: 10 });

@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { CoachPanel } from './CoachPanel';
 import { ProposedTargets } from './ProposedTargets';
 
-/** A test this many times the estimate was more likely mistyped than done. */
+/** A test over this many times the estimate was more likely mistyped than done. */
 const MISTYPED_RATIO = 2;
 
 interface Props {
@@ -25,7 +25,7 @@ export function AdjustmentCard({ adjustment, active, caption }: Props): ReactEle
   const dispatch = useAppDispatch();
   const { isRaise, reason, fit, before } = adjustment;
   const looksMistyped =
-    fit.max > 0 && before.fit.max >= fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
+    fit.max > 0 && before.fit.max > fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
   const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
   const keepOld = (): void => {
     dispatch(oldTargetsKept());

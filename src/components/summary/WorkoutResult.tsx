@@ -39,7 +39,11 @@ export function WorkoutResult({ session }: { session: Session }): ReactElement |
           >{`A test on a normal day would likely give ${estimate.low} to ${estimate.high}.`}</Text>
         )}
         {comparison && (
-          <Text tone="second" className={hasMax ? 'pt-1' : ''}>
+          <Text
+            variant={hasMax ? 'body' : 'label'}
+            tone={hasMax ? 'second' : 'strong'}
+            className={hasMax ? 'pt-1' : ''}
+          >
             {comparison}
           </Text>
         )}
