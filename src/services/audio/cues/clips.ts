@@ -14,12 +14,11 @@ export type Clip = keyof typeof files;
 const REPORT_MS = 60;
 
 /** A player's start-up delay is read this far into a clip. A longer one was a stall, and tells nothing. */
-const START_LAG = { readAtSec: 0.2, longestMs: 400 };
+const START_LAG = { readAtSec: 0.2, longestMs: 400, kept: 3 };
 
 /** The short sounds that ship with the app, each on a player of its own. */
 export class Clips {
-  /** How long the device last took from being told to play to sounding, which a timed clip must make up. */
-  startLagMs = 0;
+  private lagsMs: number[] = [];
   private lastStart: { clip: Clip; at: number; sec: number } | null = null;
   private readonly players = new Map<Clip, AudioPlayer>();
 
@@ -27,6 +26,11 @@ export class Clips {
     private readonly pulse: Pulse,
     private readonly onError: (error: string) => void,
   ) {}
+
+  /** How long the device takes from `play` to sounding. A busy moment only adds to it, so the least counts. */
+  get startLagMs(): number {
+    return this.lagsMs.length > 0 ? Math.min(...this.lagsMs) : 0;
+  }
 
   /** Loads a clip ahead of its moment. That takes no audio from other apps. */
   prepare(clip: Clip): AudioPlayer {
@@ -72,6 +76,7 @@ export class Clips {
     if (playedSec < START_LAG.readAtSec) return;
     this.lastStart = null;
     const lagMs = Math.round(Date.now() - lastStart.at - playedSec * 1000);
-    if (lagMs >= 0 && lagMs <= START_LAG.longestMs) this.startLagMs = lagMs;
+    if (lagMs >= 0 && lagMs <= START_LAG.longestMs)
+      this.lagsMs = [...this.lagsMs, lagMs].slice(-START_LAG.kept);
   }
 }
