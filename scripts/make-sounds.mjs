@@ -53,4 +53,5 @@ write('set_over', 0.9, [
   { at: 0.18, hertz: 587, decaySec: 0.2, gain: 0.5 },
 ]);
 write('rest_silent', 0.2, []);
-write('hush', 4, [], 8000);
+// It must outlast the longest phrase.
+write('hush', 7, [], 8000);
