@@ -35,6 +35,35 @@ test('holding Backspace in a search on a slow phone gives the list back', async 
   }
 });
 
+test('the list may shrink in the frame after new rows are drawn, before they report their size', async ({
+  page,
+}) => {
+  await openMusic(page, [], { data: tunes() });
+  await expect(button(page, 'Options for tune 000')).toBeVisible();
+  await page.getByLabel('Search tracks').evaluate(async (field) => {
+    const setValue = Object.getOwnPropertyDescriptor(HTMLInputElement.prototype, 'value')!.set!;
+    const type = (query) => (
+      setValue.call(field, query),
+      field.dispatchEvent(new Event('input', { bubbles: true }))
+    );
+    const afterPaint = () =>
+      new Promise((resolve) =>
+        requestAnimationFrame(() => {
+          const { port1, port2 } = new MessageChannel();
+          port1.onmessage = resolve;
+          port2.postMessage(null);
+        }),
+      );
+    for (let round = 0; round < 15; round++)
+      for (const query of ['tune 011', 'tune', 'no such', 'tune 0']) {
+        type(query);
+        await afterPaint();
+      }
+    type('tune 069');
+  });
+  await expect.poll(() => listedTitles(page)).toEqual(['tune 069']);
+});
+
 test('a searched track is removed after a fast scroll', async ({ page }) => {
   await openMusic(page, [], { data: tunes() });
   await expect(button(page, 'Options for tune 000')).toBeVisible();

@@ -134,6 +134,8 @@ test('a mix has its own order, loses removed tracks, and takes none with it when
   await app.do(removeTracks([app.track('B')]));
   await app.relaunch();
   expect(titles(selectQueue(app.state).order)).toEqual(['C', 'D']);
+  await app.do(mixSaved({ id: 'gym', name: 'Gym', trackIds: ['removed', ...ids('C')] }));
+  expect(app.state.data.mixes[0].trackIds).toEqual(ids('C'));
   await app.do(mixDeleted('gym'));
   expect(titles(selectQueue(app.state).order)).toEqual(['A', 'C', 'D']);
   expect(filesWhere(true).size).toBe(3);

@@ -32,6 +32,12 @@ export function withoutTracks(mix: Mix, ids: ReadonlySet<string>): Mix {
   return trackIds.length === mix.trackIds.length ? mix : { ...mix, trackIds };
 }
 
+/** An Undo or a backup can bring back the id of a track that has been removed. */
+export const withListedOnly = (mix: Mix, tracks: readonly Track[]): Mix => ({
+  ...mix,
+  trackIds: mix.trackIds.filter((id) => tracksById(tracks).has(id)),
+});
+
 export function withTrackMoved(mix: Mix, id: string, to: number): Mix {
   if (!mix.trackIds.includes(id)) return mix;
   const trackIds = mix.trackIds.filter((each) => each !== id);

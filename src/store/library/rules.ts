@@ -1,4 +1,4 @@
-import { sortMixes, withoutTracks, withTrackMoved, withTracks } from '@/lib/music/mixes';
+import { sortMixes, withListedOnly, withoutTracks, withTrackMoved, withTracks } from '@/lib/music/mixes';
 import { arrangeTracks, placeTrack } from '@/lib/music/trackOrder';
 import { tidyTag, withTags } from '@/lib/music/trackText';
 import { replaceById } from '@/lib/records';
@@ -89,7 +89,8 @@ export const libraryRules = defineRules('library', {
   },
 
   /** Makes a mix, or replaces the one with its id. */
-  mixSaved: ({ mixes }, mix: Mix) => {
+  mixSaved: ({ mixes, tracks }, saved: Mix) => {
+    const mix = withListedOnly(saved, tracks);
     if (mixes.some(({ id }) => id === mix.id)) return { mixes: replaceById(mixes, mix) };
     return mixes.length < musicLimits.mixes ? { mixes: sortMixes([...mixes, mix]) } : {};
   },
@@ -101,7 +102,7 @@ export const libraryRules = defineRules('library', {
   mixChosen: ({ player }, mixId: string | null) =>
     player.mixId === mixId ? {} : { player: { ...player, mixId } },
   addedToMix: (data, { mixId, trackIds }: { mixId: string; trackIds: string[] }) =>
-    changeMix(data, mixId, (mix) => withTracks(mix, trackIds)),
+    changeMix(data, mixId, (mix) => withListedOnly(withTracks(mix, trackIds), data.tracks)),
   removedFromMix: (data, { mixId, trackIds }: { mixId: string; trackIds: string[] }) =>
     changeMix(data, mixId, (mix) => withoutTracks(mix, new Set(trackIds))),
 

@@ -22,7 +22,7 @@ export const selectTracksOfMix = createSelector([selectTracks, selectMix], track
 /** The mix that plays. Undefined when all tracks do, as they also do while the chosen mix is empty. */
 export function selectPlayingMix(state: RootState): Mix | undefined {
   const mix = selectMix(state, state.data.player.mixId);
-  return mix?.trackIds.length ? mix : undefined;
+  return mix?.trackIds.some((id) => selectTrack(state, id)) ? mix : undefined;
 }
 
 /** The lap that the player is in. It is the same object until its order or its faults change. */

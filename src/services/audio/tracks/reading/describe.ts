@@ -3,6 +3,7 @@ import { musicLimits } from '@/types/music';
 import type { ReadableFile } from '../types';
 import { hashOf } from './identify';
 import { lengthOf, type Length } from './length';
+import { filledOut, isMp4 } from './mp4Boxes';
 import { flacInsideOgg } from './oggFlac';
 import { trackTagsOf, type TrackTags } from './tagValues';
 import { tokenizerOf } from './tokenizer';
@@ -57,7 +58,7 @@ function encodingOf({
 
 /** What a file's content says about it. `name` is its stored name, whose extension gives the format. */
 export async function describe(file: ReadableFile, name: string): Promise<Description> {
-  const parsed = await parse(file, name);
+  const parsed = await parse(isMp4(name) ? await filledOut(file) : file, name);
   const format = parsed?.format;
   const isOggFlac = format?.container === 'Ogg' && format.codec === 'FLAC';
   const tagged = isOggFlac ? await parse(await flacInsideOgg(file), 'inside.flac') : parsed;

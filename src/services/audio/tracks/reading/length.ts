@@ -2,7 +2,7 @@ import type { IFormat } from 'music-metadata';
 import type { ReadableFile } from '../types';
 import { lastFlacFrameSec } from './flacFrames';
 import { countMp3Frames } from './mp3Frames';
-import { presentShareOfMp4 } from './mp4Boxes';
+import { cutAudioBoxOf, isMp4 } from './mp4Boxes';
 
 // A header states the length of the whole song, even when only its start was downloaded. The tag library
 // and the players both believe it. For WAV and Ogg the library measures what is there.
@@ -36,6 +36,6 @@ export async function lengthOf(file: ReadableFile, name: string, format: IFormat
     const audioBytes = Math.round((bitrate * statedSec) / 8);
     return compared(statedSec, await lastFlacFrameSec(file, { audioBytes, sampleRate }));
   }
-  if (/\.(m4a|mov)$/.test(name)) return compared(statedSec, statedSec * (await presentShareOfMp4(file)));
-  return { durationSec: statedSec };
+  const box = isMp4(name) ? await cutAudioBoxOf(file) : null;
+  return compared(statedSec, box ? (statedSec * (file.size - box.start)) / (box.end - box.start) : statedSec);
 }
