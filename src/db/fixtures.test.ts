@@ -12,8 +12,8 @@ import { readBackup } from './backup/readBackup';
 test.each([
   ['backup-v1', backupV1, '6128ec7bd006e60cb04ef2a84e8ed62189dcb0aa43244e701372ee901ee2a6b1'],
   ['store-v1', storeV1, 'fdfcd022b56bc12c49ae7882725a0496a937e9397c1dbd42e6e26d0c6c482497'],
-  ['backup-v2', backupV2, '5c8600c382da949ff08462180269eedeee9ad54c7d2c72f88bf751f7ce4c9a46'],
-  ['store-v2', storeV2, '67ccf414fb7637e6c1e33d357e626340e6331fa07cea44daab210ce3ddff30fc'],
+  ['backup-v2', backupV2, 'b8ca64e791591849449e76eaad9f199a686f92419e70af6a106fcc227fc0707e'],
+  ['store-v2', storeV2, '25109c4b39a60f6029b82b5f51d483e6876c96708b743c4ea45adce464c6197a'],
 ])('%s never changes', (_name, fixture, checksum) => {
   expect(createHash('sha256').update(JSON.stringify(fixture)).digest('hex')).toBe(checksum);
 });

@@ -22,7 +22,7 @@ const surveyStorage =
 
 /** Work that the next launch repeats if it fails, and that the trainee therefore need not hear of. */
 const tidyStorage =
-  (): AppThunk<Promise<unknown>> =>
+  (): AppThunk<Promise<void>> =>
   async (_dispatch, getState, { database, lifecycle }) => {
     if (!lifecycle.holdsStorage()) return;
     await database.generations.dropKeptBefore(Date.now() - UNDO_RESTORE_MS);
@@ -94,7 +94,7 @@ export const replaceData =
     });
 
 export const saveSetAside =
-  (): AppThunk<Promise<unknown>> =>
+  (): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, { database, files }) => {
     await files.saveTextFile('pull-up-coach-unreadable-data.json', await database.damaged.toJson());
   };
