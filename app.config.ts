@@ -61,10 +61,10 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   // Code that two screens share gets a chunk of its own, instead of joining the start-up bundle.
-  experiments: { chunking: { mode: 'granular' }, typedRoutes: true },
+  experiments: { chunking: { mode: 'granular' }, typedRoutes: true, reactCompiler: true },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

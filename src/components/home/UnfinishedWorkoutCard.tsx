@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { showToast } from '@/hooks/overlays';
@@ -50,9 +49,7 @@ function Paused({ workout }: { workout: LiveWorkout }): ReactElement {
 }
 
 export function UnfinishedWorkoutCard({ now }: { now: number }): ReactElement | null {
-  const isFocused = useIsFocused();
-  // Home stays mounted beneath Workout, where it need not follow each set and rep.
-  const workout = useAppSelector(selectLiveWorkout, (shown, stored) => shown === stored || !isFocused);
+  const workout = useAppSelector(selectLiveWorkout);
   if (!workout) return null;
   if (isHandsFree(workout)) return <HandsFreeCard workout={workout} now={now} />;
   const { day, sets } = workout;

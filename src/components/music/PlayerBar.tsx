@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
@@ -10,9 +10,7 @@ import { PlayButton, SkipButton } from './TransportButtons';
 
 /** Apart, so that nothing else renders as a track plays. */
 function Progress({ durationSec }: { durationSec: number }): ReactElement {
-  const isFocused = useIsFocused();
-  // Music stays mounted beneath Workout, where each second would cost a frame.
-  const positionSec = useAppSelector(selectPositionSec, (shown, stored) => shown === stored || !isFocused);
+  const positionSec = useAppSelector(selectPositionSec);
   const percent = Math.min(100, (100 * positionSec) / Math.max(1, durationSec));
   return <View className="absolute bottom-0 left-0 h-0.5 bg-strong" style={{ width: `${percent}%` }} />;
 }

@@ -6,6 +6,7 @@ import { MiniPlayer } from '../music/MiniPlayer';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { PausedWhileCovered } from './PausedWhileCovered';
 import { waitForHistory } from './ScreenStack';
 
 const tabs: { name: string; href: Href; label: string; icon: IconName }[] = [
@@ -51,7 +52,11 @@ function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
 
 /** In a browser the other tabs stay drawn beneath the open one, unless they are hidden. */
 function Scene({ children }: { children: ReactNode }): ReactElement {
-  return <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>{children}</View>;
+  return (
+    <View className={`flex-1 ${useIsFocused() ? '' : 'web:invisible'}`}>
+      <PausedWhileCovered>{children}</PausedWhileCovered>
+    </View>
+  );
 }
 
 export function MainTabs(): ReactElement {
@@ -59,7 +64,11 @@ export function MainTabs(): ReactElement {
     <Tabs
       screenOptions={{ headerShown: false }}
       screenLayout={(props) => <Scene>{waitForHistory(props)}</Scene>}
-      tabBar={(props) => <BottomBar {...props} />}
+      tabBar={(props) => (
+        <PausedWhileCovered>
+          <BottomBar {...props} />
+        </PausedWhileCovered>
+      )}
     >
       {tabs.map(({ name }) => (
         <Tabs.Screen key={name} name={name} />

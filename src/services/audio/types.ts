@@ -30,6 +30,8 @@ export interface CueSchedule {
   shownAt: number | null;
   /** Whether notifications are allowed, and arrive on time. */
   canAlert: boolean;
+  /** A workout with sound is under way, so the count-in is loaded before the first rest needs it. */
+  expectsCountIn?: boolean;
 }
 
 export interface Playback {

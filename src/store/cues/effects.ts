@@ -29,7 +29,12 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
       shownAt = getState().app.isVisible ? Math.min(shownAt ?? Infinity, Date.now()) : null;
       sound.run((engine) => {
         const state = getState();
-        engine.cue({ cues: cuesIn(state), shownAt, canAlert: state.alerts.access === 'granted' });
+        engine.cue({
+          cues: cuesIn(state),
+          shownAt,
+          canAlert: state.alerts.access === 'granted',
+          expectsCountIn: state.data.liveWorkout !== null && state.data.soundSettings.sound,
+        });
       });
     },
   });

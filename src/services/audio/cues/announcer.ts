@@ -37,7 +37,7 @@ export class Announcer {
   setSchedule(schedule: CueSchedule): void {
     const { clips, voice } = this.parts;
     this.schedule = schedule;
-    if (schedule.cues.some(({ countsIn }) => countsIn)) clips.prepare('countIn');
+    if (schedule.expectsCountIn || schedule.cues.some(({ countsIn }) => countsIn)) clips.prepare('countIn');
     if (schedule.cues.some(({ words }) => words)) voice.prepare();
   }
 
