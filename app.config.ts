@@ -34,7 +34,7 @@ const UNUSED_PERMISSIONS = [
 const config: ExpoConfig = {
   name: 'Pull-Up Coach',
   slug: 'pull-up-coach',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'pullupcoach',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

@@ -3,6 +3,7 @@ import { View, type TextProps } from 'react-native';
 import { axisTop } from '@/training/trends';
 import { Text } from '../ui/Text';
 import { loadPlot } from './loadPlot';
+import { PlotSketch } from './PlotSketch';
 import type { PlotProps } from './SkiaPlot';
 
 const Plot = lazy(loadPlot);
@@ -38,7 +39,7 @@ function ColumnLabels({ labels }: { labels: string[] }): ReactElement {
   );
 }
 
-/** Axes and figures show at once. The marks follow when Skia has loaded. */
+/** Axes, figures and a sketch of the marks show at once. Skia redraws the marks when it has loaded. */
 export function ChartFrame({
   shape,
   columns,
@@ -49,6 +50,7 @@ export function ChartFrame({
   const mayLoad = use(MayLoadPlots);
   const top = axisTop(Math.max(...columns.map(({ value }) => value ?? 0)));
   const heights = columns.map(({ value }) => (value === null ? null : (value / top) * 100));
+  const sketch = <PlotSketch shape={shape} heights={heights} />;
   return (
     <View aria-hidden className="flex-row gap-2 pt-5">
       <View className="-mt-2 h-28 min-w-6 items-end justify-between">
@@ -61,7 +63,7 @@ export function ChartFrame({
           <View className="h-px bg-well" />
           <View className="h-px bg-well" />
           <View className="h-px bg-hairline" />
-          <Suspense>{mayLoad && <Plot shape={shape} heights={heights} />}</Suspense>
+          <Suspense fallback={sketch}>{mayLoad ? <Plot shape={shape} heights={heights} /> : sketch}</Suspense>
           {columns.length <= MOST_LABELLED && (
             <View className="absolute inset-0 flex-row">
               {columns.map(({ value, valueText }, index) => (

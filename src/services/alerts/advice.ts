@@ -17,6 +17,6 @@ export const accessAdvice: AccessAdvice = {
 
 export const lockedHearing: LockedHearing = {
   everything: 'With this app’s music, hands-free speaks even when locked.',
-  alerts: 'Hands-free speaks while open. Locked, it notifies each set.',
-  nothing: 'Hands-free speaks while open. Locked, it needs alerts allowed.',
+  alerts: 'Hands-free speaks, or notifies you if the phone is locked.',
+  nothing: 'For hands-free, keep the app open or allow notifications.',
 };

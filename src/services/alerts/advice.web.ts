@@ -17,6 +17,6 @@ export const accessAdvice: AccessAdvice = {
 
 export const lockedHearing: LockedHearing = {
   everything: 'With this app’s music, hands-free speaks from a hidden tab too.',
-  alerts: 'Hands-free speaks while open. Hidden, it notifies each set.',
+  alerts: 'Hands-free speaks in this tab, or notifies you if you leave.',
   nothing: 'Hands-free speaks while this tab is open, so keep the screen on.',
 };
