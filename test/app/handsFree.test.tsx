@@ -7,7 +7,7 @@ import { traineeWithDay } from '../shortDay';
 
 test('unlocked after the whole workout, the screen asks for the review, and Undo reopens its last set', async () => {
   const store = await renderApp(traineeWithDay());
-  expect(screen.getByText(/Locked, it notifies each set/)).toBeOnTheScreen();
+  expect(screen.getByText(/notifies you if the phone is locked/)).toBeOnTheScreen();
   await press('Start hands-free');
   await screen.findByRole('button', { name: 'Pause workout' });
   await act(lockPhone);

@@ -15,6 +15,8 @@ const REPORT_MS = 60;
 
 /** A player's start-up delay is read this far into a clip. A longer one was a stall, and tells nothing. */
 const START_LAG = { readAtSec: 0.2, longestMs: 400, kept: 3 };
+/** Until one is measured. A browser never starts a clip at once, and this is wrong by little either way. */
+const ASSUMED_LAG_MS = Platform.OS === 'web' ? 50 : 0;
 
 /** The short sounds that ship with the app, each on a player of its own. */
 export class Clips {
@@ -29,7 +31,7 @@ export class Clips {
 
   /** How long the device takes from `play` to sounding. A busy moment only adds to it, so the least counts. */
   get startLagMs(): number {
-    return this.lagsMs.length > 0 ? Math.min(...this.lagsMs) : 0;
+    return this.lagsMs.length > 0 ? Math.min(...this.lagsMs) : ASSUMED_LAG_MS;
   }
 
   /** Loads a clip ahead of its moment. That takes no audio from other apps. */
