@@ -1,4 +1,5 @@
 import { createTaskQueue } from '@/lib/taskQueue';
+import { activeEnrollmentIn } from '@/training/enrollments';
 import type { StoredData } from '@/types/storedData';
 import { GenerationReader } from './generationReader';
 import { Generations, type Generation, type Kept } from './generations';
@@ -52,7 +53,7 @@ export class Database {
     const later = new Set([...olderMonths, ...slots.filter((slot) => nameOf(slot) === 'plans')]);
     const first = await reader.read(slots.filter((slot) => !later.has(slot)));
 
-    const active = fromSlots(first).enrollments.findLast(({ status }) => status === 'active');
+    const active = activeEnrollmentIn(fromSlots(first).enrollments);
     const activePlan = `plans/${active?.planId}`;
     this.stored = new Map([...first, ...(later.delete(activePlan) ? await reader.read([activePlan]) : [])]);
     this.unread = later.size > 0 ? { reader, slots: [...later] } : null;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { sortMixes } from '@/lib/music/mixes';
 import { pageOfTrack, sortByRank } from '@/lib/music/trackOrder';
-import { sortByStart, sortByTime } from '@/lib/records';
+import { sortByStart, sortByTaken } from '@/lib/records';
 import { cloudLinkSchema } from '@/types/cloudLink';
 import { idSchema } from '@/types/fields';
 import { mixSchema, playerSchema, soundSettingsSchema, trackSchema } from '@/types/music';
@@ -48,7 +48,7 @@ export const layout: Layout = {
   tests: {
     schema: maxTestSchema,
     pageOf: ({ takenAt }) => takenAt.slice(0, 4),
-    order: (tests) => sortByTime(tests, (test) => test.takenAt),
+    order: sortByTaken,
   },
   deletedSessionIds: { schema: idSchema, pageOf: () => 'all' },
   reminders: { schema: reminderSchema, pageOf: () => 'all' },

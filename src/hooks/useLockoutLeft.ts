@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 import { isWaiting, lockoutLeftMs } from '@/lib/lockout';
-import { readClocks } from '@/services/lock/clocks';
+import { readClocks } from '@/services/clocks';
 import { useAppSelector } from './useStore';
 
 const CHECK_MS = 250;

@@ -1,7 +1,7 @@
 import { canSchedule } from '@/services/reminders';
 import { askForAlerts } from '@/store/alerts/access';
 import { reminderDeleted, reminderSaved } from '@/store/reminders/rules';
-import { problemWith } from '@/lib/reminderProblem';
+import { reminderProblem } from '@/lib/reminders/problem';
 import type { AppThunk } from '@/store/types';
 import type { Reminder, ReminderDraft } from '@/types/reminder';
 import { showToast } from './overlays';
@@ -16,7 +16,7 @@ interface ReminderActions {
 const saveUnlessRefused =
   (draft: ReminderDraft): AppThunk<string | undefined> =>
   (dispatch, getState) => {
-    const problem = problemWith(getState().data.reminders, draft);
+    const problem = reminderProblem(getState().data.reminders, draft);
     if (!problem) dispatch(reminderSaved(draft));
     return problem;
   };

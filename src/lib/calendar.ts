@@ -1,7 +1,9 @@
 import { lightFormat } from 'date-fns/lightFormat';
 
-export const HOUR_MS = 3_600_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+export const WEEK_MS = 7 * DAY_MS;
 
 export const toInstant = (time: number): string => new Date(time).toISOString();
 

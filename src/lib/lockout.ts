@@ -1,19 +1,10 @@
+import type { Clocks } from '@/types/clocks';
 import type { Secret } from '@/types/security';
-import { toInstant } from './calendar';
+import { MINUTE_MS, toInstant } from './calendar';
 import { clamp } from './numbers';
 
 export type Attempts = Pick<Secret, 'failedAttempts' | 'lockedUntil' | 'minimumWait'>;
 
-/**
- * Two readings, in milliseconds. Anyone can set the wall clock. Nobody can set the steady one, but it
- * may pause while the phone sleeps, and starts again from zero after a reboot or a page load.
- */
-export interface Clocks {
-  wall: number;
-  steady: number;
-}
-
-const MINUTE_MS = 60_000;
 const FAILURES_TO_LOCKOUT = 5;
 /** About two years. It only keeps the end a valid date. */
 const MAX_DOUBLINGS = 20;

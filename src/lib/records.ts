@@ -18,6 +18,9 @@ export function sortByTime<T extends { id: string }>(
 export const sortByStart = <T extends { id: string; startedAt: string }>(records: readonly T[]): T[] =>
   sortByTime(records, (record) => record.startedAt);
 
+export const sortByTaken = <T extends { id: string; takenAt: string }>(records: readonly T[]): T[] =>
+  sortByTime(records, (record) => record.takenAt);
+
 /** Puts a record in its place in a list sorted by start. It looks from the end, where new ones belong. */
 export function insertByStart<T extends { id: string; startedAt: string }>(
   records: readonly T[],

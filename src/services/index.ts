@@ -1,7 +1,8 @@
 import { Database } from '@/db/database';
 import { deviceKeyValue } from '@/db/keyValue';
 import * as alerts from './alerts';
-import * as audio from './audio';
+import { LazyEngine } from './audio/lazyEngine';
+import * as trackFiles from './audio/tracks';
 import * as dropbox from './dropbox';
 import * as files from './files';
 import * as haptics from './haptics';
@@ -15,7 +16,7 @@ import * as wifi from './wifi';
 export interface Services {
   database: Database;
   alerts: typeof alerts;
-  audio: typeof audio;
+  audioEngine: LazyEngine;
   dropbox: typeof dropbox;
   files: typeof files;
   haptics: typeof haptics;
@@ -23,7 +24,7 @@ export interface Services {
   lock: typeof lock;
   reminders: typeof reminders;
   share: typeof share;
-  sound: audio.LazyEngine;
+  trackFiles: typeof trackFiles;
   watch: typeof watch;
   wifi: typeof wifi;
 }
@@ -34,7 +35,7 @@ export function deviceServices(): Services {
   return {
     database,
     alerts,
-    audio,
+    audioEngine: new LazyEngine(),
     dropbox,
     files,
     haptics,
@@ -42,7 +43,7 @@ export function deviceServices(): Services {
     lock,
     reminders,
     share,
-    sound: new audio.LazyEngine(),
+    trackFiles,
     watch,
     wifi,
   };

@@ -31,11 +31,14 @@ export const completed = (enrollment: Enrollment, completedAt: string): Enrollme
   completedAt,
 });
 
+export const activeEnrollmentIn = (enrollments: readonly Enrollment[]): Enrollment | undefined =>
+  enrollments.findLast(({ status }) => status === 'active');
+
 export function activePlanOf({
   enrollments,
   plans,
 }: Pick<Logbook, 'enrollments' | 'plans'>): ActivePlan | null {
-  const enrollment = enrollments.findLast(({ status }) => status === 'active');
+  const enrollment = activeEnrollmentIn(enrollments);
   const plan = enrollment && plans.find(({ id }) => id === enrollment.planId);
   if (!enrollment || !plan) return null;
   const dayIndex = indexOfDay(plan, positionOf(enrollment));
@@ -76,7 +79,7 @@ export function finalTestOf({
   enrollments,
   sessions,
 }: Pick<Logbook, 'enrollments' | 'sessions'>): Session | undefined {
-  const enrollment = enrollments.findLast(({ status }) => status === 'active');
+  const enrollment = activeEnrollmentIn(enrollments);
   return enrollment && workoutsOf(sessions, enrollment).findLast((session) => testResultOf(session) !== null);
 }
 
@@ -89,7 +92,7 @@ export const completedItsPlan = ({ enrollments }: Pick<Logbook, 'enrollments'>, 
 
 /** "Finish plan", after a final test that did not complete it. */
 export function finishPlan(book: Logbook, now: number): LogbookChange {
-  const enrollment = book.enrollments.findLast(({ status }) => status === 'active');
+  const enrollment = activeEnrollmentIn(book.enrollments);
   if (!enrollment || !finalTestOf(book)) return {};
   return { enrollments: replaceById(book.enrollments, completed(enrollment, toInstant(now))) };
 }

@@ -1,6 +1,6 @@
 import { DAY_MS, movedToDate, toInstant } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
-import { replaceById, sortByTime, withoutId } from '@/lib/records';
+import { replaceById, sortByTaken, withoutId } from '@/lib/records';
 import { limits } from '@/types/limits';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { MaxTest } from '@/types/profile';
@@ -28,7 +28,7 @@ export function looksLikeCorrection(book: Logbook, now: number): boolean {
 
 /** The profile repeats the first test's reps. With no test left, it takes the best set that was logged. */
 function withTests({ profile, sessions }: Logbook, unsorted: MaxTest[]): LogbookChange {
-  const tests = sortByTime(unsorted, (test) => test.takenAt);
+  const tests = sortByTaken(unsorted);
   const initialTestReps = tests[0]?.reps ?? clamp(bestSet(sessions, []), limits.testReps);
   return {
     tests,
@@ -54,8 +54,7 @@ export function recordTest(book: Logbook, { id, reps, estimated, corrects, now }
   // It must come last, even if the clock was just set back a little.
   const takenAt = toInstant(Math.max(now, latest ? Date.parse(latest.takenAt) + 1 : now));
   const wrong = corrects ? correctableTest(past) : null;
-  if (!wrong)
-    return { tests: sortByTime([...book.tests, { id, reps, estimated, takenAt }], (test) => test.takenAt) };
+  if (!wrong) return { tests: sortByTaken([...book.tests, { id, reps, estimated, takenAt }]) };
   // A mistyped result keeps its date. A test in place of an estimate was taken today.
   const corrected = { id: wrong.id, reps, estimated, takenAt: wrong.estimated ? takenAt : wrong.takenAt };
   return withTests(book, replaceById(book.tests, corrected));

@@ -3,9 +3,9 @@ import { limits } from '@/types/limits';
 import type { Logbook } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
-import { DAY_MS } from '@/lib/calendar';
+import { WEEK_MS } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
-import { sortByTime } from '@/lib/records';
+import { sortByTaken } from '@/lib/records';
 import { testResultOf } from './scoring';
 
 export const levelFor = (reps: number): Level =>
@@ -30,10 +30,8 @@ export function testedMaxes({ tests, sessions }: Pick<Logbook, 'tests' | 'sessio
           isTrusted: session.isTrusted,
         };
   });
-  return sortByTime([...tests, ...finals], (test) => test.takenAt);
+  return sortByTaken([...tests, ...finals]);
 }
-
-const WEEK_MS = 7 * DAY_MS;
 
 /** The latest test, or a better one from the week before it, so that a tired second try costs nothing. */
 export function countedTest(book: Pick<Logbook, 'tests' | 'sessions'>): MaxTest | undefined {

@@ -3,7 +3,7 @@ import type { Level, Setup } from '@/types/plan';
 import type { Units } from '@/types/profile';
 import { toInstant } from '@/lib/calendar';
 import { fitPlan } from './fitting/fitPlan';
-import { sortByTime } from '@/lib/records';
+import { sortByTaken } from '@/lib/records';
 import { enroll } from './enrollments';
 
 export interface FirstAnswers {
@@ -22,7 +22,7 @@ export function onboard(book: Logbook, answers: FirstAnswers & { id: string; now
   const createdAt = toInstant(now);
   return {
     profile: { weightKg, units, initialTestReps: reps, createdAt, ...answered },
-    tests: sortByTime([...book.tests, { id, reps, takenAt: createdAt, estimated }], (test) => test.takenAt),
+    tests: sortByTaken([...book.tests, { id, reps, takenAt: createdAt, estimated }]),
     ...enroll(book, { id, now, plan: fitPlan({ id, level, max: reps, ...answered }) }),
   };
 }

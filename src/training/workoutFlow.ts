@@ -66,13 +66,13 @@ export function recordSet(
   return upcomingSet(workout) ? { liveWorkout: workout } : finish(book, workout, now);
 }
 
-export interface DoneSet {
+export interface TimedSet {
   reps: number;
   loggedAt: number;
 }
 
 /** The workout with just these sets. One that is logged already keeps its time and takes the new count. */
-export function withSets(workout: LiveWorkout, sets: readonly DoneSet[]): LiveWorkout {
+export function withSets(workout: LiveWorkout, sets: readonly TimedSet[]): LiveWorkout {
   const logged = sets.reduce<LiveWorkout>(
     (soFar, { reps, loggedAt }, index) =>
       index < soFar.sets.length ? correctSet(soFar, index, reps) : logSet(soFar, index, reps, loggedAt),
@@ -84,7 +84,7 @@ export function withSets(workout: LiveWorkout, sets: readonly DoneSet[]): LiveWo
 /** Files the workout under way from a list of all its sets. With fewer than planned, it ended early. */
 export function recordWorkout(
   book: Logbook,
-  { sets, now }: { sets: readonly DoneSet[]; now: number },
+  { sets, now }: { sets: readonly TimedSet[]; now: number },
 ): LogbookChange {
   return book.liveWorkout && sets.length > 0 ? finish(book, withSets(book.liveWorkout, sets), now) : {};
 }

@@ -6,7 +6,7 @@ import { setupSchema } from './plan';
 export const weightKgSchema = z.number().min(limits.weightKg.min).max(limits.weightKg.max);
 
 /** What the trainee chose after reaching 20: a number to reach, or one to keep with less work. */
-export const chosenGoalSchema = z.object({
+const chosenGoalSchema = z.object({
   kind: z.enum(['reach', 'keep']),
   reps: wholeNumber(limits.testReps),
 });

@@ -5,7 +5,7 @@ import { replaceData } from '@/store/app/storage';
 import { emptyData } from '@/db/layout';
 import { DAY_MS } from '@/lib/calendar';
 import { editSession } from '@/training/progression';
-import { picker } from '../fakes/@react-native-community+datetimepicker';
+import { pick, picker } from '../fakes/@react-native-community+datetimepicker';
 import { apply, longHistory, newTrainee, NOW, trained } from '../logbooks';
 import { settle, startApp } from '../phone';
 import { press, renderApp } from '../renderApp';
@@ -87,9 +87,9 @@ test('a long history draws only the rows in view, and marks those from the watch
 /** Android opens its picker on request, and iOS draws it in place. Neither offers a day after today. */
 async function pickDate(day: number) {
   if (Platform.OS === 'android') await press(/^Date, /);
-  const { mode, maximumDate, onValueChange } = picker.shown;
+  const { mode, maximumDate } = picker.shown;
   expect([mode, maximumDate.toDateString()]).toEqual(['date', 'Wed Jan 06 2027']);
-  await act(() => onValueChange({}, new Date(2027, 0, day, 12)));
+  await act(() => pick(new Date(2027, 0, day, 12)));
 }
 
 test("a past workout is added, and then moved, with the phone's date picker", async () => {

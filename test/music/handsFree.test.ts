@@ -1,4 +1,4 @@
-import { MAX_WEEKLY_ALERTS } from '@/lib/reminders';
+import { MAX_WEEKLY_ALERTS } from '@/lib/reminders/schedule';
 import {
   handsFreeLeft,
   handsFreePaused,

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
-import { toLocalDate } from '@/lib/calendar';
+import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { parsePastDate } from '@/training/typedInput';
 import { Text } from '../ui/Text';
 import { DateChooser } from './DateChooser';
@@ -15,7 +15,7 @@ interface PastDate extends DateChooserProps {
 
 /** A date that is not in the future. One that a wrong clock put there starts as today. */
 export function usePastDate(initial: string): PastDate {
-  const today = toLocalDate(useNow(60_000));
+  const today = toLocalDate(useNow(MINUTE_MS));
   const [date, onChange] = useState(initial > today ? today : initial);
   const { value, error } = parsePastDate(date, today);
   return { date, today, onChange, value, error };

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
-import { toLocalDate } from '@/lib/calendar';
+import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { selectSessions, selectTests } from '@/store/selectors';
 import { asOf, isFuture } from '@/training/asOf';
 import { countedTest, testedMaxes } from '@/training/maxes';
@@ -20,7 +20,7 @@ import { MaxTestDialog } from './MaxTestDialog';
 const PAGE_SIZE = 8;
 
 export function MaxTestsScreen(): ReactElement {
-  const now = useNow(60_000);
+  const now = useNow(MINUTE_MS);
   const book = { tests: useAppSelector(selectTests), sessions: useAppSelector(selectSessions) };
   const [correcting, setCorrecting] = useState<MaxTest>();
   const [shownCount, setShownCount] = useState(PAGE_SIZE);

@@ -5,6 +5,7 @@ import { leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { MINUTE_MS } from '@/lib/calendar';
 import { discardSession } from '@/store/history/discard';
 import { selectSessions } from '@/store/selectors';
 import { isFuture } from '@/training/asOf';
@@ -22,7 +23,7 @@ import { RepsEditor } from './RepsEditor';
 import { marksOf, SessionMarks } from './SessionMarks';
 
 function PastWorkout({ session, onDelete }: { session: Session; onDelete: () => void }): ReactElement {
-  const isInFuture = isFuture(session.startedAt, useNow(60_000));
+  const isInFuture = isFuture(session.startedAt, useNow(MINUTE_MS));
   const [isRedating, setRedating] = useState(false);
   const [isEditing, setEditing] = useState(false);
   const header = (

@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
-import { toLocalDate } from '@/lib/calendar';
+import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { selectTests } from '@/store/selectors';
 import { allTimeTrend, weekTrend, type Span, type Trend } from '@/training/trends';
 import { groupDigits } from '@/training/wording';
@@ -35,7 +35,7 @@ function Totals({ totals, period }: { totals: Trend['totals']; period: string })
 }
 
 export function TrendPanel({ sessions }: { sessions: Session[] }): ReactElement {
-  const today = toLocalDate(useNow(60_000));
+  const today = toLocalDate(useNow(MINUTE_MS));
   const tests = useAppSelector(selectTests);
   const week = useMemo(() => weekTrend(sessions, tests, today), [sessions, tests, today]);
   // After a break, an empty week would be a poor thing to open on.

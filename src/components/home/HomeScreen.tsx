@@ -5,7 +5,7 @@ import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
-import { toLocalDate } from '@/lib/calendar';
+import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { selectFinalTest } from '@/store/workout/selectors';
@@ -72,7 +72,7 @@ function useLayout(now: number): Layout {
 }
 
 export function HomeScreen(): ReactElement {
-  const now = useNow(60_000, useIsFocused());
+  const now = useNow(MINUTE_MS, useIsFocused());
   const today = toLocalDate(now);
   const { cards, main, others } = useLayout(now);
   // A short screen keeps only the main button in view.

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
-import { buzz } from '@/store/coach/feedback';
+import { buzz } from '@/store/haptics';
 import { Reveal } from '../goal/Reveal';
 import { Text } from '../ui/Text';
 import { PoseDrawing } from './PoseDrawing';

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch } from '@/hooks/useStore';
-import { buzz } from '@/store/coach/feedback';
+import { buzz } from '@/store/haptics';
 import { loweringStarted, loweringStopped } from '@/store/music/slice';
 import { beatAt } from '@/training/coach/loweringCount';
 import { NoVoiceNotice } from '../music/SoundProblem';

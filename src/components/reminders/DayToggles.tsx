@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ISO_WEEKDAYS } from '@/lib/reminders';
-import { shortWeekdayName, weekdayName } from '@/lib/reminderWording';
+import { ISO_WEEKDAYS } from '@/lib/reminders/schedule';
+import { shortWeekdayName, weekdayName } from '@/lib/reminders/wording';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 

@@ -5,7 +5,7 @@ import { leaveScreen } from '@/hooks/navigation';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useReminderActions } from '@/hooks/useReminderActions';
 import { useAppSelector } from '@/hooks/useStore';
-import { daysText, timeText } from '@/lib/reminderWording';
+import { daysText, timeText } from '@/lib/reminders/wording';
 import type { ReminderDraft, TimeOfDay } from '@/types/reminder';
 import { Button } from '../ui/Button';
 import { Header } from '../ui/Header';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
-import { alertsOf, MAX_WEEKLY_ALERTS, ringing, roomLeft } from '@/lib/reminders';
+import { alertsOf, MAX_WEEKLY_ALERTS, remindersThatRing, roomLeft } from '@/lib/reminders/schedule';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -13,7 +13,7 @@ import { ReminderCard } from './ReminderCard';
 
 export function RemindersScreen(): ReactElement {
   const reminders = useAppSelector(({ data }) => data.reminders);
-  const rung = new Set(ringing(reminders));
+  const rung = new Set(remindersThatRing(reminders));
   const isFull = roomLeft(reminders) === 0;
   const byTime = [...reminders].sort((a, b) => a.hour - b.hour || a.minute - b.minute);
   return (

@@ -2,7 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectIsLocked } from '@/store/lock/selectors';
-import { timeText } from '@/lib/reminderWording';
+import { timeText } from '@/lib/reminders/wording';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -1,5 +1,5 @@
 import type { ChangeEvent, ReactElement } from 'react';
-import { timeText } from '@/lib/reminderWording';
+import { timeText } from '@/lib/reminders/wording';
 import type { TimeChooserProps } from './timePicking';
 
 export function TimeChooser({ time, onChange }: TimeChooserProps): ReactElement {

@@ -1,14 +1,14 @@
 import type { Track } from '@/types/music';
 import { compareNaturally } from './naturalOrder';
 
-interface Place {
+interface FilePlace {
   folder: string;
   name: string;
 }
 
-type Tagged = Place & { track: Pick<Track, 'album' | 'discNumber' | 'trackNumber'> };
+type Tagged = FilePlace & { track: Pick<Track, 'album' | 'discNumber' | 'trackNumber'> };
 
-export const comparePlaces = (a: Place, b: Place): number =>
+export const comparePlaces = (a: FilePlace, b: FilePlace): number =>
   compareNaturally(a.folder, b.folder) || compareNaturally(a.name, b.name);
 
 /**

@@ -1,6 +1,6 @@
 import type { MaxEffortTrack, PlayerMemory } from '@/types/music';
 
-interface Turn {
+interface Rotation {
   last: PlayerMemory['lastMaxEffort'];
   workoutId: string | undefined;
   isPlayable: (trackId: string) => boolean;
@@ -9,7 +9,7 @@ interface Turn {
 /** The first playable track after the last one heard. A workout keeps its track, also through an Undo. */
 export function maxEffortInTurn(
   choices: readonly MaxEffortTrack[],
-  { last, workoutId, isPlayable }: Turn,
+  { last, workoutId, isPlayable }: Rotation,
 ): MaxEffortTrack | undefined {
   const lastAt = choices.findIndex(({ trackId }) => trackId === last?.trackId);
   const from = lastAt >= 0 && last?.workoutId === workoutId ? lastAt : lastAt + 1;

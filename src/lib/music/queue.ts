@@ -1,5 +1,5 @@
 import type { Shuffle, Track } from '@/types/music';
-import { hashOf } from './trackOrder';
+import { seededHashOf } from '../hash';
 
 /** How many tracks the system's player holds, so that it goes on without JavaScript. */
 export const QUEUE_WINDOW = { behind: 5, ahead: 30 };
@@ -8,7 +8,10 @@ export const QUEUE_WINDOW = { behind: 5, ahead: 30 };
 export function playOrder(tracks: readonly Track[], shuffle: Shuffle | null): readonly Track[] {
   if (!shuffle) return tracks;
   return tracks
-    .map((track) => ({ track, key: track.id === shuffle.firstId ? -1 : hashOf(track.id, shuffle.seed) }))
+    .map((track) => ({
+      track,
+      key: track.id === shuffle.firstId ? -1 : seededHashOf(track.id, shuffle.seed),
+    }))
     .sort((a, b) => a.key - b.key)
     .map(({ track }) => track);
 }
@@ -41,9 +44,9 @@ const playableOf = ({ skipped }: Queue, tracks: readonly Track[]): Track[] =>
 export function nextLap(queue: Queue): Queue {
   const heard = playableOf(queue, queue.order);
   if (!queue.shuffle || heard.length < 3) return queue;
-  const seed = hashOf('lap', queue.shuffle.seed);
+  const seed = seededHashOf('lap', queue.shuffle.seed);
   const [first] = playOrder(heard.slice(1, -1), { seed, firstId: null });
-  const shuffle = { seed: hashOf('order', seed), firstId: first?.id ?? null };
+  const shuffle = { seed: seededHashOf('order', seed), firstId: first?.id ?? null };
   return { ...queue, shuffle, order: playOrder(queue.order, shuffle) };
 }
 

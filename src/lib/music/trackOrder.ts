@@ -1,19 +1,12 @@
 import type { Track } from '@/types/music';
+import { seededHashOf } from '../hash';
 import { tracksById } from './mixes';
 
 const PAGES = 16;
 
-/** FNV-1a, stirred at the end so that similar ids land far apart. */
-export function hashOf(text: string, seed = 0): number {
-  let hash = 0x811c9dc5 ^ seed;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  hash = Math.imul(hash ^ (hash >>> 16), 0x85ebca6b);
-  return (hash ^ (hash >>> 13)) >>> 0;
-}
-
 /** Unranked tracks share a page, since nothing else would keep their order. */
 export const pageOfTrack = ({ id, rank }: Track): string =>
-  rank === undefined ? 'unranked' : String(hashOf(id) % PAGES);
+  rank === undefined ? 'unranked' : String(seededHashOf(id) % PAGES);
 
 const rankOf = ({ rank }: Track): number => rank ?? Number.MIN_SAFE_INTEGER;
 

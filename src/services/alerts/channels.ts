@@ -3,7 +3,7 @@ import {
   AndroidNotificationVisibility,
   setNotificationChannelAsync,
 } from 'expo-notifications';
-import type { Noise } from './types';
+import type { AlertSwitches } from './types';
 
 export const REST_SOUND = 'rest_end.wav';
 
@@ -12,7 +12,7 @@ export const VIBRATION_PATTERN = [0, 400, 150, 400];
 const lockscreenVisibility = AndroidNotificationVisibility.PUBLIC;
 
 /** An Android channel's sound and vibration are fixed when it is made, so each mix has its own. */
-export async function restEndChannel({ sound, vibration }: Noise): Promise<string> {
+export async function restEndChannel({ sound, vibration }: AlertSwitches): Promise<string> {
   const mix = [sound && 'sound', vibration && 'vibration'].filter(Boolean).join(' and ') || 'silent';
   const id = `rest_end_${mix.replaceAll(' ', '_')}`;
   await setNotificationChannelAsync(id, {

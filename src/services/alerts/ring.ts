@@ -7,7 +7,7 @@ import {
 } from 'expo-notifications';
 import { Platform } from 'react-native';
 import { REST_SOUND, restEndChannel, VIBRATION_PATTERN } from './channels';
-import type { Noise } from './types';
+import type { AlertSwitches } from './types';
 
 /** iOS vibrates only for a notification that has a sound. */
 const SILENT_SOUND = 'rest_silent.wav';
@@ -17,7 +17,7 @@ export async function ringAt(
   identifier: string,
   at: number,
   content: NotificationContentInput,
-  { sound, vibration }: Noise,
+  { sound, vibration }: AlertSwitches,
 ): Promise<void> {
   const channelId = await restEndChannel({ sound, vibration });
   const quietSound = vibration && Platform.OS === 'ios' ? SILENT_SOUND : false;

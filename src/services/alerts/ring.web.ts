@@ -1,4 +1,4 @@
-import type { Noise } from './types';
+import type { AlertSwitches } from './types';
 
 interface Content {
   title: string;
@@ -10,7 +10,11 @@ const timers = new Map<string, ReturnType<typeof setTimeout>>();
 /** The alert that the tab's title shows, and the title to go back to. */
 let shown: { id: string; pageTitle: string } | undefined;
 
-async function ring(id: string, { title, body }: Content, { sound, vibration }: Noise): Promise<void> {
+async function ring(
+  id: string,
+  { title, body }: Content,
+  { sound, vibration }: AlertSwitches,
+): Promise<void> {
   if (!document.hidden) return;
   shown = { id, pageTitle: shown?.pageTitle ?? document.title };
   document.title = `${title} · ${body}`;
@@ -24,11 +28,16 @@ async function ring(id: string, { title, body }: Content, { sound, vibration }: 
 }
 
 /** A hidden tab's timers run about once a second, and not at all once a phone suspends it. */
-export async function ringAt(id: string, at: number, content: Content, noise: Noise): Promise<void> {
+export async function ringAt(
+  id: string,
+  at: number,
+  content: Content,
+  switches: AlertSwitches,
+): Promise<void> {
   clearTimeout(timers.get(id));
   timers.set(
     id,
-    setTimeout(() => void ring(id, content, noise), at - Date.now()),
+    setTimeout(() => void ring(id, content, switches), at - Date.now()),
   );
 }
 

@@ -11,9 +11,9 @@ const SLOTS = Array.from({ length: limits.setsPerDay.max + 1 }, (_, slot) => slo
  * `before` is left alone, since it may be due this very second. Null stands for not knowing what is set.
  */
 export async function showSetAlerts(wanted: SetAlerts, before: SetAlerts | null): Promise<void> {
-  const inSlot = ({ alerts, ...noise }: SetAlerts, slot: number): string => {
+  const inSlot = ({ alerts, ...switches }: SetAlerts, slot: number): string => {
     const alert = alerts.find((each) => each.slot === slot);
-    return alert ? JSON.stringify([alert, noise]) : '';
+    return alert ? JSON.stringify([alert, switches]) : '';
   };
   for (const slot of SLOTS.filter((each) => !before || inSlot(before, each) !== inSlot(wanted, each))) {
     const id = `${SET_ID_PREFIX}${slot}`;

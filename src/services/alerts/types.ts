@@ -1,12 +1,12 @@
 /** `unasked` can still prompt. `inexact` is Android's: alerts are allowed, but may come up to an hour late. */
 export type AlertAccess = 'granted' | 'unasked' | 'denied' | 'inexact' | 'unsupported';
 
-export interface Noise {
+export interface AlertSwitches {
   sound: boolean;
   vibration: boolean;
 }
 
-export interface RestAlerts extends Noise {
+export interface RestAlerts extends AlertSwitches {
   workoutId: string;
   endsAt: number;
   /** "Set 3 of 5: 5 reps". */
@@ -17,7 +17,7 @@ export interface RestAlerts extends Noise {
 }
 
 /** The notifications of a hands-free workout. `slot` numbers them from 0, and stays with one that moves. */
-export interface SetAlerts extends Noise {
+export interface SetAlerts extends AlertSwitches {
   alerts: { slot: number; at: number; title: string; body: string }[];
 }
 

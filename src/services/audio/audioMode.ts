@@ -13,7 +13,7 @@ const interruptionModes = {
 export type Purpose = keyof typeof interruptionModes;
 
 /** Time for iOS to close the audio session after a cue. An earlier switch would stop the other app's music. */
-const LET_GO_MS = 1000;
+const SESSION_CLOSE_MS = 1000;
 
 /** How this app's sound treats that of other apps. It is app-wide, so music and cues share one of these. */
 export class AudioMode {
@@ -46,6 +46,6 @@ export class AudioMode {
   /** Paused music needs its mode back after a cue, or the lock screen and a call's end cannot resume it. */
   claimSoon(purpose: Purpose, onFailure: (error: unknown) => void): void {
     clearTimeout(this.laterClaim);
-    this.laterClaim = setTimeout(() => this.claim(purpose).catch(onFailure), LET_GO_MS);
+    this.laterClaim = setTimeout(() => this.claim(purpose).catch(onFailure), SESSION_CLOSE_MS);
   }
 }

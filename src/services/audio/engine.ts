@@ -79,7 +79,7 @@ export class AudioEngine {
     this.pulse.beat();
   }
 
-  /** Speaks now, unless a scheduled cue has the floor. */
+  /** Speaks now, unless a scheduled cue is sounding. */
   say(words: string): void {
     this.announcer.say(words, Date.now());
     this.pulse.beat();

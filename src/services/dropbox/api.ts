@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { SignedOutError } from '@/types/cloudLink';
-import { errorTagOf, post, resultOf, type Answer, type Payload } from './request';
+import { errorTagOf, post, resultOf, type DropboxReply, type Payload } from './request';
 import { keepRefreshToken, savedTokens, type Tokens } from './tokens';
 
 const accessSchema = z.object({ access_token: z.string() });
@@ -24,7 +24,7 @@ export class DropboxApi {
   }
 
   /** A route that takes no argument must get no body and no Content-Type. */
-  rpc(route: string, argument?: object): Promise<Answer> {
+  rpc(route: string, argument?: object): Promise<DropboxReply> {
     const payload = argument && {
       headers: { 'Content-Type': 'application/json' },
       body: JSON.stringify(argument),
@@ -32,7 +32,7 @@ export class DropboxApi {
     return this.call(`https://api.dropboxapi.com/2/${route}`, payload ?? {});
   }
 
-  content(route: string, argument: object, body?: string): Promise<Answer> {
+  content(route: string, argument: object, body?: string): Promise<DropboxReply> {
     // A header can carry only ASCII.
     const ascii = JSON.stringify(argument).replace(
       /[\u007f-\uffff]/g,
@@ -42,8 +42,8 @@ export class DropboxApi {
     return this.call(`https://content.dropboxapi.com/2/${route}`, { headers, body });
   }
 
-  private async call(url: string, { headers, body }: Payload): Promise<Answer> {
-    const sendWith = (token: string): Promise<Answer> =>
+  private async call(url: string, { headers, body }: Payload): Promise<DropboxReply> {
+    const sendWith = (token: string): Promise<DropboxReply> =>
       post(url, { body, headers: { ...headers, Authorization: `Bearer ${token}` } });
     const token = this.tokens.access;
     let answer = token === null ? null : await sendWith(token);
@@ -65,7 +65,7 @@ export class DropboxApi {
   }
 
   // expo-auth-session's own token requests cannot be given a time limit.
-  private requestToken(form: Record<string, string>): Promise<Answer> {
+  private requestToken(form: Record<string, string>): Promise<DropboxReply> {
     return post('https://api.dropboxapi.com/oauth2/token', {
       headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
       body: new URLSearchParams({ ...form, client_id: this.appKey }).toString(),

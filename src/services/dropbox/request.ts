@@ -10,7 +10,7 @@ export interface Payload {
   body?: string;
 }
 
-export interface Answer {
+export interface DropboxReply {
   status: number;
   headers: Headers;
   bytes: Uint8Array;
@@ -22,7 +22,11 @@ let busyUntil = 0;
 const busyError = (seconds: number): Error =>
   new Error(`Dropbox is getting too many requests. Try again in ${countOf(Math.ceil(seconds), 'second')}.`);
 
-async function exchange(url: string, payload: Payload, signal: AbortSignal): Promise<Answer | 'tooLarge'> {
+async function exchange(
+  url: string,
+  payload: Payload,
+  signal: AbortSignal,
+): Promise<DropboxReply | 'tooLarge'> {
   const response = await fetch(url, { ...payload, method: 'POST', signal });
   const { status, headers } = response;
   if (Number(headers.get('Content-Length')) > MAX_BACKUP_BYTES) return 'tooLarge';
@@ -30,7 +34,7 @@ async function exchange(url: string, payload: Payload, signal: AbortSignal): Pro
 }
 
 /** Rejects for the failures that any route can have. The time limit covers reading the body. */
-export async function post(url: string, payload: Payload): Promise<Answer> {
+export async function post(url: string, payload: Payload): Promise<DropboxReply> {
   if (performance.now() < busyUntil) throw busyError((busyUntil - performance.now()) / 1000);
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), TIMEOUT_SEC * 1000);
@@ -57,7 +61,7 @@ export async function post(url: string, payload: Payload): Promise<Answer> {
   return answer;
 }
 
-const jsonOf = ({ bytes }: Answer): unknown => parseJson(new TextDecoder().decode(bytes));
+const jsonOf = ({ bytes }: DropboxReply): unknown => parseJson(new TextDecoder().decode(bytes));
 
 const errorSchema = z.union([
   z.object({ error_summary: z.string() }).transform(({ error_summary }) => error_summary),
@@ -65,10 +69,10 @@ const errorSchema = z.union([
 ]);
 
 /** Such as "path/not_found/..". Empty for a success, or for an error in plain text. */
-export const errorTagOf = (answer: Answer): string =>
+export const errorTagOf = (answer: DropboxReply): string =>
   answer.status === 200 ? '' : (errorSchema.safeParse(jsonOf(answer)).data ?? '');
 
-export function expectSuccess(answer: Answer): Answer {
+export function expectSuccess(answer: DropboxReply): DropboxReply {
   if (answer.status === 200) return answer;
   const tag = errorTagOf(answer);
   if (tag.startsWith('path/insufficient_space'))
@@ -77,7 +81,7 @@ export function expectSuccess(answer: Answer): Answer {
   throw new Error(`Dropbox refused the request (${tag.replace(/[./]+$/, '') || `error ${answer.status}`}).`);
 }
 
-export function resultOf<T>(schema: z.ZodType<T>, answer: Answer): T {
+export function resultOf<T>(schema: z.ZodType<T>, answer: DropboxReply): T {
   const { data } = schema.safeParse(jsonOf(expectSuccess(answer)));
   if (data === undefined) throw new Error('Dropbox sent an answer that the app cannot read.');
   return data;

@@ -7,7 +7,7 @@ import {
   scheduleNotificationAsync,
   setNotificationChannelAsync,
 } from 'expo-notifications';
-import { ALERT_ID_PREFIX } from '@/lib/reminders';
+import { ALERT_ID_PREFIX } from '@/lib/reminders/schedule';
 import type { WeeklyAlert } from '@/types/reminder';
 
 const CHANNEL_ID = 'reminders';

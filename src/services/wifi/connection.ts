@@ -9,7 +9,7 @@ const MAX_HEAD_BYTES = 8192;
 /** For the whole head, and then for each packet of the body. */
 const IDLE_MS = 15_000;
 const SEND_MS = 60_000;
-const LAST_WORDS_MS = 1000;
+const FINAL_REPLY_MS = 1000;
 
 export interface RequestHead {
   method: string;
@@ -65,8 +65,8 @@ export class Connection {
 
   /** A request that has been read in full still gets a moment for its answer. */
   wrapUp(): void {
-    this.sendMs = LAST_WORDS_MS;
-    if (this.stage === 'sending') this.closeAfter(LAST_WORDS_MS);
+    this.sendMs = FINAL_REPLY_MS;
+    if (this.stage === 'sending') this.closeAfter(FINAL_REPLY_MS);
     else if (this.stage !== 'working') this.close();
   }
 

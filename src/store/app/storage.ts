@@ -1,13 +1,13 @@
 import type { Kept } from '@/db/generations';
 import { isStorageFull, reserveRoom } from '@/db/packing';
-import { DAY_MS } from '@/lib/calendar';
+import { WEEK_MS } from '@/lib/calendar';
 import { causeOf } from '@/lib/errors';
 import type { StoredData } from '@/types/storedData';
 import { dataOpened, dataReplaced, historyLoaded, tabReplaced } from '../events';
 import type { AppThunk } from '../types';
 import { loadFailed, saveEnded, storageSurveyed } from './slice';
 
-export const UNDO_RESTORE_MS = 7 * DAY_MS;
+export const UNDO_RESTORE_MS = WEEK_MS;
 
 /** Why a write failed, as a sentence for the trainee. */
 export const storageProblem = (error: unknown): string =>

@@ -16,7 +16,7 @@ function cuesIn({ data, music, app }: RootState): Cue[] {
 }
 
 /** Hands the engine the cues to come, and speaks a workout's first set and its result. */
-export const cueEffects: Effects = ({ listen, getState, services: { sound } }) => {
+export const cueEffects: Effects = ({ listen, getState, services: { audioEngine } }) => {
   let shownAt: number | null = Date.now();
 
   listen({
@@ -27,7 +27,7 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
     effect: () => {
       // The earlier of the two, in case the clock was set back.
       shownAt = getState().app.isVisible ? Math.min(shownAt ?? Infinity, Date.now()) : null;
-      sound.run((engine) => {
+      audioEngine.run((engine) => {
         const state = getState();
         engine.cue({
           cues: cuesIn(state),
@@ -44,7 +44,7 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
     effect: () => {
       const { liveWorkout: workout, soundSettings } = getState().data;
       const first = soundSettings.voice && workout && !workout.handsFree && upcomingSet(workout);
-      if (first) sound.run((engine) => engine.say(`Warm up first. ${spokenSet(first)}`));
+      if (first) audioEngine.run((engine) => engine.say(`Warm up first. ${spokenSet(first)}`));
     },
   });
   listen({
@@ -54,7 +54,7 @@ export const cueEffects: Effects = ({ listen, getState, services: { sound } }) =
       const { liveWorkout: finished } = getOriginalState().data;
       const session =
         (soundSettings.voice || finished?.handsFree) && sessions.find(({ id }) => id === finished?.id);
-      if (session) sound.run((engine) => engine.say(spokenResult(session)));
+      if (session) audioEngine.run((engine) => engine.say(spokenResult(session)));
     },
   });
 };

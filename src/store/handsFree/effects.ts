@@ -7,12 +7,13 @@ import { handsFreeLeft, handsFreePaused, handsFreeResumed } from './rules';
 const pauseIn = ({ data }: RootState) => data.liveWorkout?.handsFree?.pause ?? null;
 
 /** Holds the workout and its music together, whichever of them stops first. */
-export const handsFreeEffects: Effects = ({ listen, dispatch, getState, services: { sound } }) => {
+export const handsFreeEffects: Effects = ({ listen, dispatch, getState, services: { audioEngine } }) => {
   /** The workout whose pause also paused the music. */
   let heldMusicIn: string | undefined;
 
   function releaseMusic(): void {
-    if (heldMusicIn && heldMusicIn === getState().data.liveWorkout?.id) sound.run((engine) => engine.play());
+    if (heldMusicIn && heldMusicIn === getState().data.liveWorkout?.id)
+      audioEngine.run((engine) => engine.play());
     heldMusicIn = undefined;
   }
 
@@ -32,7 +33,7 @@ export const handsFreeEffects: Effects = ({ listen, dispatch, getState, services
       const { data, music } = getState();
       if (pauseIn(getState())?.cause !== 'trainee' || !music.isPlaying) return;
       heldMusicIn = data.liveWorkout?.id;
-      sound.run((engine) => engine.pause());
+      audioEngine.run((engine) => engine.pause());
     },
   });
   listen({ actionCreator: handsFreeLeft, effect: releaseMusic });
@@ -43,7 +44,7 @@ export const handsFreeEffects: Effects = ({ listen, dispatch, getState, services
       if (!pauseIn(getOriginalState()) || !isHandsFree(workout)) return;
       releaseMusic();
       const words = resumeWords(workout, now);
-      if (words) sound.run((engine) => engine.say(words));
+      if (words) audioEngine.run((engine) => engine.say(words));
     },
   });
 };

@@ -9,7 +9,7 @@ import { folderSurveyed, problemMet } from './slice';
 export const filesOf = ({ fileUri, cover }: Track): string[] => (cover ? [fileUri, cover] : [fileUri]);
 
 /** Of these files, the ones that no track names. */
-export function unlistedOf(names: Iterable<string>, tracks: Track[]): string[] {
+function unlistedOf(names: Iterable<string>, tracks: Track[]): string[] {
   const listed = new Set(tracks.flatMap(filesOf));
   return [...names].filter((name) => !listed.has(name));
 }
@@ -23,11 +23,11 @@ export const reportProblem =
 /** Compares the list with the files: marks missing tracks, and measures the space used. */
 export const surveyFiles =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch, getState, { trackFiles }) => {
     try {
       // Only tracks listed before the folder was read can be missing from it.
       const { tracks } = getState().data;
-      const sizes = await audio.listFiles();
+      const sizes = await trackFiles.listFiles();
       const kept = await dispatch(keptTracks());
       const { data } = getState();
       const stillListed = new Set(data.tracks);
@@ -48,9 +48,9 @@ export const surveyFiles =
 /** A file stays while any track names it, including one that Undo restore would bring back. */
 export const deleteIfUnlisted =
   (names: Iterable<string>): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch, getState, { trackFiles }) => {
     const kept = await dispatch(keptTracks());
-    await audio.deleteFiles(unlistedOf(names, [...getState().data.tracks, ...kept]));
+    await trackFiles.deleteFiles(unlistedOf(names, [...getState().data.tracks, ...kept]));
   };
 
 const deleteThenSurvey =
@@ -71,15 +71,15 @@ export const removeTracks =
 
 export const deleteUnlistedFiles =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { audio }) =>
-    dispatch(deleteThenSurvey(async () => dispatch(deleteIfUnlisted((await audio.listFiles()).keys()))));
+  (dispatch, _getState, { trackFiles }) =>
+    dispatch(deleteThenSurvey(async () => dispatch(deleteIfUnlisted((await trackFiles.listFiles()).keys()))));
 
 export const deleteAllMusic =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { audio }) =>
-    dispatch(deleteThenSurvey(audio.deleteAllFiles));
+  (dispatch, _getState, { trackFiles }) =>
+    dispatch(deleteThenSurvey(trackFiles.deleteAllFiles));
 
 export const coverUrlOf =
   (cover: string): AppThunk<Promise<string | null>> =>
-  (_dispatch, _getState, { audio }) =>
-    audio.fileUrl(cover);
+  (_dispatch, _getState, { trackFiles }) =>
+    trackFiles.fileUrl(cover);

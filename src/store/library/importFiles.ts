@@ -5,16 +5,20 @@ import { musicLimits, type Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk, RootState } from '../types';
 import { deleteIfUnlisted, filesOf } from './files';
-import { inspect, keep, type ImportRun, type Incoming } from './incoming';
+import { inspect, storeFile, type ImportRun, type Incoming } from './incoming';
 import { tracksRemoved, tracksStored } from './rules';
 
-type Place = Pick<PickedFile, 'name' | 'folder'>;
-type Listed = Place & { kind: 'added' | 'relinked' | 'alreadyListed'; track: Track; isCutShort?: boolean };
+type FilePlace = Pick<PickedFile, 'name' | 'folder'>;
+type Listed = FilePlace & {
+  kind: 'added' | 'relinked' | 'alreadyListed';
+  track: Track;
+  isCutShort?: boolean;
+};
 
 /** What became of one file. */
-export type Outcome = Listed | (Place & { kind: 'refused'; cause: string });
+export type Outcome = Listed | (FilePlace & { kind: 'refused'; cause: string });
 
-export const refusal = ({ name, folder }: Place, error: unknown): Outcome => ({
+export const refusal = ({ name, folder }: FilePlace, error: unknown): Outcome => ({
   name,
   folder,
   kind: 'refused',
@@ -29,12 +33,18 @@ function listingOf(
 ): Listed {
   const isFree = ({ id }: Track): boolean =>
     library.faults[id] === 'missing' && !before.some((each) => each.track.id === id);
-  const standIn = relinked(data.tracks.filter(isFree), track);
+  const relinkedTrack = relinked(data.tracks.filter(isFree), track);
   const count = data.tracks.length + before.filter(({ kind }) => kind === 'added').length;
-  if (!standIn && count >= musicLimits.tracks)
+  if (!relinkedTrack && count >= musicLimits.tracks)
     throw new Error(`The list is full at ${groupDigits(musicLimits.tracks)} tracks.`);
   const { name, folder } = picked;
-  return { name, folder, isCutShort, kind: standIn ? 'relinked' : 'added', track: standIn ?? track };
+  return {
+    name,
+    folder,
+    isCutShort,
+    kind: relinkedTrack ? 'relinked' : 'added',
+    track: relinkedTrack ?? track,
+  };
 }
 
 function outcomeOfRepeat({ data, library }: RootState, { picked, track }: Incoming): Outcome {
@@ -67,7 +77,7 @@ const saveListings =
  */
 export const importFiles =
   (run: ImportRun, files: PickedFile[]): AppThunk<Promise<Outcome[]>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch, getState, { trackFiles }) => {
     const refused: Outcome[] = [];
     const refuse = (picked: PickedFile) => (error: unknown) => void refused.push(refusal(picked, error));
 
@@ -82,13 +92,15 @@ export const importFiles =
       known.push(incoming.track);
     }
 
-    const kept = await Promise.all(fresh.map((each) => dispatch(keep(run, each)).catch(refuse(each.picked))));
+    const kept = await Promise.all(
+      fresh.map((each) => dispatch(storeFile(run, each)).catch(refuse(each.picked))),
+    );
     const listings: Listed[] = [];
     for (const incoming of kept.filter((each) => each !== undefined)) {
       const { cover, picked } = incoming;
       try {
         const listing = listingOf(getState(), incoming, listings);
-        if (cover && !(await audio.fileUrl(cover.name)))
+        if (cover && !(await trackFiles.fileUrl(cover.name)))
           await run.importer.writeFile(cover.name, cover.bytes);
         listings.push(listing);
       } catch (error) {

@@ -77,7 +77,7 @@ const importAll =
 /** `pick` resolves to null if the trainee cancels, and otherwise to a way to list what they chose. */
 const importPicked =
   (pick: () => Promise<(() => Promise<PickedFile[]>) | null>): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch, getState, { trackFiles }) => {
     let report: ImportReport | null = null;
     let hasStarted = false;
     try {
@@ -85,7 +85,11 @@ const importPicked =
       if (!list || getState().library.importing) return;
       hasStarted = true;
       dispatch(importStarted());
-      const [importer, files] = await Promise.all([audio.loadImporter(), list(), dispatch(surveyFiles())]);
+      const [importer, files] = await Promise.all([
+        trackFiles.loadImporter(),
+        list(),
+        dispatch(surveyFiles()),
+      ]);
       report = await dispatch(importAll(importer, files));
       await dispatch(surveyFiles());
     } catch (error) {
@@ -98,10 +102,10 @@ const importPicked =
 /** Opens the file picker, and adds the tracks and playlists that are chosen. */
 export const importTracks =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { audio }) =>
+  (dispatch, _getState, { trackFiles }) =>
     dispatch(
       importPicked(async () => {
-        const files = await audio.pickAudioFiles();
+        const files = await trackFiles.pickAudioFiles();
         return files.length > 0 ? async () => files : null;
       }),
     );
@@ -123,10 +127,10 @@ const listFolder =
 /** Opens the folder picker, and adds the tracks and playlists in that folder and its subfolders. */
 export const importFolder =
   (): AppThunk<Promise<void>> =>
-  (dispatch, _getState, { audio }) =>
+  (dispatch, _getState, { trackFiles }) =>
     dispatch(
       importPicked(async () => {
-        const steps = await audio.pickAudioFolder();
+        const steps = await trackFiles.pickAudioFolder();
         return steps && (() => dispatch(listFolder(steps)));
       }),
     );

@@ -52,14 +52,14 @@ export interface ImportRun {
 }
 
 /** Copies the file into the tracks folder, and has the player load it, which gives any length that is lacking. */
-export const keep =
+export const storeFile =
   ({ importer, playedEncodings }: ImportRun, incoming: Incoming): AppThunk<Promise<Incoming>> =>
-  async (_dispatch, _getState, { audio }) => {
+  async (_dispatch, _getState, { trackFiles }) => {
     const { file, mimeType, track, encoding } = incoming;
     await file.keepAs(track.fileUri, mimeType);
     if (encoding && playedEncodings.has(encoding)) return incoming;
 
-    const playsForSec = await importer.checkPlayable((await audio.fileUrl(track.fileUri)) ?? '');
+    const playsForSec = await importer.checkPlayable((await trackFiles.fileUrl(track.fileUri)) ?? '');
     if (playsForSec === null) throw new Error('It is damaged, or in a format that this device cannot play.');
     if (encoding) playedEncodings.add(encoding);
     return { ...incoming, track: { ...track, durationSec: track.durationSec || storedLength(playsForSec) } };

@@ -10,14 +10,14 @@ const TRACKS_PER_WRITE = 25;
  */
 export const rereadOldTags =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, getState, { audio }) => {
+  async (dispatch, getState, { trackFiles }) => {
     const unread = getState().data.tracks.filter(({ gainDb }) => gainDb === undefined);
     if (unread.length === 0) return;
-    const stored = await audio.listFiles();
+    const stored = await trackFiles.listFiles();
     const present = unread.filter(({ fileUri }) => stored.has(fileUri));
     if (present.length === 0) return;
 
-    const { openStored, describe } = await audio.loadImporter();
+    const { openStored, describe } = await trackFiles.loadImporter();
     async function reread(fileUri: string, id: string): Promise<RereadTags[]> {
       const file = await openStored(fileUri);
       if (!file) return [];

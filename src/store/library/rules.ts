@@ -1,7 +1,7 @@
 import { sortMixes, withListedOnly, withoutTracks, withTrackMoved, withTracks } from '@/lib/music/mixes';
 import { arrangeTracks, placeTrack } from '@/lib/music/trackOrder';
 import { tidyTag, withTags } from '@/lib/music/trackText';
-import { replaceById } from '@/lib/records';
+import { replaceById, withoutId } from '@/lib/records';
 import { musicLimits, type MaxEffortTrack, type Mix, type PlayerMemory, type Track } from '@/types/music';
 import type { StoredData } from '@/types/storedData';
 import { defineRules } from '../defineRules';
@@ -95,7 +95,7 @@ export const libraryRules = defineRules('library', {
     return mixes.length < musicLimits.mixes ? { mixes: sortMixes([...mixes, mix]) } : {};
   },
   mixDeleted: ({ mixes, player }, id: string) => ({
-    mixes: mixes.filter((mix) => mix.id !== id),
+    mixes: withoutId(mixes, id),
     player: player.mixId === id ? { ...player, mixId: null } : player,
   }),
   /** Null chooses all tracks. */

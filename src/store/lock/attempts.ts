@@ -1,13 +1,7 @@
 import { shallowEqual } from 'react-redux';
-import {
-  afterFailure,
-  lockoutLeftMs,
-  noFailures,
-  remainingWait,
-  type Attempts,
-  type Clocks,
-} from '@/lib/lockout';
+import { afterFailure, lockoutLeftMs, noFailures, remainingWait, type Attempts } from '@/lib/lockout';
 import { causeOf } from '@/lib/errors';
+import type { Clocks } from '@/types/clocks';
 import type { Secret } from '@/types/security';
 import type { AppThunk, RootState } from '../types';
 import { askSensor } from './biometrics';

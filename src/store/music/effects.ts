@@ -30,42 +30,45 @@ const sourceIn = (state: RootState): MusicSource => ({
 });
 
 /** Loads the audio engine, keeps it told of the library, and passes the player's commands on. */
-export const musicEffects: Effects = ({ listen, dispatch, getState, services: { sound } }) => {
+export const musicEffects: Effects = ({ listen, dispatch, getState, services: { audioEngine } }) => {
   // Home is drawn without the engine. Each later need of it is a chance to retry a failed download.
   const needsEngine = isAnyOf(historyLoaded, playPressed, trackChosen, previewAsked);
   listen({
     predicate: (action, next, previous) =>
       needsEngine(action) || next.data.liveWorkout !== previous.data.liveWorkout,
     effect: () =>
-      sound
+      audioEngine
         .load((status) => dispatch(applyStatus(status)))
         .catch((error) => void dispatch(applyStatus({ type: 'failure', of: 'cue', error }))),
   });
 
-  listen({ matcher: isAnyOf(tabReplaced, dataReplaced), effect: () => sound.run((engine) => engine.stop()) });
+  listen({
+    matcher: isAnyOf(tabReplaced, dataReplaced),
+    effect: () => audioEngine.run((engine) => engine.stop()),
+  });
   listen({
     predicate: onChangeOf(({ data, library }) => [
       ...[data.tracks, data.mixes, data.player],
       ...[data.soundSettings.evenLoudness, library.faults],
     ]),
-    effect: () => sound.run((engine) => engine.setMusic(sourceIn(getState()))),
+    effect: () => audioEngine.run((engine) => engine.setMusic(sourceIn(getState()))),
   });
 
-  listen({ actionCreator: playPressed, effect: () => sound.run((engine) => engine.play()) });
-  listen({ actionCreator: pausePressed, effect: () => sound.run((engine) => engine.pause()) });
+  listen({ actionCreator: playPressed, effect: () => audioEngine.run((engine) => engine.play()) });
+  listen({ actionCreator: pausePressed, effect: () => audioEngine.run((engine) => engine.pause()) });
   listen({
     actionCreator: skipPressed,
-    effect: ({ payload }) => sound.run((engine) => engine.skip(payload)),
+    effect: ({ payload }) => audioEngine.run((engine) => engine.skip(payload)),
   });
   listen({
     actionCreator: positionChosen,
-    effect: ({ payload }) => sound.run((engine) => engine.seek(payload)),
+    effect: ({ payload }) => audioEngine.run((engine) => engine.seek(payload)),
   });
   listen({
     actionCreator: previewAsked,
-    effect: ({ payload }) => sound.run((engine) => engine.solo(payload)),
+    effect: ({ payload }) => audioEngine.run((engine) => engine.solo(payload)),
   });
-  listen({ actionCreator: appHidden, effect: () => sound.run((engine) => engine.reportPlace()) });
+  listen({ actionCreator: appHidden, effect: () => audioEngine.run((engine) => engine.reportPlace()) });
   listen({
     actionCreator: trackChosen,
     effect: ({ payload: id }) => {
@@ -73,7 +76,7 @@ export const musicEffects: Effects = ({ listen, dispatch, getState, services: { 
       dispatch(trackRetried(id));
       if (getState().data.player.shuffle)
         dispatch(playerChanged({ shuffle: { seed: Date.now(), firstId: id } }));
-      sound.run((engine) => engine.choose(id));
+      audioEngine.run((engine) => engine.choose(id));
     },
   });
 };

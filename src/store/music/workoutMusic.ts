@@ -20,7 +20,7 @@ const inputsChanged = onChangeOf(({ data, music, app }) => [
 ]);
 
 /** What a workout does to the music: its start, quieter rests, the lock screen, the max-effort track and the fade. */
-export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, services: { sound } }) => {
+export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, services: { audioEngine } }) => {
   let lastPhase: MaxEffortPhase = 'away';
   let wasVisible = false;
   let isSoloOurs = false;
@@ -41,7 +41,7 @@ export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, servi
     const isWelcome = music.isPlaying || (isWatched && silentWorkoutId === workoutId);
     const isDue = before === 'resting' && lastPhase === 'due' && !app.isTabReplaced;
     const track = isDue && isWelcome ? selectMaxEffortInTurn(getState()) : undefined;
-    if (track || isSoloOurs) sound.run((engine) => engine.solo(track ?? null));
+    if (track || isSoloOurs) audioEngine.run((engine) => engine.solo(track ?? null));
     isSoloOurs = track !== undefined;
     if (track && workoutId) dispatch(maxEffortPlayed({ trackId: track.trackId, workoutId }));
   }
@@ -51,7 +51,7 @@ export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, servi
     effect: () => {
       const { liveWorkout, soundSettings } = getState().data;
       silentWorkoutId = liveWorkout?.id;
-      if (soundSettings.startWithWorkout) sound.run((engine) => engine.play());
+      if (soundSettings.startWithWorkout) audioEngine.run((engine) => engine.play());
     },
   });
   listen({
@@ -59,13 +59,13 @@ export const workoutMusicEffects: Effects = ({ listen, getState, dispatch, servi
     effect: (action, { getOriginalState }) => {
       const fades =
         hasFinished(action, getState(), getOriginalState()) && getState().data.soundSettings.fadeAtSummary;
-      sound.run((engine) => engine.fadeOut(fades));
+      audioEngine.run((engine) => engine.fadeOut(fades));
     },
   });
   listen({
     predicate: (action, next, previous) => phaseEnded.match(action) || inputsChanged(action, next, previous),
     effect: () =>
-      sound.run((engine) => {
+      audioEngine.run((engine) => {
         const { liveWorkout: workout, soundSettings } = getState().data;
         const phase = workout && phaseOf(workout, Date.now());
         followMaxEffort(phase);

@@ -1,5 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { alertsOf, ringing } from '@/lib/reminders';
+import { alertsOf, remindersThatRing } from '@/lib/reminders/schedule';
 import { causeOf } from '@/lib/errors';
 import { createTaskQueue } from '@/lib/taskQueue';
 import { appShown, dataOpened, dataReplaced } from '../events';
@@ -16,7 +16,7 @@ export const reminderEffects: Effects = ({ listen, dispatch, getState, services:
 
   async function reconcile(): Promise<void> {
     isQueued = false;
-    const wanted = ringing(getState().data.reminders).flatMap(alertsOf);
+    const wanted = remindersThatRing(getState().data.reminders).flatMap(alertsOf);
     const problem = await reminders.scheduleOnly(wanted).then(() => null, causeOf);
     if (problem !== getState().reminders.problem) dispatch(reconcileEnded(problem));
   }

@@ -1,4 +1,5 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { readClocks } from '@/services/clocks';
 import { lastActiveAt } from '@/training/workoutTime';
 import { appHidden, appShown, dataOpened, dataReplaced } from '../events';
 import type { Effects } from '../types';
@@ -7,9 +8,6 @@ import { clockSetBack } from './rules';
 const CHECK_MS = 1000;
 /** Time servers nudge a clock by less than this. */
 const SLACK_MS = 5000;
-
-/** `steady` is not moved by setting the clock. It stops while a phone sleeps, so it cannot replace `wall`. */
-const readClocks = (): { wall: number; steady: number } => ({ wall: Date.now(), steady: performance.now() });
 
 /**
  * Moves the workout under way along with a clock that is set back, so that its rest runs on. A clock set

@@ -1,15 +1,11 @@
-import { createAction, isAnyOf } from '@reduxjs/toolkit';
+import { createAction } from '@reduxjs/toolkit';
+import { buzz } from '../haptics';
 import type { Effects } from '../types';
 import { setLogged } from './rules';
 
 export const repCounted = createAction('workout/repCounted');
 
-export const workoutEffects: Effects = ({ listen, getState, services: { haptics } }) => {
-  listen({
-    matcher: isAnyOf(repCounted, setLogged),
-    effect: async (action) => {
-      if (getState().data.soundSettings.vibration)
-        await (setLogged.match(action) ? haptics.confirm() : haptics.tick());
-    },
-  });
+export const workoutEffects: Effects = ({ listen, dispatch }) => {
+  listen({ actionCreator: repCounted, effect: () => dispatch(buzz('tick')) });
+  listen({ actionCreator: setLogged, effect: () => dispatch(buzz('confirm')) });
 };

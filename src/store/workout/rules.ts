@@ -1,12 +1,6 @@
 import { correctSet, setCounter, shiftRest, skipRest, undoSet } from '@/training/liveWorkout';
 import { chooseRepeat, finishPlan } from '@/training/enrollments';
-import {
-  endWorkoutEarly,
-  recordSet,
-  recordWorkout,
-  reopenWorkout,
-  startWorkout,
-} from '@/training/workoutFlow';
+import { endWorkoutEarly, recordSet, reopenWorkout, startWorkout } from '@/training/workoutFlow';
 import { followClockBack } from '@/training/workoutTime';
 import type { LiveWorkout } from '@/types/workout';
 import { defineRules, type DataRule } from '../defineRules';
@@ -33,7 +27,6 @@ export const workoutRules = defineRules('workout', {
     workout.rest?.endsAt === endsAt ? { ...workout, rest: { ...workout.rest, announced: true } } : workout,
   ),
   clockSetBack: onLiveWorkout(followClockBack),
-  workoutRecorded: recordWorkout,
   workoutEndedEarly: endWorkoutEarly,
   workoutDiscarded: () => ({ liveWorkout: null }),
   workoutReopened: reopenWorkout,
@@ -51,7 +44,6 @@ export const {
   restShifted,
   restAnnounced,
   clockSetBack,
-  workoutRecorded,
   workoutEndedEarly,
   workoutDiscarded,
   workoutReopened,

@@ -1,5 +1,5 @@
 import { GOAL_REPS } from '@/data/levels';
-import { DAY_MS, toInstant } from '@/lib/calendar';
+import { toInstant, WEEK_MS } from '@/lib/calendar';
 import { replaceById } from '@/lib/records';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { ChosenGoal, MaxTest } from '@/types/profile';
@@ -56,7 +56,7 @@ export function journeyTo(book: Records, reached: MaxTest): Journey {
   const start = Date.parse(milestones[0]?.takenAt ?? reached.takenAt);
   return {
     milestones,
-    weeks: Math.max(1, Math.round((end - start) / (7 * DAY_MS))),
+    weeks: Math.max(1, Math.round((end - start) / WEEK_MS)),
     workouts: sessions.length,
     reps: lifetimeReps(sessions),
   };

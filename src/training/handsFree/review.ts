@@ -1,7 +1,7 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { LiveWorkout } from '@/types/workout';
 import type { UpcomingSet } from '../liveWorkout';
-import { recordWorkout, withSets, type DoneSet } from '../workoutFlow';
+import { recordWorkout, withSets, type TimedSet } from '../workoutFlow';
 import { isHandsFree, positionAt, stageAt, stagesOf, timeOf, type HandsFreeWorkout } from './timeline';
 
 // The only two ways in which hands-free sets become logged sets. Both need the trainee's word.
@@ -38,11 +38,11 @@ export function begunSets(workout: HandsFreeWorkout, now: number): ReviewSet[] {
 export const keptSets = (workout: HandsFreeWorkout, now: number): ReviewSet[] =>
   begunSets(workout, now).slice(0, workout.handsFree.keptSets);
 
-const doneSets = (sets: ReviewSet[]): DoneSet[] =>
+const timedSets = (sets: ReviewSet[]): TimedSet[] =>
   sets.flatMap(({ reps, endedAt }) => (reps === null ? [] : { reps, loggedAt: endedAt }));
 
 /** An ordinary workout with these sets logged, each with the rest that really followed it. */
-function confirmed(workout: HandsFreeWorkout, sets: DoneSet[]): LiveWorkout {
+function confirmed(workout: HandsFreeWorkout, sets: TimedSet[]): LiveWorkout {
   const logged = withSets({ ...workout, handsFree: undefined }, sets);
   const rests = stagesOf(workout).filter(({ kind, set }) => kind === 'rest' && set.index < sets.length);
   const restsSec = rests.map(
@@ -62,14 +62,14 @@ export function saveReviewed(book: Logbook, now: number): LogbookChange {
   const workout = book.liveWorkout;
   if (!isHandsFree(workout) || !awaitsReview(workout, now)) return {};
   const kept = keptSets(workout, now);
-  const sets = doneSets(kept);
+  const sets = timedSets(kept);
   if (sets.length < kept.length) return {};
   return recordWorkout({ ...book, liveWorkout: confirmed(workout, sets) }, { sets, now });
 }
 
 /** The sets that are logged on leaving hands-free. */
-export const finishedSets = (workout: HandsFreeWorkout, now: number): DoneSet[] =>
-  doneSets(begunSets(workout, now).filter(({ isOver }) => isOver));
+export const finishedSets = (workout: HandsFreeWorkout, now: number): TimedSet[] =>
+  timedSets(begunSets(workout, now).filter(({ isOver }) => isOver));
 
 /** Goes on by hand from where the timeline stands, with any rest still running. */
 export function leaveHandsFree(workout: HandsFreeWorkout, now: number): LiveWorkout {

@@ -1,5 +1,5 @@
-import { movements } from '@/data/movements';
-import type { Band, PlanDay } from '@/types/plan';
+import { bandNames, movements } from '@/data/movements';
+import type { PlanDay } from '@/types/plan';
 import type { StoredData } from '@/types/storedData';
 import { messageLimits, type Briefing } from '@/types/watchMessages';
 import { movementAt } from '../planDay';
@@ -7,12 +7,10 @@ import { activePlanOf } from '../enrollments';
 import { targetText } from '../sets';
 import { dayTitle } from '../wording';
 
-const bandNames: Record<Band, string> = { thick: 'Thick band', medium: 'Medium band', thin: 'Thin band' };
-
 /** One short line: "Row × 5", "Thin band × 4", "Negative × 3 · 5 s", or "Pull-up × 6+" for max effort. */
 export function wristSetLabel(day: PlanDay, index: number): string {
   const movement = movementAt(day, index);
-  const name = movement === 'band' && day.band ? bandNames[day.band] : movements[movement].name;
+  const name = movement === 'band' && day.band ? `${bandNames[day.band]} band` : movements[movement].name;
   const lowering = movement === 'negative' && day.lowerSec ? ` · ${day.lowerSec} s` : '';
   return `${name} × ${targetText(day, index)}${lowering}`;
 }

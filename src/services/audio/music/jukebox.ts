@@ -2,11 +2,12 @@ import { createTaskQueue } from '@/lib/taskQueue';
 import type { MaxEffortTrack } from '@/types/music';
 import type { AudioMode, Purpose } from '../audioMode';
 import type { Pulse } from '../pulse';
-import type { MusicSource, OnStatus, Playback, Scene } from '../types';
+import type { MusicSource, OnStatus, Scene } from '../types';
 import { Deck, type DeckReport } from './deck';
-import { locate } from './deckTracks';
 import { Mixer } from './mixer';
+import { PlaybackReporter } from './playbackReporter';
 import { QueuePlayer, type DeckHost } from './queuePlayer';
+import { SoloPlayer } from './soloPlayer';
 import { NO_MUSIC, trackAfterChange } from './source';
 
 const RAMP_STEP_MS = 40;
@@ -20,7 +21,7 @@ interface Parts {
   releaseFocus(): void;
 }
 
-/** The app's one music player: the queue, and a second deck for a single track that the queue waits for. */
+/** The app's one music player. It runs commands in order, and hands over between the queue and a solo. */
 export class Jukebox implements DeckHost {
   source = NO_MUSIC;
   isPlaying = false;
@@ -28,18 +29,19 @@ export class Jukebox implements DeckHost {
   private readonly queue: QueuePlayer;
   private readonly mixer = new Mixer();
   private readonly tasks = createTaskQueue();
-  private solo: { deck: Deck; resumesQueue: boolean } | null = null;
-  private reported: Playback = { isPlaying: false, positionSec: null, soloId: null };
+  private readonly solo: SoloPlayer;
+  private readonly reporter: PlaybackReporter;
   private isFadingOut = false;
-  private isInterrupted = false;
 
   constructor(private readonly parts: Parts) {
     this.onStatus = parts.onStatus;
     this.queue = new QueuePlayer(this);
+    this.solo = new SoloPlayer(this, this.queue);
+    this.reporter = new PlaybackReporter(parts.onStatus, parts.pulse);
   }
 
   get purpose(): Purpose | null {
-    return this.queue.deck ? 'music' : this.solo && 'loneTrack';
+    return this.queue.deck ? 'music' : this.solo.deck && 'loneTrack';
   }
 
   get cueVolume(): number {
@@ -47,7 +49,7 @@ export class Jukebox implements DeckHost {
   }
 
   private get heard(): Deck | null {
-    return this.solo?.deck ?? this.queue.deck;
+    return this.solo.deck ?? this.queue.deck;
   }
 
   setSource(source: MusicSource): void {
@@ -56,14 +58,14 @@ export class Jukebox implements DeckHost {
     if (source.queue === before.queue && source.player.repeat === before.player.repeat) return;
     const nextId = trackAfterChange(before, source);
     this.enqueue(async () => {
-      if (nextId !== undefined) await this.queue.goTo(nextId, { plays: this.isPlaying && !this.solo });
-      if (this.solo && !this.source.trackOf(this.solo.deck.trackId ?? '')) await this.endSolo();
+      if (nextId !== undefined) await this.queue.goTo(nextId, { plays: this.isPlaying && !this.solo.deck });
+      if (this.solo.deck && !this.source.trackOf(this.solo.deck.trackId ?? '')) await this.endSolo();
       await this.queue.refill();
     });
   }
 
   play(): void {
-    this.obey(() => (this.solo ? this.start(this.solo.deck) : this.queue.play()));
+    this.enqueueFromTrainee(() => (this.solo.deck ? this.start(this.solo.deck) : this.queue.play()));
   }
 
   pause(): void {
@@ -71,26 +73,31 @@ export class Jukebox implements DeckHost {
   }
 
   choose(trackId: string): void {
-    this.obey(() => {
-      this.dropSolo();
+    this.enqueueFromTrainee(() => {
+      this.solo.close();
       return this.queue.goTo(trackId, { plays: true });
     });
   }
 
   skip(direction: 1 | -1): void {
-    this.obey(() => (this.solo ? this.endSolo(this.isPlaying) : this.queue.skip(direction, this.isPlaying)));
+    this.enqueueFromTrainee(() =>
+      this.solo.deck ? this.endSolo(this.isPlaying) : this.queue.skip(direction, this.isPlaying),
+    );
   }
 
   seek(positionSec: number): void {
     this.enqueue(async () => {
       if (this.heard) this.report(this.isPlaying, positionSec);
-      await (this.solo?.deck ?? this.queue).seek(positionSec);
+      await (this.solo.deck ?? this.queue).seek(positionSec);
     });
   }
 
   setSolo(track: MaxEffortTrack | null): void {
-    // A fade ends the solo by itself.
-    this.enqueue(() => (track ? this.startSolo(track) : this.isFadingOut ? undefined : this.endSolo()));
+    this.enqueue(async () => {
+      if (track) await this.solo.play(track);
+      // A fade ends the solo by itself.
+      else if (!this.isFadingOut) await this.endSolo();
+    });
   }
 
   fadeOut(isFading: boolean): void {
@@ -101,12 +108,12 @@ export class Jukebox implements DeckHost {
     this.queue.reportPlace();
   }
 
-  /** At once, so that no report writes the old place into new data, and again after any pending command. */
+  /** Stops now, so that no report writes the old place into restored data, and again after any pending command. */
   stop(): void {
     const stop = (): void => {
       const wasLoaded = this.heard !== null;
       this.isPlaying = false;
-      this.dropSolo();
+      this.solo.close();
       this.queue.close();
       if (wasLoaded) this.parts.releaseFocus();
     };
@@ -122,7 +129,7 @@ export class Jukebox implements DeckHost {
       heard.note = note;
     }
     if (!hasSettled) this.parts.pulse.wakeAt(now + RAMP_STEP_MS);
-    else if (isFadingOut && isPlaying) this.enqueue(() => this.fallSilent());
+    else if (isFadingOut && isPlaying) this.enqueue(() => this.finishFade());
     else if (isFadingOut) {
       this.isFadingOut = false;
       this.parts.pulse.beat();
@@ -163,16 +170,13 @@ export class Jukebox implements DeckHost {
     if (isPlaying && !wasPlaying) this.enqueue(() => this.parts.mode.claim(this.purpose ?? 'music'));
     if (!isPlaying && wasPlaying && positionSec > 0) this.parts.releaseFocus();
     this.report(isPlaying, positionSec);
-    if (state === 'interrupted' || (isPlaying && this.isInterrupted)) {
-      this.isInterrupted = !isPlaying;
-      this.onStatus({ type: 'interruption', isOver: isPlaying });
-    }
+    this.reporter.reportInterruption(state);
     this.parts.pulse.beat();
   }
 
-  /** Runs a command from the trainee, which outranks a fade. */
-  private obey(task: Task): void {
-    this.isInterrupted = false;
+  /** The trainee's own command calls off a fade. */
+  private enqueueFromTrainee(task: Task): void {
+    this.reporter.forgetInterruption();
     this.isFadingOut = false;
     this.enqueue(task);
   }
@@ -182,64 +186,36 @@ export class Jukebox implements DeckHost {
     deck.volume = player.volume * this.mixer.level * volumeFactorOf(deck.trackId ?? '');
   }
 
-  /** If the track's file is gone, the queue just plays on. */
-  private async startSolo({ trackId, startSec }: MaxEffortTrack): Promise<void> {
-    const track = this.source.trackOf(trackId);
-    if (!track || this.source.queue.skipped.has(trackId)) return;
-    const { tracks } = await locate([{ track, shuffle: null }]);
-    if (tracks.length === 0) return this.onStatus({ type: 'filesMissing' });
-
-    const resumesQueue = this.solo?.resumesQueue ?? this.isPlaying;
-    this.solo?.deck.close();
-    const deck: Deck = new Deck(tracks, 0, (report) => this.onReport(deck, report));
-    this.solo = { deck, resumesQueue };
-    // The queue stops last, so that the app never lets go of the audio in between.
-    await Promise.all([deck.seek(startSec), this.start(deck).then(() => this.queue.deck?.pause())]);
-  }
-
   /** The queue goes on where it left off, unless it was silent before or the solo was paused. */
-  private async endSolo(resumes = this.isPlaying && !!this.solo?.resumesQueue): Promise<void> {
-    const { solo } = this;
-    if (!solo) return;
-    this.solo = null;
+  private async endSolo(resumes = this.isPlaying && this.solo.interruptedQueue): Promise<void> {
+    const deck = this.solo.detach();
+    if (!deck) return;
     this.report(resumes, null);
     try {
       this.mixer.riseFromSilence();
       if (resumes) await this.queue.play();
     } finally {
-      this.close(solo.deck);
+      this.close(deck);
       if (!resumes) this.parts.releaseFocus();
     }
-  }
-
-  private dropSolo(): void {
-    this.solo?.deck.close();
-    this.solo = null;
   }
 
   private async moveOn(deck: Deck, trackId: string, hasFailed: boolean, wasPlaying: boolean): Promise<void> {
     if (deck !== this.heard) return;
     if (hasFailed) this.onStatus({ type: 'trackFailed', trackId });
-    if (this.solo) return this.endSolo(wasPlaying && this.solo.resumesQueue);
+    if (this.solo.deck) return this.endSolo(wasPlaying && this.solo.interruptedQueue);
     await this.queue.goPast(trackId, wasPlaying);
     if (!this.heard) this.parts.releaseFocus();
   }
 
-  private async fallSilent(): Promise<void> {
+  private async finishFade(): Promise<void> {
     if (!this.isFadingOut) return;
     this.heard?.pause();
     await this.endSolo(false);
   }
 
-  /** At most once a second while a track plays on. */
-  private report(isPlaying: boolean, seconds: number | null): void {
-    const { reported: last } = this;
-    const positionSec = seconds === null ? null : Math.floor(seconds);
-    const soloId = this.solo?.deck.trackId ?? null;
+  private report(isPlaying: boolean, positionSec: number | null): void {
     this.isPlaying = isPlaying;
-    if (isPlaying === last.isPlaying && positionSec === last.positionSec && soloId === last.soloId) return;
-    this.reported = { isPlaying, positionSec, soloId };
-    this.onStatus({ type: 'playback', playback: this.reported });
-    if (isPlaying !== last.isPlaying) this.parts.pulse.beat();
+    this.reporter.report({ isPlaying, positionSec, soloId: this.solo.deck?.trackId ?? null });
   }
 }

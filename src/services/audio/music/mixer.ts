@@ -1,4 +1,4 @@
-import { levelAfter, targetLevel, type LevelReasons } from '@/lib/musicLevel';
+import { levelAfter, targetLevel, type LevelReasons } from '@/lib/music/level';
 
 /** The longest gap that counts toward a ramp, so that one never starts with a jump. */
 const LONGEST_STEP_MS = 250;

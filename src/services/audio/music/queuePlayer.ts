@@ -19,6 +19,7 @@ const RESTART_AFTER_SEC = 3;
 
 export interface DeckHost {
   readonly source: MusicSource;
+  readonly isPlaying: boolean;
   onStatus: OnStatus;
   /** Sets the audio mode and volume, then plays. */
   start(deck: Deck): Promise<void>;

@@ -1,6 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 
-const PATIENCE_MS = 15_000;
+const LOAD_TIMEOUT_MS = 15_000;
 
 /** Loads a file without playing it. Resolves to its length in seconds, or to null if it cannot be played. */
 export async function checkPlayable(url: string): Promise<number | null> {
@@ -8,7 +8,7 @@ export async function checkPlayable(url: string): Promise<number | null> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     return await new Promise((resolve) => {
-      timer = setTimeout(() => resolve(null), PATIENCE_MS);
+      timer = setTimeout(() => resolve(null), LOAD_TIMEOUT_MS);
       player.addListener('playbackStatusUpdate', ({ error, isLoaded, duration }) => {
         if (error || isLoaded) resolve(error ? null : duration);
       });

@@ -1,9 +1,9 @@
 import { parseFromTokenizer, selectCover, type IAudioMetadata, type IFormat } from 'music-metadata';
 import { musicLimits } from '@/types/music';
 import type { ReadableFile } from '../types';
-import { hashOf } from './identify';
+import { shortDigestOf } from './identify';
 import { lengthOf, type Length } from './length';
-import { filledOut, isMp4 } from './mp4Boxes';
+import { zeroPadded, isMp4 } from './mp4Boxes';
 import { flacInsideOgg } from './oggFlac';
 import { trackTagsOf, type TrackTags } from './tagValues';
 import { tokenizerOf } from './tokenizer';
@@ -39,7 +39,7 @@ async function coverOf(parsed: IAudioMetadata | undefined): Promise<Description[
   const picture = pictures?.length ? selectCover(pictures) : null;
   if (!picture) return undefined;
   const bytes = picture.data.slice();
-  return { name: `${await hashOf(bytes)}.${/png/i.test(picture.format) ? 'png' : 'jpg'}`, bytes };
+  return { name: `${await shortDigestOf(bytes)}.${/png/i.test(picture.format) ? 'png' : 'jpg'}`, bytes };
 }
 
 /** MP4 is left out: its index may be damaged or its audio encrypted, and neither shows here. */
@@ -58,7 +58,7 @@ function encodingOf({
 
 /** What a file's content says about it. `name` is its stored name, whose extension gives the format. */
 export async function describe(file: ReadableFile, name: string): Promise<Description> {
-  const parsed = await parse(isMp4(name) ? await filledOut(file) : file, name);
+  const parsed = await parse(isMp4(name) ? await zeroPadded(file) : file, name);
   const format = parsed?.format;
   const isOggFlac = format?.container === 'Ogg' && format.codec === 'FLAC';
   const tagged = isOggFlac ? await parse(await flacInsideOgg(file), 'inside.flac') : parsed;

@@ -19,13 +19,13 @@ const FORMATS = [
 ];
 const SAMPLES = { count: 16, bytes: 65_536 };
 
-export async function hashOf(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
+export async function shortDigestOf(bytes: Uint8Array<ArrayBuffer>): Promise<string> {
   const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes), 0, 12);
   return Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
 /** Covers the size and up to 1 MiB, evenly spread, so a gigabyte takes no longer than a song. */
-async function fingerprintOf({ size, read }: ReadableFile): Promise<string> {
+async function sampledDigestOf({ size, read }: ReadableFile): Promise<string> {
   const length = Math.min(SAMPLES.bytes, size);
   const count = Math.min(SAMPLES.count, Math.ceil(size / length));
   const sampled = new Uint8Array(count * length);
@@ -35,7 +35,7 @@ async function fingerprintOf({ size, read }: ReadableFile): Promise<string> {
       sampled.set(await read(position, length), sample * length);
     }),
   );
-  return `${await hashOf(sampled)}-${size.toString(36)}`;
+  return `${await shortDigestOf(sampled)}-${size.toString(36)}`;
 }
 
 /**
@@ -54,5 +54,5 @@ export async function identify(
     (detected && /^(audio|video)\//.test(detected.mime)
       ? { extension: type, mimeType: detected.mime }
       : null);
-  return format && { name: `${await fingerprintOf(file)}.${format.extension}`, mimeType: format.mimeType };
+  return format && { name: `${await sampledDigestOf(file)}.${format.extension}`, mimeType: format.mimeType };
 }

@@ -22,7 +22,7 @@ export async function cutAudioBoxOf({
 }
 
 /** music-metadata gives no length for an MP4 that ends early, so it is shown one that is filled out with zeros. */
-export async function filledOut(file: ReadableFile): Promise<ReadableFile> {
+export async function zeroPadded(file: ReadableFile): Promise<ReadableFile> {
   const box = await cutAudioBoxOf(file);
   if (!box) return file;
   return {

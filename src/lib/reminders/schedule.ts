@@ -1,5 +1,6 @@
 import type { Reminder, ReminderDraft, WeeklyAlert } from '@/types/reminder';
-import { sum } from './numbers';
+import { sum } from '../numbers';
+import { replaceById } from '../records';
 
 /** iOS keeps 64 pending notifications. A hands-free workout needs up to 11 of them. */
 export const MAX_WEEKLY_ALERTS = 53;
@@ -9,18 +10,23 @@ export const ALERT_ID_PREFIX = 'reminder/';
 export const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 /** A reminder's weekdays, sorted and without the repeats that a backup may hold. */
-export const daysOf = ({ weekdays }: Pick<Reminder, 'weekdays'>): number[] =>
+export const weekdaysOf = ({ weekdays }: Pick<Reminder, 'weekdays'>): number[] =>
   ISO_WEEKDAYS.filter((weekday) => weekdays.includes(weekday));
 
 export function alertsOf(reminder: ReminderDraft): WeeklyAlert[] {
   const { id, hour, minute, enabled } = reminder;
   return enabled
-    ? daysOf(reminder).map((weekday) => ({ id: `${ALERT_ID_PREFIX}${id}/${weekday}`, weekday, hour, minute }))
+    ? weekdaysOf(reminder).map((weekday) => ({
+        id: `${ALERT_ID_PREFIX}${id}/${weekday}`,
+        weekday,
+        hour,
+        minute,
+      }))
     : [];
 }
 
 /** A reminder rings on all of its days or on none, and older ones come first. */
-export function ringing(reminders: readonly Reminder[]): Reminder[] {
+export function remindersThatRing(reminders: readonly Reminder[]): Reminder[] {
   let room = MAX_WEEKLY_ALERTS;
   return reminders.filter((reminder) => {
     const { length } = alertsOf(reminder);
@@ -32,15 +38,17 @@ export function ringing(reminders: readonly Reminder[]): Reminder[] {
 
 /** How many more weekly notifications fit, not counting those of the reminder being changed. */
 export function roomLeft(reminders: readonly Reminder[], changedId?: string): number {
-  const others = ringing(reminders).filter(({ id }) => id !== changedId);
+  const others = remindersThatRing(reminders).filter(({ id }) => id !== changedId);
   return MAX_WEEKLY_ALERTS - sum(others.map((reminder) => alertsOf(reminder).length));
 }
 
 export function withReminder(reminders: readonly Reminder[], draft: ReminderDraft): Reminder[] {
-  const saved = { ...draft, weekdays: daysOf(draft), notificationIds: alertsOf(draft).map(({ id }) => id) };
-  return reminders.some(({ id }) => id === draft.id)
-    ? reminders.map((reminder) => (reminder.id === draft.id ? saved : reminder))
-    : [...reminders, saved];
+  const saved = {
+    ...draft,
+    weekdays: weekdaysOf(draft),
+    notificationIds: alertsOf(draft).map(({ id }) => id),
+  };
+  return reminders.some(({ id }) => id === draft.id) ? replaceById(reminders, saved) : [...reminders, saved];
 }
 
 /** The weekday of `moment` and the two that follow a rest day each, at the quarter hour before it. */

@@ -1,9 +1,9 @@
 import type { Reminder, ReminderDraft } from '@/types/reminder';
-import { alertsOf, clashOf, MAX_WEEKLY_ALERTS, roomLeft } from './reminders';
-import { daysText, timeText } from './reminderWording';
+import { alertsOf, clashOf, MAX_WEEKLY_ALERTS, roomLeft } from './schedule';
+import { daysText, timeText } from './wording';
 
 /** Why this reminder cannot be saved as it is. */
-export function problemWith(reminders: readonly Reminder[], draft: ReminderDraft): string | undefined {
+export function reminderProblem(reminders: readonly Reminder[], draft: ReminderDraft): string | undefined {
   if (draft.weekdays.length === 0) return 'Choose at least one day.';
 
   // A backup can hold two reminders that clash, and either must still switch off.

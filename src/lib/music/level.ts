@@ -1,4 +1,4 @@
-import { clamp } from './numbers';
+import { clamp } from '../numbers';
 
 // A level is the share of the trainee's volume that is heard, so their own setting is never overwritten.
 

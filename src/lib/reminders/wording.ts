@@ -1,5 +1,5 @@
 import type { Reminder, TimeOfDay } from '@/types/reminder';
-import { daysOf } from './reminders';
+import { weekdaysOf } from './schedule';
 
 const NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const USUAL_SETS: Record<string, string> = {
@@ -14,7 +14,7 @@ export const weekdayName = (weekday: number): string => NAMES[weekday - 1] ?? ''
 export const shortWeekdayName = (weekday: number): string => weekdayName(weekday).slice(0, 3);
 
 export function daysText(reminder: Pick<Reminder, 'weekdays'>): string {
-  const days = daysOf(reminder);
+  const days = weekdaysOf(reminder);
   return USUAL_SETS[days.join('')] ?? days.map(days.length === 1 ? weekdayName : shortWeekdayName).join(', ');
 }
 

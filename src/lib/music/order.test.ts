@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { listedTracks } from '@test/tunes';
 import { trackSchema } from '@/types/music';
-import { playableFrom, playOrder, tracksFrom } from '@/lib/music/queue';
-import { pageOfTrack, placeTrack, sortByRank } from '@/lib/music/trackOrder';
-import { searchTracks } from '@/lib/music/search';
-import { sizeText, tidyTag, titleFor } from '@/lib/music/trackText';
+import { playableFrom, playOrder, tracksFrom } from './queue';
+import { pageOfTrack, placeTrack, sortByRank } from './trackOrder';
+import { searchTracks } from './search';
+import { sizeText, tidyTag, titleFor } from './trackText';
 
 const ids = (tracks) => tracks.map(({ id }) => id);
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { levelAfter, targetLevel } from './musicLevel';
+import { levelAfter, targetLevel } from './level';
 
 test('the level reaches its target without passing it, however the reports are spaced', () => {
   const reasons = fc.record({

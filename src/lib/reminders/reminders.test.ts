@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { reminderSchema } from '@/types/reminder';
 import { reminder } from '@test/reminders';
-import { problemWith } from './reminderProblem';
-import { alertsOf, MAX_WEEKLY_ALERTS, ringing, threeDaysFrom, withReminder } from './reminders';
-import { daysText, timeText } from './reminderWording';
+import { reminderProblem } from './problem';
+import { alertsOf, MAX_WEEKLY_ALERTS, remindersThatRing, threeDaysFrom, withReminder } from './schedule';
+import { daysText, timeText } from './wording';
 
 const draft = fc.record({
   id: fc.nat(25).map(String),
@@ -18,12 +18,14 @@ test('whatever a backup holds, the notifications are distinct and within the lim
   fc.assert(
     fc.property(drafts, (list) => {
       const reminders = list.map((item, index) => ({ ...item, id: `r${index}`, notificationIds: [] }));
-      const ids = ringing(reminders)
+      const ids = remindersThatRing(reminders)
         .flatMap(alertsOf)
         .map(({ id }) => id);
       expect(ids.length).toBeLessThanOrEqual(MAX_WEEKLY_ALERTS);
       expect(new Set(ids).size).toBe(ids.length);
-      for (const silent of reminders.filter((item) => item.enabled && !ringing(reminders).includes(item))) {
+      for (const silent of reminders.filter(
+        (item) => item.enabled && !remindersThatRing(reminders).includes(item),
+      )) {
         const needed = new Set(silent.weekdays).size;
         expect(needed === 0 || ids.length + needed > MAX_WEEKLY_ALERTS).toBe(true);
       }
@@ -35,10 +37,10 @@ test('after any accepted changes, every reminder that is on rings, and no two at
   fc.assert(
     fc.property(drafts, (list) => {
       const reminders = list.reduce(
-        (saved, next) => (problemWith(saved, next) ? saved : withReminder(saved, next)),
+        (saved, next) => (reminderProblem(saved, next) ? saved : withReminder(saved, next)),
         [],
       );
-      expect(ringing(reminders)).toEqual(reminders.filter(({ enabled }) => enabled));
+      expect(remindersThatRing(reminders)).toEqual(reminders.filter(({ enabled }) => enabled));
       const times = reminders
         .flatMap(alertsOf)
         .map(({ weekday, hour, minute }) => `${weekday} ${hour}:${minute}`);
@@ -50,10 +52,10 @@ test('after any accepted changes, every reminder that is on rings, and no two at
 
 test('a second reminder at one time is refused, but twins from a backup can be switched off', () => {
   const [first, twin] = [reminder('a', { weekdays: [1, 3] }), reminder('b', { weekdays: [3] })];
-  expect(problemWith([first], twin)).toMatch('already have a reminder at 07:00 (Mon, Wed)');
-  expect(problemWith([{ ...first, enabled: false }], twin)).toMatch('already have');
-  expect(problemWith([first], { ...twin, minute: 1 })).toBeUndefined();
-  expect(problemWith([first, twin], { ...twin, enabled: false })).toBeUndefined();
+  expect(reminderProblem([first], twin)).toMatch('already have a reminder at 07:00 (Mon, Wed)');
+  expect(reminderProblem([{ ...first, enabled: false }], twin)).toMatch('already have');
+  expect(reminderProblem([first], { ...twin, minute: 1 })).toBeUndefined();
+  expect(reminderProblem([first, twin], { ...twin, enabled: false })).toBeUndefined();
 });
 
 test('the offered days start today, with a rest day between', () => {

@@ -1,2 +1,0 @@
-export { LazyEngine } from './lazyEngine';
-export * from './tracks';
