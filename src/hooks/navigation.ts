@@ -1,7 +1,19 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-/** A reloaded page or a deep link has nothing behind it, so it goes Home. */
-export function leaveScreen(): void {
+/** A reloaded page or a deep link has nothing behind it, so it goes to `fallback`. */
+function goBackOr(fallback: Href): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace(fallback);
+}
+
+export const leaveScreen = (): void => goBackOr('/');
+
+export const backToHistory = (): void => goBackOr('/history');
+
+export const goHome = (): void => router.dismissTo('/');
+
+/** Like `goHome`, but it also works from another tab, where there is no screen to close. */
+export function openHomeTab(): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.navigate('/');
 }

@@ -25,7 +25,7 @@ export function useAsyncTask(): AsyncTask {
       )
       .then((failure) => {
         isBusy.current = false;
-        // News of an earlier success would cover the failure, and contradict it.
+        // A toast about an earlier success would contradict the failure.
         if (failure) showToast(null);
         setStatus({ busyWith: null, failure });
       });

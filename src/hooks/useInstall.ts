@@ -1,10 +1,11 @@
 import { useEffect } from 'react';
 import { keepAvailableOffline, keepDataStored } from '@/services/install';
+import { selectHasProfile } from '@/store/selectors';
 import { showToast } from './overlays';
 import { useAppSelector } from './useStore';
 
 export function useInstall(): void {
-  const hasProfile = useAppSelector(({ data }) => data.profile !== null);
+  const hasProfile = useAppSelector(selectHasProfile);
 
   useEffect(() => {
     keepAvailableOffline((run) =>
