@@ -1,1 +1,1 @@
-export { SetupScreen as default } from '@/components/ladder/SetupScreen';
+export { EquipmentScreen as default } from '@/components/ladder/EquipmentScreen';

@@ -1,1 +1,1 @@
-export { SetUpScreen as default } from '@/components/recovery/SetUpScreen';
+export { NoProfileScreen as default } from '@/components/onboarding/NoProfileScreen';

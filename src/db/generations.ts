@@ -17,7 +17,7 @@ import type { Slots } from './slots';
 
 /** What must stay free beside a kept generation, for the training of the week that it is kept. */
 const SPARE_CHARACTERS = 50_000;
-/** No generation has this number, so the key goes with the leftovers. */
+/** No generation is numbered 0, so `dropLeftovers` removes this key if a kill leaves it behind. */
 const SPARE_KEY = `${generationPrefix(0)}spare`;
 
 const versionSchema = z.object({ version: z.int().min(1) });
@@ -121,7 +121,7 @@ export class Generations {
     return (await this.storage.getAllKeys()).filter((key) => key.startsWith(DATA_PREFIX));
   }
 
-  /** A profile is written last, so the newest generation with one is whole. With none, the oldest is. */
+  /** A profile is written last, so the newest generation with one is whole. If none has one, the oldest is. */
   private async recoverCurrent(): Promise<Generation> {
     const keys = new Set(await this.dataKeys());
     const found = [...new Set([...keys].map(generationOf))].filter((number) => number >= 1);

@@ -7,7 +7,7 @@ const setAsideKeys = async (storage: KeyValue): Promise<string[]> =>
 
 /** Copies of values that cannot be read. Nothing but Reset all data removes one. */
 export class DamagedValues {
-  /** Those that storage had no room to copy. Their own keys must stay as they are until it has. */
+  /** Values that storage had no room to copy. Their keys must not be written until they are copied. */
   private uncopied = new Map<string, string>();
 
   constructor(private readonly storage: KeyValue) {}

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { createObservable } from '@/lib/observable';
 
 // Questions and toasts can be raised from any handler. One host draws each.
 
@@ -26,25 +27,16 @@ interface Overlays {
   toast: Toast | null;
 }
 
-let overlays: Overlays = { question: null, toast: null };
-const subscribers = new Set<() => void>();
+const overlays = createObservable<Overlays>({ question: null, toast: null });
 
-function update(change: Partial<Overlays>): void {
-  overlays = { ...overlays, ...change };
-  for (const subscriber of subscribers) subscriber();
-}
-
-function subscribe(subscriber: () => void): () => void {
-  subscribers.add(subscriber);
-  return () => subscribers.delete(subscriber);
-}
+const update = (change: Partial<Overlays>): void => overlays.set({ ...overlays.get(), ...change });
 
 export const useOverlay = <Name extends keyof Overlays>(name: Name): Overlays[Name] =>
-  useSyncExternalStore(subscribe, () => overlays[name]);
+  useSyncExternalStore(overlays.subscribe, () => overlays.get()[name]);
 
 /** Resolves to the chosen value, or to null if the dialog is dismissed or another replaces it. */
 export function ask<Value extends string>(question: Question<Value>): Promise<Value | null> {
-  overlays.question?.answer(null);
+  overlays.get().question?.answer(null);
   return new Promise((resolve) => {
     const answer = (value: string | null): void => {
       update({ question: null });

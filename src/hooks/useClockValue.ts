@@ -2,7 +2,7 @@ import { useCallback, useSyncExternalStore } from 'react';
 import { useAppSelector } from './useStore';
 
 /**
- * A value that follows the clock, and never counted ticks. It is read again at each whole second before or
+ * A value worked out from the time, so a missed tick loses nothing. It is read again at each whole second before or
  * after `tickAt`, or never if that is null, and renders only when it changes.
  */
 export function useClockValue<T>(read: (now: number) => T, tickAt: number | null): T {

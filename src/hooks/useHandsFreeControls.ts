@@ -15,6 +15,7 @@ import { isHandsFree, type HandsFreeWorkout, type Stage } from '@/training/hands
 import { ask, askToConfirm, type Choice } from './overlays';
 import { useCountEditor, type RepCount } from './useRepCount';
 import { useAppDispatch } from './useStore';
+import { DISCARD } from './useWorkoutControls';
 
 interface HandsFreeControls {
   pause(): void;
@@ -28,9 +29,8 @@ interface HandsFreeControls {
 }
 
 const REVIEW: Choice<'review'> = { value: 'review', label: 'Review and save' };
-const DISCARD: Choice<'discard'> = { value: 'discard', label: 'Discard workout', kind: 'danger' };
 
-/** The trainee agrees to the sets that have run, so a set that ends behind the question is not among them. */
+/** Pauses while it asks, so that the sets it lists are the sets that get logged. */
 const leaveIfConfirmed = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   const workout = getState().data.liveWorkout;
   if (!isHandsFree(workout)) return;

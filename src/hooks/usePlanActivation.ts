@@ -1,13 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
 import { STRICT_FROM } from '@/data/levels';
 import { planActivated } from '@/store/coach/rules';
-import { selectDoubt, selectFittingMax, selectIsTraining } from '@/store/coach/selectors';
-import { selectActivePlan } from '@/store/selectors';
+import { selectDoubt, selectFittingMax } from '@/store/coach/selectors';
+import { selectActivePlan, selectIsTraining } from '@/store/selectors';
 import { selectFinalTest } from '@/store/workout/selectors';
 import { doubtText } from '@/training/coach/wording';
 import { levelCaution } from '@/training/fitting/planWording';
 import type { Plan } from '@/types/plan';
+import { openHomeTab } from './navigation';
 import { askToConfirm } from './overlays';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -30,8 +30,7 @@ export function usePlanActivation(): Activation {
   const activate = ({ id, level }: Plan): void => {
     const choice = level === 'custom' ? { planId: id } : { level };
     dispatch(planActivated({ id: nanoid(), now: Date.now(), choice }));
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
+    openHomeTab();
   };
 
   const askToActivate = async (plan: Plan): Promise<void> => {

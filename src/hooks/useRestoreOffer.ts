@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import type { ConfirmRestore } from '@/store/backup/restore';
+import { goHome } from './navigation';
 import { showToast } from './overlays';
 
 export interface RestoreOffer {
@@ -24,6 +24,6 @@ export function useRestoreOffer(): { offer: RestoreOffer | null; confirm: Confir
 
 export function goHomeIfRestored(isRestored: boolean): void {
   if (!isRestored) return;
-  router.dismissTo('/');
+  goHome();
   showToast({ message: 'Backup restored.' });
 }

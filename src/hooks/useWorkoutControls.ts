@@ -33,7 +33,7 @@ interface WorkoutControls {
 }
 
 const SAVE: Choice<'save'> = { value: 'save', label: 'Save and end' };
-const DISCARD: Choice<'discard'> = { value: 'discard', label: 'Discard workout', kind: 'danger' };
+export const DISCARD: Choice<'discard'> = { value: 'discard', label: 'Discard workout', kind: 'danger' };
 
 function controlsFor(dispatch: AppDispatch): WorkoutControls {
   const save = (): void => void dispatch(workoutEndedEarly(Date.now()));

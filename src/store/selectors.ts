@@ -17,6 +17,9 @@ export const selectEnrollments = part('enrollments');
 export const selectSessions = part('sessions');
 export const selectLiveWorkout = part('liveWorkout');
 
+export const selectHasProfile = (state: RootState): boolean => selectProfile(state) !== null;
+export const selectIsTraining = (state: RootState): boolean => selectLiveWorkout(state) !== null;
+
 // Without records dated in the future. The clock is read again whenever the state changes.
 export const selectPastSessions = createSelector(
   [selectSessions, (state: RootState) => pastCount(state.data.sessions, Date.now())],

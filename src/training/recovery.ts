@@ -5,7 +5,7 @@ import type { ActivePlan } from './enrollments';
 import { endOf } from './scoring';
 import { dateText } from './wording';
 
-/** A taper works by the rest that follows it. */
+/** The final test gets a longer rest before it than other days. */
 const DAYS_BEFORE_TEST = 3;
 
 /** Under 24 elapsed hours since the workout, whatever the clocks did. */

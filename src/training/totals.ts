@@ -23,7 +23,7 @@ export function newBestIn(
   const best = bestStrictSet(session.sets);
   const isEarlier = (instant: string): boolean => Date.parse(instant) <= Date.parse(session.startedAt);
   const wasMatched =
-    // An estimate is no record, but a set below it is no news either.
+    // Estimates count here, since a set below the trainee's own guess is not worth announcing.
     tests.some((test) => test.reps >= best && isEarlier(test.takenAt)) ||
     sessions.some(
       (other) => other.id !== session.id && bestStrictSet(other.sets) >= best && isEarlier(other.startedAt),

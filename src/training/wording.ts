@@ -20,9 +20,12 @@ export function targetOf({ targetReps, movement, isMaxEffort, toBeat }: Upcoming
   return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? targetReps, movement)}`;
 }
 
+export const setNumberText = ({ index }: UpcomingSet, setCount: number): string =>
+  `Set ${index + 1} of ${setCount}`;
+
 /** "Set 3 of 5: 5 reps". */
 export const setTitle = (set: UpcomingSet, setCount: number): string =>
-  `Set ${set.index + 1} of ${setCount}: ${targetOf(set)}`;
+  `${setNumberText(set, setCount)}: ${targetOf(set)}`;
 
 export const dayTitle = ({ week, day }: { week: number; day: number }): string => `Week ${week} · Day ${day}`;
 

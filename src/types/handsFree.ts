@@ -19,7 +19,7 @@ export const handsFreeSchema = z.object({
   reps: z.record(z.string(), wholeNumber(limits.loggedReps)),
   /** How many sets were really done, if the review has cut some. */
   keptSets: wholeNumber({ min: 1, max: limits.setsPerDay.max }).optional(),
-  /** Every moment up to this position is spent. */
+  /** No cue up to this position is played again. */
   announcedMs: z.number(),
 });
 export type HandsFree = z.infer<typeof handsFreeSchema>;

@@ -7,6 +7,7 @@ import { countOf, groupDigits } from '@/training/wording';
 import type { PortableData } from '@/types/backup';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { momentText } from './momentText';
@@ -70,11 +71,10 @@ function NoRoomForUndo({ answer }: Pick<RestoreOffer, 'answer'>): ReactElement {
       <Text tone="second">
         There is no room to keep your present data, so this restore cannot be undone. Nothing has changed yet.
       </Text>
-      <View className="gap-2">
+      <DialogButtons onCancel={() => answer(false)}>
         <SaveBackupButton kind="primary" />
         <Button kind="danger" label="Replace my data" onPress={() => answer(true)} />
-        <Button kind="quiet" label="Cancel" onPress={() => answer(false)} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }
@@ -103,10 +103,9 @@ export function RestoreDialog({ offer: { backup, answer } }: { offer: RestoreOff
           Settings.
         </Text>
       )}
-      <View className="gap-2">
+      <DialogButtons onCancel={() => answer(false)}>
         <Button kind={warning ? 'danger' : 'primary'} label="Replace my data" onPress={() => answer(true)} />
-        <Button kind="quiet" label="Cancel" onPress={() => answer(false)} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

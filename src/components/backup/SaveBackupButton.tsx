@@ -3,6 +3,7 @@ import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useAppDispatch } from '@/hooks/useStore';
 import { saveBackupFile } from '@/store/backup/save';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Text } from '../ui/Text';
 
 /** It shows its own outcome, since no toast is seen from a dialog or the crash screen. */
@@ -24,11 +25,7 @@ export function SaveBackupButton({ kind = 'secondary' }: { kind?: 'primary' | 's
           Backup saved.
         </Text>
       )}
-      {failure && (
-        <Text role="alert" variant="small" tone="danger" className="w-full">
-          {`The backup was not saved. ${failure.message}`}
-        </Text>
-      )}
+      {failure && <ErrorText className="w-full">{`The backup was not saved. ${failure.message}`}</ErrorText>}
     </>
   );
 }

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useStore } from 'react-redux';
+import { goHome } from '@/hooks/navigation';
 import { askToConfirm, showToast } from '@/hooks/overlays';
 import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useNow } from '@/hooks/useNow';
@@ -11,8 +11,8 @@ import { selectHasChangedSinceRestore, undoRestore } from '@/store/backup/undo';
 import type { RootState } from '@/store/types';
 import { Button } from '../ui/Button';
 import { Hairline } from '../ui/Card';
-import { Spinner } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
+import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
 import { momentText } from './momentText';
 
@@ -37,7 +37,7 @@ export function UndoRestore(): ReactElement | null {
     if (selectHasChangedSinceRestore(store.getState()) && !(await askToLoseChanges())) return;
     run('Undoing', async () => {
       await dispatch(undoRestore());
-      router.dismissTo('/');
+      goHome();
       showToast({ message: 'Your earlier data is back.' });
     });
   }

@@ -18,7 +18,7 @@ import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { NextRound } from './NextRound';
 
-/** Without a strict rep to show, the round's news is in the easier movements. */
+/** After a final test of 0, this shows the round's progress in the easier movements. */
 function LadderResult({ round, hasPulledUp }: { round: Session[]; hasPulledUp: boolean }): ReactElement {
   return (
     <Card>

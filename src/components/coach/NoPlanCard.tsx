@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Spinner } from '../ui/EmptyState';
+import { Spinner } from '../ui/Spinner';
 import { NextRound } from './NextRound';
 
 export function NoPlanCard(): ReactElement {

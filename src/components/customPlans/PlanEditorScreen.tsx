@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCanCreatePlans, selectOwnPlans } from '@/store/customPlans/selectors';
-import { selectProfile } from '@/store/selectors';
+import { selectHasProfile } from '@/store/selectors';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
@@ -23,7 +23,7 @@ const refusals = {
 function Editor({ id }: { id: string | undefined }): ReactElement {
   const plans = useAppSelector(selectOwnPlans);
   const canCreate = useAppSelector(selectCanCreatePlans);
-  const hasProfile = useAppSelector(selectProfile) !== null;
+  const hasProfile = useAppSelector(selectHasProfile);
   // Read once, so that a deleted plan stays on show while the screen slides away.
   const [stored] = useState(() => plans.find((plan) => plan.id === id));
   if (id === undefined ? canCreate : stored) return <PlanForm stored={stored} />;

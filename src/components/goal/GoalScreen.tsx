@@ -1,8 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { leaveScreen } from '@/hooks/navigation';
+import { goHome, leaveScreen, openHomeTab } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
 import { goalChosen } from '@/store/levels/rules';
@@ -29,7 +28,7 @@ export function GoalScreen(): ReactElement {
   const reached = useAppSelector(selectGoalReachedBy);
   const [id] = useState(() => nanoid());
   const [picked, setPicked] = useState<ChosenGoal | null>(null);
-  const [hasSeenMoment, setHasSeenMoment] = useState(false);
+  const [hasSeenJourney, setHasSeenJourney] = useState(false);
   const story = useMemo(() => {
     const test = reached ?? bestTestFrom20(book);
     return test && { test, journey: journeyTo(book, test) };
@@ -42,20 +41,20 @@ export function GoalScreen(): ReactElement {
       <Page>
         <Header eyebrow="Your goal" title={goalTitle(goal)} onBack={leaveScreen} />
         <EmptyState icon="flag" message="Once you test 20 in a row, you choose your next goal here.">
-          <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+          <Button label="Go to Home" onPress={goHome} />
         </EmptyState>
       </Page>
     );
   }
 
   const share = story && <ShareButton shareable={shareableJourney(story)} />;
-  if (reached && story && !hasSeenMoment) {
+  if (reached && story && !hasSeenJourney) {
     const next = (
-      <Button label="Choose what is next" className="grow" onPress={() => setHasSeenMoment(true)} />
+      <Button label="Choose what is next" className="grow" onPress={() => setHasSeenJourney(true)} />
     );
     return (
       <Page
-        key="moment"
+        key="journey"
         footer={
           <View className="flex-row flex-wrap gap-2">
             {share}
@@ -71,15 +70,14 @@ export function GoalScreen(): ReactElement {
 
   const choose = (): void => {
     dispatch(goalChosen({ goal: chosen, id, now: Date.now() }));
-    if (router.canDismiss()) router.dismissAll();
-    router.navigate('/');
+    openHomeTab();
   };
   return (
     <Page key="choice" footer={<Button size="large" label="Set my goal" onPress={choose} />}>
       <Header
         eyebrow="Your goal"
         title={reached ? 'What is next?' : goalTitle(goal)}
-        onBack={reached ? () => setHasSeenMoment(false) : leaveScreen}
+        onBack={reached ? () => setHasSeenJourney(false) : leaveScreen}
       />
       <View className="gap-3">
         <GoalChoice goals={goals} chosen={chosen} max={max} onChange={setPicked} />

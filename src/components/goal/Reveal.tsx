@@ -1,15 +1,15 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Easing } from 'react-native';
-import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 
 const RISE_MS = 700;
 
-/** Lets a moment's figure rise gently into place, unless motion is reduced. */
+/** Slides a milestone's figure up into place, unless motion is reduced. */
 export function Reveal({ children }: { children: ReactNode }): ReactElement {
-  const isCalm = useCalmMotion();
+  const isMotionReduced = useIsMotionReduced();
   const [rise] = useState(() => new Animated.Value(16));
   useEffect(() => {
-    const duration = isCalm ? 0 : RISE_MS;
+    const duration = isMotionReduced ? 0 : RISE_MS;
     const motion = Animated.timing(rise, {
       toValue: 0,
       duration,
@@ -18,6 +18,6 @@ export function Reveal({ children }: { children: ReactNode }): ReactElement {
     });
     motion.start();
     return () => motion.stop();
-  }, [rise, isCalm]);
+  }, [rise, isMotionReduced]);
   return <Animated.View style={{ transform: [{ translateY: rise }] }}>{children}</Animated.View>;
 }

@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { leaveScreen } from '@/hooks/navigation';
 import { useHandsFreeControls, useSetCount } from '@/hooks/useHandsFreeControls';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
@@ -10,8 +8,9 @@ import { repsFor } from '@/training/handsFree/review';
 import { stageName, type HandsFreeWorkout, type Stage } from '@/training/handsFree/timeline';
 import { dayTitle } from '@/training/wording';
 import { MiniPlayer } from '../music/MiniPlayer';
-import { NoVoiceNotice, SoundProblem } from '../music/SoundProblem';
-import { Button, IconButton } from '../ui/Button';
+import { SoundProblem } from '../music/SoundProblem';
+import { NoVoiceNotice } from '../music/VoiceNotices';
+import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Page } from '../ui/Page';
 import { ProgressMarks } from '../ui/ProgressMarks';
@@ -20,6 +19,7 @@ import { AlertAccessNotice } from '../workout/AlertAccessNotice';
 import { RepStepper } from '../workout/RepStepper';
 import { RestStepper } from '../workout/RestStepper';
 import { TooSoonNotice } from '../workout/TooSoonNotice';
+import { WorkoutBar } from '../workout/WorkoutBar';
 import { SetFigure, WaitFigure } from './StageFigures';
 
 interface Props {
@@ -27,24 +27,11 @@ interface Props {
   stage: Stage;
 }
 
-function Bar({ workout }: Pick<Props, 'workout'>): ReactElement {
-  const { askToEnd } = useHandsFreeControls();
-  return (
-    <View className="-mx-2 -mt-2 flex-row items-center gap-1">
-      <IconButton icon="chevron-down" label="Back" onPress={leaveScreen} />
-      <Text role="heading" aria-level={1} variant="eyebrow" tone="quiet" className="flex-1">
-        {dayTitle(workout.day)}
-      </Text>
-      <Button kind="quiet" label="End" spokenLabel="End workout" onPress={() => void askToEnd(workout)} />
-    </View>
-  );
-}
-
 /** A hands-free workout as it runs. It makes no announcement to a screen reader, since it speaks for itself. */
 export function RunningStage({ workout, stage }: Props): ReactElement {
   const { day, handsFree } = workout;
   useScreenAwake();
-  const { pause, resume, shift, end, askToLeave } = useHandsFreeControls();
+  const { pause, resume, shift, end, askToEnd, askToLeave } = useHandsFreeControls();
   const count = useSetCount(stage.set.index, repsFor(workout, stage.set));
   const hearing = useAppSelector(selectLockedHearing);
   const isSet = stage.kind === 'set';
@@ -77,7 +64,7 @@ export function RunningStage({ workout, stage }: Props): ReactElement {
   );
   return (
     <Page dense step={stageName(workout, stage)} footer={footer}>
-      <Bar workout={workout} />
+      <WorkoutBar title={dayTitle(day)} onEnd={() => void askToEnd(workout)} />
       {isTall && (
         <ProgressMarks label="Sets run" count={day.sets.length} current={stage.set.index} groupSize={1} />
       )}

@@ -15,10 +15,11 @@ import {
 import { repsOf, targetOf } from '@/training/wording';
 import { WithMovement } from '../movements/WithMovement';
 import { Text } from '../ui/Text';
+import { GoBanner } from '../workout/GoBanner';
 import { RepField } from '../workout/RepStepper';
-import { CountdownRing, GoBanner } from '../workout/RestRing';
+import { CountdownRing } from '../workout/RestRing';
 
-// Both are read from the floor, and must tell everything to someone who cannot hear the voice.
+// These are read from a phone on the floor, and must show all that the voice says.
 
 interface Props {
   workout: HandsFreeWorkout;
@@ -55,7 +56,7 @@ function SetBanner({ workout, stage }: Props): ReactElement {
   const seconds = useTimeline(workout, (now) => stageLeftSec(workout, now));
   const isPaused = workout.handsFree.pause !== null;
   const label = `${isPaused ? 'Paused' : 'Go'} · ${stageName(workout, stage)}`;
-  return <GoBanner label={label} seconds={seconds} isHeld={isPaused} />;
+  return <GoBanner label={label} seconds={seconds} isPaused={isPaused} />;
 }
 
 export function SetFigure({

@@ -1,12 +1,12 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { backToHistory, goHome } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
 import { pastWorkoutAdded } from '@/store/history/rules';
-import { selectActivePlan } from '@/store/selectors';
+import { selectActivePlan, selectIsTraining } from '@/store/selectors';
 import type { ActivePlan } from '@/training/enrollments';
 import { movementAt } from '@/training/planDay';
 import { isMaxEffortSet } from '@/training/sets';
@@ -17,7 +17,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
-import { backToHistory } from './backToHistory';
 import { DateField, usePastDate } from './DateField';
 import { RepsFields, useRepsForm } from './RepsFields';
 
@@ -64,7 +63,7 @@ function AddWorkoutForm({ active: { plan, day } }: { active: ActivePlan }): Reac
 export function AddWorkoutScreen(): ReactElement {
   // The plan moves on with the save, while this screen is still sliding away.
   const [active] = useState(useAppSelector(selectActivePlan));
-  const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
+  const isTraining = useAppSelector(selectIsTraining);
   if (active && !isTraining) return <AddWorkoutForm active={active} />;
   return (
     <Page>
@@ -77,7 +76,7 @@ export function AddWorkoutScreen(): ReactElement {
         icon="calendar"
         message={`A past workout is your plan's next day, so first ${isTraining ? 'save or discard the one that is open' : 'start a plan'}.`}
       >
-        <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+        <Button label="Go to Home" onPress={goHome} />
       </EmptyState>
     </Page>
   );

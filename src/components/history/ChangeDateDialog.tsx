@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
 import { sessionRedated } from '@/store/history/rules';
 import type { Session } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { Text } from '../ui/Text';
 import { DateField, usePastDate } from './DateField';
 
@@ -30,10 +30,9 @@ export function ChangeDateDialog({
       <Text variant="small" tone="quiet">
         Your streak and charts follow. Your place in the plan stays.
       </Text>
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button label="Save" onPress={save} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { parsePastDate } from '@/training/typedInput';
+import { ErrorText } from '../ui/ErrorText';
 import { Text } from '../ui/Text';
 import { DateChooser } from './DateChooser';
 import type { DateChooserProps } from './dateChoosing';
@@ -28,11 +29,7 @@ export function DateField({ field: { date, today, onChange, error } }: { field: 
         Date
       </Text>
       <DateChooser date={date} today={today} onChange={onChange} />
-      {error !== undefined && (
-        <Text role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }

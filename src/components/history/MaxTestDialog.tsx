@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { showToast } from '@/hooks/overlays';
 import { useAppDispatch } from '@/hooks/useStore';
 import { toLocalDate } from '@/lib/calendar';
@@ -10,6 +9,7 @@ import { limits } from '@/types/limits';
 import type { MaxTest } from '@/types/profile';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { LabelledInput } from '../ui/LabelledInput';
 import { DateField, usePastDate } from './DateField';
 
@@ -42,11 +42,10 @@ export function MaxTestDialog({ test, onClose }: { test: MaxTest; onClose: () =>
         onSubmitEditing={save}
       />
       <DateField field={date} />
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button label="Save" onPress={save} />
         <Button kind="danger" icon="trash-2" label="Remove test" onPress={remove} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Fragment, useState, type ReactElement } from 'react';
+import { backToHistory } from '@/hooks/navigation';
 import { useNow } from '@/hooks/useNow';
 import { useAppSelector } from '@/hooks/useStore';
 import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
@@ -14,7 +15,6 @@ import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { LinkRow } from '../ui/Rows';
-import { backToHistory } from './backToHistory';
 import { MaxTestDialog } from './MaxTestDialog';
 
 const PAGE_SIZE = 8;

@@ -1,7 +1,7 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { leaveScreen } from '@/hooks/navigation';
+import { backToHistory, goHome, leaveScreen } from '@/hooks/navigation';
 import { showToast } from '@/hooks/overlays';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
@@ -17,7 +17,6 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
-import { backToHistory } from './backToHistory';
 import { ChangeDateDialog } from './ChangeDateDialog';
 import { RepsEditor } from './RepsEditor';
 import { marksOf, SessionMarks } from './SessionMarks';
@@ -91,7 +90,7 @@ export function PastWorkoutScreen(): ReactElement {
     <Page>
       <Header eyebrow="Logbook" title="No such workout" onBack={leaveScreen} />
       <EmptyState icon="search" message="This workout is not in your history. It may have been deleted.">
-        <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+        <Button label="Go to Home" onPress={goHome} />
       </EmptyState>
     </Page>
   );

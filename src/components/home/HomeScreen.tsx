@@ -7,7 +7,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { MINUTE_MS, toLocalDate } from '@/lib/calendar';
 import { selectGoalReachedBy } from '@/store/levels/selectors';
-import { selectActivePlan } from '@/store/selectors';
+import { selectActivePlan, selectIsTraining } from '@/store/selectors';
 import { selectFinalTest } from '@/store/workout/selectors';
 import { dateText } from '@/training/wording';
 import { CoachCard } from '../coach/CoachCard';
@@ -34,7 +34,7 @@ interface Layout {
 function useLayout(now: number): Layout {
   const active = useAppSelector(selectActivePlan);
   const finalTest = useAppSelector(selectFinalTest);
-  const isTraining = useAppSelector(({ data }) => data.liveWorkout !== null);
+  const isTraining = useAppSelector(selectIsTraining);
   const isGoalReached = useAppSelector(selectGoalReachedBy) !== null;
   const { open, openLighter, finishPlan } = useWorkoutControls();
 

@@ -80,7 +80,7 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
   );
 }
 
-/** The way to a first pull-up, for as long as that is the goal. Keep it mounted, as its moment outlasts the card. */
+/** The steps to a first pull-up. Keep it mounted: logging one removes the card while its dialog is still open. */
 export function FirstPullUpSteps(props: Props): ReactElement {
   const isLoaded = useWholeHistory();
   const isGoal = useAppSelector((state) => selectGoal(state).kind === 'first');

@@ -7,6 +7,7 @@ import { triesLeft } from '@/lib/lockout';
 import { countOf, minutesAndSeconds } from '@/training/wording';
 import { PASSCODE_LENGTH } from '@/types/security';
 import { storageProblem } from '@/store/app/storage';
+import { ErrorText } from '../ui/ErrorText';
 import { Text } from '../ui/Text';
 import { ERASE_KEY, Keypad } from './Keypad';
 
@@ -64,11 +65,7 @@ export function PasscodeEntry({ prompt, onEntered, corner }: Props): ReactElemen
         ))}
       </View>
       <View className="min-h-10 items-center justify-center self-stretch">
-        {problem !== undefined && (
-          <Text role="alert" variant="small" tone="danger" className="text-center">
-            {problem}
-          </Text>
-        )}
+        {problem !== undefined && <ErrorText className="text-center">{problem}</ErrorText>}
         {waitSec > 0 && (
           <Text
             variant="smallLabel"

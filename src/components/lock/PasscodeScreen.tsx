@@ -11,7 +11,7 @@ import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { PasscodeEntry, WRONG_PASSCODE } from './PasscodeEntry';
 
-const goals = {
+const actions = {
   set: { title: 'Set passcode', done: 'The passcode is on.' },
   change: { title: 'Change passcode', done: 'The passcode is changed.' },
   off: { title: 'Turn off passcode', done: 'The passcode is off.' },
@@ -27,10 +27,12 @@ type PasscodeStage = { name: 'current' | 'choose' } | { name: 'repeat'; chosen: 
 
 export function PasscodeScreen(): ReactElement {
   const dispatch = useAppDispatch();
-  const { action } = useLocalSearchParams<{ action?: string }>();
+  const params = useLocalSearchParams<{ action?: string }>();
   const hasPasscode = useAppSelector(selectHasPasscode);
   const isLocked = useAppSelector(selectIsLocked);
-  const [goal] = useState<keyof typeof goals>(!hasPasscode ? 'set' : action === 'off' ? 'off' : 'change');
+  const [action] = useState<keyof typeof actions>(
+    !hasPasscode ? 'set' : params.action === 'off' ? 'off' : 'change',
+  );
   const [step, setStep] = useState<PasscodeStage>({ name: hasPasscode ? 'current' : 'choose' });
 
   // On a small phone a toast would lie over the keypad.
@@ -38,7 +40,7 @@ export function PasscodeScreen(): ReactElement {
 
   async function finish(change: Promise<void>): Promise<undefined> {
     await change;
-    showToast({ message: goals[goal].done });
+    showToast({ message: actions[action].done });
     leaveScreen();
   }
 
@@ -50,17 +52,17 @@ export function PasscodeScreen(): ReactElement {
     }
     if (step.name === 'choose') setStep({ name: 'repeat', chosen: code });
     else if (!(await dispatch(checkPasscode(code)))) return WRONG_PASSCODE;
-    else if (goal === 'off') return finish(dispatch(removePasscode()));
+    else if (action === 'off') return finish(dispatch(removePasscode()));
     else setStep({ name: 'choose' });
     return undefined;
   }
 
   return (
     <Page dense>
-      <Header eyebrow="Settings" title={goals[goal].title} onBack={leaveScreen} />
+      <Header eyebrow="Settings" title={actions[action].title} onBack={leaveScreen} />
       {/* Unmounted while locked, or this keypad would also take the digits typed to unlock. */}
       {!isLocked && <PasscodeEntry prompt={prompts[step.name]} onEntered={enter} />}
-      {goal !== 'off' && (
+      {action !== 'off' && (
         <Text variant="small" tone="quiet" className="text-center">
           A forgotten passcode cannot be recovered, so keep a backup.
         </Text>

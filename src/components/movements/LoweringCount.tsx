@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/hooks/useStore';
 import { buzz } from '@/store/haptics';
 import { loweringStarted, loweringStopped } from '@/store/music/slice';
 import { beatAt } from '@/training/coach/loweringCount';
-import { NoVoiceNotice } from '../music/SoundProblem';
+import { NoVoiceNotice } from '../music/VoiceNotices';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';

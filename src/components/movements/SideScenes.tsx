@@ -56,7 +56,7 @@ function hanging(lift: number): Pick<Joints, 'hand' | 'head' | 'shoulder' | 'elb
   };
 }
 
-function Gallows(): ReactElement {
+function BarFrame(): ReactElement {
   const { hairline } = usePalette();
   return <Path d={`M${HAND.join()}H94V${FLOOR_Y}H6`} stroke={hairline} strokeWidth={3} />;
 }
@@ -66,7 +66,7 @@ export function BoxScene({ lift }: { lift: number }): ReactElement {
   const heel: Point = [64, BOX_Y - 3.5];
   return (
     <>
-      <Gallows />
+      <BarFrame />
       <Rect x={55} y={BOX_Y} width={32} height={FLOOR_Y - BOX_Y - 1} rx={3} fill={hairline} stroke={quiet} />
       <SideFigure
         {...hanging(lift)}
@@ -86,7 +86,7 @@ export function BandScene({ lift, band }: { lift: number; band: Band }): ReactEl
   const [x, y] = [61, hipY + 47];
   return (
     <>
-      <Gallows />
+      <BarFrame />
       <SideFigure {...hanging(lift)} hip={[45 - lift, hipY]} heel={[x - 3, y]} toe={[x + 7, y]} />
       <Path
         d={`M58 ${BAR_Y + 3}L${x + 5.5} ${y}a3.5 4 0 0 1 -7 0Z`}

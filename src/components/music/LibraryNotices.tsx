@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { askToConfirm } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { deleteUnlistedFiles, removeTracks } from '@/store/library/files';
-import { selectTracks } from '@/store/library/selectors';
+import { selectFaults, selectTracks } from '@/store/library/selectors';
 import { problemDismissed } from '@/store/library/slice';
 import { sizeText } from '@/lib/music/trackText';
 import { countOf } from '@/training/wording';
@@ -12,7 +12,7 @@ import { Notice } from '../ui/Notice';
 /** Where the list and the files disagree, as after a restore, and any failure. */
 export function LibraryNotices(): ReactElement {
   const dispatch = useAppDispatch();
-  const faults = useAppSelector(({ library }) => library.faults);
+  const faults = useAppSelector(selectFaults);
   const missing = useAppSelector(selectTracks).filter(({ id }) => faults[id] === 'missing');
   const unlisted = useAppSelector(({ library }) =>
     library.importing ? undefined : library.folder?.unlisted,

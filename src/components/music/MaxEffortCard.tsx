@@ -14,7 +14,7 @@ import { TimeSlider } from './TimeSlider';
 import { TrackName } from './TrackName';
 import { TrackPickerDialog } from './TrackPickerDialog';
 
-/** Lasts as long as it is mounted, and follows the start point. A new `press` starts it again. */
+/** Plays the track from its start point for as long as this is mounted. A new `press` starts it again. */
 function Preview({ trackId, startSec, press }: MaxEffortTrack & { press: object }): null {
   const dispatch = useAppDispatch();
   useEffect(() => void dispatch(previewAsked({ trackId, startSec })), [dispatch, trackId, startSec, press]);

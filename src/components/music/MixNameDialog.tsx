@@ -1,6 +1,5 @@
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { mixNameProblem } from '@/lib/music/mixNames';
 import { tidyTag } from '@/lib/music/trackText';
@@ -9,6 +8,7 @@ import { selectMixes } from '@/store/library/selectors';
 import { musicLimits, type Mix } from '@/types/music';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { LabelledInput } from '../ui/LabelledInput';
 
 interface Props {
@@ -51,10 +51,9 @@ export function MixNameDialog({ mix, onSaved, onClose }: Props): ReactElement {
         onChangeText={setName}
         onSubmitEditing={save}
       />
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button label={isNew ? 'Create mix' : 'Save'} onPress={save} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

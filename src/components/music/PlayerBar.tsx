@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PlayButton, SkipButton } from './TransportButtons';
 
-/** Apart, so that nothing else renders as a track plays. */
+/** Its own component, so that nothing else renders as a track plays. */
 function Progress({ durationSec }: { durationSec: number }): ReactElement {
   const positionSec = useAppSelector(selectPositionSec);
   const percent = Math.min(100, (100 * positionSec) / Math.max(1, durationSec));

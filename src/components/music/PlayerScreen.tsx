@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { ALL_TRACKS } from '@/lib/music/mixNames';
+import { clamp } from '@/lib/numbers';
 import { selectPlayingMix } from '@/store/library/selectors';
 import { positionChosen } from '@/store/music/commands';
 import { selectCurrentTrack, selectPositionSec } from '@/store/music/selectors';
@@ -25,7 +26,7 @@ const COVER_SIZE = { min: 96, max: 320 };
 /** The height of the header and the controls, which the cover must leave on the screen. */
 const AROUND_COVER = 460;
 
-/** Apart, so that nothing else renders as a track plays. */
+/** Its own component, so that nothing else renders as a track plays. */
 function SeekBar({ durationSec }: { durationSec: number }): ReactElement {
   const dispatch = useAppDispatch();
   return (
@@ -59,7 +60,7 @@ function VolumeBar(): ReactElement {
 
 function useCoverSize(): number {
   const { width, height } = useWindowDimensions();
-  return Math.round(Math.max(COVER_SIZE.min, Math.min(COVER_SIZE.max, width - 64, height - AROUND_COVER)));
+  return Math.round(clamp(Math.min(width - 64, height - AROUND_COVER), COVER_SIZE));
 }
 
 export function PlayerScreen(): ReactElement {

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
 import { tidyTag, titleFor } from '@/lib/music/trackText';
 import { trackRenamed } from '@/store/library/rules';
 import { musicLimits, type Track } from '@/types/music';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { LabelledInput } from '../ui/LabelledInput';
 
 export function RenameTrackDialog({ track, onClose }: { track: Track; onClose: () => void }): ReactElement {
@@ -42,10 +42,9 @@ export function RenameTrackDialog({ track, onClose }: { track: Track; onClose: (
         />
       ) : null}
       <LabelledInput {...field} label="Artist" value={artist} onChangeText={setArtist} />
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button label="Save" onPress={save} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

@@ -15,16 +15,3 @@ export function SoundProblem(): ReactElement | null {
     </Notice>
   );
 }
-
-/** For wherever words are expected. */
-export function NoVoiceNotice(): ReactElement | null {
-  const hasVoice = useAppSelector(({ music }) => music.hasVoice);
-  return hasVoice === false ? (
-    <Notice message="This device has no English voice of its own, so tones take the place of words." />
-  ) : null;
-}
-
-/** The same, where only the Voice switch asks for words. */
-export function VoiceNotice(): ReactElement | null {
-  return useAppSelector(({ data }) => data.soundSettings.voice) ? <NoVoiceNotice /> : null;
-}

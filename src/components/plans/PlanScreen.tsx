@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { leaveScreen } from '@/hooks/navigation';
+import { goHome, leaveScreen } from '@/hooks/navigation';
 import { usePlanActivation } from '@/hooks/usePlanActivation';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook, selectLevelPlans } from '@/store/coach/selectors';
@@ -48,7 +48,7 @@ export function PlanScreen(): ReactElement {
       <Page>
         <Header eyebrow="Plans" title="No such plan" onBack={leaveScreen} />
         <EmptyState icon="list" message="This plan is not on this device.">
-          <Button label="Go to Home" onPress={() => router.dismissTo('/')} />
+          <Button label="Go to Home" onPress={goHome} />
         </EmptyState>
       </Page>
     );

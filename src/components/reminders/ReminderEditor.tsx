@@ -8,6 +8,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { daysText, timeText } from '@/lib/reminders/wording';
 import type { ReminderDraft, TimeOfDay } from '@/types/reminder';
 import { Button } from '../ui/Button';
+import { ErrorText } from '../ui/ErrorText';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
@@ -51,19 +52,11 @@ export function ReminderEditor(): ReactElement {
       <Header eyebrow="Reminders" title={stored ? 'Edit reminder' : 'New reminder'} onBack={leaveScreen} />
       <Section label="Time">
         <TimeChooser time={time ?? start} onChange={chooseTime} />
-        {!time && (
-          <Text role="alert" variant="small" tone="danger">
-            Enter an hour and a minute.
-          </Text>
-        )}
+        {!time && <ErrorText>Enter an hour and a minute.</ErrorText>}
       </Section>
       <Section label="Days">
         <DayToggles weekdays={weekdays} onChange={chooseDays} />
-        {daysError !== undefined && (
-          <Text role="alert" variant="small" tone="danger">
-            {daysError}
-          </Text>
-        )}
+        {daysError !== undefined && <ErrorText>{daysError}</ErrorText>}
         <Text variant="small" tone="quiet">
           The built-in plans take three days a week, best with a rest day between.
         </Text>

@@ -1,7 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { useEffect, type ReactElement } from 'react';
-import { useAppSelector } from '@/hooks/useStore';
-import { selectIsLocked } from '@/store/lock/selectors';
+import type { ReactElement } from 'react';
+import { useAndroidPickerDismissal } from '@/hooks/useAndroidPickerDismissal';
 import { timeText } from '@/lib/reminders/wording';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -9,11 +8,7 @@ import { Touchable } from '../ui/Touchable';
 import { pickerProps, type TimeChooserProps } from './timePicking';
 
 export function TimeChooser(props: TimeChooserProps): ReactElement {
-  const isLocked = useAppSelector(selectIsLocked);
-  // The system's dialog would stay above the lock.
-  useEffect(() => {
-    if (isLocked) void DateTimePickerAndroid.dismiss('time');
-  }, [isLocked]);
+  useAndroidPickerDismissal('time');
 
   return (
     <Touchable

@@ -8,6 +8,7 @@ import { shareAsImage, shareAsText } from '@/store/share/thunks';
 import type { AppThunk } from '@/store/types';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { Notice } from '../ui/Notice';
 
 export interface Shareable {
@@ -58,7 +59,7 @@ export function ShareDialog({ title, card, text, imageName, onClose, children }:
           message={`That could not be shared. Try again, or the other way. (${failure.message})`}
         />
       )}
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button
           label="Share as image"
           icon="image"
@@ -72,8 +73,7 @@ export function ShareDialog({ title, card, text, imageName, onClose, children }:
           disabled={isBusy}
           onPress={() => send(shareAsText(text))}
         />
-        <Button label="Cancel" kind="quiet" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

@@ -1,9 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useCalmMotion } from '@/hooks/useCalmMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
-import { Spinner } from '../ui/EmptyState';
+import { selectHasProfile } from '@/store/selectors';
+import { Spinner } from '../ui/Spinner';
 
 /** These draw from recent data. Every other screen waits for the whole history. */
 const EARLY_ROUTES = ['(tabs)', 'index', 'onboarding', 'workout/index'];
@@ -23,17 +24,20 @@ export function waitForHistory({
 }
 
 export function ScreenStack(): ReactElement {
-  const hasProfile = useAppSelector(({ data }) => data.profile !== null);
-  const isCalm = useCalmMotion();
+  const hasProfile = useAppSelector(selectHasProfile);
+  const isMotionReduced = useIsMotionReduced();
   return (
     <Stack
-      screenOptions={{ headerShown: false, animation: isCalm ? 'fade' : 'default' }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
       screenLayout={waitForHistory}
     >
       <Stack.Protected guard={hasProfile} redirectTo="onboarding">
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
-        <Stack.Screen name="workout/index" options={{ animation: isCalm ? 'fade' : 'slide_from_bottom' }} />
+        <Stack.Screen
+          name="workout/index"
+          options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
+        />
         <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile} redirectTo="(tabs)">

@@ -44,7 +44,7 @@ function CurrentToast(): ReactElement | null {
   return toast && <ToastBar {...toast} />;
 }
 
-// One element for good, so that a toast draws no page again.
+// The context's value never changes, so a toast does not render the pages again.
 const currentToast = <CurrentToast />;
 
 /** The open page makes room for a toast above its footer, so the toast covers nothing and the footer stays put. */

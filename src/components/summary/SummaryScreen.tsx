@@ -1,6 +1,7 @@
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { goHome } from '@/hooks/navigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectActivePlan } from '@/store/selectors';
@@ -21,8 +22,6 @@ import { SessionFigures, SetResults } from './SessionReport';
 import { Verdict } from './Verdict';
 import { WhatIsNext } from './WhatIsNext';
 import { WorkoutResult } from './WorkoutResult';
-
-const goHome = (): void => router.dismissTo('/');
 
 function Summary({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();

@@ -10,7 +10,7 @@ import { Text } from './Text';
 interface Props {
   title: string;
   onClose: () => void;
-  /** For one that is only read. The button is beside the title, so that it needs no scrolling to reach. */
+  /** For a dialog with no action of its own. The button is beside the title, so that it needs no scrolling to reach. */
   hasCloseButton?: boolean;
   children: ReactNode;
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -24,8 +23,4 @@ export function EmptyState({
       {children}
     </View>
   );
-}
-
-export function Spinner({ label }: { label: string }): ReactElement {
-  return <ActivityIndicator aria-label={label} color={usePalette().second} className="grow p-4" />;
 }

@@ -11,7 +11,7 @@ interface Props {
   actions?: ReactNode;
 }
 
-/** A longer one, such as a plan's name, is set smaller. */
+/** A longer title, such as a plan's name, is set smaller. */
 const LONGEST_LARGE_TITLE = 20;
 
 export function Header({ eyebrow, title, subtitle, onBack, actions }: Props): ReactElement {

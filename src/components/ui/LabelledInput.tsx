@@ -1,5 +1,6 @@
 import type { ReactElement, Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
+import { ErrorText } from './ErrorText';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -41,11 +42,7 @@ export function LabelledInput({
         />
         {suffix !== undefined && <Text tone="second">{suffix}</Text>}
       </View>
-      {error !== undefined && (
-        <Text role="alert" variant="small" tone="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }

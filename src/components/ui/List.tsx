@@ -37,7 +37,7 @@ const idOf = ({ id }: { id: string }): string => id;
 /** How far beyond the screen rows are drawn. It is FlashList's default on phones, and half that in browsers. */
 const DRAW_DISTANCE = 250;
 
-/** It would hold the rows still, and push the header away, when one is added at the top. */
+/** By default FlashList holds the rows still, and pushes the header away, when a row is added at the top. */
 const FOLLOW_TOP = { disabled: true };
 
 /** Every long list: a centred column that draws only the rows near the screen, and is safe to shorten. */

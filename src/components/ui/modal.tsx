@@ -1,24 +1,18 @@
 import { useId, useLayoutEffect, useState, useSyncExternalStore, type ReactElement } from 'react';
 import { Modal, Platform, View } from 'react-native';
+import { createObservable } from '@/lib/observable';
 import type { ModalContent } from './modalContent';
 
 // UIKit presents one modal at a time, and may refuse one while another is closing. So phones have a single
 // Modal, which draws the latest of the open dialogs.
 
-let open: ReadonlyMap<string, ModalContent> = new Map();
-const subscribers = new Set<() => void>();
+const openDialogs = createObservable<ReadonlyMap<string, ModalContent>>(new Map());
 
 function update(id: string, content: ModalContent | null): void {
-  const next = new Map(open);
+  const next = new Map(openDialogs.get());
   if (content) next.set(id, content);
   else next.delete(id);
-  open = next;
-  for (const subscriber of subscribers) subscriber();
-}
-
-function subscribe(subscriber: () => void): () => void {
-  subscribers.add(subscriber);
-  return () => subscribers.delete(subscriber);
+  openDialogs.set(next);
 }
 
 /** Its children are drawn by `ModalHost`, outside any screen, so they cannot use a route's hooks. */
@@ -30,7 +24,7 @@ export function InModal(content: ModalContent): null {
 }
 
 export function ModalHost(): ReactElement {
-  const dialogs = [...useSyncExternalStore(subscribe, () => open)];
+  const dialogs = [...useSyncExternalStore(openDialogs.subscribe, openDialogs.get)];
   const top = dialogs.at(-1)?.[1];
   // Only iOS reports the end of a dismissal, and only iOS needs it waited for.
   const [stage, setStage] = useState<'away' | 'shown' | 'leaving'>('away');

@@ -1,9 +1,9 @@
-import { format } from 'date-fns/format';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { watchSyncAsked } from '@/store/watch/slice';
 import type { Pairing } from '@/types/watch';
+import { momentText } from '../backup/momentText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -46,7 +46,7 @@ export function WatchSection(): ReactElement {
             )}
             {lastSyncAt && (
               <Text variant="small" tone="quiet">
-                {`Last synced ${format(lastSyncAt, 'd MMM yyyy, HH:mm')}`}
+                {`Last synced ${momentText(lastSyncAt)}`}
               </Text>
             )}
           </View>

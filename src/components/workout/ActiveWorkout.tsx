@@ -6,30 +6,40 @@ import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { useLiveCount } from '@/hooks/useRepCount';
 import { useRestLeft } from '@/hooks/useRestLeft';
 import { useScreenAwake } from '@/hooks/useScreenAwake';
+import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import type { UpcomingSet } from '@/training/liveWorkout';
-import { setTitle } from '@/training/wording';
+import { caloriesFor, repsIn } from '@/training/scoring';
+import { dayTitle, kcalText, repsOf, setNumberText, setTitle } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
 import { MovementHelp } from '../movements/MovementHelp';
 import { MiniPlayer } from '../music/MiniPlayer';
-import { SoundProblem, VoiceNotice } from '../music/SoundProblem';
+import { SoundProblem } from '../music/SoundProblem';
+import { VoiceNotice } from '../music/VoiceNotices';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
 import { RestControls, SetControls } from './Controls';
+import { RestOver } from './GoBanner';
 import { LikelyReps } from './LikelyReps';
 import { SafetyNotice, WarmUpNotice } from './OpeningNotices';
 import { RepPad } from './RepPad';
-import { RestOver, RestRing } from './RestRing';
+import { RestRing } from './RestRing';
 import { SetStrip } from './SetStrip';
 import { WorkoutBar } from './WorkoutBar';
+
+function effortSoFar({ sets, weightKg }: LiveWorkout): string {
+  const reps = repsIn(sets);
+  return `${repsOf(reps)} · about ${kcalText(caloriesFor(reps, weightKg))}`;
+}
 
 export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: UpcomingSet }): ReactElement {
   useScreenAwake();
   const isTall = useIsTallScreen();
+  const { askToEnd } = useWorkoutControls();
   const { rest, day } = workout;
   const isResting = useRestLeft(rest, (seconds) => seconds > 0);
   const count = useLiveCount(workout, next);
-  const place = `Set ${next.index + 1} of ${day.sets.length}`;
+  const place = setNumberText(next, day.sets.length);
   // A day that mixes movements names each beside its drawing.
   const kind = [!day.movements && movements[next.movement].name, next.isMaxEffort && 'max effort'];
   const spoken = `${isResting ? 'Rest. Next is ' : ''}${setTitle(next, day.sets.length)}`;
@@ -58,7 +68,11 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
         </>
       }
     >
-      <WorkoutBar workout={workout} />
+      <WorkoutBar
+        title={day.lighter ? 'Lighter today' : dayTitle(day)}
+        detail={effortSoFar(workout)}
+        onEnd={() => void askToEnd(workout)}
+      />
       {next.index === 0 && <SafetyNotice day={day} />}
       {isTall && overview}
       <View role="status" className="flex-row flex-wrap items-baseline justify-between gap-x-3">

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useRepCount } from '@/hooks/useRepCount';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCorrected } from '@/store/workout/rules';
@@ -7,6 +6,7 @@ import { repsOf } from '@/training/wording';
 import type { SetLog } from '@/types/workout';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
+import { DialogButtons } from '../ui/DialogButtons';
 import { Text } from '../ui/Text';
 import { RepField, RepStepper } from './RepStepper';
 
@@ -26,10 +26,9 @@ export function CorrectSetDialog({ set, onClose }: { set: SetLog; onClose: () =>
       <RepStepper count={count} labels={['One fewer', 'One more']}>
         <RepField label="Reps" count={count} onSubmit={save} />
       </RepStepper>
-      <View className="gap-2">
+      <DialogButtons onCancel={onClose}>
         <Button label="Save" disabled={count.reps === undefined} onPress={save} />
-        <Button kind="quiet" label="Cancel" onPress={onClose} />
-      </View>
+      </DialogButtons>
     </Dialog>
   );
 }

@@ -4,7 +4,7 @@ import { selectLastSession } from '@/store/workout/selectors';
 import { isTooSoon } from '@/training/recovery';
 import { Notice } from '../ui/Notice';
 
-/** It warns and never blocks. */
+/** Training again within 24 hours is allowed, so this only warns. */
 export function TooSoonNotice({ at }: { at: number }): ReactElement | null {
   if (!isTooSoon(useAppSelector(selectLastSession), at)) return null;
   return (

@@ -1,11 +1,12 @@
 import { router, useFocusEffect } from 'expo-router';
 import { lazy, Suspense, useCallback, type ReactElement } from 'react';
+import { goHome } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { selectLiveWorkout } from '@/store/selectors';
 import { isHandsFree } from '@/training/handsFree/timeline';
 import { upcomingSet } from '@/training/liveWorkout';
-import { Spinner } from '../ui/EmptyState';
+import { Spinner } from '../ui/Spinner';
 import { ActiveWorkout } from './ActiveWorkout';
 
 const HandsFreeScreen = lazy(() => import('../handsFree/HandsFreeScreen'));
@@ -22,7 +23,7 @@ export function WorkoutScreen(): ReactElement | null {
     useCallback(() => {
       if (!isOver) return;
       if (filedId) router.replace({ pathname: '/workout/summary', params: { id: filedId } });
-      else router.dismissTo('/');
+      else goHome();
     }, [isOver, filedId]),
   );
 

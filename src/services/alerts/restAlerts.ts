@@ -21,7 +21,7 @@ const BUTTON_TASK = 'rest-buttons';
 
 async function categoryOf(buttons: RestAlerts['buttons']): Promise<string | undefined> {
   if (buttons === 'none') return undefined;
-  // iOS loses a press on a killed app unless the press opens it. Android has the task below.
+  // iOS loses a press on a killed app unless the press opens it. Android runs BUTTON_TASK instead.
   const options = { opensAppToForeground: Platform.OS === 'ios' };
   await setNotificationCategoryAsync(buttons, [
     { identifier: 'more', buttonTitle: '30 s more', options },

@@ -20,7 +20,7 @@ const surveyStorage =
     dispatch(storageSurveyed({ lastRestore, setAsideCount: await database.damaged.count() }));
   };
 
-/** Work that the next launch repeats if it fails, and that the trainee therefore need not hear of. */
+/** The next launch repeats this, so a failure is not reported. */
 const tidyStorage =
   (): AppThunk<Promise<void>> =>
   async (_dispatch, getState, { database, lifecycle }) => {
@@ -85,7 +85,7 @@ export const replaceData =
   (dispatch, getState, { database, lifecycle }) =>
     database.enqueue(async () => {
       if (!lifecycle.holdsStorage()) throw new Error('The app is open in another tab.');
-      // Without it, a late message from the watch would bring back workouts that this erases.
+      // Without the sync record, a late message from the watch would bring back workouts that this erases.
       const data = { ...replacement, watchLink: getState().data.watchLink };
       if (reason === 'reset') await database.damaged.clear();
       await database.replace(data, kept);

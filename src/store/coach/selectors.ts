@@ -10,7 +10,6 @@ import type { Adjustment, Level, Plan } from '@/types/plan';
 import {
   selectActivePlan,
   selectEnrollments,
-  selectLiveWorkout,
   selectPastSessions,
   selectPastTests,
   selectPlans,
@@ -38,8 +37,6 @@ export const selectCoachBook = createSelector(
     reopenPoint: null,
   }),
 );
-
-export const selectIsTraining = (state: RootState): boolean => selectLiveWorkout(state) !== null;
 
 export const selectTimeline = createSelector([selectEvidence, selectHour], timelineOf);
 export const selectEstimate = createSelector([selectEvidence, selectHour], estimateAt);

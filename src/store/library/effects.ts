@@ -4,7 +4,7 @@ import { deleteAllMusic, surveyFiles } from './files';
 import { rereadOldTags } from './rereadTags';
 
 export const libraryEffects: Effects = ({ listen, dispatch }) => {
-  // The tracks play as they are without it, and the next launch tries again.
+  // A failure is not reported: the tracks still play, and the next launch tries again.
   const rereadQuietly = (): void => void Promise.allSettled([dispatch(rereadOldTags())]);
 
   listen({ actionCreator: historyLoaded, effect: rereadQuietly });

@@ -1,7 +1,7 @@
 import { dataReplaced, historyLoaded } from '../events';
 import type { Effects } from '../types';
 
-/** On Android another app may read a shared image long after the sheet closes, so it waits for these. */
+/** On Android another app may read a shared image long after the sheet closes, so copies go at launch and on reset. */
 export const shareEffects: Effects = ({ listen, services: { files } }) => {
   listen({
     predicate: (action) =>

@@ -4,7 +4,7 @@ import type { UpcomingSet } from '../liveWorkout';
 import { recordWorkout, withSets, type TimedSet } from '../workoutFlow';
 import { isHandsFree, positionAt, stageAt, stagesOf, timeOf, type HandsFreeWorkout } from './timeline';
 
-// The only two ways in which hands-free sets become logged sets. Both need the trainee's word.
+// The only two ways in which hands-free sets become logged sets. The trainee confirms both.
 
 export interface ReviewSet extends UpcomingSet {
   reps: number | null;

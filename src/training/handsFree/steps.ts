@@ -48,7 +48,7 @@ function withTimeLeft(
   const positionMs = positionAt(workout, now);
   return changed(workout, {
     lengthsMs: { ...lengthsMs, [stage.number]: positionMs + leftMs - stage.startMs },
-    // What is behind stays spent wherever it moves to. The opening of a stage that starts now is still to come.
+    // Cues already passed are not repeated when they move. If the stage ends now, the next one's opening cue still plays.
     announcedMs: leftMs === 0 ? positionMs - 1 : Math.max(Math.min(announcedMs, positionMs), stage.startMs),
   });
 }

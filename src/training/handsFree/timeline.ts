@@ -4,6 +4,7 @@ import type { LiveWorkout, WorkoutDay } from '@/types/workout';
 import { setAt, type UpcomingSet } from '../liveWorkout';
 import { WARM_UP_SEC } from '../planDay';
 import { loweringWords, type CountWord } from '../sound/loweringWords';
+import { setNumberText } from '../wording';
 
 // A hands-free workout is a row of stages. Where it stands follows from the stored start and pauses alone.
 
@@ -87,4 +88,4 @@ export const stageLeftSec = (workout: HandsFreeWorkout, now: number): number =>
 
 /** "Warm up", "Rest" or "Set 2 of 5". */
 export const stageName = ({ day }: HandsFreeWorkout, { kind, set }: Stage): string =>
-  ({ warmUp: 'Warm up', rest: 'Rest', set: `Set ${set.index + 1} of ${day.sets.length}` })[kind];
+  ({ warmUp: 'Warm up', rest: 'Rest', set: setNumberText(set, day.sets.length) })[kind];

@@ -10,7 +10,7 @@ import {
   stepWorkout,
   type Wrist,
 } from '@/training/watch/wrist';
-import { countOf, minutesAndSeconds } from '@/training/wording';
+import { countOf, minutesAndSeconds, setNumberText } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
 import { Face, Key, KeyRow, Line } from './kit';
 import { useSecondsLeft } from './useSecondsLeft';
@@ -87,7 +87,7 @@ export function WorkoutFaces({ wrist, workout, store }: Props): ReactElement {
   return (
     <Face key={index} more={more}>
       <Line size="small" tone="quiet" role="heading">
-        {isMaxEffort ? 'Max effort' : `Set ${index + 1} of ${day.sets.length}`}
+        {isMaxEffort ? 'Max effort' : setNumberText(upcoming, day.sets.length)}
       </Line>
       <Line>{wristSetLabel(day, index)}</Line>
       <KeyRow>

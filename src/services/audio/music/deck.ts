@@ -7,7 +7,7 @@ import {
 import { checkPlayable } from '../tracks/checkPlayable';
 import type { DeckTrack } from './deckTracks';
 
-/** These reports are the only clock that runs on a locked phone. */
+/** Frequent, since the player's status reports are the only clock that runs on a locked phone. */
 const REPORT_MS = 200;
 
 /** A player that stops this close to a track's end has run out, and was not interrupted. */

@@ -7,7 +7,7 @@ import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';
 import { SetupFields } from './SetupFields';
 
-export function SetupScreen(): ReactElement {
+export function EquipmentScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const setup = useAppSelector(selectSetup);
   return (
