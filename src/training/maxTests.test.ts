@@ -1,8 +1,11 @@
+import { answered, dayAfter, lastSetOf, retested, times, traineeAfter, withMax } from '@test/coaching';
 import { apply, newTrainee, NOW, trained } from '@test/logbooks';
 import { DAY_MS, toInstant, toLocalDate } from '@/lib/calendar';
 import { asOf } from './asOf';
+import { settleDoubt } from './coach/answers';
 import { latestMax } from './maxes';
 import { correctTest, recordTest, removeTest, saveTest } from './maxTests';
+import { editSession } from './progression';
 import { bestSet } from './totals';
 
 const tested = (data, reps, now, options = {}) =>
@@ -45,4 +48,25 @@ test('a test under a clock a year ahead is not the latest, and does not drag lat
 test('a logbook with nothing in the future is read as it is', () => {
   const data = trained(newTrainee(), { at: NOW + 3_600_000 });
   expect(asOf(data, NOW)).toBe(data);
+});
+
+describe('the answer to the coach’s doubt about a test', () => {
+  const trainee = traineeAfter(14, times(6, withMax(14)));
+
+  test('goes when its reps are corrected, and stays when only its date is', () => {
+    const disowned = answered(retested(trainee, 51), false);
+    const { id, takenAt } = disowned.tests.at(-1)!;
+    const localDate = toLocalDate(Date.parse(takenAt));
+    const maxAfter = (reps) =>
+      latestMax(apply(disowned, correctTest, { id, reps, localDate, now: dayAfter(disowned) }));
+    expect([maxAfter(15), maxAfter(51)]).toEqual([15, 14]);
+  });
+
+  test('goes when a final test’s last set is corrected, and stays for any other set', () => {
+    const tested = traineeAfter(14, [...times(17, withMax(14)), lastSetOf(51)]);
+    const disowned = apply(tested, settleDoubt, { isTrusted: false, now: dayAfter(tested) });
+    const maxAfter = (reps) =>
+      latestMax(apply(disowned, editSession, { id: disowned.sessions.at(-1)!.id, reps }));
+    expect([maxAfter([3, 2, 1, 1, 15]), maxAfter([3, 2, 1, 1, 51])]).toEqual([15, 14]);
+  });
 });

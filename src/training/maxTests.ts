@@ -71,7 +71,9 @@ export function correctTest(
   const test = book.tests.find((stored) => stored.id === id);
   if (!test) return {};
   const takenAt = toInstant(Math.min(now, movedToDate(Date.parse(test.takenAt), localDate)));
-  return saveTest(book, { ...test, reps: clamp(reps, limits.testReps), takenAt });
+  // An answer to the coach's doubt was about the old result.
+  const isTrusted = reps === test.reps ? test.isTrusted : undefined;
+  return saveTest(book, { ...test, reps: clamp(reps, limits.testReps), takenAt, isTrusted });
 }
 
 export const removeTest = (book: Logbook, id: string): LogbookChange =>

@@ -7,7 +7,7 @@ import { coached } from './coach/adjusting';
 import { indexOfDay, samePosition } from './planDay';
 import { insertByStart, replaceById, withoutId } from '@/lib/records';
 import { activePlanOf, completed, movedTo, positionOf, workoutsOf, type ActivePlan } from './enrollments';
-import { scored } from './scoring';
+import { scored, testResultOf } from './scoring';
 
 // How filing, editing and deleting a session move the plan.
 
@@ -67,7 +67,9 @@ export function editSession(book: Logbook, { id, reps }: { id: string; reps: num
     ...set,
     actualReps: clamp(reps[index] ?? set.actualReps, limits.loggedReps),
   }));
-  const session = scored({ ...before, sets });
+  // An answer to the coach's doubt about a final test was about the old result.
+  const isTrusted = testResultOf({ ...before, sets }) === testResultOf(before) ? before.isTrusted : undefined;
+  const session = scored({ ...before, sets, isTrusted });
   const active = session.passed === before.passed ? null : planLastMovedBy(book, before);
   const change = {
     sessions: replaceById(book.sessions, session),
