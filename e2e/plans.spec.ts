@@ -1,5 +1,5 @@
 import { lastSetOf, onTarget, times, traineeAfter } from '@test/coaching';
-import { newClimber } from '@test/ladders';
+import { climberAfter } from '@test/ladders';
 import { newTrainee, oneShort } from '@test/logbooks';
 import { button, expect, expectAccessible, openApp, openTab, press, test, text } from './support/app';
 import { reloadAt } from './support/reload';
@@ -8,7 +8,7 @@ import { doWorkout, logMaxEffort, logWorkingSets } from './support/training';
 const setsShown = (page, sets: string) => page.getByRole('img', { name: `Sets: ${sets} or more` });
 
 test('Workout has a guide and a lowering count', async ({ page }) => {
-  await openApp(page, newClimber());
+  await openApp(page, climberAfter(times(3, onTarget)));
   await press(page, 'Start');
   await press(page, 'How to: Scapular pull');
   await expect(page.getByRole('img', { name: /^Drawing: Shoulders up/ })).toBeVisible();

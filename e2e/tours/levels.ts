@@ -1,5 +1,5 @@
 import { onTarget, times, traineeAfter } from '@test/coaching';
-import { climberAfter, nearTwenty, newClimber } from '@test/ladders';
+import { climberAfter, fullSetup, nearTwenty } from '@test/ladders';
 import { field, openApp, press } from '../support/app';
 import { doWorkout, logWorkingSets } from '../support/training';
 import type { Tours } from './types';
@@ -40,7 +40,7 @@ export const levelsTours: Tours = {
   },
 
   async firstPullUp(page, look) {
-    await openApp(page, newClimber());
+    await openApp(page, climberAfter(times(3, onTarget)));
     await look('Your first pull-up');
     await press(page, 'Start');
     await look('Easier: Row');
@@ -70,6 +70,24 @@ export const levelsTours: Tours = {
     await look('Yes, log it');
     await press(page, 'Yes, log it');
     await look('Your first pull-up!');
+  },
+
+  async tryOut(page, look) {
+    await openApp(
+      page,
+      climberAfter(times(4, onTarget), { setup: { ...fullSetup, hasLowBar: false, canLower: false } }),
+    );
+    await press(page, 'Start');
+    await logWorkingSets(page, { count: 1 });
+    await look('Ready to try lowering?');
+    await press(page, 'Ready to try lowering?');
+    await look('Yes, I did it');
+    await press(page, 'Yes, I did it');
+    await press(page, 'Easier: Foot-assisted');
+    await press(page, 'Easier: Standing pull');
+    await look('Standing pull');
+    await press(page, /^How to/);
+    await look('Stand and pull');
   },
 
   async ladderRound(page, look) {

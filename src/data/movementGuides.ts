@@ -1,4 +1,4 @@
-import type { Movement } from '@/types/plan';
+import type { Exercise } from '@/types/plan';
 
 export interface Guide {
   purpose: string;
@@ -8,7 +8,7 @@ export interface Guide {
   warning?: string;
 }
 
-export const movementGuides: Record<Movement, Guide> = {
+export const movementGuides: Record<Exercise, Guide> = {
   pullup: {
     purpose: 'The real thing, and the only rep that counts in a test.',
     frames: ['Hang', 'Pull', 'Chin over'],
@@ -39,6 +39,16 @@ export const movementGuides: Record<Movement, Guide> = {
       'Pull with your arms and back, keeping your hips under your shoulders.',
       'Push with your legs only as much as you must. If a set is too hard, push more.',
       'Lower slowly, with less help than on the way up.',
+    ],
+  },
+  standing: {
+    purpose: 'The easiest pull-up: you stand up under the bar, and your arms do what they can.',
+    frames: ['Squat on a box', 'Stand and pull', 'Chin over'],
+    cues: [
+      'Set a steady box right under the bar, high enough that you can stand with your chin over it.',
+      'Hold the bar and squat until your arms are straight, with both feet flat.',
+      'Stand up, pulling your elbows toward your ribs as you rise.',
+      'Sink back slowly, and let your arms take a little of the weight.',
     ],
   },
   band: {

@@ -5,7 +5,7 @@ import { toInstant, toLocalDate } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { movementAt } from './planDay';
 import { scored } from './scoring';
-import { isMaxEffortSet, movementOf } from './sets';
+import { exerciseAt, exerciseOf, isMaxEffortSet } from './sets';
 import { datedByFirstSet, lastActiveAt, trainingSecOf } from './workoutTime';
 
 // The state machine of a workout. A step that does not apply returns the workout itself.
@@ -34,7 +34,7 @@ export function setAt({ day, plannedDay = day, toBeat }: LiveWorkout, index: num
   if (targetReps === undefined) return null;
   const isMaxEffort = isMaxEffortSet(day, index);
   const movement = movementAt(day, index);
-  const isPredicted = isMaxEffort && movement === movementAt(plannedDay, index);
+  const isPredicted = isMaxEffort && exerciseAt(day, index) === movementAt(plannedDay, index);
   return { index, targetReps, movement, isMaxEffort, ...(isPredicted && { toBeat }) };
 }
 
@@ -74,7 +74,7 @@ export const setCounter = (workout: LiveWorkout, counter: Counter | null): LiveW
 
 /** What Undo took back of the set that is next, unless its movement has changed since. */
 const undoneNext = ({ undone, sets, day }: LiveWorkout): UndoneSet | undefined =>
-  undone?.find(({ set }) => set.index === sets.length && movementOf(set) === movementAt(day, set.index));
+  undone?.find(({ set }) => set.index === sets.length && exerciseOf(set) === exerciseAt(day, set.index));
 
 /** Where the counter starts: at the reps that Undo took back, or the target. Max effort starts empty. */
 export function startingReps(workout: LiveWorkout, next: UpcomingSet): number | null {
@@ -88,6 +88,7 @@ export function logSet(workout: LiveWorkout, index: number, reps: number, now: n
   const { day, counter, undone } = workout;
   const { targetReps, movement } = upcoming;
   const planned = movementAt(workout.plannedDay ?? day, index);
+  const exercise = exerciseAt(day, index);
   const takenBack = undoneNext(workout);
   const corrected = takenBack && Math.abs(now - takenBack.undoneAt) <= CORRECTION_MS ? takenBack : undefined;
   const set: LiveSet = {
@@ -97,7 +98,8 @@ export function logSet(workout: LiveWorkout, index: number, reps: number, now: n
     restTakenSec: corrected?.set.restTakenSec ?? 0,
     ...(movement !== 'pullup' && { movement }),
     ...(movement === 'band' && day.band && { band: day.band }),
-    ...(planned !== movement && { swappedFrom: planned }),
+    ...(exercise === 'standing' && { isStanding: true }),
+    ...(planned !== exercise && { swappedFrom: planned }),
     loggedAt: corrected?.set.loggedAt ?? now,
   };
   const isLast = index === day.sets.length - 1;

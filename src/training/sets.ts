@@ -1,10 +1,16 @@
-import type { Movement } from '@/types/plan';
+import type { Exercise, Movement } from '@/types/plan';
 import type { WorkoutDay } from '@/types/workout';
 
 // What any set is, whether planned or logged.
 
 /** Records leave the movement out for a pull-up. */
 export const movementOf = (set: { movement?: Movement }): Movement => set.movement ?? 'pullup';
+
+export const exerciseOf = (set: { movement?: Movement; isStanding?: boolean }): Exercise =>
+  set.isStanding ? 'standing' : movementOf(set);
+
+export const exerciseAt = ({ movements, standingSets }: WorkoutDay, index: number): Exercise =>
+  exerciseOf({ movement: movements?.[index], isStanding: standingSets?.includes(index) });
 
 type Targets = Pick<WorkoutDay, 'sets' | 'lighter'>;
 

@@ -7,6 +7,9 @@ import { limits } from './limits';
 export const movementSchema = z.enum(['pullup', 'negative', 'band', 'assisted', 'row', 'scapular']);
 export type Movement = z.infer<typeof movementSchema>;
 
+/** What a set shows. `standing` is the easier form of `assisted`, which only a swap leads to. */
+export type Exercise = Movement | 'standing';
+
 /** From the most help to the least. */
 export const bandSchema = z.enum(['thick', 'medium', 'thin']);
 export type Band = z.infer<typeof bandSchema>;

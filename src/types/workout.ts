@@ -24,6 +24,8 @@ const setLogSchema = z.object({
   movement: movementSchema.optional(),
   /** Only on a band-assisted set. */
   band: bandSchema.optional(),
+  /** A foot-assisted set that was done as standing pulls. Read it with `exerciseOf`. */
+  isStanding: z.boolean().optional(),
   /** The movement that was planned, if an easier one took its place. */
   swappedFrom: movementSchema.optional(),
 });
@@ -78,7 +80,11 @@ const restSchema = z.object({
 });
 export type Rest = z.infer<typeof restSchema>;
 
-const workoutDaySchema = planDaySchema.extend({ lighter: z.boolean().optional() });
+const workoutDaySchema = planDaySchema.extend({
+  lighter: z.boolean().optional(),
+  /** The foot-assisted sets that were swapped for standing pulls. */
+  standingSets: z.array(setIndexSchema).max(limits.setsPerDay.max).optional(),
+});
 /** A plan's day, or the lighter version of one. */
 export type WorkoutDay = z.infer<typeof workoutDaySchema>;
 

@@ -31,7 +31,11 @@ test('Home offers to go back a week after two failures', async () => {
 test('the lowering count ticks and speaks each second of each negative', async () => {
   const haptics = { tick: jest.fn(), confirm: jest.fn() };
   const climber = newClimber();
-  climber.plans[0].days[0].sets[2] = 2;
+  Object.assign(climber.plans[0].days[0], {
+    sets: [3, 2, 2, 4],
+    movements: ['scapular', 'row', 'negative', 'row'],
+    lowerSec: 3,
+  });
   const data = trained(climber, {
     at: NOW - 900_000,
     reps: (targets) => targets.slice(0, 2),

@@ -169,6 +169,21 @@ describe('in every workout', () => {
     expect([app.state.music.problem, volume()]).toEqual([expect.stringMatching(/^A cue could not/), 1]);
   });
 
+  test.each([
+    ['ends', 30, false],
+    ['is closed part-way', 7.5, true],
+  ])('music is down for the lowering count, and comes back when it %s', async (_, seconds, isClosed) => {
+    const app = await trainee({ files: songs('A') });
+    await app.play();
+    await app.do(loweringStarted({ startedAt: Date.now(), reps: 2, lowerSec: 3 }));
+    await listenFor(7.2);
+    expect(volume()).toBe(0.25);
+    await listenFor(seconds - 7.2);
+    if (isClosed) await app.do(loweringStopped());
+    await listenFor(3);
+    expect([app.playing, volume()]).toEqual([['A'], 1]);
+  });
+
   test('the lowering count speaks on the second, and stops when it is closed', async () => {
     const app = await trainee();
     const startedAt = Date.now();

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
-import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
+import { selectGoal, selectGoalReachedBy, selectSetup } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
 import { gainText, isFirstPullUp, maxAtStart, resultText } from '@/training/coach/results';
-import { ladderHeadline } from '@/training/ladder/progress';
+import { ladderResult, type RoundResult } from '@/training/ladder/roundResult';
 import { testedMaxes } from '@/training/maxes';
 import { testResultOf } from '@/training/scoring';
 import type { Session } from '@/types/workout';
@@ -19,14 +19,15 @@ import { Text } from '../ui/Text';
 import { NextRound } from './NextRound';
 
 /** After a final test of 0, this shows the round's progress in the easier movements. */
-function LadderResult({ round, hasPulledUp }: { round: Session[]; hasPulledUp: boolean }): ReactElement {
+function LadderResult({ result, hasPulledUp }: { result: RoundResult; hasPulledUp: boolean }): ReactElement {
   return (
     <Card>
       <TickLabel>This round</TickLabel>
       <Text variant="title" aria-level={2}>
-        {ladderHeadline(round)}
+        {result.headline}
       </Text>
-      <LadderFigures sessions={round} />
+      <Text>{result.meaning}</Text>
+      <LadderFigures figures={result.figures} />
       <Text tone="second">
         {`${hasPulledUp ? 'You have done a pull-up, though it does not come every day yet.' : 'A first pull-up often takes more than one round.'} The next round starts where this one ended.`}
       </Text>
@@ -40,14 +41,15 @@ export function FinalTestResult({ session }: { session: Session }): ReactElement
   const hasActivePlan = useAppSelector(selectActivePlan) !== null;
   const goal = useAppSelector(selectGoal);
   const reached = useAppSelector(selectGoalReachedBy);
+  const setup = useAppSelector(selectSetup);
   const reps = testResultOf(session);
   if (reps === null) return null;
   const before = maxAtStart(book, session);
-  const round = book.sessions.filter(({ enrollmentId }) => enrollmentId === session.enrollmentId);
+  const ladder = before < STRICT_FROM ? ladderResult(book.sessions, session, setup) : null;
   return (
     <View className="gap-3">
-      {reps === 0 && before === 0 ? (
-        <LadderResult round={round} hasPulledUp={testedMaxes(book).some((test) => test.reps > 0)} />
+      {ladder && reps === 0 && before === 0 ? (
+        <LadderResult result={ladder} hasPulledUp={testedMaxes(book).some((test) => test.reps > 0)} />
       ) : (
         <Card>
           <TickLabel>Your max</TickLabel>
@@ -59,7 +61,7 @@ export function FinalTestResult({ session }: { session: Session }): ReactElement
           ) : (
             <Text tone="second">{resultText(reps, before, goal.kind === 'keep')}</Text>
           )}
-          {before < STRICT_FROM && <LadderFigures sessions={round} />}
+          {ladder && <LadderFigures figures={ladder.figures} />}
         </Card>
       )}
       <GoalReached />

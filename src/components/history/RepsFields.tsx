@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { movementName } from '@/data/movements';
-import { movementOf } from '@/training/sets';
+import { exerciseOf } from '@/training/sets';
 import { parseCount } from '@/training/typedInput';
 import { limits } from '@/types/limits';
 import type { SetLog } from '@/types/workout';
@@ -44,7 +44,7 @@ export function RepsFields({ sets, form, onSubmit }: Props): ReactElement {
   return (
     <Card>
       {sets.map((set, index) => {
-        const movement = movementOf(set);
+        const movement = exerciseOf(set);
         return (
           <LabelledInput
             key={index}

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { setupChanged } from '@/store/levels/rules';
 import { selectSetup } from '@/store/levels/selectors';
 import { FIRST_LOWER_SEC, HANG_SEC } from '@/training/ladder/ladder';
-import type { Check } from '@/training/ladder/steps';
+import type { Check } from '@/training/ladder/tryOut';
 import { PoseDrawing } from '../movements/PoseDrawing';
 import { keyPose, type Pose } from '../movements/poses';
 import { Button } from '../ui/Button';

@@ -6,8 +6,10 @@ import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { selectGoal, selectSetup } from '@/store/levels/selectors';
 import { selectSessions } from '@/store/selectors';
 import { goalTitle } from '@/training/goal/currentGoal';
-import { ladderBests } from '@/training/ladder/progress';
-import { frontier, stepsToFirstPullUp, type Check, type Step } from '@/training/ladder/steps';
+import { comingMilestones, milestonesToFirstPullUp } from '@/training/ladder/milestones';
+import { ladderBests, ladderFigures } from '@/training/ladder/progress';
+import { highestSteps, stepsTaken } from '@/training/ladder/steps';
+import type { Check } from '@/training/ladder/tryOut';
 import type { Session } from '@/types/workout';
 import { FirstPullUp } from '../movements/FirstPullUp';
 import { Button } from '../ui/Button';
@@ -34,34 +36,50 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
   const setup = useAppSelector(selectSetup);
   const goal = useAppSelector(selectGoal);
   const [check, setCheck] = useState<Check | null>(null);
-  const [steps, before] = useMemo(() => {
-    const stepsAfter = (logged: Session[]): Step[] => stepsToFirstPullUp(ladderBests(logged), setup);
-    return [stepsAfter(sessions), session && stepsAfter(sessions.filter(({ id }) => id !== session.id))];
-  }, [sessions, setup, session]);
+  const { steps, milestones, figures } = useMemo(
+    () => ({
+      steps: stepsTaken(sessions, setup),
+      milestones: milestonesToFirstPullUp(ladderBests(sessions), setup),
+      figures: isWhole ? ladderFigures(sessions) : [],
+    }),
+    [sessions, setup, isWhole],
+  );
 
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
-  const { done, coming } = frontier(steps);
-  const fresh = done.filter((step) => before?.[steps.indexOf(step)]?.isDone === false);
-  const brief = [...(fresh.length > 0 ? fresh : done.slice(-1)), ...coming.slice(0, COMING_IN_BRIEF)];
+  const [highest, coming] = [highestSteps(steps), comingMilestones(milestones)];
+  const fresh = highest.filter(({ sessionId }) => session && sessionId === session.id);
+  const done = isWhole ? highest : fresh.length > 0 ? fresh : highest.slice(-1);
   return (
     <Card role="group" aria-label={goalTitle(goal)}>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <TickLabel>{goalTitle(goal)}</TickLabel>
-        <Text variant="small" tone="quiet">{`${doneCount} of ${steps.length} steps`}</Text>
+        {steps.length > 0 && <Text variant="smallLabel">{`Step ${steps.length}`}</Text>}
       </View>
-      <ProgressMarks label="Steps done" count={steps.length} current={doneCount} />
+      <ProgressMarks
+        label="Milestones done"
+        count={milestones.length}
+        current={milestones.filter(({ isDone }) => isDone).length}
+      />
       <View role="list" className="gap-2">
-        {(isWhole ? [...done, ...coming] : brief).map((step) => (
+        {done.map((step) => (
+          <StepRow key={step.kind} label={step.label} isDone isNew={fresh.includes(step)} />
+        ))}
+        {(isWhole ? coming : coming.slice(0, COMING_IN_BRIEF)).map((milestone, index) => (
           <StepRow
-            key={step.label}
-            step={step}
-            isNext={step === coming[0]}
-            isNew={fresh.includes(step)}
+            key={milestone.label}
+            label={milestone.label}
+            check={milestone.check}
+            isNext={index === 0}
             onTry={setCheck}
           />
         ))}
       </View>
-      {isWhole && <LadderFigures sessions={sessions} />}
+      {isWhole && (
+        <Text variant="small" tone="quiet">
+          Each new best is a step: a rep, a second, a thinner band or a new movement. The bar counts
+          milestones.
+        </Text>
+      )}
+      <LadderFigures figures={figures} />
       {!session && (
         <View className="flex-row flex-wrap gap-2">
           <Button

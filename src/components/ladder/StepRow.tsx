@@ -1,20 +1,22 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Check, Step } from '@/training/ladder/steps';
+import type { Check } from '@/training/ladder/tryOut';
 import { Tag } from '../plans/Tag';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 interface Props {
-  step: Step;
-  isNext: boolean;
+  label: string;
+  isDone?: boolean;
+  isNext?: boolean;
   /** The workout on screen completed it. */
-  isNew: boolean;
-  onTry: (check: Check) => void;
+  isNew?: boolean;
+  check?: Check;
+  onTry?: (check: Check) => void;
 }
 
-export function StepRow({ step: { label, isDone, check }, isNext, isNew, onTry }: Props): ReactElement {
+export function StepRow({ label, isDone, check, isNext, isNew, onTry }: Props): ReactElement {
   const status = isDone ? 'Done' : isNext ? 'Next' : 'To come';
   return (
     <View role="listitem" className="flex-row flex-wrap items-center justify-end gap-x-3 gap-y-1">
@@ -40,7 +42,7 @@ export function StepRow({ step: { label, isDone, check }, isNext, isNew, onTry }
           kind="secondary"
           label="Try it"
           spokenLabel={`Try it: ${label}`}
-          onPress={() => onTry(check)}
+          onPress={() => onTry?.(check)}
         />
       )}
     </View>

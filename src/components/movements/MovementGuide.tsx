@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { movementGuides } from '@/data/movementGuides';
 import { movements } from '@/data/movements';
-import type { Band, Movement } from '@/types/plan';
+import type { Band, Exercise } from '@/types/plan';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ export function MovementGuide({
   band,
   onClose,
 }: {
-  movement: Movement;
+  movement: Exercise;
   band?: Band;
   onClose: () => void;
 }): ReactElement {

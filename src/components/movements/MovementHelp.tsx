@@ -8,7 +8,9 @@ import { selectGoal } from '@/store/levels/selectors';
 import type { Goal } from '@/training/goal/currentGoal';
 import { easierMovement, swappedFrom } from '@/training/ladder/swap';
 import { pendingCounter, upcomingSet } from '@/training/liveWorkout';
+import { exerciseAt } from '@/training/sets';
 import type { LiveWorkout } from '@/types/workout';
+import { TryOut } from '../ladder/TryOut';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -60,6 +62,7 @@ export function MovementHelp({
   if (!set) return null;
 
   const { isTest, lowerSec, band } = workout.day;
+  const exercise = exerciseAt(workout.day, set.index);
   const close = (): void => setOpen(null);
   const hasCount = set.movement === 'negative' && lowerSec !== undefined;
   const easier = fit && easierMovement(workout, fit);
@@ -70,6 +73,7 @@ export function MovementHelp({
   const note = isFallingShort ? 'Too hard today? The easier movement also passes.' : testNote;
   return (
     <View>
+      {fit && <TryOut workout={workout} fit={fit} />}
       {note !== null && (
         <Text variant="label" className="text-center">
           {note}
@@ -79,14 +83,14 @@ export function MovementHelp({
         <HelpLink
           icon="help-circle"
           label="How to"
-          spokenLabel={`How to: ${movements[set.movement].name}`}
+          spokenLabel={`How to: ${movements[exercise].name}`}
           onPress={() => setOpen('guide')}
         />
         {easier && (
           <HelpLink
             icon="corner-right-down"
             label={`Easier: ${movements[easier].name}`}
-            onPress={() => dispatch(setSwapped({ index: set.index, from: set.movement }))}
+            onPress={() => dispatch(setSwapped({ index: set.index, from: exercise }))}
           />
         )}
         {planned && (
@@ -103,7 +107,7 @@ export function MovementHelp({
           <HelpLink icon="award" label="I did a pull-up" onPress={() => setOpen('first')} />
         )}
       </View>
-      {open === 'guide' && <MovementGuide movement={set.movement} band={band} onClose={close} />}
+      {open === 'guide' && <MovementGuide movement={exercise} band={band} onClose={close} />}
       {open === 'count' && hasCount && (
         <LoweringCount reps={set.targetReps} lowerSec={lowerSec} onClose={close} />
       )}

@@ -32,6 +32,7 @@ export function PoseDrawing({
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {(scene === 'front' || scene === 'closeUp') && <FrontScene {...pose} />}
         {scene === 'box' && <BoxScene lift={lift} />}
+        {scene === 'standing' && <BoxScene lift={lift} isUnderHips />}
         {scene === 'band' && <BandScene lift={lift} band={band} />}
         {scene === 'row' && <RowScene lift={lift} />}
         {arrow && (

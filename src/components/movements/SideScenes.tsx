@@ -61,18 +61,27 @@ function BarFrame(): ReactElement {
   return <Path d={`M${HAND.join()}H94V${FLOOR_Y}H6`} stroke={hairline} strokeWidth={3} />;
 }
 
-export function BoxScene({ lift }: { lift: number }): ReactElement {
+export function BoxScene({ lift, isUnderHips }: { lift: number; isUnderHips?: boolean }): ReactElement {
   const { quiet, hairline } = usePalette();
-  const heel: Point = [64, BOX_Y - 3.5];
+  const boxX = isUnderHips ? 33 : 55;
+  const heel: Point = [boxX + 9, BOX_Y - 3.5];
   return (
     <>
       <BarFrame />
-      <Rect x={55} y={BOX_Y} width={32} height={FLOOR_Y - BOX_Y - 1} rx={3} fill={hairline} stroke={quiet} />
+      <Rect
+        x={boxX}
+        y={BOX_Y}
+        width={32}
+        height={FLOOR_Y - BOX_Y - 1}
+        rx={3}
+        fill={hairline}
+        stroke={quiet}
+      />
       <SideFigure
         {...hanging(lift)}
-        hip={[43 + 4 * lift, shoulderY(lift) + TORSO]}
+        hip={[isUnderHips ? 32 + 10 * lift : 43 + 4 * lift, shoulderY(lift) + TORSO]}
         heel={heel}
-        toe={[72, heel[1] + 0.5]}
+        toe={[heel[0] + 8, heel[1] + 0.5]}
       />
     </>
   );

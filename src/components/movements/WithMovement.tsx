@@ -2,14 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
-import { movementAt } from '@/training/planDay';
-import type { PlanDay } from '@/types/plan';
+import { exerciseAt } from '@/training/sets';
+import type { WorkoutDay } from '@/types/workout';
 import { Text } from '../ui/Text';
 import { PoseDrawing } from './PoseDrawing';
 import { keyPose } from './poses';
 
 interface Props {
-  day: PlanDay;
+  day: WorkoutDay;
   index: number;
   /** The set's large figure. */
   children: ReactNode;
@@ -19,7 +19,7 @@ interface Props {
 export function WithMovement({ day, index, children }: Props): ReactElement {
   const isTall = useIsTallScreen();
   if (!day.movements) return <>{children}</>;
-  const movement = movementAt(day, index);
+  const movement = exerciseAt(day, index);
   const { name } = movements[movement];
   const detail =
     movement === 'band' && day.band

@@ -1,4 +1,4 @@
-import type { Movement } from '@/types/plan';
+import type { Exercise } from '@/types/plan';
 
 // The drawings' geometry, on a sheet 100 wide and 166 high.
 
@@ -6,7 +6,7 @@ export type Point = readonly [x: number, y: number];
 
 export interface Pose {
   /** `front` and `closeUp` face the trainee. The others are seen from the side. */
-  scene: 'front' | 'closeUp' | 'box' | 'band' | 'row';
+  scene: 'front' | 'closeUp' | 'box' | 'standing' | 'band' | 'row';
   /** From 0 at straight arms to 1 at the top. */
   lift: number;
   /** In a close-up: how far the body has sunk between the shoulders. */
@@ -42,7 +42,7 @@ const ascent = (scene: Pose['scene']): Pose[] => [
   { scene, lift: 1 },
 ];
 
-export const poses: Record<Movement, Pose[]> = {
+export const poses: Record<Exercise, Pose[]> = {
   pullup: ascent('front'),
   negative: [
     { scene: 'front', lift: 1, hasBox: true },
@@ -51,6 +51,7 @@ export const poses: Record<Movement, Pose[]> = {
   ],
   band: ascent('band'),
   assisted: ascent('box'),
+  standing: ascent('standing'),
   row: [
     { scene: 'row', lift: 0 },
     { scene: 'row', lift: 1, arrow: 'up' },
@@ -62,5 +63,5 @@ export const poses: Record<Movement, Pose[]> = {
 };
 
 /** The one frame that tells a movement apart: the one with its arrow. */
-export const keyPose = (movement: Movement): Pose =>
+export const keyPose = (movement: Exercise): Pose =>
   poses[movement].find(({ arrow }) => arrow) ?? { scene: 'front', lift: 1 };

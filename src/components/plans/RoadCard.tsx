@@ -9,6 +9,7 @@ import { forecastText } from '@/training/coach/forecast';
 import { roadOf } from '@/training/coach/road';
 import { estimateLabel } from '@/training/coach/wording';
 import { goalTitle } from '@/training/goal/currentGoal';
+import { ladderFigures } from '@/training/ladder/progress';
 import { LadderFigures } from '../ladder/LadderFigures';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -33,7 +34,7 @@ export function RoadCard(): ReactElement | null {
         </Text>
       </View>
       <RoadChart road={road} goal={goal.reps} />
-      {estimate.reps < STRICT_FROM && <LadderFigures sessions={book.sessions} />}
+      {estimate.reps < STRICT_FROM && <LadderFigures figures={ladderFigures(book.sessions)} />}
       <View className="flex-row flex-wrap items-center gap-3">
         <Text variant="small" tone="second" className="grow basis-[7rem]">
           {forecastText(timeline, goal)}

@@ -2,6 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { isShort } from '@/training/scoring';
+import { exerciseOf } from '@/training/sets';
 import { kcalText, minutesAndSeconds } from '@/training/wording';
 import { durationSec } from '@/training/workoutTime';
 import type { Session } from '@/types/workout';
@@ -41,7 +42,7 @@ export function SetResults({ session }: { session: Session }): ReactElement {
             />
             <Text variant="label">{`Set ${index + 1}`}</Text>
             <Text variant="small" tone="quiet" className="grow">
-              {set.movement ? movements[set.movement].name : ''}
+              {set.movement ? movements[exerciseOf(set)].name : ''}
             </Text>
             <Text variant="figure" tone={isShort(set) ? 'caution' : 'strong'}>
               {set.actualReps}

@@ -1,3 +1,4 @@
+import { withRoundEnd } from '@/training/goal/retestRound';
 import { correctTest, removeTest, saveTest } from '@/training/maxTests';
 import { addPastWorkout, changeDate } from '@/training/pastWorkouts';
 import { editSession, removeSession, undoRemoval } from '@/training/progression';
@@ -9,9 +10,9 @@ export const historyRules = defineRules('history', {
   removalUndone: undoRemoval,
   pastWorkoutAdded: addPastWorkout,
   sessionRedated: changeDate,
-  testCorrected: correctTest,
-  testRemoved: removeTest,
-  testRestored: saveTest,
+  testCorrected: withRoundEnd(correctTest),
+  testRemoved: withRoundEnd(removeTest),
+  testRestored: withRoundEnd(saveTest),
 });
 
 export const {

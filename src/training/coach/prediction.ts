@@ -39,7 +39,10 @@ function assistedPrediction({ sessions }: Evidence, day: PlanDay): Prediction | 
     .filter(({ endedEarly, lighter }) => !endedEarly && !lighter)
     .map(({ sets }) => sets.at(-1))
     .findLast(
-      (set) => set?.movement === movement && set.band === (movement === 'band' ? day.band : undefined),
+      (set) =>
+        set?.movement === movement &&
+        !set.isStanding &&
+        set.band === (movement === 'band' ? day.band : undefined),
     );
   return last ? { reps: last.actualReps, spread: last.actualReps * ASSISTED_SPREAD } : null;
 }

@@ -35,6 +35,7 @@ function isAlike(a: Session, b: Session): boolean {
     a.isCheckIn === b.isCheckIn &&
     setA?.movement === setB?.movement &&
     setA?.band === setB?.band &&
+    setA?.isStanding === setB?.isStanding &&
     (lighter ?? 0) >= (heavier ?? 0) * 0.65
   );
 }

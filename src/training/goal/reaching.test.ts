@@ -72,7 +72,7 @@ test('keeping 20 is less work, and can be changed without losing the place', () 
   expect(reps(kept)).toBeLessThan(0.85 * reps(building));
 });
 
-test('a retest of 20 completes its round when the next goal is chosen, once', () => {
+test('choosing the next goal completes a round that reached 20 and is still active, once', () => {
   const book = chosen(retested(traineeAfter(18, times(4, onTarget)), 20), 'reach', 25);
   expect(book.enrollments.map(({ status }) => status)).toEqual(['completed', 'active']);
   expect(chosen(book, 'reach', 25).enrollments).toEqual(book.enrollments);

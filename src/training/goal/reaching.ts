@@ -74,7 +74,7 @@ export function choiceStartsRound(book: Logbook): boolean {
   return plan.builtIn && goalReachedBy(book) !== null && maxAt(book, enrollment.startedAt) < GOAL_REPS;
 }
 
-/** A retest that reached 20 completes its round here, as the final test would have. */
+/** A round that reached 20 and is still active, as after a retest in mid-workout, is completed here. */
 export function chooseGoal(
   book: Logbook,
   { goal, id, now }: { goal: ChosenGoal; id: string; now: number },

@@ -3,10 +3,10 @@ import { limits } from '@/types/limits';
 import { movementSchema, type Fit, type Ladder, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { bestStrictSet } from '../scoring';
-import { movementOf } from '../sets';
+import { exerciseOf } from '../sets';
 import { countOf } from '../wording';
 import { changesText } from './changesText';
-import { lowered, raised, setsOf, strugglesWith } from './climb';
+import { lowered, raised, setsOf, strugglesWith, wasSwapped } from './climb';
 import { FIRST_LOWER_SEC, isAllowed, ladderOf, NEGATIVES_CAP } from './ladder';
 import { strictSetCount } from './ladderWork';
 
@@ -17,6 +17,8 @@ const HOLD_WORKOUTS = 6;
 const MOST_HOLDS = 3;
 /** A movement that was set aside is tried again once assisted reps have come this far. */
 const RETRY_AT_ASSISTED_REPS = 8;
+/** A load closes half of its gap to the best set, within these. */
+const REPS_ADDED = { min: 1, max: 4 };
 const EASE_SHARE = 0.85;
 
 const loadOf = (fit: Fit, movement: Movement): number =>
@@ -29,9 +31,9 @@ function repsEarned(fit: Fit, movement: Movement, workouts: readonly Session[]):
   if (best === 0) return 0;
   if (movement === 'pullup' || movement === 'negative') return 1;
   const lastSets = workouts.flatMap(({ sets, endedEarly }) => (endedEarly ? [] : sets.slice(-1)));
-  const allOut = lastSets.filter((set) => movementOf(set) === movement && set.actualReps > set.targetReps);
+  const allOut = lastSets.filter((set) => exerciseOf(set) === movement && set.actualReps > set.targetReps);
   if (allOut.length > 0 && allOut.every((set) => set.actualReps <= load)) return 0;
-  return best >= load + 3 ? 2 : 1;
+  return clamp(Math.ceil((best - load) / 2), REPS_ADDED);
 }
 
 function reviewed(
@@ -43,7 +45,7 @@ function reviewed(
   const ladder = ladderOf(fit);
   if (movement === 'pullup' ? fit.max === 0 : !isAllowed(fit, movement)) return ladder;
   const lastTry = workouts.findLast(({ sets }) =>
-    sets.some((set) => movementOf(set) === movement || set.swappedFrom === movement),
+    sets.some((set) => exerciseOf(set) === movement || wasSwapped(set, movement)),
   );
   const struggles = strugglesWith(lastTry ? [lastTry] : [], movement);
   if (struggles.length > 0) return lowered(fit, movement, struggles);

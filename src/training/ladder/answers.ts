@@ -46,7 +46,7 @@ export function changeSetup(book: Logbook, setup: Setup): LogbookChange {
   const refitted = withComingDays({ ...book, liveWorkout: null }, () => ({
     ...fit,
     setup,
-    ladder: ladderAfter(fit, setup),
+    ...(fit.ladder && { ladder: ladderAfter(fit, setup) }),
   }));
   return { profile, ...refitted };
 }

@@ -3,7 +3,7 @@ import { clamp } from '@/lib/numbers';
 import type { Fit, Ladder, Movement } from '@/types/plan';
 import type { Session, SetLog } from '@/types/workout';
 import { isShort } from '../scoring';
-import { movementOf } from '../sets';
+import { exerciseOf } from '../sets';
 import {
   bandsOf,
   FIRST_BAND_REPS,
@@ -28,12 +28,16 @@ const SHARE_AFTER_SWAP = 0.67;
 const SPARE_REP_ABOVE = 3;
 
 export const setsOf = (sessions: readonly Session[], movement: Movement): SetLog[] =>
-  sessions.flatMap(({ sets }) => sets.filter((set) => movementOf(set) === movement));
+  sessions.flatMap(({ sets }) => sets.filter((set) => exerciseOf(set) === movement));
+
+/** A standing pull took the place of foot-assisted reps, whatever was planned before them. */
+export const wasSwapped = (set: SetLog, movement: Movement): boolean =>
+  set.swappedFrom === movement || (movement === 'assisted' && exerciseOf(set) === 'standing');
 
 /** The sets in which a movement fell short, or was swapped for an easier one. */
 export const strugglesWith = (sessions: readonly Session[], movement: Movement): SetLog[] =>
   sessions.flatMap(({ sets }) =>
-    sets.filter((set) => set.swappedFrom === movement || (movementOf(set) === movement && isShort(set))),
+    sets.filter((set) => wasSwapped(set, movement) || (exerciseOf(set) === movement && isShort(set))),
   );
 
 /** Whether negatives have been logged over at least two weeks. */
@@ -77,7 +81,7 @@ export function raised(fit: Fit, movement: Movement, reps: number, history: read
 /** The load at which these sets would have been managed with a little to spare. A swap says only that it was too much. */
 function managedLoad(load: number, movement: EasierMovement, struggles: readonly SetLog[]): number {
   const shares = struggles.map((set) =>
-    set.swappedFrom === movement ? SHARE_AFTER_SWAP : set.actualReps / set.targetReps,
+    wasSwapped(set, movement) ? SHARE_AFTER_SWAP : set.actualReps / set.targetReps,
   );
   const managed = Math.min(load - 1, Math.floor(load * Math.min(...shares)));
   return Math.max(0, managed > SPARE_REP_ABOVE ? managed - 1 : managed);

@@ -58,15 +58,25 @@ function workOf(fit: Fit, movements: Movement[], sets: number[]): Work {
   };
 }
 
+/**
+ * The very first day follows the test, and rests on answers alone. It keeps a single in hand and has no negatives.
+ * A test of 0 says nothing of how far off a pull-up is, so that day also has no band, and fewer reps.
+ */
+const isFirstDay = (fit: Fit, week: number, focus: Focus): boolean =>
+  !fit.ladder && week === 1 && focus === 'pulls';
+
 function movementsFor(fit: Fit, week: number, focus: Focus): Movement[] {
-  // At a max of 1 every single is an all-out attempt, and the very first day comes straight after the test.
-  const followsTest = fit.max === 1 && !fit.ladder && week === 1 && focus === 'pulls';
-  const strictPlaces = STRICT_PLACES.slice(0, followsTest ? 0 : strictSetCount(fit));
+  const isFirst = isFirstDay(fit, week, focus);
+  const mustWait = (movement: Movement): boolean =>
+    isFirst && (movement === 'negative' || (movement === 'band' && fit.max === 0));
+  const strictPlaces = STRICT_PLACES.slice(0, Math.max(0, strictSetCount(fit) - (isFirst ? 1 : 0)));
   const slots =
     strictPlaces.length > 0
       ? (slotsBesideStrict[focus] ?? pullsBesideStrict)
       : (daySlots[focus] ?? pullsSlots);
-  return slots.map((slot, index) => (strictPlaces.includes(index) ? 'pullup' : firstInUse(fit, slot)));
+  return slots
+    .map((slot) => slot.filter((movement) => !mustWait(movement)))
+    .map((slot, index) => (strictPlaces.includes(index) ? 'pullup' : firstInUse(fit, slot)));
 }
 
 /** A set is half of the day's negatives. The control day's last set takes what is left, within reason. */
@@ -92,8 +102,8 @@ function trainingDay(fit: Fit, week: number, focus: Focus): Work {
       );
     const share =
       FURTHER_SET_SHARE ** earlier * (focus === 'control' && movement === 'assisted' ? SLOW_SHARE : 1);
-    const isLast = index === movements.length - 1;
-    return Math.max(1, Math.round(ladder[movement] * (isLast ? Math.min(share, MINIMUM_SHARE) : share)));
+    const isLight = index === movements.length - 1 || (fit.max === 0 && isFirstDay(fit, week, focus));
+    return Math.max(1, Math.round(ladder[movement] * (isLight ? Math.min(share, MINIMUM_SHARE) : share)));
   });
   return workOf(fit, movements, sets);
 }

@@ -2,6 +2,7 @@ import { bandNames } from '@/data/movements';
 import { bandSchema, type Band, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { isShort } from '../scoring';
+import { exerciseOf } from '../sets';
 import { countOf } from '../wording';
 
 // Progress before strict reps can show it.
@@ -22,11 +23,14 @@ export interface LadderBests {
   bands: Record<Band, number>;
 }
 
-export function ladderBests(sessions: readonly Session[]): LadderBests {
-  const bests = { assisted: 0, scapular: 0, row: 0, lowerSec: 0, bands: { thick: 0, medium: 0, thin: 0 } };
+const NO_BESTS = { assisted: 0, scapular: 0, row: 0, lowerSec: 0, bands: { thick: 0, medium: 0, thin: 0 } };
+
+export function ladderBests(sessions: readonly Session[], earlier: LadderBests = NO_BESTS): LadderBests {
+  const bests = { ...earlier, bands: { ...earlier.bands } };
   for (const { sets, lowerSec = 0 } of sessions) {
     for (const set of sets) {
-      const { movement, band, actualReps } = set;
+      const { band, actualReps } = set;
+      const movement = exerciseOf(set);
       if (movement === 'negative' && !isShort(set)) bests.lowerSec = Math.max(bests.lowerSec, lowerSec);
       else if (movement === 'band' && band) bests.bands[band] = Math.max(bests.bands[band], actualReps);
       else if (movement === 'assisted' || movement === 'scapular' || movement === 'row')
@@ -42,6 +46,11 @@ export function bestBandSet({ bands }: LadderBests): BandSet | null {
   return band ? { band, reps: bands[band] } : null;
 }
 
+export function isBetterBandSet(set: BandSet, other: BandSet | null): boolean {
+  const thinness = ({ band }: BandSet): number => bandSchema.options.indexOf(band);
+  return !other || (thinness(set) - thinness(other) || set.reps - other.reps) > 0;
+}
+
 export interface Figure {
   label: string;
   value: string;
@@ -52,21 +61,25 @@ export interface Figure {
 function bandFigure(first: BandSet | null, best: BandSet | null): Figure | null {
   if (!first || !best) return null;
   const from =
-    best.band !== first.band ? `the ${first.band} band` : best.reps > first.reps && String(first.reps);
+    isBetterBandSet(best, first) &&
+    (best.band === first.band ? String(first.reps) : `the ${first.band} band`);
   return { label: `${bandNames[best.band]} band`, value: countOf(best.reps, 'rep'), ...(from && { from }) };
 }
 
 /** A movement's sets differ from day to day, so where it began is its best in this many workouts. */
 const OPENING_WORKOUTS = 3;
 
-/** Each movement's best beside where it began. Those that improved come first, the most telling ahead. */
-export function ladderFigures(sessions: readonly Session[]): Figure[] {
+/**
+ * Each movement's best beside where it began, which is never below its best in the `earlier` workouts. Those that
+ * improved come first, the most telling ahead.
+ */
+export function ladderFigures(sessions: readonly Session[], earlier: readonly Session[] = []): Figure[] {
   const best = ladderBests(sessions);
   const opening = (movement: Movement): LadderBests =>
     ladderBests(
-      sessions
-        .filter(({ sets }) => sets.some((set) => set.movement === movement && set.actualReps > 0))
-        .slice(0, OPENING_WORKOUTS),
+      [...earlier, ...sessions]
+        .filter(({ sets }) => sets.some((set) => exerciseOf(set) === movement && set.actualReps > 0))
+        .filter((session, index) => index < OPENING_WORKOUTS || !sessions.includes(session)),
     );
   const figure = (key: Exclude<keyof LadderBests, 'bands'>, label: string): Figure | null => {
     if (best[key] === 0) return null;
@@ -82,11 +95,4 @@ export function ladderFigures(sessions: readonly Session[]): Figure[] {
     figure('scapular', 'Scapular pulls'),
   ].filter((found) => found !== null);
   return [...figures.filter(({ from }) => from), ...figures.filter(({ from }) => !from)];
-}
-
-/** The most telling gain of a round, as a heading. */
-export function ladderHeadline(round: readonly Session[]): string {
-  const [best] = ladderFigures(round);
-  if (!best?.from) return `${countOf(round.length, 'workout')} of groundwork`;
-  return `${best.label}: ${best.value}, up from ${best.from}`;
 }

@@ -1,77 +1,70 @@
-import { bandSchema, type Band, type Movement, type Setup } from '@/types/plan';
-import { bandsOf, FIRST_LOWER_SEC, HANG_SEC } from './ladder';
-import type { LadderBests } from './progress';
+import { toTenth } from '@/lib/numbers';
+import type { Setup } from '@/types/plan';
+import type { Session } from '@/types/workout';
+import { testResultOf } from '../scoring';
+import { countOf } from '../wording';
+import { effortRise } from './effort';
+import { FIRST_LOWER_SEC } from './ladder';
+import { marks, type Milestone } from './milestones';
+import { bestBandSet, isBetterBandSet, ladderBests, type LadderBests } from './progress';
 
-/** An answer that the trainee can confirm by trying it. */
-export type Check = 'canHang' | 'canLower';
+// A step is anything that the trainee could not show before. Steps are as fine as the log and have no top, so no
+// gain falls between two of them.
 
 export interface Step {
-  /** Steps of one kind are ever harder marks in the same movement. */
-  kind: Movement | 'hang';
+  kind: Milestone['kind'] | 'effort';
   label: string;
-  isDone: boolean;
-  /** Set while the step waits for the trainee's word, and is safe to try. */
-  check?: Check;
+  /** Absent for what the trainee said, or showed in a try. */
+  sessionId?: string;
 }
 
-const plurals = { assisted: 'foot-assisted reps', scapular: 'scapular pulls', row: 'rows' };
-
-/** The steps to a first pull-up, in the order that most people take them. The last is the pull-up itself. */
-export function stepsToFirstPullUp(bests: LadderBests, setup: Setup): Step[] {
-  const reps = (key: 'assisted' | 'scapular' | 'row', count: number): Step => ({
-    kind: key,
-    label: `${count} ${plurals[key]}`,
-    isDone: bests[key] >= count,
-  });
-  const lower = (seconds: number): Step => ({
-    kind: 'negative',
-    label: `Lower yourself for ${seconds} seconds`,
-    isDone: bests.lowerSec >= seconds,
-  });
-  const withBand = (band: Band, count: number): Step[] => {
-    const asThin = bandSchema.options.slice(bandSchema.options.indexOf(band));
-    const isDone = asThin.some((option) => bests.bands[option] >= count);
-    return bandsOf(setup).includes(band)
-      ? [{ kind: 'band', label: `${count} reps with the ${band} band`, isDone }]
-      : [];
-  };
-  const rows = (count: number): Step[] => (setup.hasLowBar ? [reps('row', count)] : []);
-  const { canHang, canLower } = setup;
-  return [
-    {
-      kind: 'hang',
-      label: `Hang for ${HANG_SEC} seconds`,
-      isDone: canHang,
-      ...(!canHang && { check: 'canHang' }),
-    },
-    reps('assisted', 6),
-    reps('scapular', 5),
-    ...rows(7),
-    { ...lower(FIRST_LOWER_SEC), isDone: canLower, ...(canHang && !canLower && { check: 'canLower' }) },
-    ...withBand('thick', 5),
-    reps('assisted', 9),
-    lower(4),
-    ...rows(10),
-    ...withBand('medium', 5),
-    reps('assisted', 12),
-    lower(5),
-    reps('scapular', 8),
-    ...rows(13),
-    lower(6),
-    ...withBand('thin', 2),
-    reps('assisted', 15),
-    lower(8),
-    ...withBand('thin', 5),
-    lower(10),
-    { kind: 'pullup', label: 'One strict pull-up', isDone: false },
-  ];
+function newBests(before: LadderBests, after: LadderBests): Step[] {
+  const steps: Step[] = (['assisted', 'scapular', 'row'] as const)
+    .filter((kind) => after[kind] > before[kind])
+    .map((kind) => ({ kind, label: marks.reps(kind, after[kind]) }));
+  if (after.lowerSec > before.lowerSec) steps.push({ kind: 'negative', label: marks.lower(after.lowerSec) });
+  const band = bestBandSet(after);
+  if (band && isBetterBandSet(band, bestBandSet(before)))
+    steps.push({ kind: 'band', label: marks.band(band.band, band.reps) });
+  return steps;
 }
 
-/** The hardest step that is done, and the next to come, of each kind. */
-export function frontier(steps: Step[]): { done: Step[]; coming: Step[] } {
-  const [done, coming] = [steps.filter(({ isDone }) => isDone), steps.filter(({ isDone }) => !isDone)];
-  return {
-    done: done.filter((step) => done.findLast(({ kind }) => kind === step.kind) === step),
-    coming: coming.filter((step) => coming.find(({ kind }) => kind === step.kind) === step),
-  };
+/** The workouts of a final test's round up to that test, and all before them. */
+export function roundOf(
+  sessions: readonly Session[],
+  final: Session,
+): { round: Session[]; earlier: Session[] } {
+  const upTo = sessions.slice(0, sessions.findIndex(({ id }) => id === final.id) + 1);
+  const start = Math.max(
+    0,
+    upTo.findIndex(({ enrollmentId }) => enrollmentId === final.enrollmentId),
+  );
+  return { round: upTo.slice(start), earlier: upTo.slice(0, start) };
 }
+
+/** A round's first final test takes a step if the max-effort sets rose, as they can without beating one lucky day. */
+function effortSteps(sessions: readonly Session[], final: Session): Step[] {
+  const { round, earlier } = roundOf(sessions, final);
+  const isRepeat = round.slice(0, -1).some((session) => testResultOf(session) !== null);
+  const rise = isRepeat ? 0 : toTenth(effortRise(round, earlier));
+  return rise > 0 ? [{ kind: 'effort', label: `Max-effort sets up ${countOf(rise, 'rep')} on average` }] : [];
+}
+
+/** Every step so far, oldest first. Their count is the step that the trainee is on. */
+export function stepsTaken(sessions: readonly Session[], { canHang, canLower }: Setup): Step[] {
+  const steps: Step[] = [];
+  if (canHang) steps.push({ kind: 'hang', label: marks.hang });
+  if (canLower) steps.push({ kind: 'negative', label: marks.lower(FIRST_LOWER_SEC) });
+  let bests = { ...ladderBests([]), lowerSec: canLower ? FIRST_LOWER_SEC : 0 };
+  for (const session of sessions) {
+    const after = ladderBests([session], bests);
+    const effort = testResultOf(session) === 0 ? effortSteps(sessions, session) : [];
+    steps.push(...[...newBests(bests, after), ...effort].map((step) => ({ ...step, sessionId: session.id })));
+    bests = after;
+  }
+  return steps;
+}
+
+/** The latest step of each kind, oldest first. */
+export const highestSteps = (steps: Step[]): Step[] =>
+  steps.filter((step) => steps.findLast(({ kind }) => kind === step.kind) === step);

@@ -3,7 +3,7 @@ import type { LiveSet, LiveWorkout, Session } from '@/types/workout';
 import { beginWorkout, logSet, toSession } from '../liveWorkout';
 
 /** The fields of a logged set that need not travel, since `logSet` works them out from the day. */
-type WorkedOut = 'index' | 'targetReps' | 'movement' | 'band' | 'swappedFrom';
+type WorkedOut = 'index' | 'targetReps' | 'movement' | 'band' | 'isStanding' | 'swappedFrom';
 
 /** Optional fields too must be named, so the compiler catches one that is left out. */
 type EveryField<Fields> = { [Name in keyof Required<Fields>]: Fields[Name] };

@@ -1,5 +1,5 @@
 import { onTarget, times } from '../../coaching';
-import { climberAfter, nearTwenty, newClimber } from '../../ladders';
+import { climberAfter, fullSetup, nearTwenty } from '../../ladders';
 import { press, renderApp } from '../../renderApp';
 import { choose, doWorkout, goTo, logSets, type, type Tours } from './steps';
 
@@ -23,7 +23,7 @@ export const levelTours: Tours = {
   },
 
   async firstPullUp(look) {
-    await renderApp(newClimber());
+    await renderApp(climberAfter(times(3, onTarget)));
     await look('Your first pull-up');
     await press('Start');
     await look('Easier: Row');
@@ -53,6 +53,23 @@ export const levelTours: Tours = {
     await look('Yes, log it');
     await press('Yes, log it');
     await look('Your first pull-up!');
+  },
+
+  async tryOut(look) {
+    await renderApp(
+      climberAfter(times(4, onTarget), { setup: { ...fullSetup, hasLowBar: false, canLower: false } }),
+    );
+    await press('Start');
+    await logSets(1);
+    await look('Ready to try lowering?');
+    await press('Ready to try lowering?');
+    await look('Yes, I did it');
+    await press('Yes, I did it');
+    await press('Easier: Foot-assisted');
+    await press('Easier: Standing pull');
+    await look('Standing pull');
+    await press(/^How to/);
+    await look('Stand and pull');
   },
 
   async ladderRound(look) {
