@@ -60,7 +60,7 @@ test('onboarding previews week 1, and cautions about another level', async ({ pa
   await page.getByRole('textbox', { name: 'Max reps' }).fill('4');
   await press(page, 'Continue');
   await expect(text(page, /^Think in months/)).toBeVisible();
-  await expect(setsShown(page, '2 reps, 2 reps, 2 reps, 4 assisted reps, 1 rep')).toBeVisible();
+  await expect(setsShown(page, '2 reps, 2 reps, 2 reps, 4 foot-assisted reps, 1 rep')).toBeVisible();
   await expect(page.getByRole('listitem').first()).toContainText('Small, clean sets');
 
   await page.getByRole('radio', { name: 'Advanced' }).click();

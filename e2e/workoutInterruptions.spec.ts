@@ -177,6 +177,7 @@ test('days added to a custom plan behind the trainee are not counted as done', a
   const widened = planFrom(resized(draftOf(ladders), 'daysPerWeek', '5'), ladders.id);
   await openApp(page, apply(weekDone, saveCustomPlan, widened));
   await expect(text(page, '3 of 20 days done')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Days done' })).toHaveAttribute('aria-valuenow', '3');
   await page.goto(`/plan/${ladders.id}`);
   await expect(text(page, 'Not trained')).toHaveCount(2);
 });

@@ -5,7 +5,7 @@ export const movements: Record<Exercise, { name: string; shortName: string; unit
   pullup: { name: 'Pull-up', shortName: 'strict', unit: 'rep' },
   negative: { name: 'Negative', shortName: 'negative', unit: 'negative' },
   band: { name: 'Band-assisted', shortName: 'band', unit: 'band-assisted rep' },
-  assisted: { name: 'Foot-assisted', shortName: 'assisted', unit: 'assisted rep' },
+  assisted: { name: 'Foot-assisted', shortName: 'assisted', unit: 'foot-assisted rep' },
   standing: { name: 'Standing pull', shortName: 'standing', unit: 'standing pull' },
   row: { name: 'Row', shortName: 'row', unit: 'row' },
   scapular: { name: 'Scapular pull', shortName: 'scapular', unit: 'scapular pull' },

@@ -1,3 +1,4 @@
+import { sortEnrollments } from '@/training/enrollments';
 import { z } from 'zod';
 import { sortMixes } from '@/lib/music/mixes';
 import { pageOfTrack, sortByRank } from '@/lib/music/trackOrder';
@@ -43,7 +44,7 @@ export const layout: Layout = {
   enrollments: {
     schema: enrollmentSchema,
     pageOf: ({ startedAt }) => startedAt.slice(0, 4),
-    order: sortByStart,
+    order: sortEnrollments,
   },
   tests: {
     schema: maxTestSchema,

@@ -2,6 +2,7 @@ import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan, PlanDay } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { toInstant } from '@/lib/calendar';
+import { isFuture } from './asOf';
 import { indexOfDay, samePosition, type Position } from './planDay';
 import { replaceById, sortByStart } from '@/lib/records';
 import { testResultOf } from './scoring';
@@ -13,6 +14,10 @@ export interface ActivePlan {
   day: PlanDay;
   dayIndex: number;
 }
+
+/** In the order that they were begun. */
+export const sortEnrollments = (enrollments: readonly Enrollment[]): Enrollment[] =>
+  sortByStart(enrollments).sort((a, b) => (a.sequence ?? 0) - (b.sequence ?? 0));
 
 export const positionOf = ({ currentWeek, currentDay }: Enrollment): Position => ({
   week: currentWeek,
@@ -49,9 +54,11 @@ export function activePlanOf({
 export const isSkipped = ({ skippedDays = [] }: Enrollment, day: Position): boolean =>
   skippedDays.some((skipped) => samePosition(skipped, day));
 
-/** The days behind the trainee's place, less any that were added there after they had passed it. */
-export const daysDone = ({ enrollment, plan, dayIndex }: ActivePlan): number =>
-  plan.days.slice(0, dayIndex).filter((day) => !isSkipped(enrollment, day)).length;
+/** The places in the plan of the days behind the trainee that were never trained. */
+export const skippedIndexes = ({ enrollment, plan, dayIndex }: ActivePlan): number[] =>
+  plan.days.slice(0, dayIndex).flatMap((day, index) => (isSkipped(enrollment, day) ? index : []));
+
+export const daysDone = (active: ActivePlan): number => active.dayIndex - skippedIndexes(active).length;
 
 /** Every enrollment in a built-in plan, oldest first. */
 export function builtInEnrollments({
@@ -70,6 +77,14 @@ export const workoutsOf = (sessions: readonly Session[], enrollment: Enrollment)
   sessions
     .filter((session) => session.enrollmentId === enrollment.id && session.sequence > 0)
     .sort((a, b) => a.sequence - b.sequence);
+
+/** When a round began. A start that lies after its latest workout was stored under a wrong clock. */
+export function startOfRound(enrollment: Enrollment, sessions: readonly Session[]): string {
+  const { startedAt } = enrollment;
+  const workouts = workoutsOf(sessions, enrollment).filter(({ addedLater }) => !addedLater);
+  const [first, last] = [sortByStart(workouts)[0], workouts.at(-1)];
+  return first && last && isFuture(startedAt, Date.parse(last.startedAt)) ? first.startedAt : startedAt;
+}
 
 export const abandonActive = (enrollments: readonly Enrollment[]): Enrollment[] =>
   enrollments.map((old) => (old.status === 'active' ? { ...old, status: 'abandoned' } : old));
@@ -115,6 +130,7 @@ export function enroll(
     id,
     planId: plan.id,
     startedAt: toInstant(now),
+    sequence: (book.enrollments.at(-1)?.sequence ?? 0) + 1,
     currentWeek: 1,
     currentDay: 1,
     status: 'active',
@@ -125,7 +141,7 @@ export function enroll(
   const { enrollments = book.enrollments } = finishPlan(book, now);
   return {
     plans: isStored ? book.plans : [...book.plans, plan],
-    enrollments: sortByStart([...abandonActive(enrollments), enrollment]),
+    enrollments: [...abandonActive(enrollments), enrollment],
     reopenPoint: null,
   };
 }

@@ -5,7 +5,7 @@ import { toInstant, toLocalDate } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { movementAt } from './planDay';
 import { scored } from './scoring';
-import { exerciseAt, exerciseOf, isMaxEffortSet } from './sets';
+import { exerciseAt, exerciseOf, isFarFromGoal, isMaxEffortSet } from './sets';
 import { datedByFirstSet, lastActiveAt, trainingSecOf } from './workoutTime';
 
 // The state machine of a workout. A step that does not apply returns the workout itself.
@@ -22,6 +22,8 @@ export interface UpcomingSet {
   isMaxEffort: boolean;
   /** On a max-effort set, when the coach has a prediction. */
   toBeat?: number;
+  /** What to ask for in place of the target, when there is no number to beat. */
+  aim?: number;
 }
 
 export function beginWorkout(start: Omit<LiveWorkout, 'localDate' | 'sets' | 'rest'>): LiveWorkout {
@@ -35,7 +37,14 @@ export function setAt({ day, plannedDay = day, toBeat }: LiveWorkout, index: num
   const isMaxEffort = isMaxEffortSet(day, index);
   const movement = movementAt(day, index);
   const isPredicted = isMaxEffort && exerciseAt(day, index) === movementAt(plannedDay, index);
-  return { index, targetReps, movement, isMaxEffort, ...(isPredicted && { toBeat }) };
+  return {
+    index,
+    targetReps,
+    movement,
+    isMaxEffort,
+    ...(isPredicted && { toBeat }),
+    ...(isFarFromGoal(day, index) && { aim: 1 }),
+  };
 }
 
 /** Null once every set is logged. */

@@ -33,16 +33,24 @@ export function testedMaxes({ tests, sessions }: Pick<Logbook, 'tests' | 'sessio
   return sortByTaken([...tests, ...finals]);
 }
 
+/** The best real test of the week before this one, if it is higher. It counts in this one's place. */
+export function betterTestBefore(test: MaxTest, tests: readonly MaxTest[]): MaxTest | undefined {
+  const time = Date.parse(test.takenAt);
+  return tests
+    .filter(({ estimated, isTrusted, takenAt, reps }) => {
+      const age = time - Date.parse(takenAt);
+      return !estimated && isTrusted !== false && age >= 0 && age <= WEEK_MS && reps > test.reps;
+    })
+    .reduce<MaxTest | undefined>((best, other) => (best && best.reps > other.reps ? best : other), undefined);
+}
+
 /** The latest test, or a better one from the week before it, so that a tired second try costs nothing. */
 export function countedTest(book: Pick<Logbook, 'tests' | 'sessions'>): MaxTest | undefined {
   // The coach questions a result that the workouts contradict, and the trainee may disown it.
   const tests = testedMaxes(book).filter(({ isTrusted }) => isTrusted !== false);
   const latest = tests.at(-1);
   if (!latest || latest.estimated) return latest;
-  const since = Date.parse(latest.takenAt) - WEEK_MS;
-  return tests
-    .filter((test) => !test.estimated && Date.parse(test.takenAt) >= since)
-    .reduce((best, test) => (test.reps >= best.reps ? test : best));
+  return betterTestBefore(latest, tests) ?? latest;
 }
 
 /** The tested max that counts. Pass the logbook through `asOf` first. */

@@ -13,11 +13,16 @@ export const exerciseAt = ({ movements, standingSets }: WorkoutDay, index: numbe
   exerciseOf({ movement: movements?.[index], isStanding: standingSets?.includes(index) });
 
 type Targets = Pick<WorkoutDay, 'sets' | 'lighter'>;
+type Kind = Pick<WorkoutDay, 'isTest' | 'movements'>;
 
 /** Every day but a lighter one ends with a max-effort set. */
 export const isMaxEffortSet = (day: Targets, index: number): boolean =>
   index === day.sets.length - 1 && !day.lighter;
 
+/** The last set of a final test that warms up with easier movements. Its goal is too far off to show as a target. */
+export const isFarFromGoal = (day: Targets & Kind, index: number): boolean =>
+  day.isTest && isMaxEffortSet(day, index) && (day.movements ?? []).some((movement) => movement !== 'pullup');
+
 /** "5", or "6+" for the minimum of the max-effort set. */
-export const targetText = (day: Targets, index: number): string =>
-  `${day.sets[index]}${isMaxEffortSet(day, index) ? '+' : ''}`;
+export const targetText = (day: Targets & Kind, index: number): string =>
+  isFarFromGoal(day, index) ? 'max' : `${day.sets[index]}${isMaxEffortSet(day, index) ? '+' : ''}`;

@@ -15,9 +15,9 @@ export const countOf = (count: number, unit: string): string =>
 export const repsOf = (count: number, movement?: Movement): string =>
   countOf(count, movements[movementOf({ movement })].unit);
 
-export function targetOf({ targetReps, movement, isMaxEffort, toBeat }: UpcomingSet): string {
+export function targetOf({ targetReps, movement, isMaxEffort, toBeat, aim }: UpcomingSet): string {
   if (!isMaxEffort) return repsOf(targetReps, movement);
-  return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? targetReps, movement)}`;
+  return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? aim ?? targetReps, movement)}`;
 }
 
 export const setNumberText = ({ index }: UpcomingSet, setCount: number): string =>

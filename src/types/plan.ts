@@ -155,11 +155,13 @@ export const enrollmentSchema = z.object({
   id: idSchema,
   planId: idSchema,
   startedAt: instantSchema,
+  /** Its place in the order of starting, which a wrong clock cannot upset. Those without one came first. */
+  sequence: z.int().min(0).optional(),
   currentWeek: wholeNumber(limits.weeks),
   currentDay: wholeNumber(limits.daysPerWeek),
   status: z.enum(['active', 'completed', 'abandoned']),
   completedAt: instantSchema.nullable(),
-  /** Days that were added to a custom plan behind the trainee's place, and so were never trained. */
+  /** Days behind the trainee's place that were never trained: added to a custom plan, or left for an early test. */
   skippedDays: z
     .array(planDaySchema.pick({ week: true, day: true }))
     .max(limits.weeks.max * limits.daysPerWeek.max)

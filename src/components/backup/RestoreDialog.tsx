@@ -62,7 +62,8 @@ function lossWarning(present: PortableData, incoming: PortableData): string | nu
     (workout) => workout && !kept.has(workout.id),
   );
   if (lost.length === 0) return null;
-  return `You will lose ${countOf(lost.length, 'workout')} that the backup does not have.`;
+  const open = lost.includes(present.liveWorkout) ? ', counting the one that is open' : '';
+  return `You will lose ${countOf(lost.length, 'workout')} that the backup does not have${open}.`;
 }
 
 function NoRoomForUndo({ answer }: Pick<RestoreOffer, 'answer'>): ReactElement {

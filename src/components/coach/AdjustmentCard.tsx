@@ -27,13 +27,16 @@ export function AdjustmentCard({ adjustment, active, caption }: Props): ReactEle
   const looksMistyped =
     fit.max > 0 && before.fit.max > fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
   const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
+  // A plan from before check-ins and tapers gains them here, and such a day would read as a cut.
+  const [old] = before.days;
+  const replaced = old?.focus || !['checkIn', 'taper'].includes(active.day.focus ?? '') ? old : undefined;
   const keepOld = (): void => {
     dispatch(oldTargetsKept());
     showToast({ message: 'Your old targets are back.' });
   };
   return (
     <CoachPanel title={isRaise ? 'Your targets go up' : 'Your targets ease off'} reason={`${reason}${level}`}>
-      {caption && <ProposedTargets proposal={active} current={before.days[0]} caption={caption} />}
+      {caption && <ProposedTargets proposal={active} current={replaced} caption={caption} />}
       <View className="flex-row flex-wrap gap-2">
         {!caption && (
           <Button

@@ -5,7 +5,7 @@ import { useAppSelector } from '@/hooks/useStore';
 import { selectCoachBook } from '@/store/coach/selectors';
 import { selectGoal, selectGoalReachedBy, selectSetup } from '@/store/levels/selectors';
 import { selectActivePlan } from '@/store/selectors';
-import { gainText, isFirstPullUp, maxAtStart, resultText } from '@/training/coach/results';
+import { gainText, isFirstPullUp, maxAtStart, resultText, resultThatStands } from '@/training/coach/results';
 import { ladderResult, type RoundResult } from '@/training/ladder/roundResult';
 import { testedMaxes } from '@/training/maxes';
 import { testResultOf } from '@/training/scoring';
@@ -42,9 +42,11 @@ export function FinalTestResult({ session }: { session: Session }): ReactElement
   const goal = useAppSelector(selectGoal);
   const reached = useAppSelector(selectGoalReachedBy);
   const setup = useAppSelector(selectSetup);
-  const reps = testResultOf(session);
-  if (reps === null) return null;
+  const today = testResultOf(session);
+  if (today === null) return null;
   const before = maxAtStart(book, session);
+  const standing = resultThatStands(book, session);
+  const reps = standing ?? today;
   const ladder = before < STRICT_FROM ? ladderResult(book.sessions, session, setup) : null;
   return (
     <View className="gap-3">
@@ -59,7 +61,11 @@ export function FinalTestResult({ session }: { session: Session }): ReactElement
           {isFirstPullUp(book, session) ? (
             <FirstPullUpCheer />
           ) : (
-            <Text tone="second">{resultText(reps, before, goal.kind === 'keep')}</Text>
+            <Text tone="second">
+              {standing === undefined
+                ? resultText(reps, before, goal.kind === 'keep')
+                : `This test gave ${today}. The best within a week counts, so your ${standing} stands.`}
+            </Text>
           )}
           {ladder && <LadderFigures figures={ladder.figures} />}
         </Card>

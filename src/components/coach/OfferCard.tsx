@@ -41,7 +41,9 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
     <CoachPanel title={title} reason={reason}>
       {proposal && kind !== 'final' && <ProposedTargets proposal={proposal} current={active.day} />}
       <View className="flex-row flex-wrap gap-2">
-        {proposal && accept && <Button label={accept} onPress={agree} className="shrink grow" />}
+        {proposal && accept && (
+          <Button label={accept} kind="secondary" onPress={agree} className="shrink grow" />
+        )}
         {(kind === 'return' || kind === 'test') && (
           <Button
             label="Test my max"
@@ -53,6 +55,7 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
         {kind === 'stuck' && !active.plan.builtIn && (
           <Button
             label="Edit the plan"
+            kind="secondary"
             onPress={() => router.push({ pathname: '/plan-editor', params: { id: active.plan.id } })}
             className="shrink grow"
           />

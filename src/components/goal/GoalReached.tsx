@@ -1,7 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
+import { selectDoubt } from '@/store/coach/selectors';
 import { selectGoalReachedBy } from '@/store/levels/selectors';
+import { selectActivePlan } from '@/store/selectors';
+import { DoubtQuestion } from '../coach/DoubtQuestion';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { TickLabel } from '../ui/Section';
@@ -10,13 +13,24 @@ import { Text } from '../ui/Text';
 /** Leads to the goal's page, from the test that reaches it until the next goal is chosen. */
 export function GoalReached(): ReactElement | null {
   const test = useAppSelector(selectGoalReachedBy);
+  // A plan under way has a main action of its own.
+  const kind = useAppSelector(selectActivePlan) ? 'secondary' : 'primary';
+  const doubt = useAppSelector(selectDoubt);
   if (!test) return null;
   return (
-    <Card className="border-passed">
-      <TickLabel>Goal reached</TickLabel>
-      <Text variant="heading" tone="passed">{`${test.reps} pull-ups in a row`}</Text>
-      <Text tone="second">See how far you have come, and choose what is next.</Text>
-      <Button icon="award" label="See your journey" onPress={() => router.navigate('/goal')} />
-    </Card>
+    <>
+      <Card className="border-passed">
+        <TickLabel>Goal reached</TickLabel>
+        <Text variant="heading" tone="passed">{`${test.reps} pull-ups in a row`}</Text>
+        <Text tone="second">See how far you have come, and choose what is next.</Text>
+        <Button kind={kind} icon="award" label="See your journey" onPress={() => router.navigate('/goal')} />
+      </Card>
+      {/* This card stands in for the coach's, which would ask about a typing slip. */}
+      {doubt?.test.id === test.id && (
+        <Card>
+          <DoubtQuestion doubt={doubt} />
+        </Card>
+      )}
+    </>
   );
 }

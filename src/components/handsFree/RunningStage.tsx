@@ -84,11 +84,11 @@ export function RunningStage({ workout, stage }: Props): ReactElement {
       {stage.kind === 'warmUp' && (
         <>
           <TooSoonNotice at={workout.startedAt} />
-          <NoVoiceNotice />
-          <AlertAccessNotice />
           <Text variant="small" tone="quiet" className="text-center">
             {hearing}
           </Text>
+          <NoVoiceNotice />
+          <AlertAccessNotice />
         </>
       )}
       <Button kind="quiet" label="Leave hands-free" onPress={() => void askToLeave()} />

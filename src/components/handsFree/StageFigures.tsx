@@ -72,7 +72,7 @@ export function SetFigure({
     workout,
     (now) => countedWords(day, set).findLast(({ atMs }) => startMs + atMs <= positionAt(workout, now))?.words,
   );
-  const figure = count.reps ?? (set.toBeat || set.targetReps);
+  const figure = count.reps ?? set.toBeat ?? set.aim ?? set.targetReps;
   const aim = set.toBeat ? 'Max effort. Beat' : 'Max effort. Aim for';
   return (
     <>

@@ -65,7 +65,8 @@ function useLayout(now: number): Layout {
       <>
         <StartHandsFree />
         <Button kind="secondary" label="Lighter today" className="grow" onPress={openLighter} />
-        <HandsFreeHint />
+        {/* Later, the warm-up of each hands-free workout says it. */}
+        {active.day.week === 1 && <HandsFreeHint />}
       </>
     ),
   };

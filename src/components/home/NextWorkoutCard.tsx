@@ -6,7 +6,7 @@ import { useSuggestedDay } from '@/hooks/useSuggestedDay';
 import { toLocalDate } from '@/lib/calendar';
 import { selectPastTests } from '@/store/selectors';
 import { selectLastSession } from '@/store/workout/selectors';
-import { daysDone, type ActivePlan } from '@/training/enrollments';
+import { daysDone, skippedIndexes, type ActivePlan } from '@/training/enrollments';
 import { dayLengthMin } from '@/training/planDay';
 import { testedToday } from '@/training/recovery';
 import { dayTitle } from '@/training/wording';
@@ -44,6 +44,7 @@ export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: numb
         label="Days done"
         count={plan.days.length}
         current={dayIndex}
+        skipped={skippedIndexes(active)}
         groupSize={plan.daysPerWeek}
       />
       <View className="gap-0.5 pt-1">

@@ -32,6 +32,8 @@ function Summary({ session }: { session: Session }): ReactElement {
   const showsDetails = useDeferredValue(true, false);
   const isFinalTest = testResultOf(session) !== null;
   const mustChoose = isFinalTest && active?.enrollment.id === session.enrollmentId && active.day.isTest;
+  // The finished round's card has the main action: the goal's page, or the next round.
+  const leadsOn = isFinalTest && !active;
   const repeatTest = (): void => {
     dispatch(testRepeatChosen());
     goHome();
@@ -52,7 +54,7 @@ function Summary({ session }: { session: Session }): ReactElement {
           <View className="flex-row flex-wrap gap-2">
             <ShareButton session={session} />
             <Button
-              kind={mustChoose ? 'secondary' : 'primary'}
+              kind={mustChoose || leadsOn ? 'secondary' : 'primary'}
               label="Done"
               className="grow"
               onPress={goHome}

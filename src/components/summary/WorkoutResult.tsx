@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTimeline } from '@/store/coach/selectors';
-import { reviewOf } from '@/training/coach/review';
+import { rangeText, reviewOf } from '@/training/coach/review';
 import type { Session } from '@/types/workout';
 import { Hairline } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -33,10 +33,9 @@ export function WorkoutResult({ session }: { session: Session }): ReactElement |
           </Text>
         )}
         {estimate.reps >= STRICT_FROM && estimate.low < estimate.high && (
-          <Text
-            variant="small"
-            tone="quiet"
-          >{`A test on a normal day would likely give ${estimate.low} to ${estimate.high}.`}</Text>
+          <Text variant="small" tone="quiet">
+            {rangeText(estimate)}
+          </Text>
         )}
         {comparison && (
           <Text

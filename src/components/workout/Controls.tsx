@@ -44,7 +44,11 @@ export function SetControls({
   return (
     <>
       <RepStepper count={count} labels={['Remove a rep', 'Add a rep']}>
-        <Text variant={next.toBeat && !day.isTest ? 'tiny' : 'control'} tone="second" className="text-center">
+        <Text
+          variant={next.aim || (next.toBeat && !day.isTest) ? 'tiny' : 'control'}
+          tone="second"
+          className="text-center"
+        >
           {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.movement)}`}
         </Text>
         {next.index === day.sets.length - 1 && (

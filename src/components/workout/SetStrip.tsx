@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectLastSession } from '@/store/workout/selectors';
+import { selectPastSessions } from '@/store/selectors';
+import { lastWorkoutLike } from '@/training/lastWorkoutLike';
 import { movementAt } from '@/training/planDay';
 import { isShort } from '@/training/scoring';
 import { targetText } from '@/training/sets';
@@ -16,8 +17,9 @@ const CELL =
   'min-h-12 min-w-[17%] grow flex-row items-center justify-center gap-0.5 rounded-input border px-1';
 
 /** All of the day's sets. A logged one opens for correction. */
-export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): ReactElement {
-  const last = useAppSelector(selectLastSession);
+export function SetStrip({ workout }: { workout: LiveWorkout }): ReactElement {
+  const { day, sets } = workout;
+  const last = useAppSelector((state) => lastWorkoutLike(selectPastSessions(state), workout));
   const [correcting, setCorrecting] = useState<SetLog | null>(null);
   return (
     <View className="gap-1.5">
@@ -55,7 +57,7 @@ export function SetStrip({ workout: { day, sets } }: { workout: LiveWorkout }): 
           );
         })}
       </View>
-      {last && !last.lighter && !day.lighter && (
+      {last && (
         <Text variant="small" tone="quiet">
           {`Last time: ${last.sets.map((set) => set.actualReps).join(', ')}`}
         </Text>

@@ -2,7 +2,7 @@ import { toLocalDate } from '@/lib/calendar';
 import { toTenth } from '@/lib/numbers';
 import { samePosition } from '@/training/planDay';
 import { sortByStart } from '@/lib/records';
-import { activePlanOf } from '@/training/enrollments';
+import { activePlanOf, sortEnrollments } from '@/training/enrollments';
 import { caloriesFor, endOf, scored } from '@/training/scoring';
 import type { PortableData } from '@/types/backup';
 import type { Enrollment, Plan } from '@/types/plan';
@@ -22,7 +22,9 @@ function withIds(enrollments: FileData['enrollments']): Enrollment[] {
     while (taken.has(`enrollment-${++count}`));
     return `enrollment-${count}`;
   };
-  return sortByStart(enrollments.map((enrollment) => ({ ...enrollment, id: enrollment.id ?? freshId() })));
+  return sortEnrollments(
+    enrollments.map((enrollment) => ({ ...enrollment, id: enrollment.id ?? freshId() })),
+  );
 }
 
 /** The weight that gives the workout's own calories, so that a later edit keeps them in scale. */
@@ -51,7 +53,7 @@ function marksFromPlan(
 
 /** Finds the latest enrollment in a session's plan that had started. Ask it in order of time. */
 function enrollmentFinder(enrollments: Enrollment[]): (session: FileSession) => string | null {
-  const waiting = [...enrollments].reverse();
+  const waiting = sortByStart(enrollments).reverse();
   const latestByPlan = new Map<string, string>();
   return ({ planId, startedAt }) => {
     const time = Date.parse(startedAt);

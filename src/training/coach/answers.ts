@@ -98,9 +98,11 @@ export function answerOffer(book: Logbook, reply: Reply): LogbookChange {
 
   const enrollment = answered(active.enrollment, reply);
   if (!accepted || !proposal) return { enrollments: replaceById(book.enrollments, enrollment) };
+  const skippedDays = active.plan.days.slice(active.dayIndex, -1).map(({ week, day }) => ({ week, day }));
+  const moved = { ...movedTo(enrollment, proposal.day), ...(kind === 'final' && { skippedDays }) };
   return {
     plans: replaceById(book.plans, proposal.plan),
-    enrollments: replaceById(book.enrollments, movedTo(enrollment, proposal.day)),
+    enrollments: replaceById(book.enrollments, moved),
     reopenPoint: null,
   };
 }

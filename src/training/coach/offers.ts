@@ -7,6 +7,7 @@ import { asOf } from '../asOf';
 import { activePlanOf, finalTestOf, workoutsOf, type ActivePlan } from '../enrollments';
 import { countedTest, levelFor } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
+import { bestStrictSet } from '../scoring';
 import { countOf } from '../wording';
 import { dueAdjustment } from './adjustments';
 import { lossAfter } from './breaks';
@@ -114,10 +115,14 @@ function afterFailures(situation: Situation): Offer | null {
 }
 
 function afterReachingGoal(situation: Situation): Offer | null {
-  const { plan, timeline, estimate } = situation;
+  const { book, plan, enrollment, timeline, estimate } = situation;
   const final = plan.days.at(-1);
   if (!final || estimate.reps < GOAL_REPS || !isReadyForFinal(situation, timeline)) return null;
-  const reason = `Your estimated max is ${estimate.reps}, so you can skip the days that are left and go for ${GOAL_REPS} in your next workout.`;
+  const best = bestStrictSet(workoutsOf(book.sessions, enrollment).flatMap(({ sets }) => sets));
+  const reason =
+    best >= GOAL_REPS
+      ? `You have done ${best} in a row in training, so you can skip the days that are left and confirm it in the final test.`
+      : `Your estimated max is ${estimate.reps}, so you can skip the days that are left and go for ${GOAL_REPS} in your next workout.`;
   return { kind: 'final', reason, proposal: { plan, day: final } };
 }
 

@@ -2,7 +2,8 @@ import { GOAL_REPS } from '@/data/levels';
 import { DAY_MS } from '@/lib/calendar';
 import type { Enrollment } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
-import type { ActivePlan } from '../enrollments';
+import { startOfRound, type ActivePlan } from '../enrollments';
+import { betterTestBefore } from '../maxes';
 import { estimateOf, type Estimate } from './estimate';
 import { answerTo } from './evidence';
 import type { Moment } from './moment';
@@ -10,7 +11,11 @@ import type { Moment } from './moment';
 // What the timeline says about a round, and about the trend.
 
 /** The estimate that a round began with. */
-function estimateAtStart(timeline: Moment[], { startedAt }: Enrollment): Estimate | null {
+function estimateAtStart(timeline: Moment[], enrollment: Enrollment): Estimate | null {
+  const startedAt = startOfRound(
+    enrollment,
+    timeline.flatMap(({ workout }) => workout ?? []),
+  );
   const start = timeline.findLast(({ at }) => at === null || at <= Date.parse(startedAt));
   return start ? estimateOf(start) : null;
 }
@@ -41,9 +46,12 @@ export interface Doubt {
 /** The latest record, if it is a test that the workouts contradict and the trainee has not been asked. */
 export function doubtIn(timeline: Moment[]): Doubt | null {
   const latest = timeline.at(-1);
-  return latest?.test && latest.isTestInDoubt
-    ? { test: latest.test, expected: estimateOf(latest).reps }
-    : null;
+  if (!latest?.test || !latest.isTestInDoubt) return null;
+  // A better test that the workouts bear out counts in its place, so there is nothing to ask.
+  const believed = timeline.flatMap(({ test, isTestInDoubt }) => (test && !isTestInDoubt ? test : []));
+  return betterTestBefore(latest.test, believed)
+    ? null
+    : { test: latest.test, expected: estimateOf(latest).reps };
 }
 
 /** Neither the estimate nor the tests rose by a rep from the round's first workout to now. */

@@ -1,7 +1,8 @@
 import { GOAL_REPS } from '@/data/levels';
 import type { Logbook } from '@/types/logbook';
 import type { Session } from '@/types/workout';
-import { latestMax, testedMaxes } from '../maxes';
+import { startOfRound } from '../enrollments';
+import { betterTestBefore, latestMax, testedMaxes } from '../maxes';
 import { endOf } from '../scoring';
 import { countOf } from '../wording';
 
@@ -21,7 +22,14 @@ export function maxAt({ profile, tests, sessions }: Records, instant: string): n
 export function maxAtStart(book: Logbook, final: Session): number {
   const enrollment = book.enrollments.find(({ id }) => id === final.enrollmentId);
   const sessions = book.sessions.filter(({ id }) => id !== final.id);
-  return maxAt({ ...book, sessions }, enrollment?.startedAt ?? final.startedAt);
+  return maxAt({ ...book, sessions }, enrollment ? startOfRound(enrollment, book.sessions) : final.startedAt);
+}
+
+/** The better result that counts in this final test's place, if there is one. */
+export function resultThatStands(book: Records, final: Session): number | undefined {
+  const tests = testedMaxes(book);
+  const test = tests.find(({ id }) => id === final.id);
+  return test && betterTestBefore(test, tests)?.reps;
 }
 
 export const gainText = (reps: number, before: number): string =>

@@ -75,9 +75,17 @@ function changeOf(timeline: Moment[], moment: Moment, session: Session): string 
     first.workout?.week === session.week ? `day ${first.workout.day}` : `week ${first.workout?.week}`;
   if (gain === 0) return now.reps < STRICT_FROM ? null : `steady since ${since}`;
   // A small fall is more often the coach knowing the trainee better than the trainee growing weaker.
-  if (gain < 0 && then.reps <= now.high) return `close to ${since}`;
+  if (gain < 0 && then.reps <= now.high) return `little changed since ${since}`;
   return `${gain > 0 ? 'up' : 'down'} ${Math.abs(gain)} since ${since}`;
 }
+
+/** A range whose top is over this many times its bottom tells the trainee nothing. */
+const WIDEST_RANGE = 2.5;
+
+export const rangeText = ({ low, high }: Pick<Estimate, 'low' | 'high'>): string =>
+  high > Math.max(low, STRICT_FROM) * WIDEST_RANGE
+    ? 'That is a rough guess, since your results disagree. A retest would settle it.'
+    : `A test on a normal day would likely give ${low} to ${high}.`;
 
 /** Null for a workout that the timeline does not reach. */
 export function reviewOf(timeline: Moment[], session: Session): Review | null {

@@ -6,7 +6,7 @@ import type { ChosenGoal, MaxTest } from '@/types/profile';
 import { asOf } from '../asOf';
 import { activatePlan } from '../coach/nextRound';
 import { maxAt } from '../coach/results';
-import { activePlanOf, completed } from '../enrollments';
+import { activePlanOf, completed, startOfRound } from '../enrollments';
 import { withComingDays } from '../ladder/answers';
 import { countedTest, latestMax, levelFor, testedMaxes } from '../maxes';
 import { endOf } from '../scoring';
@@ -71,7 +71,11 @@ export function choiceStartsRound(book: Logbook): boolean {
   const active = activePlanOf(book);
   if (!active) return true;
   const { plan, enrollment } = active;
-  return plan.builtIn && goalReachedBy(book) !== null && maxAt(book, enrollment.startedAt) < GOAL_REPS;
+  return (
+    plan.builtIn &&
+    goalReachedBy(book) !== null &&
+    maxAt(book, startOfRound(enrollment, book.sessions)) < GOAL_REPS
+  );
 }
 
 /** A round that reached 20 and is still active, as after a retest in mid-workout, is completed here. */

@@ -9,7 +9,7 @@ interface Change {
   text: string;
 }
 
-const plurals = { assisted: 'assisted reps', row: 'rows', scapular: 'scapular pulls' } as const;
+const plurals = { assisted: 'foot-assisted reps', row: 'rows', scapular: 'scapular pulls' } as const;
 
 const listText = (items: string[]): string =>
   items.length < 2 ? items.join() : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;

@@ -157,7 +157,7 @@ describe('climbing', () => {
   test('a week on target climbs each movement, and says so', () => {
     const { history } = climb(fitAt(0), 3);
     expect(reviewLadder(fitAt(0), history, history).reason).toBe(
-      'Your sets went well, so you climb to 3 negatives of 3 s, 3 reps with the thick band, 5 assisted reps, 5 rows and 4 scapular pulls.',
+      'Your sets went well, so you climb to 3 negatives of 3 s, 3 reps with the thick band, 5 foot-assisted reps, 5 rows and 4 scapular pulls.',
     );
   });
 

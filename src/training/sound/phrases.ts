@@ -7,9 +7,9 @@ import { countOf, repsOf } from '../wording';
 
 /** "5 reps", or for max effort "Beat 11". `work` words a count of the set's movement. */
 export function spokenTarget(set: UpcomingSet, work = repsOf): string {
-  const { targetReps, movement, isMaxEffort, toBeat } = set;
+  const { targetReps, movement, isMaxEffort, toBeat, aim = targetReps } = set;
   if (!isMaxEffort) return work(targetReps, movement);
-  if (!toBeat) return `Aim for ${work(targetReps, movement)}`;
+  if (!toBeat) return `Aim for ${work(aim, movement)}`;
   return `Beat ${movement === 'pullup' ? toBeat : work(toBeat, movement)}`;
 }
 
