@@ -65,7 +65,7 @@ const beginner = apply(emptyData, onboard, {
   now: NOW - 1e8,
   weightKg: 70,
   units: 'kg',
-  reps: 0,
+  reps: 1,
   estimated: false,
   level: 'beginner',
   setup,
