@@ -15,6 +15,7 @@ export const focuses: Record<Focus, { name: string; purpose: string }> = {
   upkeep: { name: 'Upkeep', purpose: 'One good set and four easy ones keep what you have.' },
   checkIn: { name: 'Check-in', purpose: 'Four light sets, then max effort to see where you stand.' },
   peak: { name: 'Peak', purpose: 'One last strong set, with less work after it.' },
+  rehearsal: { name: 'Rehearsal', purpose: 'Practise the test: four light sets, then one long one.' },
   taper: { name: 'Taper', purpose: 'Four easy sets and one hard one, so you are fresh for the test.' },
   test: { name: 'Final test', purpose: 'Warm up with four light sets, then do all that you can.' },
 };

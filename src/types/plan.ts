@@ -49,6 +49,7 @@ const focusSchema = z.enum([
   'upkeep',
   'checkIn',
   'peak',
+  'rehearsal',
   'taper',
   'test',
 ]);

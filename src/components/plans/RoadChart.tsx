@@ -20,12 +20,16 @@ interface Props {
   goal: number;
 }
 
-/** The marks that have room for a label, favouring the latest. */
+/** The marks that have room for a label: the first, and then favouring the latest. */
 function spaced<Mark extends { place: number }>(marks: Mark[], gap: number): Mark[] {
-  return marks.reduceRight<Mark[]>(
+  const roomy = marks.reduceRight<Mark[]>(
     (kept, mark) => ((kept[0]?.place ?? Infinity) - mark.place >= gap ? [mark, ...kept] : kept),
     [],
   );
+  const [first] = marks;
+  if (!first) return [];
+  const later = roomy.filter(({ place }) => place - first.place >= gap);
+  return later.length > 0 ? [first, ...later] : roomy;
 }
 
 function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width: number }): ReactElement {

@@ -1,7 +1,6 @@
-import { afterWorkouts, dayAfter, offerOf, times, withMax } from '@test/coaching';
+import { afterWorkouts, offerOf, times, withMax } from '@test/coaching';
 import roundInFormat1 from '@test/roundInFormat1.json';
 import { openStore } from '@test/stores';
-import { estimateAt } from '@/training/coach/estimate';
 import { activePlanOf } from '@/training/enrollments';
 import { applyStep } from './step';
 import { v2Coach } from './v2Coach';
@@ -17,7 +16,7 @@ test('a round begun in format 1 carries on, and its targets follow the estimate'
   const { data } = await openStore(Object.entries(roundInFormat1));
   const before = activePlanOf(data)!;
   expect(before.enrollment.answers).toMatchObject([{ offer: 'back', accepted: false, sequence: 5 }]);
-  const max = estimateAt(data, dayAfter(data))!.reps + 4;
+  const max = before.plan.fit!.max + 4;
   const later = afterWorkouts(data, times(6, withMax(max)));
   const after = activePlanOf(later)!;
   expect([after.enrollment.id, after.dayIndex]).toEqual([before.enrollment.id, before.dayIndex + 6]);

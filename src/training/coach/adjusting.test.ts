@@ -128,3 +128,9 @@ test('the final test is offered once when the estimate reaches 20 from below', (
   expect(offerOf(afterWorkouts(answered(data, false), [lastSetOf(21)]))).toBeNull();
   expect(offerOf(traineeAfter(20, [lastSetOf(22)]), NOW)).toBeNull();
 });
+
+test('a strong rehearsal leaves the taper as light as it was', () => {
+  const before = traineeAfter(12, times(15, onTarget));
+  const after = afterWorkouts(before, [lastSetOf(15)]);
+  expect(activePlanOf(after)!.day).toEqual(activePlanOf(before)!.plan.days[16]);
+});

@@ -171,6 +171,8 @@ export function dueAdjustment(book: Logbook): DueAdjustment | null {
   const change = isOnLadder
     ? ladderChange(book, fit, since, latest, isDue)
     : strictChange(plan, fit, moment, workouts, since);
+  // A raise now would reach only the taper, and make it heavier.
+  if (!isOnLadder && change?.isRaise && day.focus === 'taper') return null;
   const isBreakthrough = isOnLadder && change !== null && change.fit.max > fit.max;
   if (!change || (!isBreakthrough && isPaused(active, change.isRaise))) return null;
 

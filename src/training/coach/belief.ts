@@ -29,7 +29,7 @@ const FIRST_GAIN = { mean: 1.5, spread: 2.8 };
 const DRIFT = { level: 0.003, gain: 0.2 };
 /** Below this strength a rep is too large a share for the logarithm to be a straight line. */
 const SMALLEST_SCALE = 3;
-const NEGLIGIBLE_WEIGHT = 1e-6;
+const NEGLIGIBLE_WEIGHT = 1e-5;
 
 /** A test is usually right, sometimes cut short or generously counted, and now and then mistyped. */
 const FIRST_TEST = [
@@ -95,9 +95,15 @@ export const afterLoss = (belief: Belief, loss: number): Belief =>
     levelVariance: guess.levelVariance + loss ** 2,
   }));
 
+/** The fresh max that a reading stands for under one way of tiring, and how sure that is. */
+interface Shown {
+  seen: number;
+  noise: number;
+  density: number;
+}
+
 /** One Kalman update for each cause, merged by their likelihoods. */
-function updated(guess: Guess, reading: Reading, causes: Cause[]): Guess {
-  const { seen, noise, density } = formShown(reading, guess.tiring);
+function updated(guess: Guess, { seen, noise, density }: Shown, causes: Cause[]): Guess {
   const { level, levelVariance, gain, gainVariance, covariance } = guess;
   let [total, moved, movedSquared, gained, gainedSquared, together] = [0, 0, 0, 0, 0, 0];
   for (const { weight, shift, spread, change } of causes) {
@@ -126,11 +132,7 @@ function updated(guess: Guess, reading: Reading, causes: Cause[]): Guess {
   };
 }
 
-/** The fresh max that a reading stands for under one way of tiring, and how sure that is. */
-function formShown(
-  { reps, before }: Reading,
-  tiring: Tiring,
-): { seen: number; noise: number; density: number } {
+function formShown({ reps, before }: Reading, tiring: Tiring): Shown {
   const form = formFor(reps + PART_REP, before, tiring);
   const tired = tiredAfter(before, form, tiring);
   const slope = slopeAt(tired, tiring);
@@ -142,7 +144,15 @@ function formShown(
 /** `isCertain` rules out a mistyped set, and leaves a mistyped test to explain a wild reading. */
 export function afterReading(belief: Belief, reading: Reading, isCertain = false): Belief {
   const causes = Object.values(CAUSES).filter((cause) => !isCertain || cause !== CAUSES.mistyped);
-  return normalised(belief.map((guess) => updated(guess, reading, causes)));
+  // Solving for the form is the costly part, and guesses that tire alike share the answer.
+  const solved = new Map<Tiring, Shown>();
+  return normalised(
+    belief.map((guess) => {
+      const shown = solved.get(guess.tiring) ?? formShown(reading, guess.tiring);
+      solved.set(guess.tiring, shown);
+      return updated(guess, shown, causes);
+    }),
+  );
 }
 
 /** The fresh max on an average day, as a logarithm, with its standard deviation. */

@@ -37,8 +37,8 @@ export function lighterFit(fit: Fit, { failure, failedDay, from, estimated }: Se
   const asked = failure.endedEarly
     ? strictReps(failedDay)
     : sum(failure.sets.filter(isStrict).map((set) => set.targetReps));
-  // Any ordinary day is heavier than a check-in or a taper, so after those the one step is enough.
-  const isLightDay = failedDay.isCheckIn || failedDay.focus === 'taper';
+  // Any ordinary day is heavier than a check-in, a rehearsal or a taper, so after those the one step is enough.
+  const isLightDay = failedDay.isCheckIn || failedDay.focus === 'rehearsal' || failedDay.focus === 'taper';
   const isLightEnough = (): boolean =>
     (isLightDay ? [] : [from, failure]).every(
       (position) => strictReps(fitDay({ ...fit, max }, position)) < asked,

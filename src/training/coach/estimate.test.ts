@@ -53,6 +53,12 @@ describe('the estimate', () => {
     );
   });
 
+  test('is never below the set just done, but lets go of one good day', () => {
+    const good = afterWorkouts(steady(25, 8), [lastSetOf(30)]);
+    expect(estimateOf(good).reps).toBeGreaterThanOrEqual(30);
+    expect(estimateOf(afterWorkouts(good, times(2, withMax(25)))).reps).toBeLessThan(30);
+  });
+
   test('follows a lasting drop within two weeks', () => {
     expect(estimateOf(afterWorkouts(steady(20), times(6, withMax(12)))).reps).toBeLessThanOrEqual(14);
   });

@@ -18,6 +18,8 @@ export interface Estimate {
 }
 
 const DEVIATIONS_FOR_80_PERCENT = 1.28;
+/** The best of several days is no average day, so an earlier set holds the figure up this much less with each record. */
+const FADE = 0.04;
 
 const wholeMax = (max: number): number => clamp(Math.round(max), limits.testReps);
 
@@ -32,8 +34,12 @@ export function rangeOf({ belief }: Moment): { low: number; high: number } {
 export function estimateOf(moment: Moment): Estimate {
   const { recentBests, soleTest } = moment;
   const max = maxOf(moment);
-  const reps = wholeMax(Math.max(max, ...recentBests));
   const { low, high } = rangeOf(moment);
+  const floors = recentBests.map((best, index) => {
+    const age = recentBests.length - 1 - index;
+    return age === 0 ? best : Math.min(high, best * (1 - FADE * age));
+  });
+  const reps = wholeMax(Math.max(max, ...floors));
   const isTest = soleTest !== null && !soleTest.estimated;
   return { max, reps, low: Math.min(reps, wholeMax(low)), high: Math.max(reps, wholeMax(high)), isTest };
 }

@@ -1,3 +1,4 @@
+import { STRICT_FROM } from '@/data/levels';
 import type { Goal } from '../goal/currentGoal';
 import { countOf } from '../wording';
 import { estimateOf } from './estimate';
@@ -28,6 +29,9 @@ export function forecastText(timeline: Moment[], goal: Goal): string | null {
   const trend = trendOf(timeline);
   if (!trend)
     return 'People gain at very different speeds. Your own forecast comes after three weeks of workouts.';
+  const isUnread = reps >= STRICT_FROM && timeline.every(({ backing }) => backing.sets === 0);
+  if (trend.gain < CLEAR_GAIN && isUnread)
+    return 'A forecast needs max-effort sets that go past the minimum.';
   if (trend.gain < CLEAR_GAIN) return 'No clear rise lately, so no forecast yet. Gains often come in steps.';
   return `At your pace so far, ${goal.reps} is ${spanText(((goal.reps - max) / trend.gain) * trend.months)} away.`;
 }

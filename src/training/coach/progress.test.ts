@@ -11,10 +11,10 @@ import {
   traineeAfter,
   withMax,
 } from '@test/coaching';
-import { apply, newTrainee, NOW, oneShort } from '@test/logbooks';
+import { apply, longHistory, newTrainee, NOW, oneShort } from '@test/logbooks';
 import { DAY_MS } from '@/lib/calendar';
 import { activePlanOf, enroll, finishPlan } from '../enrollments';
-import { latestMax } from '../maxes';
+import { latestMax, testedMaxes } from '../maxes';
 import { dayName, daysUntilNext, gapBefore } from '../recovery';
 import { settleDoubt } from './answers';
 import { forecastText } from './forecast';
@@ -46,6 +46,21 @@ describe('Summary', () => {
 
   test('counts putting a wrong first test right as no gain', () => {
     expect(reviewIn(traineeAfter(6, [withMax(12)])).change).toBeNull();
+  });
+
+  test('counts recovering from a mistyped first set as no loss', () => {
+    const data = traineeAfter(13, [lastSetOf(18), ...times(8, withMax(13))]);
+    expect(reviewIn(data).change).toMatch(/^(steady since|close to) (day|week) 1$/);
+  });
+
+  test('compares the rehearsal with the check-in', () => {
+    expect(reviewIn(traineeAfter(12, growing(12, 15, 16))).comparison).toMatch(/more than at the check-in/);
+  });
+
+  test('keeps telling someone who stops at the minimum what the coach is missing', () => {
+    for (const count of [1, 9, 14])
+      expect(reviewIn(traineeAfter(10, times(count, onTarget))).comparison).toMatch(/just the minimum/);
+    expect(forecastIn(traineeAfter(10, times(14, onTarget)))).toMatch(/go past the minimum/);
   });
 
   test('drops the repeat from its words once the trainee has gone back', () => {
@@ -155,4 +170,24 @@ test('the road draws the estimate, with only real tests as points', () => {
     { place: 0, number: 1 },
     { place: 0.5, number: 2 },
   ]);
+});
+
+test.each([60, 150, 1500])('after %i workouts the road still starts at the first test', (workouts) => {
+  const data = longHistory(workouts);
+  const { line, tests, rounds } = roadOf(data, timelineOf(data, NOW));
+  const results = testedMaxes(data).map(({ reps }) => reps);
+  const places = tests.map(({ place }) => place);
+  expect([tests[0], tests.at(-1)!.reps, rounds[0]!.number]).toEqual([
+    { place: 0, reps: results[0] },
+    results.at(-1),
+    1,
+  ]);
+  expect(tests.length).toBeGreaterThanOrEqual(Math.min(12, results.length));
+  expect(places).toEqual(places.toSorted((a, b) => a - b));
+  expect(line.at(-1)!.place - line[0]!.place).toBeGreaterThan(0.35);
+});
+
+test('the road leaves out a test that was disowned', () => {
+  const data = answered(retested(traineeAfter(14, times(6, withMax(14))), 44), false);
+  expect(roadOf(data, timelineIn(data)).tests.map(({ reps }) => reps)).toEqual([14]);
 });

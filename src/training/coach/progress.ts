@@ -6,7 +6,7 @@ import { startOfRound, type ActivePlan } from '../enrollments';
 import { betterTestBefore } from '../maxes';
 import { estimateOf, type Estimate } from './estimate';
 import { answerTo } from './evidence';
-import type { Moment } from './moment';
+import { maxOf, type Moment } from './moment';
 
 // What the timeline says about a round, and about the trend.
 
@@ -20,9 +20,29 @@ function estimateAtStart(timeline: Moment[], enrollment: Enrollment): Estimate |
   return start ? estimateOf(start) : null;
 }
 
-/** Just after a round's first workout. Gains count from here, since putting a wrong test right is no gain. */
-export const afterFirstWorkout = (timeline: Moment[], enrollmentId: string | null): Moment | undefined =>
-  timeline.find(({ workout }) => workout?.enrollmentId === enrollmentId && workout.sequence > 0);
+/** By this workout the sets have settled what the first one left open. */
+const SETTLED_BY = 4;
+
+/**
+ * What gains count from, when `first` is the first workout. Putting a wrong test or a mistyped first set right is
+ * no gain or loss, so it is the middle one of the estimates before it, after it and a week on.
+ */
+function baselineMoment(timeline: Moment[], first: Moment): Moment {
+  const index = timeline.indexOf(first);
+  const settled = timeline.slice(index, index + SETTLED_BY).at(-1) ?? first;
+  return [timeline[index - 1] ?? first, first, settled].sort((a, b) => maxOf(a) - maxOf(b))[1] ?? first;
+}
+
+/** A round's first workout, and the estimate that its gains count from. */
+export function baselineOf(
+  timeline: Moment[],
+  enrollmentId: string | null,
+): { first: Moment; baseline: Estimate } | null {
+  const first = timeline.find(
+    ({ workout }) => workout?.enrollmentId === enrollmentId && workout.sequence > 0,
+  );
+  return first ? { first, baseline: estimateOf(baselineMoment(timeline, first)) } : null;
+}
 
 /** A few good days are too little to end a round on. */
 const SETS_BEFORE_FINAL = 5;
@@ -56,12 +76,12 @@ export function doubtIn(timeline: Moment[]): Doubt | null {
 
 /** Neither the estimate nor the tests rose by a rep from the round's first workout to now. */
 export function wasFlat(timeline: Moment[], enrollment: Enrollment): boolean {
-  const first = afterFirstWorkout(timeline, enrollment.id);
+  const baseline = baselineOf(timeline, enrollment.id)?.baseline;
   const last = timeline.at(-1);
   const final = timeline.findLast(({ workout, test }) => test && workout?.enrollmentId === enrollment.id);
   const start = estimateAtStart(timeline, enrollment);
-  if (!first || !last || !final?.test || !start) return false;
-  return estimateOf(last).max - estimateOf(first).max < 1 && final.test.reps <= start.reps;
+  if (!baseline || !last || !final?.test || !start) return false;
+  return estimateOf(last).max - baseline.max < 1 && final.test.reps <= start.reps;
 }
 
 export interface Trend {
@@ -86,5 +106,5 @@ export function trendOf(timeline: Moment[]): Trend | null {
     );
   if (!first || !last || workouts.length < ENOUGH_FOR_TREND.workouts || trainedMs < ENOUGH_FOR_TREND.ms)
     return null;
-  return { gain: estimateOf(last).max - estimateOf(first).max, months: trainedMs / MONTH_MS };
+  return { gain: maxOf(last) - maxOf(baselineMoment(timeline, first)), months: trainedMs / MONTH_MS };
 }

@@ -12,6 +12,8 @@ const ASSISTED_COST = 0.3;
 /** A shorter rest means that the sets were logged afterwards, so the real one is unknown. */
 const SHORTEST_REAL_REST_SEC = 20;
 const USUAL_REST_SEC = 105;
+/** A set that fell short says more than a lower bound does, unless that bound is higher by this much. */
+const FAILURE_EDGE = 1.2;
 
 /** The first set that went to failure, or any before it that shows more strength. */
 export interface Reading {
@@ -43,7 +45,8 @@ export function readingOf({ sets, endedEarly, lighter }: Session): Reading | nul
     const isAllOut = isPastMinimum || (isShort(set) && bestStrictSet(sets.slice(index)) === set.actualReps);
     const reading = { reps: set.actualReps, before: efforts.slice(0, index), isAllOut };
     const form = formFor(reading.reps + (isAllOut ? PART_REP : 0), reading.before, TYPICAL_TIRING);
-    if (form > (best?.form ?? 1)) best = { reading, form };
+    const edge = best && isAllOut && isShort(set) ? FAILURE_EDGE : 1;
+    if (form * edge > (best?.form ?? 1)) best = { reading, form };
     // The first set to failure needs the least allowance for tiredness.
     if (isAllOut) break;
   }

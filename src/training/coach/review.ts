@@ -1,12 +1,13 @@
 import { STRICT_FROM } from '@/data/levels';
 import { sum } from '@/lib/numbers';
 import type { Session } from '@/types/workout';
-import { isShort } from '../scoring';
+import { WEEKS } from '../fitting/schedule';
+import { isShort, isStrict } from '../scoring';
 import { movementOf } from '../sets';
 import { countOf, repsOf } from '../wording';
 import { estimateOf, type Estimate } from './estimate';
 import type { Moment } from './moment';
-import { afterFirstWorkout } from './progress';
+import { baselineOf } from './progress';
 
 /** What one workout showed, for its Summary. */
 export interface Review {
@@ -24,15 +25,17 @@ const hasMaxEffort = ({ endedEarly, lighter, isTest }: Session): boolean =>
   !endedEarly && !lighter && !isTest;
 const workBeforeLast = ({ sets }: Session): number => sum(sets.slice(0, -1).map((set) => set.actualReps));
 
-/** The same day of the week, ending in the same movement. The check-in and week 6 have no match. */
+/** The same day of the week, ending in the same movement. Week 6 opens with a day like the check-in. */
 function isAlike(a: Session, b: Session): boolean {
   const [setA, setB] = [a.sets.at(-1), b.sets.at(-1)];
   const [lighter, heavier] = [workBeforeLast(a), workBeforeLast(b)].sort((x, y) => x - y);
+  const isSameDay = b.isCheckIn
+    ? !!a.isCheckIn || (a.week === WEEKS && a.day === 1)
+    : !a.isCheckIn && a.day === b.day;
   return (
     hasMaxEffort(b) &&
     a.planId === b.planId &&
-    a.day === b.day &&
-    a.isCheckIn === b.isCheckIn &&
+    isSameDay &&
     setA?.movement === setB?.movement &&
     setA?.band === setB?.band &&
     setA?.isStanding === setB?.isStanding &&
@@ -40,25 +43,28 @@ function isAlike(a: Session, b: Session): boolean {
   );
 }
 
+/** Every set was on target and the strict max effort went no further, which tells the coach nothing. */
+const stoppedAtMinimum = ({ sets }: Session): boolean =>
+  sets.every((set) => set.actualReps === set.targetReps) && sets.slice(-1).every(isStrict);
+
 function comparisonOf(session: Session, earlier: Session[]): string | null {
   const set = session.sets.at(-1);
   if (!set || !hasMaxEffort(session)) return null;
   const result = `Max effort: ${repsOf(set.actualReps, movementOf(set))}`;
   const last = earlier.findLast((other) => isAlike(session, other));
   const before = last?.sets.at(-1);
-  if (!last || !before) {
-    if (session.isCheckIn) return `${result}, nearly fresh. No other training day says more about your max.`;
-    const isAtMinimum = set.actualReps === set.targetReps && movementOf(set) === 'pullup';
-    return isAtMinimum
-      ? `${result}, just the minimum. Going on until you must stop shows the coach your max.`
+  if (stoppedAtMinimum(session) && (!last || stoppedAtMinimum(last)))
+    return `${result}, just the minimum. Going on until you must stop shows the coach your max.`;
+  if (!last || !before)
+    return session.isCheckIn
+      ? `${result}, nearly fresh. Days like this say the most about your max.`
       : `${result}, after ${countOf(workBeforeLast(session), 'rep')} of work.`;
-  }
 
   const gap = set.actualReps - before.actualReps;
   const extra = workBeforeLast(session) - workBeforeLast(last);
   const isHeavier = workBeforeLast(session) >= workBeforeLast(last) * HEAVIER_SHARE && extra > 0;
   const load = isHeavier ? `, after ${countOf(extra, 'more rep')} of work` : '';
-  const likeIt = 'on the last day like it';
+  const likeIt = last.isCheckIn ? 'at the check-in' : 'on the last day like it';
   if (gap > 0) return `${result}, ${gap} more than ${likeIt}${load}.`;
   if (gap === 0)
     return `${result}, the same as ${likeIt}${load}.${isHeavier ? '' : ' Flat days are part of training.'}`;
@@ -66,11 +72,15 @@ function comparisonOf(session: Session, earlier: Session[]): string | null {
   return `${result}, ${-gap} fewer than ${likeIt}${load}.${isExplained ? '' : ' Form varies, and one day changes little.'}`;
 }
 
+/** `timeline` ends with this workout's moment. */
 function changeOf(timeline: Moment[], moment: Moment, session: Session): string | null {
-  const first = afterFirstWorkout(timeline, session.enrollmentId);
-  if (!first || timeline.indexOf(first) >= timeline.indexOf(moment)) return null;
-  const [now, then] = [estimateOf(moment), estimateOf(first)];
+  const start = baselineOf(timeline, session.enrollmentId);
+  if (!start || start.first === moment) return null;
+  const { first, baseline: then } = start;
+  const now = estimateOf(moment);
   const gain = now.reps - then.reps;
+  // While the baseline is still settling on this very figure, there is nothing to compare with.
+  if (then.max === now.max && estimateOf(first).reps !== now.reps) return null;
   const since =
     first.workout?.week === session.week ? `day ${first.workout.day}` : `week ${first.workout?.week}`;
   if (gain === 0) return now.reps < STRICT_FROM ? null : `steady since ${since}`;
@@ -95,7 +105,7 @@ export function reviewOf(timeline: Moment[], session: Session): Review | null {
   const earlier = timeline.slice(0, index).flatMap(({ workout }) => workout ?? []);
   return {
     estimate: estimateOf(moment),
-    change: changeOf(timeline, moment, session),
+    change: changeOf(timeline.slice(0, index + 1), moment, session),
     comparison: comparisonOf(session, earlier),
   };
 }

@@ -10,7 +10,6 @@ const CHECK_IN: Position = { week: 3, day: 3 };
 type Week = readonly [Focus, Focus, Focus];
 
 const ladderWeek: Week = ['pulls', 'control', 'base'];
-const lastWeek: Week = ['peak', 'taper', 'test'];
 const upkeepWeek: Week = ['upkeep', 'upkeep', 'upkeep'];
 
 const strictWeeks: Record<Level, Record<Exclude<Pattern, 'upkeep'>, Week>> = {
@@ -36,10 +35,13 @@ function usualWeek({ max, pattern = 'standard' }: Fit): Week {
   return pattern === 'upkeep' ? upkeepWeek : strictWeeks[levelFor(max)][pattern];
 }
 
-/** Weeks 1 to 5 repeat the level's three days, but for one check-in. Week 6 peaks, tapers and tests. */
+/** Tired sets cannot tell strength from staying power, so strict plans get a second fresh set before the test. */
+const lastWeek = ({ max }: Fit): Week => [max < STRICT_FROM ? 'peak' : 'rehearsal', 'taper', 'test'];
+
+/** Weeks 1 to 5 repeat the level's three days, but for one check-in. Week 6 leads to the test. */
 export function focusOf(fit: Fit, { week, day }: Position): Focus {
   if (week === CHECK_IN.week && day === CHECK_IN.day) return 'checkIn';
-  const [first, second, third] = week < WEEKS ? usualWeek(fit) : lastWeek;
+  const [first, second, third] = week < WEEKS ? usualWeek(fit) : lastWeek(fit);
   return day === 1 ? first : day === 2 ? second : third;
 }
 

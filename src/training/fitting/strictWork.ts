@@ -4,16 +4,16 @@ import { limits } from '@/types/limits';
 import type { Fit, Focus } from '@/types/plan';
 import { backOffSet } from '../ladder/ladderWork';
 import type { Position } from '../planDay';
-import { WEEKS, type Work } from './schedule';
+import type { Work } from './schedule';
 import { spread } from './spread';
 
 // Days from 3 reps up. All shares are of today's max, which the coach keeps up to date,
 // so the calendar itself adds very little.
 
-/** The mean working set in weeks 1 to 5. */
-const MEAN_SHARES = [0.47, 0.54, 0.55, 0.55, 0.55];
-/** For days whose shape or rests make the same reps harder. */
-const GENTLER_SHARES = [0.46, 0.53, 0.53, 0.53, 0.53];
+/** The mean working set. From week 2 it is mid-way between 45 and 62%, since the estimate may be off either way. */
+const MEAN_SHARE = 0.545;
+const FIRST_WEEK_SHARE = { usual: 0.47, gentler: 0.46 };
+/** Days whose shape or rests make the same reps harder. */
 const gentlerDays: Focus[] = ['wave', 'pyramid', 'shortRests', 'volume'];
 /** Three strict sets tire less than four, so they can be a little bigger. */
 const BACK_OFF_SCALE = { usual: 1.05, heavy: 1.1 };
@@ -21,7 +21,6 @@ const LEAST_SHARE = 0.45;
 const LONG_SET_SHARES = [0.66, 0.7, 0.74, 0.78, 0.82];
 const MINIMUM_SHARE = 0.27;
 
-const PEAK = { mean: 0.43, minimum: 0.22 };
 const UPKEEP = { mean: 0.36, longSets: [0.7, 0.55, 0.62] };
 const QUICK_TIRING = { mean: 0.96, minimum: 0.75, weights: [1.08, 1, 0.93, 0.86] };
 const LIGHT_SHARES = [0.16, 0.11, 0.07, 0.05];
@@ -31,17 +30,16 @@ const CHECK_IN_MINIMUM_SHARE = 0.45;
 const shapes: Partial<Record<Focus, number[]>> = {
   heavy: [68, 54, 44, 36],
   wave: [60, 40, 58, 37],
-  pyramid: [43, 52, 62, 43],
+  pyramid: [43, 52, 60, 46],
   shortRests: [56, 53, 46, 39],
 };
 const EVEN_SHAPE = [54, 52, 49, 45];
 const AFTER_LONG_SET = [48, 43, 38];
 
-const backOffReps: Partial<Record<Focus, number>> = { volume: 6, heavy: 3, long: 3, peak: 3 };
+const backOffReps: Partial<Record<Focus, number>> = { volume: 6, heavy: 3, long: 3 };
 const USUAL_BACK_OFF_REPS = 4;
 
 const repsAt = (max: number, share: number): number => clamp(Math.round(max * share), limits.targetReps);
-const inWeek = (shares: number[], week: number): number => shares[Math.min(week, WEEKS - 1) - 1] ?? 0;
 
 /** At the top of Beginner the heavy day is all strict already, as a bridge to Intermediate. */
 const hasBackOff = ({ max }: Fit, focus: Focus): boolean =>
@@ -50,19 +48,16 @@ const hasBackOff = ({ max }: Fit, focus: Focus): boolean =>
 function workingTotal(fit: Fit, week: number, focus: Focus, count: number): number {
   const full = fit.max * count;
   if (fit.pattern === 'upkeep') return Math.round(full * UPKEEP.mean);
-  if (focus === 'peak') return Math.ceil(full * PEAK.mean);
-  const mean = inWeek(gentlerDays.includes(focus) ? GENTLER_SHARES : MEAN_SHARES, week);
+  const mean = week > 1 ? MEAN_SHARE : FIRST_WEEK_SHARE[gentlerDays.includes(focus) ? 'gentler' : 'usual'];
   const scale = hasBackOff(fit, focus) ? BACK_OFF_SCALE[focus === 'heavy' ? 'heavy' : 'usual'] : 1;
   const total = Math.round(full * mean * scale * (fit.tiresQuickly ? QUICK_TIRING.mean : 1));
   // At a max of 3, the least share would ask for two doubles on the very first day.
   return fit.max === STRICT_FROM ? total : Math.max(total, Math.ceil(full * LEAST_SHARE));
 }
 
-function longSetShare({ max, pattern }: Fit, { week, day }: Position, focus: Focus): number | undefined {
+function longSetShare({ pattern }: Fit, { week, day }: Position, focus: Focus): number | undefined {
   if (pattern === 'upkeep') return UPKEEP.longSets[day - 1];
-  if (focus === 'long') return inWeek(LONG_SET_SHARES, week);
-  if (focus !== 'peak') return undefined;
-  return inWeek(LONG_SET_SHARES, max >= levels.advanced.band.min ? week : 1);
+  return focus === 'long' ? LONG_SET_SHARES[week - 1] : undefined;
 }
 
 function workingSets(fit: Fit, position: Position, focus: Focus, count: number): number[] {
@@ -88,14 +83,16 @@ function afterLightSets(fit: Fit, last: number): Work {
 export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
   const { max, tiresQuickly } = fit;
   if (focus === 'test') return afterLightSets(fit, GOAL_REPS);
-  if (focus === 'checkIn') return afterLightSets(fit, repsAt(max, CHECK_IN_MINIMUM_SHARE));
+  const freshMinimum = repsAt(max, CHECK_IN_MINIMUM_SHARE);
+  if (focus === 'checkIn') return afterLightSets(fit, freshMinimum);
+  // In week 6, only the test asks for the goal.
+  if (focus === 'rehearsal') return afterLightSets(fit, Math.min(freshMinimum, GOAL_REPS - 1));
 
-  const share = focus === 'peak' ? PEAK.minimum : MINIMUM_SHARE;
-  const minimum = repsAt(max, share * (tiresQuickly ? QUICK_TIRING.minimum : 1));
+  const minimum = repsAt(max, MINIMUM_SHARE * (tiresQuickly ? QUICK_TIRING.minimum : 1));
   if (!hasBackOff(fit, focus)) return { sets: [...workingSets(fit, position, focus, 4), minimum] };
 
   // A max of 3 has so few strict reps that the assisted set makes up the day's work.
-  const growth = (position.week > 2 && focus !== 'peak' ? 1 : 0) + (max === STRICT_FROM ? 2 : 0);
+  const growth = (position.week > 2 ? 1 : 0) + (max === STRICT_FROM ? 2 : 0);
   const { movement, reps, band } = backOffSet(fit, (backOffReps[focus] ?? USUAL_BACK_OFF_REPS) + growth);
   return {
     sets: [...workingSets(fit, position, focus, 3), reps, minimum],
@@ -104,5 +101,5 @@ export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
   };
 }
 
-/** The first set keeps the feel of the movement. The next three are so light that the last is a second check-in. */
+/** The first set keeps the feel of the movement. The next three are so light that the last is nearly fresh. */
 export const strictTaper = (total: number): Work => ({ sets: spread(total, [34, 17, 12, 9, 40]) });
