@@ -1,5 +1,5 @@
 /** Runs the task once all earlier ones have ended, and settles as it does. */
-export type Enqueue = <T>(task: () => Promise<T> | T) => Promise<T>;
+type Enqueue = <T>(task: () => Promise<T> | T) => Promise<T>;
 
 /** Tasks run one at a time, in order. One that fails does not stop the next. */
 export function createTaskQueue(): Enqueue {

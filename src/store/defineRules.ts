@@ -13,7 +13,7 @@ type ActionsOf<Rules extends Record<string, DataRule>> = {
     : ActionCreatorWithoutPayload;
 };
 
-export interface RuleSet<Rules extends Record<string, DataRule>> {
+interface RuleSet<Rules extends Record<string, DataRule>> {
   actions: ActionsOf<Rules>;
   byType: Record<string, DataRule>;
 }

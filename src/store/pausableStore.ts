@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
-export interface PausableStore<State> extends Store<State> {
+interface PausableStore<State> extends Store<State> {
   setPaused(isPaused: boolean): void;
 }
 
