@@ -5,7 +5,7 @@ import { serveFolder } from '../../scripts/static-server.mjs';
 import { test as base } from './app';
 
 /** Has the stand-in answer the page's requests to Dropbox, so that none leaves this machine. */
-export async function standInFor(page: Page) {
+async function standInFor(page: Page) {
   const dropbox = new DropboxStandIn();
   await dropbox.start();
   await page.route('https://www.dropbox.com/**', (route) =>

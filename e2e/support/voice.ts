@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 const SERVER_VOICE = { voiceURI: 'server', lang: 'en-US', localService: false, default: true };
-export const DEVICE_VOICE = { voiceURI: 'device', lang: 'en-GB', localService: true, default: false };
+const DEVICE_VOICE = { voiceURI: 'device', lang: 'en-GB', localService: true, default: false };
 
 /** Runs in the page. Each phrase is noted with its time and voice, and takes a second. */
 function standInForSpeech(voices) {

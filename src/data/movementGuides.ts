@@ -1,6 +1,6 @@
 import type { Exercise } from '@/types/plan';
 
-export interface Guide {
+interface Guide {
   purpose: string;
   /** A caption for each frame of the drawing. */
   frames: string[];

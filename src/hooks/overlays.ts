@@ -9,7 +9,7 @@ export interface Choice<Value extends string = string> {
   kind?: 'primary' | 'secondary' | 'danger';
 }
 
-export interface Question<Value extends string = string> {
+interface Question<Value extends string = string> {
   title: string;
   message?: string;
   choices: Choice<Value>[];

@@ -1,7 +1,7 @@
 import { selectPastTests } from '@/store/selectors';
 import { selectLastSession } from '@/store/workout/selectors';
 import type { ActivePlan } from '@/training/enrollments';
-import { dayName, daysUntilNext, gapBefore } from '@/training/recovery';
+import { dayName, daysUntilNext, gapBefore } from '@/training/restDays';
 import { useAppSelector } from './useStore';
 
 /** When the plan's next workout is best done: "today", "tomorrow" or a weekday. */

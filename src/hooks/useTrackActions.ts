@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
+import { countOf } from '@/lib/text';
 import { removeTracks } from '@/store/library/files';
 import { importTracks } from '@/store/library/importTracks';
 import { mixChosen, mixSaved, removedFromMix } from '@/store/library/rules';
 import { selectMix, selectPlayingMix } from '@/store/library/selectors';
 import { trackChosen } from '@/store/music/commands';
 import type { RootState } from '@/store/types';
-import { countOf } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { askToConfirm, showToast } from './overlays';
 import { useAppDispatch } from './useStore';

@@ -5,10 +5,7 @@ export const withoutId = <T extends { id: string }>(records: readonly T[], id: s
   records.filter((record) => record.id !== id);
 
 /** Oldest first. Ties go by id, so the order is the same however the records were stored. */
-export function sortByTime<T extends { id: string }>(
-  records: readonly T[],
-  timeOf: (record: T) => string,
-): T[] {
+function sortByTime<T extends { id: string }>(records: readonly T[], timeOf: (record: T) => string): T[] {
   return records
     .map((record) => ({ record, time: Date.parse(timeOf(record)) }))
     .sort((a, b) => a.time - b.time || (a.record.id < b.record.id ? -1 : 1))

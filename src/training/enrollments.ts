@@ -72,6 +72,12 @@ export function builtInEnrollments({
   });
 }
 
+/** The latest enrollment in a built-in plan that has a workout. */
+export const lastTrainedRound = (
+  book: Pick<Logbook, 'enrollments' | 'plans'>,
+): Pick<ActivePlan, 'enrollment' | 'plan'> | undefined =>
+  builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0);
+
 /** The workouts that counted toward an enrollment, in the order that they were filed. */
 export const workoutsOf = (sessions: readonly Session[], enrollment: Enrollment): Session[] =>
   sessions

@@ -1,6 +1,6 @@
 import { levels } from '@/data/levels';
 import { limits } from '@/types/limits';
-import type { Logbook } from '@/types/logbook';
+import type { Evidence, Logbook } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
 import { WEEK_MS } from '@/lib/calendar';
@@ -54,5 +54,5 @@ export function countedTest(book: Pick<Logbook, 'tests' | 'sessions'>): MaxTest 
 }
 
 /** The tested max that counts. Pass the logbook through `asOf` first. */
-export const latestMax = (book: Pick<Logbook, 'tests' | 'sessions' | 'profile'>): number =>
+export const latestMax = (book: Evidence): number =>
   countedTest(book)?.reps ?? book.profile?.initialTestReps ?? 0;

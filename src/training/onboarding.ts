@@ -6,7 +6,7 @@ import { fitPlan } from './fitting/fitPlan';
 import { sortByTaken } from '@/lib/records';
 import { enroll } from './enrollments';
 
-export interface FirstAnswers {
+interface FirstAnswers {
   weightKg: number;
   units: Units;
   reps: number;

@@ -3,7 +3,7 @@ import { DAY_MS, toLocalDate } from '@/lib/calendar';
 import { sessionSchema } from '@/types/workout';
 import { activePlanOf } from './enrollments';
 import { addPastWorkout, changeDate } from './pastWorkouts';
-import { isTooSoon } from './recovery';
+import { isTooSoon } from './restDays';
 import { startWorkout } from './workoutFlow';
 import { durationSec } from './workoutTime';
 

@@ -92,7 +92,7 @@ export function removeSession(book: Logbook, id: string): LogbookChange {
 }
 
 /** A deleted session, with the active enrollment on either side of the deletion. */
-export interface Removal {
+interface Removal {
   session: Session;
   before: Enrollment | undefined;
   after: Enrollment | undefined;

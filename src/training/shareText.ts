@@ -1,7 +1,8 @@
+import { countOf, dateText, minutesAndSeconds } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { isStrict, repsIn, testResultOf } from './scoring';
 import { movementOf } from './sets';
-import { countOf, dateText, dayTitle, kcalText, minutesAndSeconds, repsOf } from './wording';
+import { dayTitle, kcalText, repsOf } from './wording';
 import { durationSec } from './workoutTime';
 
 /** The plan, if it is still known, and the day in it. */

@@ -1,7 +1,7 @@
 import { differenceInCalendarISOWeeks } from 'date-fns';
 import fc from 'fast-check';
 import { dateOfDay, weekdayInitial, weekNumber } from '@/lib/calendar';
-import { daysUntilNext } from './recovery';
+import { daysUntilNext } from './restDays';
 import { bestSet, newBestIn, weekStreak } from './totals';
 
 const on = (...dates) => dates.map((localDate) => ({ localDate, totalReps: 20 }));

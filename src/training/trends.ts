@@ -1,9 +1,9 @@
+import { dateText } from '@/lib/text';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import { dateOfDay, dayNumber, toLocalDate, weekNumber } from '@/lib/calendar';
 import { sum, toTenth } from '@/lib/numbers';
 import { bestSet, lifetimeReps } from './totals';
-import { dateText } from './wording';
 
 // What History's totals and charts show.
 

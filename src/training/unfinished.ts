@@ -1,9 +1,10 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { dayNumber, HOUR_MS, toLocalDate } from '@/lib/calendar';
+import { countOf, dateText } from '@/lib/text';
 import type { LiveWorkout } from '@/types/workout';
 import { pendingCounter } from './liveWorkout';
 import { movementAt } from './planDay';
-import { countOf, dateText, repsOf } from './wording';
+import { repsOf } from './wording';
 import { lastActiveAt } from './workoutTime';
 
 // What the trainee is told about a workout that is still open.

@@ -1,15 +1,8 @@
-import { format } from 'date-fns/format';
 import { movements } from '@/data/movements';
-import { noonOf } from '@/lib/calendar';
+import { countOf } from '@/lib/text';
 import type { Movement } from '@/types/plan';
 import type { UpcomingSet } from './liveWorkout';
 import { movementOf } from './sets';
-
-/** 12,345. `toLocaleString` would load the locale data at start-up. */
-export const groupDigits = (value: number): string => String(value).replace(/\B(?=(\d{3})+$)/g, ',');
-
-export const countOf = (count: number, unit: string): string =>
-  `${groupDigits(count)} ${unit}${count === 1 ? '' : 's'}`;
 
 /** "5 reps", "3 negatives". */
 export const repsOf = (count: number, movement?: Movement): string =>
@@ -29,10 +22,4 @@ export const setTitle = (set: UpcomingSet, setCount: number): string =>
 
 export const dayTitle = ({ week, day }: { week: number; day: number }): string => `Week ${week} · Day ${day}`;
 
-export const minutesAndSeconds = (seconds: number): string =>
-  `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
-
 export const kcalText = (kcal: number): string => `${kcal.toFixed(1)} kcal`;
-
-/** A stored local date in a date-fns pattern. */
-export const dateText = (localDate: string, pattern: string): string => format(noonOf(localDate), pattern);

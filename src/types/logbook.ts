@@ -15,5 +15,8 @@ export interface Logbook {
   reopenPoint: ReopenPoint | null;
 }
 
+/** All that a max, tested or estimated, is worked out from. */
+export type Evidence = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
+
 /** What a rule returns: only the parts that it replaced. */
 export type LogbookChange = Partial<Logbook>;

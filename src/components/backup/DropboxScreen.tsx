@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { useDropbox } from '@/hooks/useDropbox';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { instantText } from '@/lib/text';
 import { isDropboxSetUp } from '@/store/backup/dropbox';
 import { selectHasDataToSave } from '@/store/backup/save';
 import { Button } from '../ui/Button';
@@ -13,7 +14,6 @@ import { Page } from '../ui/Page';
 import { Section } from '../ui/Section';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { momentText } from './momentText';
 import { RemoteBackupList } from './RemoteBackupList';
 import { RestoreDialog } from './RestoreDialog';
 import { UseFileInstead } from './UseFileInstead';
@@ -44,7 +44,7 @@ function DropboxPage(): ReactElement {
               {accountLabel}
             </Text>
             <Text variant="small" tone="quiet">
-              {lastBackupAt ? `Last backup: ${momentText(lastBackupAt)}` : 'No backup from this device yet'}
+              {lastBackupAt ? `Last backup: ${instantText(lastBackupAt)}` : 'No backup from this device yet'}
             </Text>
           </View>
           {hasData && <Button icon="upload-cloud" label="Back up now" disabled={disabled} onPress={backUp} />}

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { instantText } from '@/lib/text';
 import type { RemoteBackup } from '@/types/cloudLink';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
 import { Text } from '../ui/Text';
-import { momentText } from './momentText';
 
 const ROWS_AT_A_TIME = 20;
 
@@ -23,7 +23,7 @@ export function RemoteBackupList({ backups, disabled, onRestore }: Props): React
       {backups.slice(0, shown).map(({ name, modifiedAt }) => (
         <View key={name} className="flex-row flex-wrap items-center gap-2">
           <View className="max-w-full grow basis-[9rem]">
-            <Text variant="label">{momentText(modifiedAt)}</Text>
+            <Text variant="label">{instantText(modifiedAt)}</Text>
             <Text variant="tiny" tone="quiet" numberOfLines={1}>
               {name}
             </Text>
@@ -31,7 +31,7 @@ export function RemoteBackupList({ backups, disabled, onRestore }: Props): React
           <Button
             kind="secondary"
             label="Restore"
-            spokenLabel={`Restore the backup of ${momentText(modifiedAt)}`}
+            spokenLabel={`Restore the backup of ${instantText(modifiedAt)}`}
             disabled={disabled}
             onPress={() => onRestore(name)}
           />

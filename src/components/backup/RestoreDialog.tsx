@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RestoreOffer } from '@/hooks/useRestoreOffer';
 import { useAppSelector } from '@/hooks/useStore';
+import { countOf, groupDigits, instantText } from '@/lib/text';
 import { selectHasDataToSave } from '@/store/backup/save';
-import { countOf, groupDigits } from '@/training/wording';
 import type { PortableData } from '@/types/backup';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { DialogButtons } from '../ui/DialogButtons';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { momentText } from './momentText';
 import { SaveBackupButton } from './SaveBackupButton';
 
 const counts: Record<string, (data: PortableData) => number> = {
@@ -88,7 +87,7 @@ export function RestoreDialog({ offer: { backup, answer } }: { offer: RestoreOff
   return (
     <Dialog title="Restore this backup?" onClose={() => answer(false)}>
       <View>
-        <Text variant="label">{momentText(backup.meta.createdAt)}</Text>
+        <Text variant="label">{instantText(backup.meta.createdAt)}</Text>
         <Text variant="small" tone="second" numberOfLines={3}>
           {`From ${backup.meta.deviceName.slice(0, 80) || 'an unnamed device'}`}
         </Text>

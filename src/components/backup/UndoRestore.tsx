@@ -6,6 +6,7 @@ import { useAsyncTask } from '@/hooks/useAsyncTask';
 import { useNow } from '@/hooks/useNow';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { HOUR_MS, toInstant } from '@/lib/calendar';
+import { instantText } from '@/lib/text';
 import { storageProblem, UNDO_RESTORE_MS } from '@/store/app/storage';
 import { selectHasChangedSinceRestore, undoRestore } from '@/store/backup/undo';
 import type { RootState } from '@/store/types';
@@ -14,7 +15,6 @@ import { Hairline } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { Spinner } from '../ui/Spinner';
 import { Text } from '../ui/Text';
-import { momentText } from './momentText';
 
 const askToLoseChanges = (): Promise<boolean> =>
   askToConfirm({
@@ -46,7 +46,7 @@ export function UndoRestore(): ReactElement | null {
     <>
       <Hairline />
       <Text variant="small" tone="second">
-        {`You restored a backup on ${momentText(toInstant(restoredAt))}. The data that it replaced is kept for a week.`}
+        {`You restored a backup on ${instantText(toInstant(restoredAt))}. The data that it replaced is kept for a week.`}
       </Text>
       <Button kind="secondary" icon="rotate-ccw" label="Undo restore" onPress={() => void undo()} />
       {busyWith !== null && <Spinner label={busyWith} />}

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { Fragment, type ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
+import { countOf } from '@/lib/text';
 import { selectCanCreatePlans, selectOwnPlans } from '@/store/customPlans/selectors';
 import { selectActivePlan } from '@/store/selectors';
-import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { Card, Hairline } from '../ui/Card';
 import { LinkRow } from '../ui/Rows';

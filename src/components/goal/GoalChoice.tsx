@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { countOf } from '@/training/wording';
+import { countOf } from '@/lib/text';
 import type { ChosenGoal } from '@/types/profile';
 import { Icon } from '../ui/Icon';
 import { onSpaceKey } from '../ui/spaceKey';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { toLocalDate } from '@/lib/calendar';
-import { dateText } from '@/training/wording';
+import { dateText } from '@/lib/text';
 import type { MaxTest } from '@/types/profile';
 import { Text } from '../ui/Text';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { groupDigits } from '@/lib/text';
 import { journeyText, type Journey } from '@/training/goal/reaching';
-import { groupDigits } from '@/training/wording';
 import type { MaxTest } from '@/types/profile';
 import type { Shareable } from '../share/ShareDialog';
 import { Card } from '../ui/Card';

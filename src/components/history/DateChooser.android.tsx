@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { useAndroidPickerDismissal } from '@/hooks/useAndroidPickerDismissal';
-import { dateText } from '@/training/wording';
+import { dateText } from '@/lib/text';
 import { Button } from '../ui/Button';
 import { pickerProps, type DateChooserProps } from './dateChoosing';
 

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { dateText, dayTitle, kcalText, repsOf } from '@/training/wording';
+import { dateText } from '@/lib/text';
+import { dayTitle, kcalText, repsOf } from '@/training/wording';
 import type { Session } from '@/types/workout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';

@@ -8,7 +8,7 @@ import { selectPastTests } from '@/store/selectors';
 import { selectLastSession } from '@/store/workout/selectors';
 import { daysDone, skippedIndexes, type ActivePlan } from '@/training/enrollments';
 import { dayLengthMin } from '@/training/planDay';
-import { testedToday } from '@/training/recovery';
+import { testedToday } from '@/training/restDays';
 import { dayTitle } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';

@@ -4,7 +4,7 @@ import { onKeypadKey } from '@/hooks/keypadKeys';
 import { useLockoutLeft } from '@/hooks/useLockoutLeft';
 import { useAppSelector } from '@/hooks/useStore';
 import { triesLeft } from '@/lib/lockout';
-import { countOf, minutesAndSeconds } from '@/training/wording';
+import { countOf, minutesAndSeconds } from '@/lib/text';
 import { PASSCODE_LENGTH } from '@/types/security';
 import { storageProblem } from '@/store/app/storage';
 import { ErrorText } from '../ui/ErrorText';

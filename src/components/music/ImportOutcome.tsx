@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch } from '@/hooks/useStore';
+import { countOf, groupDigits, minutesAndSeconds } from '@/lib/text';
 import { importReportClosed, type ImportReport } from '@/store/library/slice';
-import { countOf, groupDigits, minutesAndSeconds } from '@/training/wording';
 import { Button, IconButton } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

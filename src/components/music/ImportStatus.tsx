@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { groupDigits } from '@/lib/text';
 import { importStopped } from '@/store/library/slice';
-import { groupDigits } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

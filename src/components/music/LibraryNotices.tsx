@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { askToConfirm } from '@/hooks/overlays';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { countOf } from '@/lib/text';
 import { deleteUnlistedFiles, removeTracks } from '@/store/library/files';
 import { selectFaults, selectTracks } from '@/store/library/selectors';
 import { problemDismissed } from '@/store/library/slice';
 import { sizeText } from '@/lib/music/trackText';
-import { countOf } from '@/training/wording';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 

@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { minutesAndSeconds } from '@/lib/text';
 import { maxEffortChosen, maxEffortDropped } from '@/store/library/rules';
 import { selectFaults, selectMaxEffortInTurn, selectTrack, selectTracks } from '@/store/library/selectors';
 import { previewAsked } from '@/store/music/commands';
-import { minutesAndSeconds } from '@/training/wording';
 import { musicLimits, type MaxEffortTrack } from '@/types/music';
 import { Button, IconButton } from '../ui/Button';
 import { Card } from '../ui/Card';

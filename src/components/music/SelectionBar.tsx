@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTrackActions } from '@/hooks/useTrackActions';
 import type { TrackSelection } from '@/hooks/useTrackSelection';
-import { groupDigits } from '@/training/wording';
+import { groupDigits } from '@/lib/text';
 import type { Track } from '@/types/music';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';

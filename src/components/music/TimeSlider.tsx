@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { minutesAndSeconds } from '@/training/wording';
+import { minutesAndSeconds } from '@/lib/text';
 import { Text } from '../ui/Text';
 import { SlideControl } from './SlideControl';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { searchTracks } from '@/lib/music/search';
-import { groupDigits } from '@/training/wording';
+import { groupDigits } from '@/lib/text';
 import type { Track } from '@/types/music';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,8 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
+import { minutesAndSeconds } from '@/lib/text';
 import { selectCurrentTrack } from '@/store/music/selectors';
-import { minutesAndSeconds } from '@/training/wording';
 import type { Track } from '@/types/music';
 import { IconButton } from '../ui/Button';
 import { onSpaceKey } from '../ui/spaceKey';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { leaveScreen } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
+import { groupDigits } from '@/lib/text';
 import { selectTracks } from '@/store/library/selectors';
-import { groupDigits } from '@/training/wording';
 import { Card } from '../ui/Card';
 import { Header } from '../ui/Header';
 import { Page } from '../ui/Page';

@@ -1,5 +1,5 @@
 import { lengthSecOf } from '@/lib/music/mixes';
-import { countOf, groupDigits } from '@/training/wording';
+import { countOf, groupDigits } from '@/lib/text';
 import type { Track } from '@/types/music';
 
 function lengthText(seconds: number): string {

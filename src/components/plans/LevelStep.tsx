@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { GOAL_REPS, levels } from '@/data/levels';
+import { countOf } from '@/lib/text';
 import { unmarked } from '@/training/coach/dayMarks';
 import { fitPlan } from '@/training/fitting/fitPlan';
 import { contentText, outlookText } from '@/training/fitting/planWording';
 import { levelFor } from '@/training/maxes';
-import { countOf } from '@/training/wording';
 import type { Setup } from '@/types/plan';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { dateText } from '@/lib/text';
 import { isStrict, testResultOf } from '@/training/scoring';
 import { effortText, movementTotals, placeInPlan, repNoun } from '@/training/shareText';
-import { dateText } from '@/training/wording';
 import type { Session, SetLog } from '@/types/workout';
 import { Text } from '../ui/Text';
 

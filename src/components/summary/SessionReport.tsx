@@ -1,9 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
+import { minutesAndSeconds } from '@/lib/text';
 import { isShort, testResultOf } from '@/training/scoring';
 import { exerciseOf } from '@/training/sets';
-import { kcalText, minutesAndSeconds } from '@/training/wording';
+import { kcalText } from '@/training/wording';
 import { durationSec } from '@/training/workoutTime';
 import type { Session, SetLog } from '@/types/workout';
 import { Card, Hairline } from '../ui/Card';

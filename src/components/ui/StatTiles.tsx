@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 
-export interface Stat {
+interface Stat {
   label: string;
   value: string;
   note?: string;

@@ -1,9 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
+import { instantText } from '@/lib/text';
 import { watchSyncAsked } from '@/store/watch/slice';
 import type { Pairing } from '@/types/watch';
-import { momentText } from '../backup/momentText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -46,7 +46,7 @@ export function WatchSection(): ReactElement {
             )}
             {lastSyncAt && (
               <Text variant="small" tone="quiet">
-                {`Last synced ${momentText(lastSyncAt)}`}
+                {`Last synced ${instantText(lastSyncAt)}`}
               </Text>
             )}
           </View>

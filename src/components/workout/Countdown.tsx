@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { minutesAndSeconds } from '@/training/wording';
+import { minutesAndSeconds } from '@/lib/text';
 import { Text } from '../ui/Text';
 
 /** A small timer for the corner of another screen. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { minutesAndSeconds } from '@/training/wording';
+import { minutesAndSeconds } from '@/lib/text';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

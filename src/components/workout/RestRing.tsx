@@ -4,7 +4,7 @@ import { CircularProgress } from 'react-native-circular-progress';
 import { useIsTallScreen } from '@/hooks/useIsTallScreen';
 import { usePalette } from '@/hooks/usePalette';
 import { useRestLeft } from '@/hooks/useRestLeft';
-import { minutesAndSeconds } from '@/training/wording';
+import { minutesAndSeconds } from '@/lib/text';
 import type { Rest } from '@/types/workout';
 import { Text } from '../ui/Text';
 

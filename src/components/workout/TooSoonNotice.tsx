@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectLastSession } from '@/store/workout/selectors';
-import { isTooSoon } from '@/training/recovery';
+import { isTooSoon } from '@/training/restDays';
 import { Notice } from '../ui/Notice';
 
 /** Training again within 24 hours is allowed, so this only warns. */

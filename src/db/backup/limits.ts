@@ -1,4 +1,4 @@
-import { groupDigits } from '@/training/wording';
+import { groupDigits } from '@/lib/text';
 
 // Parsed JSON can take a hundred times the memory of its text, so its shape is measured first.
 // A backup of 50,000 workouts, which is three a week for 320 years, is inside all of these.

@@ -4,7 +4,7 @@ import type { Track } from '@/types/music';
 const HEADROOM_DB = 9;
 
 /** A player's volume stops at 1, so evening out can only cut the louder tracks down to the quieter. */
-export interface Levelling {
+interface Levelling {
   /** The gain of a track that plays at full volume. */
   fullVolumeDb: number;
   /** The median gain, which stands in for a track that has no tag. */

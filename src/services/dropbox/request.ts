@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parseJson } from '@/lib/json';
-import { countOf } from '@/training/wording';
+import { countOf } from '@/lib/text';
 import { MAX_BACKUP_BYTES, TOO_LARGE } from '@/types/backup';
 
 const TIMEOUT_SEC = 20;

@@ -1,5 +1,5 @@
 import { causeOf } from '@/lib/errors';
-import { countOf } from '@/training/wording';
+import { countOf } from '@/lib/text';
 import type { RequestHead, Route } from './connection';
 import { PAGE } from './page';
 import type { Reply } from './reply';

@@ -4,8 +4,8 @@ import { freshAdjustment } from '@/training/coach/adjusting';
 import { estimateAt } from '@/training/coach/estimate';
 import { patternAfterFlatRound, planAtLevel } from '@/training/coach/nextRound';
 import { doubtIn } from '@/training/coach/progress';
-import { timelineOf, type Evidence } from '@/training/coach/timeline';
-import type { Logbook } from '@/types/logbook';
+import { timelineOf } from '@/training/coach/timeline';
+import type { Evidence, Logbook } from '@/types/logbook';
 import type { Adjustment, Level, Plan } from '@/types/plan';
 import {
   selectActivePlan,

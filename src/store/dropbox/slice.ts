@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A failure that came when the Dropbox screen was not open to show it. */
-export interface UnseenFailure {
+interface UnseenFailure {
   title: string;
   message: string;
 }

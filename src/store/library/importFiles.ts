@@ -1,6 +1,6 @@
 import { isSameFile, relinked } from '@/lib/music/sameTrack';
+import { groupDigits } from '@/lib/text';
 import type { PickedFile } from '@/services/audio/tracks/types';
-import { groupDigits } from '@/training/wording';
 import { musicLimits, type Track } from '@/types/music';
 import { saveData, storageProblem } from '../app/storage';
 import type { AppThunk, RootState } from '../types';

@@ -1,6 +1,7 @@
 import { levels, STRICT_FROM } from '@/data/levels';
 import { DAY_MS, dayNumber } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import type { OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
 import type { Adjustment, Fit, Plan } from '@/types/plan';
@@ -10,7 +11,6 @@ import { activePlanOf, workoutsOf, type ActivePlan } from '../enrollments';
 import { reviewLadder } from '../ladder/adjust';
 import { latestMax } from '../maxes';
 import { bestStrictSet, endOf, isShort } from '../scoring';
-import { countOf } from '../wording';
 import { isQuickToTire } from './belief';
 import { estimateOf, type Estimate } from './estimate';
 import { answerTo, failuresToAnswer } from './evidence';
@@ -26,7 +26,7 @@ const WEEK = { workouts: 3, days: 7 };
 const PAUSE = 6;
 /** A smaller change is noise, and would be reversed a week later. */
 const WORTH_CHANGING = { reps: 0.6, share: 0.04 };
-/** Someone who meets every target but holds back on the last set is not talked down further than this. */
+/** Someone who meets every target but holds back on the last set is never fitted to less than this share of their test. */
 const LOWEST_SHARE_OF_TEST = 0.85;
 const LADDER_HISTORY = 36;
 /** A workout added for an earlier date is judged with those that came up to this long after it. */

@@ -34,7 +34,7 @@ export function planAfterTest(book: Logbook, level: Level, now: number): Proposa
   return { plan, day: plan.days[active.dayIndex] ?? active.day };
 }
 
-/** Refits the remaining days after a test, at `level`. With no level the targets stay, and the coach lets it be. */
+/** Refits the remaining days after a test, at `level`. With no level the targets stay, and the refit is not offered again. */
 export function settleNewMax(
   book: Logbook,
   { level, now }: { level: Level | null; now: number },

@@ -30,7 +30,7 @@ interface Setback {
 /** A clear step down, or to the estimate if that is lower, and on until both days ask for fewer strict reps. */
 export function lighterFit(fit: Fit, { failure, failedDay, from, estimated }: Setback): Fit {
   if (fit.max < STRICT_FROM) return lighterLadder(fit, failure);
-  // Short while fresh and short again after it: that first set was the max.
+  // If the first two sets both fell short, the first was all out and shows the max.
   const wasAllOut = failure.sets.length > 1 && failure.sets.slice(0, 2).every(isShort);
   let max = Math.min(Math.floor(fit.max * STEP_DOWN), wasAllOut ? bestStrictSet(failure.sets) : estimated);
   // A workout that ended early holds only some of its targets.

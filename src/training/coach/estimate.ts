@@ -1,9 +1,10 @@
 import { clamp } from '@/lib/numbers';
 import { limits } from '@/types/limits';
+import type { Evidence } from '@/types/logbook';
 import { levelOf } from './belief';
 import { maxOf, waitedUntil, type Moment } from './moment';
 import { PART_REP } from './readings';
-import { timelineOf, type Evidence } from './timeline';
+import { timelineOf } from './timeline';
 
 /** What a max test on an average day would give. */
 export interface Estimate {

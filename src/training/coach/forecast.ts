@@ -1,6 +1,6 @@
 import { STRICT_FROM } from '@/data/levels';
+import { countOf } from '@/lib/text';
 import type { Goal } from '../goal/currentGoal';
-import { countOf } from '../wording';
 import { estimateOf } from './estimate';
 import type { Moment } from './moment';
 import { trendOf } from './progress';

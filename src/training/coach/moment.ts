@@ -1,5 +1,5 @@
 import { STRICT_FROM } from '@/data/levels';
-import { DAY_MS } from '@/lib/calendar';
+import { DAY_MS, WEEK_MS } from '@/lib/calendar';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import { bestStrictSet, endOf, isShort, testResultOf } from '../scoring';
@@ -40,8 +40,8 @@ export interface Moment {
 }
 
 const GUESS_DOUBT = 0.2;
-const BEST_COUNTS_MS = 7 * DAY_MS;
-/** It takes this much to argue with a test. */
+const BEST_COUNTS_MS = WEEK_MS;
+/** How many all-out sets, and how recent, it takes to doubt a test. */
 const ENOUGH_BACKING = { sets: 2, withinMs: 21 * DAY_MS };
 const CONTRADICTION = { deviations: 2.2, reps: 2 };
 const RECENT_BESTS = 3;

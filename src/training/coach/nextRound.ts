@@ -3,7 +3,7 @@ import { withoutId } from '@/lib/records';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Level, Pattern, Plan } from '@/types/plan';
 import { asOf } from '../asOf';
-import { builtInEnrollments, enroll } from '../enrollments';
+import { builtInEnrollments, enroll, lastTrainedRound } from '../enrollments';
 import { carriedOver } from '../fitting/carriedOver';
 import { fitPlan } from '../fitting/fitPlan';
 import { nextPattern } from '../fitting/patterns';
@@ -15,7 +15,7 @@ import { timelineOf } from './timeline';
 
 /** The pattern to try next, if the last round ended without a gain. */
 export function patternAfterFlatRound(book: Logbook, now: number): Pattern | null {
-  const last = builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0);
+  const last = lastTrainedRound(book);
   const fit = last?.plan.fit;
   const isKeeping = fit?.pattern === 'upkeep' || carriedOver(book).pattern === 'upkeep';
   if (!last || !fit || fit.max < STRICT_FROM || isKeeping) return null;

@@ -1,4 +1,5 @@
 import { GOAL_REPS } from '@/data/levels';
+import { countOf } from '@/lib/text';
 import type { OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
 import type { Fit, Plan, PlanDay } from '@/types/plan';
@@ -8,7 +9,6 @@ import { activePlanOf, finalTestOf, workoutsOf, type ActivePlan } from '../enrol
 import { countedTest, levelFor } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
 import { bestStrictSet } from '../scoring';
-import { countOf } from '../wording';
 import { dueAdjustment } from './adjustments';
 import { lossAfter } from './breaks';
 import { lighterFit, returnFit } from './easing';

@@ -1,5 +1,6 @@
 import { clamp } from '@/lib/numbers';
 import { limits } from '@/types/limits';
+import type { Evidence } from '@/types/logbook';
 import type { PlanDay } from '@/types/plan';
 import type { SetLog } from '@/types/workout';
 import { asOf } from '../asOf';
@@ -7,7 +8,6 @@ import { movementAt } from '../planDay';
 import { averaged, DAILY_SPREAD, type Guess } from './belief';
 import { momentAt } from './estimate';
 import { effortOf, PART_REP } from './readings';
-import type { Evidence } from './timeline';
 import { tiredAfter, type Effort } from './tiring';
 
 /** What a day's max-effort set is likely to give. */

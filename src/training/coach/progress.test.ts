@@ -15,7 +15,7 @@ import { apply, longHistory, newTrainee, NOW, oneShort } from '@test/logbooks';
 import { DAY_MS } from '@/lib/calendar';
 import { activePlanOf, enroll, finishPlan } from '../enrollments';
 import { latestMax, testedMaxes } from '../maxes';
-import { dayName, daysUntilNext, gapBefore } from '../recovery';
+import { dayName, daysUntilNext, gapBefore } from '../restDays';
 import { settleDoubt } from './answers';
 import { forecastText } from './forecast';
 import { activatePlan, planAtLevel } from './nextRound';
@@ -50,7 +50,7 @@ describe('Summary', () => {
 
   test('counts recovering from a mistyped first set as no loss', () => {
     const data = traineeAfter(13, [lastSetOf(18), ...times(8, withMax(13))]);
-    expect(reviewIn(data).change).toMatch(/^(steady since|close to) (day|week) 1$/);
+    expect(reviewIn(data).change).toMatch(/^(steady|little changed) since (day|week) 1$/);
   });
 
   test('compares the rehearsal with the check-in', () => {

@@ -1,5 +1,5 @@
 import { GOAL_REPS } from '@/data/levels';
-import { DAY_MS } from '@/lib/calendar';
+import { DAY_MS, WEEK_MS } from '@/lib/calendar';
 import type { Enrollment } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
 import { startOfRound, type ActivePlan } from '../enrollments';
@@ -92,7 +92,7 @@ export interface Trend {
 const MONTH_MS = 30.4 * DAY_MS;
 const ENOUGH_FOR_TREND = { workouts: 9, ms: 18 * DAY_MS };
 /** A longer gap is a break, and says nothing about the pace while training. */
-const LONGEST_GAP_MS = 7 * DAY_MS;
+const LONGEST_GAP_MS = WEEK_MS;
 
 /** How the estimate has moved over the recent months of training. Null for the first three weeks. */
 export function trendOf(timeline: Moment[]): Trend | null {

@@ -1,15 +1,13 @@
 import { GOAL_REPS } from '@/data/levels';
-import type { Logbook } from '@/types/logbook';
+import { countOf } from '@/lib/text';
+import type { Evidence, Logbook } from '@/types/logbook';
 import type { Session } from '@/types/workout';
 import { startOfRound } from '../enrollments';
 import { betterTestBefore, latestMax, testedMaxes } from '../maxes';
 import { endOf } from '../scoring';
-import { countOf } from '../wording';
-
-type Records = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
 
 /** The tested max that counted at this instant. */
-export function maxAt({ profile, tests, sessions }: Records, instant: string): number {
+export function maxAt({ profile, tests, sessions }: Evidence, instant: string): number {
   const time = Date.parse(instant);
   return latestMax({
     profile,
@@ -26,7 +24,7 @@ export function maxAtStart(book: Logbook, final: Session): number {
 }
 
 /** The better result that counts in this final test's place, if there is one. */
-export function resultThatStands(book: Records, final: Session): number | undefined {
+export function resultThatStands(book: Evidence, final: Session): number | undefined {
   const tests = testedMaxes(book);
   const test = tests.find(({ id }) => id === final.id);
   return test && betterTestBefore(test, tests)?.reps;
@@ -56,6 +54,6 @@ export function resultText(reps: number, before: number, isKeeping: boolean): st
 }
 
 /** Whether this final test holds a strict rep, and no test before it did. */
-export function isFirstPullUp(book: Records, final: Session): boolean {
+export function isFirstPullUp(book: Evidence, final: Session): boolean {
   return testedMaxes(book).find(({ reps }) => reps > 0)?.id === final.id;
 }

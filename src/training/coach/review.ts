@@ -1,10 +1,11 @@
 import { STRICT_FROM } from '@/data/levels';
 import { sum } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { WEEKS } from '../fitting/schedule';
 import { isShort, isStrict } from '../scoring';
 import { movementOf } from '../sets';
-import { countOf, repsOf } from '../wording';
+import { repsOf } from '../wording';
 import { estimateOf, type Estimate } from './estimate';
 import type { Moment } from './moment';
 import { baselineOf } from './progress';
@@ -84,7 +85,7 @@ function changeOf(timeline: Moment[], moment: Moment, session: Session): string 
   const since =
     first.workout?.week === session.week ? `day ${first.workout.day}` : `week ${first.workout?.week}`;
   if (gain === 0) return now.reps < STRICT_FROM ? null : `steady since ${since}`;
-  // A small fall is more often the coach knowing the trainee better than the trainee growing weaker.
+  // A small fall more often means a better estimate than a weaker trainee.
   if (gain < 0 && then.reps <= now.high) return `little changed since ${since}`;
   return `${gain > 0 ? 'up' : 'down'} ${Math.abs(gain)} since ${since}`;
 }

@@ -12,7 +12,7 @@ const EARLIER = { share: 0.4, tests: 12 };
 export interface Road {
   /** The estimate after each recent workout, with its likely range. */
   line: { place: number; max: number; low: number; high: number }[];
-  /** Real tests only. A guess at onboarding starts the line, and is no point. */
+  /** Real tests only. A guess at onboarding starts the line, but gets no dot. */
   tests: { place: number; reps: number }[];
   /** Where each round began. */
   rounds: { place: number; number: number }[];

@@ -1,4 +1,4 @@
-import type { Logbook } from '@/types/logbook';
+import type { Evidence } from '@/types/logbook';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import { asOf } from '../asOf';
@@ -6,8 +6,6 @@ import { endOf, testResultOf } from '../scoring';
 import { afterTest, afterWorkout, startingFrom, type Moment } from './moment';
 
 // Which records the estimate reads, in order. The window is bounded, so its cost does not grow with history.
-
-export type Evidence = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
 
 /** The window holds two to three rounds. It moves a round at a time, so that earlier moments can be reused. */
 const WINDOW = { shortest: 36, step: 18 };

@@ -1,9 +1,9 @@
+import { countOf, listText } from '@/lib/text';
 import type { Logbook } from '@/types/logbook';
 import type { Session } from '@/types/workout';
 import { activePlanOf, completedItsPlan } from '../enrollments';
 import { samePosition } from '../planDay';
 import { isShort, testResultOf } from '../scoring';
-import { countOf } from '../wording';
 import { maxAtStart } from './results';
 
 /** What a workout means for the plan. `repeat` is the only kind that asks anything of the trainee. */
@@ -20,7 +20,7 @@ function shortSetsText({ sets }: Session): string {
   const numbers = short.map(({ number }) => number);
   return short.length === 1
     ? `Set ${numbers[0]} was ${countOf(short[0]?.by ?? 0, 'rep')} short.`
-    : `Sets ${numbers.slice(0, -1).join(', ')} and ${numbers.at(-1)} came up short.`;
+    : `Sets ${listText(numbers)} came up short.`;
 }
 
 export function verdictOn(book: Logbook, session: Session): Verdict {

@@ -1,10 +1,10 @@
 import type { Logbook } from '@/types/logbook';
-import { builtInEnrollments } from '../enrollments';
+import { lastTrainedRound } from '../enrollments';
 import type { Carried } from './fitPlan';
 
 /** What a new round takes from the trainee's answers and from the round before it. */
 export function carriedOver(book: Pick<Logbook, 'profile' | 'plans' | 'enrollments'>): Carried {
-  const last = builtInEnrollments(book).findLast(({ enrollment }) => enrollment.workoutCount > 0)?.plan.fit;
+  const last = lastTrainedRound(book)?.plan.fit;
   const { setup, goal } = book.profile ?? {};
   return {
     ...(setup && { setup }),

@@ -1,7 +1,8 @@
 import { GOAL_REPS } from '@/data/levels';
 import { toInstant, WEEK_MS } from '@/lib/calendar';
 import { replaceById } from '@/lib/records';
-import type { Logbook, LogbookChange } from '@/types/logbook';
+import { countOf } from '@/lib/text';
+import type { Evidence, Logbook, LogbookChange } from '@/types/logbook';
 import type { ChosenGoal, MaxTest } from '@/types/profile';
 import { asOf } from '../asOf';
 import { activatePlan } from '../coach/nextRound';
@@ -11,13 +12,10 @@ import { withComingDays } from '../ladder/answers';
 import { countedTest, latestMax, levelFor, testedMaxes } from '../maxes';
 import { endOf } from '../scoring';
 import { lifetimeReps } from '../totals';
-import { countOf } from '../wording';
 import { goalAbove } from './currentGoal';
 
-type Records = Pick<Logbook, 'profile' | 'tests' | 'sessions'>;
-
 /** The test that has reached the goal, until the trainee chooses the next one. An estimate or a disowned test reaches nothing. */
-export function goalReachedBy(book: Records): MaxTest | null {
+export function goalReachedBy(book: Evidence): MaxTest | null {
   const { profile } = book;
   const test = countedTest(book);
   if (!profile || !test || test.estimated || test.isTrusted === false || profile.goal?.kind === 'keep')
@@ -27,7 +25,7 @@ export function goalReachedBy(book: Records): MaxTest | null {
 }
 
 /** The first test at the trainee's best, if that is 20 or more and above where they began. */
-export function bestTestFrom20(book: Records): MaxTest | null {
+export function bestTestFrom20(book: Evidence): MaxTest | null {
   const least = Math.max(GOAL_REPS - 1, book.profile?.initialTestReps ?? 0);
   return testedMaxes(book).reduce<MaxTest | null>(
     (best, test) => (!test.estimated && test.reps > (best?.reps ?? least) ? test : best),
@@ -45,7 +43,7 @@ export interface Journey {
   reps: number;
 }
 
-export function journeyTo(book: Records, reached: MaxTest): Journey {
+export function journeyTo(book: Evidence, reached: MaxTest): Journey {
   const end = Date.parse(reached.takenAt);
   const records = testedMaxes(book)
     .filter((test) => Date.parse(test.takenAt) < end && test.reps < reached.reps)

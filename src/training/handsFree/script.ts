@@ -1,5 +1,6 @@
+import { countOf } from '@/lib/text';
 import { namedWork, spokenSet, spokenTarget } from '../sound/phrases';
-import { countOf, setTitle } from '../wording';
+import { setTitle } from '../wording';
 import { countedWords, stageAt, stageLeftSec, stagesOf, type HandsFreeWorkout, type Stage } from './timeline';
 
 // What a hands-free workout says, and when.
@@ -79,7 +80,7 @@ export function resumeWords(workout: HandsFreeWorkout, now: number): string | un
   return `Resuming. Set ${stage.set.index + 1} in ${countOf(stageLeftSec(workout, now), 'second')}.`;
 }
 
-export interface SetAlert {
+interface SetAlert {
   /** Its place among the workout's alerts, which stays the same when it moves. */
   slot: number;
   atMs: number;

@@ -1,10 +1,10 @@
 import { clamp } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import { limits } from '@/types/limits';
 import { movementSchema, type Fit, type Ladder, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { bestStrictSet } from '../scoring';
 import { exerciseOf } from '../sets';
-import { countOf } from '../wording';
 import { changesText } from './changesText';
 import { lowered, raised, setsOf, strugglesWith, wasSwapped } from './climb';
 import { FIRST_LOWER_SEC, isAllowed, ladderOf, NEGATIVES_CAP } from './ladder';

@@ -1,5 +1,5 @@
+import { countOf, listText } from '@/lib/text';
 import { bandSchema, type Fit } from '@/types/plan';
-import { countOf } from '../wording';
 import { ladderOf } from './ladder';
 import { strictSetCount } from './ladderWork';
 
@@ -10,9 +10,6 @@ interface Change {
 }
 
 const plurals = { assisted: 'foot-assisted reps', row: 'rows', scapular: 'scapular pulls' } as const;
-
-const listText = (items: string[]): string =>
-  items.length < 2 ? items.join() : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 
 const loadText = (load: number, name: string, text: string): string =>
   load === 0 ? `no ${name} for now` : text;

@@ -1,5 +1,5 @@
+import { countOf } from '@/lib/text';
 import { bandSchema, type Band, type Movement, type Setup } from '@/types/plan';
-import { countOf } from '../wording';
 import { bandsOf, FIRST_LOWER_SEC, HANG_SEC } from './ladder';
 import type { LadderBests } from './progress';
 import type { Check } from './tryOut';

@@ -1,9 +1,9 @@
 import { bandNames } from '@/data/movements';
+import { countOf } from '@/lib/text';
 import { bandSchema, type Band, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { isShort } from '../scoring';
 import { exerciseOf } from '../sets';
-import { countOf } from '../wording';
 
 // Progress before strict reps can show it.
 

@@ -1,7 +1,7 @@
 import { toTenth } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import type { Setup } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { countOf } from '../wording';
 import { effortRise } from './effort';
 import { ladderFigures, type Figure } from './progress';
 import { roundOf, stepsTaken } from './steps';

@@ -1,8 +1,8 @@
 import { toTenth } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import type { Setup } from '@/types/plan';
 import type { Session } from '@/types/workout';
 import { testResultOf } from '../scoring';
-import { countOf } from '../wording';
 import { effortRise } from './effort';
 import { FIRST_LOWER_SEC } from './ladder';
 import { marks, type Milestone } from './milestones';

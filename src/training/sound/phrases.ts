@@ -1,7 +1,8 @@
+import { countOf } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import type { UpcomingSet } from '../liveWorkout';
 import { movementOf } from '../sets';
-import { countOf, repsOf } from '../wording';
+import { repsOf } from '../wording';
 
 // What the voice says. The speech engine reads digits as words.
 

@@ -12,7 +12,7 @@ import { toInstant } from '@/lib/calendar';
 import { fileSession } from '../progression';
 import { sessionFrom } from './doneWorkout';
 
-export interface Delivery {
+interface Delivery {
   sentAt: number;
   workouts: DoneWorkout[];
 }

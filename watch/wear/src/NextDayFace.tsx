@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { sum } from '@/lib/numbers';
+import { countOf } from '@/lib/text';
 import { nextAssignment, startOnWrist, type Wrist } from '@/training/watch/wrist';
-import { countOf, dayTitle } from '@/training/wording';
+import { dayTitle } from '@/training/wording';
 import { Face, Key, Line } from './kit';
 import type { WristStore } from './wristStore';
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { countOf, minutesAndSeconds } from '@/lib/text';
 import { logSet, skipRest, undoSet, upcomingSet } from '@/training/liveWorkout';
 import { repsIn } from '@/training/scoring';
 import { wristSetLabel } from '@/training/watch/briefing';
@@ -10,7 +11,7 @@ import {
   stepWorkout,
   type Wrist,
 } from '@/training/watch/wrist';
-import { countOf, minutesAndSeconds, setNumberText } from '@/training/wording';
+import { setNumberText } from '@/training/wording';
 import type { LiveWorkout } from '@/types/workout';
 import { Face, Key, KeyRow, Line } from './kit';
 import { useSecondsLeft } from './useSecondsLeft';

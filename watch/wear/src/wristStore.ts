@@ -1,5 +1,6 @@
 import type { KeyValue } from '@/db/keyValue';
 import { parseJson } from '@/lib/json';
+import { createObservable } from '@/lib/observable';
 import {
   emptyWrist,
   followClockOnWrist,
@@ -30,7 +31,7 @@ const failures = {
 };
 type Job = keyof typeof failures;
 
-export interface WristView {
+interface WristView {
   /** Null until storage has been read. */
   wrist: Wrist | null;
   problems: Partial<Record<Job, string>>;
@@ -38,8 +39,9 @@ export interface WristView {
 
 /** Holds the watch's state, and keeps storage, the rest timer and the phone in step with it. */
 export class WristStore {
-  private view: WristView = { wrist: null, problems: {} };
-  private listeners = new Set<() => void>();
+  private readonly shown = createObservable<WristView>({ wrist: null, problems: {} });
+  readonly getView = this.shown.get;
+  readonly subscribe = this.shown.subscribe;
 
   constructor(private devices: Devices) {
     devices.link?.addListener('onItem', ({ path, text }) => {
@@ -47,12 +49,9 @@ export class WristStore {
     });
   }
 
-  getView = (): WristView => this.view;
-
-  subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  private get view(): WristView {
+    return this.shown.get();
+  }
 
   /** Run it at launch, on coming back into view, and to retry whatever failed. */
   async refresh(): Promise<void> {
@@ -117,7 +116,6 @@ export class WristStore {
   }
 
   private show(change: Partial<WristView>): void {
-    this.view = { ...this.view, ...change };
-    this.listeners.forEach((listener) => listener());
+    this.shown.set({ ...this.view, ...change });
   }
 }

@@ -1,9 +1,9 @@
 import { DAY_MS, dateOfDay, dayNumber, toLocalDate } from '@/lib/calendar';
+import { dateText } from '@/lib/text';
 import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import type { ActivePlan } from './enrollments';
 import { endOf } from './scoring';
-import { dateText } from './wording';
 
 /** The final test gets a longer rest before it than other days. */
 const DAYS_BEFORE_TEST = 3;
