@@ -127,8 +127,8 @@ test('without Skia, a long history still has its list and its figures', async ({
   await expect(chart(page)).toHaveAccessibleName(/Average workout, by quarter/);
   await expect(entries(page).first()).toHaveAccessibleName(/^Monday 4 January 2027/);
   expect(await entries(page).count()).toBeLessThan(30);
-  const lastBar = page.getByTestId('plot-sketch').first().locator('div div').last();
-  expect((await lastBar.boundingBox())!.height).toBeGreaterThan(48);
+  const lastBar = page.getByTestId('plot-sketch').filter({ visible: true }).first().locator('div div').last();
+  await expect.poll(async () => (await lastBar.boundingBox())?.height).toBeGreaterThan(48);
 
   download.resolve();
   await expect(text(page, 'The chart could not be drawn, so here are its figures.')).toHaveCount(2);

@@ -1,5 +1,8 @@
 import { z } from 'zod';
 
+// Compiling a parser for each schema costs more at start-up than it saves on the records that are read.
+z.config({ jitless: true });
+
 export const wholeNumber = (range: { min: number; max: number }): z.ZodInt =>
   z.int().min(range.min).max(range.max);
 

@@ -119,3 +119,12 @@ test('leaving in a set keeps the sets before it and the count so far', () => {
   expect(left).toMatchObject({ sets: [{ actualReps: 5 }], rest: null, counter: { index: 1, reps: 3 } });
   expect(left.handsFree).toBeUndefined();
 });
+
+test('the band is named as the rest before its set begins', () => {
+  const workout = workoutOf({ movements: ['scapular', 'band', 'assisted'], band: 'medium' });
+  const rests = momentsOf(workout).filter(({ words }) => words.startsWith('Rest'));
+  expect(rests.map(({ words }) => words)).toEqual([
+    'Rest, 60 seconds. Get the medium band ready.',
+    'Rest, 60 seconds.',
+  ]);
+});

@@ -30,10 +30,16 @@ export const warmUpStep = (positionMs: number): string =>
 
 function beforeSet({ day }: HandsFreeWorkout, { kind, set, startMs, endMs }: Stage): Moment[] {
   const warningMs = endMs - WARNING_SEC * 1000;
+  // Fitting a band takes longer than the warning leaves.
+  const band = set.movement === 'band' && day.band ? ` Get the ${day.band} band ready.` : '';
   const opening: Moment =
     kind === 'rest'
-      ? { kind: 'setEnd', atMs: startMs, words: `Rest, ${day.restSec} seconds.` }
-      : { kind: 'advice', atMs: 0, words: `Week ${day.week}, day ${day.day}. Warm up with arm circles.` };
+      ? { kind: 'setEnd', atMs: startMs, words: `Rest, ${day.restSec} seconds.${band}` }
+      : {
+          kind: 'advice',
+          atMs: 0,
+          words: `Week ${day.week}, day ${day.day}. Warm up with arm circles.${band}`,
+        };
   const steps = (kind === 'warmUp' ? WARM_UP_STEPS.slice(1) : [])
     .filter(({ atMs }) => atMs + PHRASE_MS <= warningMs)
     .map(({ atMs, words }): Moment => ({ kind: 'advice', atMs, words: `Now ${words.toLowerCase()}.` }));
