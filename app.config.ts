@@ -61,7 +61,7 @@ const config: ExpoConfig = {
     blockedPermissions: UNUSED_PERMISSIONS,
   },
   // Code that two screens share gets a chunk of its own, instead of joining the start-up bundle.
-  experiments: { chunking: { mode: 'granular' }, typedRoutes: true, reactCompiler: true },
+  experiments: { chunking: { mode: 'granular' }, typedRoutes: true },
   web: { output: 'single', favicon: './assets/images/icon.png' },
   plugins: [
     ['expo-router', { sitemap: false }],

@@ -48,14 +48,6 @@ const esmPackages = [
 const portableFolders = '<rootDir>/src/(training|lib|db|data|types)/';
 const common = { roots: ['<rootDir>/src', '<rootDir>/test'], moduleNameMapper: { ...fakes, ...aliases } };
 
-const SCRIPTS = '\\.[jt]sx?$';
-
-/** The preset's own Babel step, with React Compiler on as it is in the app. */
-function compilerFor(platform) {
-  const [transformer, options] = require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS];
-  return [transformer, { ...options, caller: { ...options.caller, supportsReactCompiler: true } }];
-}
-
 module.exports = {
   testTimeout: 120_000,
   projects: [
@@ -82,7 +74,7 @@ module.exports = {
       preset: `jest-expo/${platform}`,
       testMatch: ['**/*.test.ts?(x)'],
       testPathIgnorePatterns: [portableFolders, '\\.node\\.test\\.ts$'],
-      transform: { [SCRIPTS]: compilerFor(platform), '\\.mjs$': compilerFor(platform) },
+      transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: filesIn('test/setup'),
       transformIgnorePatterns: [

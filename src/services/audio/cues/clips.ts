@@ -50,11 +50,13 @@ export class Clips {
 
   /** `isWanted` is asked at the last moment, as seeking takes time. */
   async play(clip: Clip, from: { sec: number; volume: number }, isWanted: () => boolean): Promise<void> {
+    // A clip that is only now being loaded starts far later than the next will, so it is not timed.
+    const wasPrepared = this.players.has(clip);
     const player = this.prepare(clip);
     if (player.volume !== from.volume) player.volume = from.volume;
     await player.seekTo(from.sec, 0, 0);
     if (!isWanted()) return;
-    this.lastStart = player.playing ? null : { clip, at: Date.now(), sec: from.sec };
+    this.lastStart = player.playing || !wasPrepared ? null : { clip, at: Date.now(), sec: from.sec };
     player.play();
   }
 
