@@ -16,16 +16,17 @@ const folded = (text: string): string =>
 
 const wordsOf = ({ title, artist = '', album = '' }: Track): string => `${title} ${artist} ${album}`;
 
-const foldedTexts = new WeakMap<Track, string>();
+const foldedLists = new WeakMap<readonly Track[], string[]>();
 
-function foldedText(track: Track): string {
-  let text = foldedTexts.get(track);
-  if (text === undefined) foldedTexts.set(track, (text = folded(wordsOf(track))));
-  return text;
+/** One text for each track, kept for as long as the list is unchanged. */
+function foldedTexts(tracks: readonly Track[]): string[] {
+  let texts = foldedLists.get(tracks);
+  if (!texts) foldedLists.set(tracks, (texts = tracks.map((track) => folded(wordsOf(track)))));
+  return texts;
 }
 
 /** Does the slow part of a first search ahead of it. */
-export const prepareSearch = (tracks: readonly Track[]): void => tracks.forEach(foldedText);
+export const prepareSearch = (tracks: readonly Track[]): void => void foldedTexts(tracks);
 
 /** Tracks whose title, artist and album hold every word, whatever the case, accents and punctuation. */
 export function searchTracks(tracks: Track[], query: string): Track[] {
@@ -34,5 +35,10 @@ export function searchTracks(tracks: Track[], query: string): Track[] {
   // A band can be called "!!!".
   if (folded(typed).trim() === '') return tracks.filter((track) => wordsOf(track).includes(typed));
   const words = typed.split(/[\s/-]+/).map(folded);
-  return tracks.filter((track) => words.every((word) => foldedText(track).includes(word)));
+  const texts = foldedTexts(tracks);
+  const [first = ''] = words;
+  // The first word alone rules out nearly every track.
+  return tracks.filter(
+    (_, at) => texts[at]?.includes(first) && words.every((word) => texts[at]?.includes(word)),
+  );
 }
