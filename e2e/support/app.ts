@@ -39,7 +39,11 @@ export const field = (page: Page, name: string) => page.getByRole('textbox', { n
 
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
-export const openTab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true }).click();
+/** Waits for the switch, or the next step could find a control of the same name on the tab that is leaving. */
+export async function openTab(page: Page, name: string) {
+  await page.getByRole('tab', { name, exact: true }).click();
+  await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+}
 
 /** Presses a button that opens the file picker, and picks `files`. */
 export async function chooseFiles(page: Page, name: string, files) {
