@@ -60,7 +60,11 @@ export const currentTitle = (page: Page) =>
   page.getByRole('group', { name: 'Current track' }).getByTestId('Current title');
 
 /** The position, volume, shuffle and repeat are on this screen. */
-export const openPlayer = (page: Page) => button(page, /^Open player/).click();
+/** Waits for the player, since the bar that opens it has buttons of the same names. */
+export async function openPlayer(page: Page) {
+  await button(page, /^Open player/).click();
+  await slider(page, 'Position').waitFor();
+}
 
 export const slider = (page: Page, name: string) => page.getByRole('slider', { name });
 
