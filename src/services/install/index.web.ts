@@ -1,7 +1,7 @@
 import { Workbox } from 'workbox-window';
 
-/** The first visit's download of the whole app waits until the first screen has settled. */
-const FIRST_INSTALL_DELAY_MS = 3000;
+/** Downloads that the first screen does not need wait this long, until it has settled. */
+export const START_UP_MS = 3000;
 
 /** A version found during this visit is offered. One that was already waiting is taken at once. */
 export function keepAvailableOffline(onUpdate: (apply: () => void) => void): void {
@@ -17,7 +17,7 @@ export function keepAvailableOffline(onUpdate: (apply: () => void) => void): voi
   });
   // Where a browser refuses service workers, the app still runs online.
   const register = (): unknown => Promise.allSettled([workbox.register()]);
-  setTimeout(register, navigator.serviceWorker.controller ? 0 : FIRST_INSTALL_DELAY_MS);
+  setTimeout(register, navigator.serviceWorker.controller ? 0 : START_UP_MS);
 }
 
 /** Asks the browser not to clear the app's data when space is short. */
