@@ -1,6 +1,7 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { selectLiveWorkout } from '@/store/selectors';
 import type { AppDispatch } from '@/store/types';
 import {
   planFinished,
@@ -28,14 +29,15 @@ interface WorkoutControls {
   finishPlan(): void;
   /** Files the workout as it stands. */
   save(): void;
-  askToEnd(workout: LiveWorkout): Promise<void>;
-  askToDiscard(workout: LiveWorkout): Promise<void>;
+  askToEnd(): Promise<void>;
+  askToDiscard(): Promise<void>;
 }
 
 const SAVE: Choice<'save'> = { value: 'save', label: 'Save and end' };
 export const DISCARD: Choice<'discard'> = { value: 'discard', label: 'Discard workout', kind: 'danger' };
 
 function controlsFor(dispatch: AppDispatch): WorkoutControls {
+  const liveWorkout = (): LiveWorkout | null => dispatch((_, getState) => selectLiveWorkout(getState()));
   const save = (): void => void dispatch(workoutEndedEarly(Date.now()));
 
   function open(lighter: boolean): void {
@@ -52,7 +54,9 @@ function controlsFor(dispatch: AppDispatch): WorkoutControls {
     shiftRest: (seconds) => dispatch(restShifted({ seconds, now: Date.now() })),
     finishPlan: () => dispatch(planFinished(Date.now())),
     save,
-    async askToEnd(workout) {
+    async askToEnd() {
+      const workout = liveWorkout();
+      if (!workout) return;
       const canSave = hasWorkToSave(workout);
       const choice = await ask<'save' | 'discard'>({
         title: 'End this workout?',
@@ -63,7 +67,9 @@ function controlsFor(dispatch: AppDispatch): WorkoutControls {
       if (choice === 'save') save();
       else if (choice) dispatch(workoutDiscarded());
     },
-    async askToDiscard(workout) {
+    async askToDiscard() {
+      const workout = liveWorkout();
+      if (!workout) return;
       const message = `${doneSoFarText(workout)} That will be lost, and this day stays next.`;
       if (
         !hasWorkToSave(workout) ||

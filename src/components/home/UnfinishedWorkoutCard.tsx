@@ -29,7 +29,7 @@ function LeftOpen({ workout, now }: { workout: LiveWorkout; now: number }): Reac
         {hasWorkToSave(workout) && (
           <Button kind="secondary" label="Save as it is" className="grow" onPress={saveAsItIs} />
         )}
-        <Button kind="danger" label="Discard" className="grow" onPress={() => void askToDiscard(workout)} />
+        <Button kind="danger" label="Discard" className="grow" onPress={() => void askToDiscard()} />
       </View>
     </>
   );
@@ -43,7 +43,7 @@ function Paused({ workout }: { workout: LiveWorkout }): ReactElement {
       {next && (
         <Text tone="second">{`Next is ${setTitle(next, workout.day.sets.length).toLowerCase()}.`}</Text>
       )}
-      <Button kind="secondary" label="End or discard" onPress={() => void askToEnd(workout)} />
+      <Button kind="secondary" label="End or discard" onPress={() => void askToEnd()} />
     </>
   );
 }

@@ -18,7 +18,7 @@ import { VoiceNotice } from '../music/VoiceNotices';
 import { Page } from '../ui/Page';
 import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
-import { RestControls, SetControls } from './Controls';
+import { Controls } from './Controls';
 import { RestOver } from './GoBanner';
 import { LikelyReps } from './LikelyReps';
 import { SafetyNotice, WarmUpNotice } from './OpeningNotices';
@@ -52,11 +52,6 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       {next.index === 0 && <WarmUpNotice />}
     </Fragment>
   );
-  const controls = isResting ? (
-    <RestControls next={next} />
-  ) : (
-    <SetControls next={next} day={day} count={count} />
-  );
   return (
     <Page
       dense
@@ -64,14 +59,14 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       footer={
         <>
           <MiniPlayer placement="workout" />
-          {controls}
+          <Controls next={next} day={day} count={count} isResting={isResting} />
         </>
       }
     >
       <WorkoutBar
         title={day.lighter ? 'Lighter today' : dayTitle(day)}
         detail={effortSoFar(workout)}
-        onEnd={() => void askToEnd(workout)}
+        onEnd={askToEnd}
       />
       {next.index === 0 && <SafetyNotice day={day} />}
       {isTall && overview}

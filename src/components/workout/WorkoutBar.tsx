@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { leaveScreen } from '@/hooks/navigation';
 import { Button, IconButton } from '../ui/Button';
@@ -10,11 +10,18 @@ interface Props {
   onEnd: () => void;
 }
 
+// Neither button changes, so a set does not render them again.
+const backButton = <IconButton icon="chevron-down" label="Back" onPress={leaveScreen} />;
+
+const EndButton = memo(function EndButton({ onEnd }: Pick<Props, 'onEnd'>): ReactElement {
+  return <Button kind="quiet" label="End" spokenLabel="End workout" onPress={onEnd} />;
+});
+
 /** The top of a workout, by hand or hands-free. Back leaves it running. */
 export function WorkoutBar({ title, detail, onEnd }: Props): ReactElement {
   return (
     <View className="-mx-2 -mt-2 flex-row items-center gap-1">
-      <IconButton icon="chevron-down" label="Back" onPress={leaveScreen} />
+      {backButton}
       <View className="flex-1">
         <Text role="heading" aria-level={1} variant="eyebrow" tone="quiet">
           {title}
@@ -30,7 +37,7 @@ export function WorkoutBar({ title, detail, onEnd }: Props): ReactElement {
           </Text>
         )}
       </View>
-      <Button kind="quiet" label="End" spokenLabel="End workout" onPress={onEnd} />
+      <EndButton onEnd={onEnd} />
     </View>
   );
 }
