@@ -1,5 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { NOW, storageEntries } from '@test/logbooks';
 import { seedEntries } from './storage';
 
@@ -37,13 +37,23 @@ export const button = (page: Page, name: string | RegExp) => page.getByRole('but
 
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+/** A task of the lowest priority runs only once React has drawn all that it had queued. */
+const settled = (page: Page) =>
+  page.waitForFunction(() => scheduler.postTask(() => true, { priority: 'background' }));
 
-/** Waits for the switch, or the next step could find a control of the same name on the tab that is leaving. */
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name, exact: true }).click();
-  await page.getByRole('tab', { name, exact: true, selected: true }).waitFor();
+/**
+ * A screen changes a moment after the tap that asked for it. A click that found its control in that moment would
+ * hold on to one of the same name on the screen that is leaving, which stays in the page, hidden.
+ */
+export async function tap(control: Locator) {
+  await settled(control.page());
+  await control.click();
+  await settled(control.page());
 }
+
+export const press = (page: Page, name: string | RegExp) => tap(button(page, name));
+
+export const openTab = (page: Page, name: string) => tap(page.getByRole('tab', { name, exact: true }));
 
 /** Presses a button that opens the file picker, and picks `files`. */
 export async function chooseFiles(page: Page, name: string, files) {
