@@ -7,7 +7,7 @@ import { selectHasProfile } from '@/store/selectors';
 import { Spinner } from '../ui/Spinner';
 
 /** These draw from recent data. Every other screen waits for the whole history. */
-const EARLY_ROUTES = ['(tabs)', 'index', 'onboarding', 'workout/index'];
+const EARLY_ROUTES = ['(tabs)', 'index', 'onboarding', 'workout'];
 
 function AfterHistory({ children }: { children: ReactNode }): ReactNode {
   return useWholeHistory() ? children : <Spinner label="Loading your history" />;
@@ -35,10 +35,9 @@ export function ScreenStack(): ReactElement {
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the lock and the dialogs, so this is a card that slides up. */}
         <Stack.Screen
-          name="workout/index"
+          name="workout"
           options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
         />
-        <Stack.Screen name="workout/summary" options={{ animation: 'fade' }} />
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile} redirectTo="(tabs)">
         <Stack.Screen name="onboarding" />

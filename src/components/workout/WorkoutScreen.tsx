@@ -1,30 +1,40 @@
-import { router, useFocusEffect } from 'expo-router';
-import { lazy, Suspense, useCallback, type ReactElement } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
 import { goHome } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { selectLiveWorkout } from '@/store/selectors';
 import { isHandsFree } from '@/training/handsFree/timeline';
 import { upcomingSet } from '@/training/liveWorkout';
+import type { Session } from '@/types/workout';
+import { Summary } from '../summary/Summary';
 import { Spinner } from '../ui/Spinner';
 import { ActiveWorkout } from './ActiveWorkout';
 
 const HandsFreeScreen = lazy(() => import('../handsFree/HandsFreeScreen'));
 
-export function WorkoutScreen(): ReactElement | null {
-  useWholeHistory();
-  const workout = useAppSelector(selectLiveWorkout);
-  const filedId = useAppSelector(({ data }) => data.reopenPoint?.workout.id);
-  const next = workout && upcomingSet(workout);
-  const isOver = !next;
+/** This screen's workout, once it is filed. Its id is held, since answering the coach clears `reopenPoint`. */
+function useFiledWorkout(): Session | undefined {
+  const latestId = useAppSelector(({ data }) => (data.liveWorkout ?? data.reopenPoint?.workout)?.id);
+  const [id, setId] = useState(latestId);
+  if (latestId !== undefined && latestId !== id) setId(latestId);
+  return useAppSelector(({ data }) =>
+    data.liveWorkout ? undefined : data.sessions.findLast((session) => session.id === id),
+  );
+}
 
-  // The workout can end from here, from a notification or before a reload, so the state decides where to go.
+/** A workout and then its Summary. It can end here, from a notification or before a reload, so the state decides. */
+export function WorkoutScreen(): ReactElement | null {
+  const hasHistory = useWholeHistory();
+  const workout = useAppSelector(selectLiveWorkout);
+  const filed = useFiledWorkout();
+  const next = workout && upcomingSet(workout);
+  const isGone = hasHistory && !next && !filed;
+
   useFocusEffect(
     useCallback(() => {
-      if (!isOver) return;
-      if (filedId) router.replace({ pathname: '/workout/summary', params: { id: filedId } });
-      else goHome();
-    }, [isOver, filedId]),
+      if (isGone) goHome();
+    }, [isGone]),
   );
 
   if (isHandsFree(workout)) {
@@ -34,5 +44,7 @@ export function WorkoutScreen(): ReactElement | null {
       </Suspense>
     );
   }
-  return next ? <ActiveWorkout workout={workout} next={next} /> : null;
+  if (next) return <ActiveWorkout workout={workout} next={next} />;
+  if (!hasHistory) return <Spinner label="Loading your history" />;
+  return filed ? <Summary session={filed} /> : null;
 }

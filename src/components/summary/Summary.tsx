@@ -1,7 +1,7 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { goHome } from '@/hooks/navigation';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import { selectActivePlan } from '@/store/selectors';
@@ -23,7 +23,8 @@ import { Verdict } from './Verdict';
 import { WhatIsNext } from './WhatIsNext';
 import { WorkoutResult } from './WorkoutResult';
 
-function Summary({ session }: { session: Session }): ReactElement {
+export function Summary({ session }: { session: Session }): ReactElement {
+  useAnnouncement('Summary');
   const dispatch = useAppDispatch();
   const { finishPlan } = useWorkoutControls();
   const active = useAppSelector(selectActivePlan);
@@ -94,20 +95,4 @@ function Summary({ session }: { session: Session }): ReactElement {
       )}
     </Page>
   );
-}
-
-export function SummaryScreen(): ReactElement | null {
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const session = useAppSelector(({ data }) => data.sessions.findLast((stored) => stored.id === id));
-  const isReopened = useAppSelector(({ data }) => data.liveWorkout !== null && data.liveWorkout.id === id);
-  const isGone = !session;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isReopened) router.replace('/workout');
-      else if (isGone) goHome();
-    }, [isReopened, isGone]),
-  );
-
-  return session ? <Summary session={session} /> : null;
 }
