@@ -22,6 +22,7 @@ test.each([
   ['cp1252.mp3', 'Don’t Stop – Live', 'Beyoncé'],
   ['flac-in-ogg.oga', 'Café Song', 'Björk'],
   ['opus.webm', 'Café Song', 'Björk'],
+  ['utf8.aiff', 'Café Song', 'Björk'],
   ['itunes.m4a', 'Tōkyō', '이소라'],
   ['vorbis.ogg', 'Vorbis', 'Ann'],
   ['r128.opus', 'Opus', 'Bo'],
@@ -29,14 +30,28 @@ test.each([
   expect(await read(sample(name))).toMatchObject({ tags: { title, artist }, isSilent: false });
 });
 
+function mp3With(id3Version: number, frames: Buffer) {
+  const header = Buffer.from([...Buffer.from('ID3'), id3Version, 0, 0, 0, 0, 0, frames.length]);
+  return Buffer.concat([header, frames, sample('utf8-in-id3v1.mp3').subarray(0, -128)]);
+}
+
 test('an ID3v2.2 tag is read, slash and all', async () => {
   const frames = Buffer.from('TT2\0\0\x04\0TNTTP1\0\0\x06\0AC/DC');
-  const header = Buffer.from([...Buffer.from('ID3'), 2, 0, 0, 0, 0, 0, frames.length]);
-  const untagged = sample('utf8-in-id3v1.mp3').subarray(0, -128);
-  expect((await read(Buffer.concat([header, frames, untagged])))?.tags).toMatchObject({
-    title: 'TNT',
-    artist: 'AC/DC',
-  });
+  expect((await read(mp3With(2, frames)))?.tags).toMatchObject({ title: 'TNT', artist: 'AC/DC' });
+});
+
+test.each([
+  ['in two frames', ['TPE1 Ann', 'TPE1 AC/DC'], 'Ann, AC/DC'],
+  ['with a zero between them', ['TPE1 AC/DC\0Bo'], 'AC/DC, Bo'],
+  ['with a slash between them', ['TPE1 Ann / Bo'], 'Ann / Bo'],
+  ['as a credit and a list', ['TPE1 Ann feat. AC/DC', 'TXXX ARTISTS\0Ann/AC/DC'], 'Ann feat. AC/DC'],
+])('ID3v2.3 artists %s are kept as they were written', async (_form, texts, artist) => {
+  const frames = Buffer.concat(
+    texts.map((text) =>
+      Buffer.from(`${text.slice(0, 4)}\0\0\0${String.fromCharCode(text.length - 4)}\0\0\0${text.slice(5)}`),
+    ),
+  );
+  expect((await read(mp3With(3, frames)))?.tags.artist).toBe(artist);
 });
 
 test('an m4a gives its place in its album, and an Opus file its gain', async () => {

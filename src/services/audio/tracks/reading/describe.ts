@@ -23,8 +23,7 @@ export interface Description extends Length {
 /** Damage ends the reading, and what came before it stands: whether the audio plays is for the player to say. */
 async function parse(file: ReadableFile, name: string): Promise<IAudioMetadata | undefined> {
   let soFar: IAudioMetadata | undefined;
-  // The library knows WebM's parser only by the extension of its parent format.
-  return parseFromTokenizer(tokenizerOf(file, name.replace(/\.webm$/, '.mka')), {
+  return parseFromTokenizer(tokenizerOf(file, name), {
     // An mp3's frames are counted in `lengthOf`, which is faster.
     duration: file.size <= FULL_SCAN_BYTES && !name.endsWith('.mp3'),
     observer: ({ metadata }) => (soFar = metadata),

@@ -13,15 +13,9 @@ type Parsed = Pick<IAudioMetadata, 'common' | 'native'>;
 /** R128 aims 5 dB lower than ReplayGain, and counts in 256ths of a decibel. */
 const R128 = { stepsPerDb: 256, offsetDb: 5 };
 
-function artistOf({ common: { artist, artists = [] }, native }: Parsed): string | undefined {
-  // The library splits older ID3 tags at each slash, which makes two artists of "AC/DC".
-  const split = [native['ID3v2.3'], native['ID3v2.2']]
-    .map((tags = []) => tags.flatMap(({ id, value }) => (id === 'TPE1' || id === 'TP1' ? String(value) : [])))
-    .find(([first]) => first !== undefined && first === artist);
-  if (split) return split.join('/');
-  // Where the two differ, `artist` is the whole credit, such as "A feat. B".
-  return artists[0] === artist ? [...new Set(artists)].join(', ') : artist;
-}
+/** Where `artist` is not the first of `artists`, it is the whole credit, such as "A feat. B". */
+const artistOf = ({ common: { artist, artists = [] } }: Parsed): string | undefined =>
+  artists[0] === artist ? [...new Set(artists)].join(', ') : artist;
 
 /** ID3 keeps some named values in a comment, whose description is then the name. */
 function nameAndText({ id, value }: ITag): [string, string] {
