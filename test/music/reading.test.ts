@@ -118,6 +118,33 @@ test('a cut-off download has the length that is there', async () => {
 });
 
 test.each([
+  ['opus.webm', 2],
+  ['clusters.webm', 16],
+  ['fragments.m4a', 5.5],
+  ['utf8.aiff', 1.6],
+])('two fifths of %s last %s s', async (name, seconds) => {
+  const found = await read(sample(name).subarray(0, sample(name).length * 0.4));
+  expect(found).toMatchObject({ durationSec: expect.closeTo(seconds, 0), isCutShort: true });
+});
+
+test.each([
+  ['opus.webm', (bytes) => bytes.indexOf('1f43b675', 0, 'hex') + 5],
+  ['r128.opus', (bytes) => bytes.indexOf('OggS', bytes.indexOf('OpusTags'))],
+])('%s has no sound if it is cut off after its header', async (name, headerEnd) => {
+  const found = await read(sample(name).subarray(0, headerEnd(sample(name))));
+  expect(found).toMatchObject({ isSilent: true, isCutShort: true });
+});
+
+test('a WebM recording, which states no length, is measured', async () => {
+  const found = await read(sample('recording.webm'));
+  expect([Math.round(found!.durationSec!), found!.isCutShort]).toEqual([6, undefined]);
+});
+
+test.each([
+  ['opus.webm', 5],
+  ['clusters.webm', 40],
+  ['fragments.m4a', 15],
+  ['utf8.aiff', 4],
   ['loud.flac', 3],
   ['itunes.m4a', 8],
   ['vorbis.ogg', 6],
