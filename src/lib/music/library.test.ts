@@ -128,6 +128,7 @@ test.each([
   ['"Cafe\u0301 100%.mp3"', 'café'],
   ['Caf%C3%A9%20100%25.mp3', 'café'],
   ['Café 100%.flac', 'café'],
+  ['Café \u00a0100%.mp3', 'café'],
 ])('the playlist entry %s is track %s', (entry, id) => {
   const candidates = [
     { id: 'a', path: 'Music/A/01.mp3' },

@@ -1,4 +1,4 @@
-import { stemOf } from './trackText';
+import { stemOf, tidyTag } from './trackText';
 
 /** A track that a playlist may name. */
 export interface Candidate {
@@ -8,13 +8,10 @@ export interface Candidate {
 }
 
 const stepsOf = (path: string): string[] =>
-  path
-    .normalize('NFC')
-    .split(/[\\/]/)
-    .reduce<string[]>((steps, step) => {
-      if (step === '..') return steps.slice(0, -1);
-      return step === '' || step === '.' ? steps : [...steps, step];
-    }, []);
+  path.split(/[\\/]/).reduce<string[]>((steps, step) => {
+    if (step === '..') return steps.slice(0, -1);
+    return step === '' || step === '.' ? steps : [...steps, step];
+  }, []);
 
 /** Some players write every entry as a URL does, with "%20" for a space. */
 function unescaped(entry: string): string {
@@ -25,8 +22,11 @@ function unescaped(entry: string): string {
   }
 }
 
-/** From the file's name outward, which is how two paths are compared. */
-const reversedSteps = (path: string): string[] => stepsOf(path.toLowerCase()).reverse();
+/** Two paths are compared from the file's name outward, each step tidied as a track's `fileName` is. */
+const reversedSteps = (path: string): string[] =>
+  stepsOf(path.toLowerCase())
+    .map((step) => tidyTag(step))
+    .reverse();
 
 function sharedSteps(a: string[], b: string[]): number {
   const differsAt = a.findIndex((step, at) => step !== b[at]);
