@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { OnStatus } from '../types';
 import type { DeckReport } from './deck';
 
@@ -6,6 +7,9 @@ const SOUNDED_SEC = 0.1;
 
 /** A listed length this close to the real one is left alone, as positions come only with each report. */
 const CLOSE_ENOUGH_SEC = 2;
+
+/** An unwanted track is skipped this soon, and at much the same point each time. */
+const OPENING_SEC = 15;
 
 interface Progress {
   id: string;
@@ -47,7 +51,7 @@ export class FileWatch {
 
     // When a file runs out early, Chromium leaps to the end that its header gave.
     const leapSec = positionSec - current.positionSec - (now - current.seenAt) / 1000;
-    if (positionSec === durationSec && leapSec > CLOSE_ENOUGH_SEC)
+    if (Platform.OS === 'web' && positionSec === durationSec && leapSec > CLOSE_ENOUGH_SEC)
       return this.judgeEnd(current, current.positionSec, true);
 
     current.furthestSec = Math.max(current.furthestSec, positionSec);
@@ -68,6 +72,7 @@ export class FileWatch {
     this.earlyEnds.delete(id);
     const isSilent = positionSec < SOUNDED_SEC;
     if (!isSilent && positionSec >= (this.listedSecOf(id) ?? 0) - CLOSE_ENOUGH_SEC) return;
+    if (!isSilent && !isCertain && positionSec < OPENING_SEC) return;
 
     const isRepeated = lastTimeSec !== undefined && Math.abs(lastTimeSec - positionSec) < 0.5;
     if (!isCertain && !isRepeated) this.earlyEnds.set(id, positionSec);
