@@ -22,6 +22,10 @@ const fresh = () => ({
   refusesClips: false,
   /** How long a player takes from `play` to sounding. */
   startLagMs: 0,
+  /** How long a new clip player takes to load, which its first seek waits for. */
+  clipLoadMs: 0,
+  /** A clip that is loaded meanwhile fails, and never plays until it is loaded again. */
+  failsClipLoads: false,
 });
 
 export const sound = fresh();
@@ -121,7 +125,8 @@ abstract class Player {
   }
 
   pause() {
-    this.wasInterrupted = false;
+    // iOS resumes whatever a call stopped, even if the app has paused it since.
+    if (isAndroid) this.wasInterrupted = false;
     if (!this.playing) return;
     this.moveTo(this.currentTime, false);
     this.emit();
@@ -149,10 +154,23 @@ abstract class Player {
 
 class ClipPlayer extends Player {
   eventName = 'playbackStatusUpdate';
+  private loadedAt = 0;
 
   constructor(uri, interval) {
     super([uri], interval);
+    this.replace({ uri });
+  }
+
+  replace({ uri }) {
+    [this.uris, this.isDead, this.loadedAt] = [[uri], sound.failsClipLoads, Date.now() + sound.clipLoadMs];
     void Promise.resolve().then(() => this.emit({ error: this.isLoaded ? null : 'Source error' }));
+  }
+
+  async seekTo(seconds) {
+    const waitMs = Math.min(sound.clipLoadMs, this.loadedAt - Date.now());
+    if (waitMs > 0) await new Promise((resolve) => setTimeout(resolve, waitMs));
+    this.moveTo(seconds);
+    this.emit();
   }
 
   protected emit(extra = {}) {
@@ -278,8 +296,10 @@ export function startCall() {
 }
 
 export function endCall() {
-  if (!isAndroid && !isExclusive()) return;
-  for (const player of sound.players) if (player.wasInterrupted) player.play();
+  for (const player of sound.players) {
+    if (player.wasInterrupted && (isAndroid || isExclusive())) player.play();
+    player.wasInterrupted = false;
+  }
 }
 
 /** The app's process ends, and its players with it. */

@@ -6,6 +6,8 @@ const fresh = () => ({
   voices: [{ identifier: 'en-gb-x-gba-local', language: 'en-GB' }],
   /** Makes every phrase fail. */
   isBroken: false,
+  /** Drops every phrase with no event, as when Android's engine refuses one: expo-speech ignores its answer. */
+  dropsPhrases: false,
   /** Every phrase with its start, and whether it had to wait for another. */
   log: [] as { text: string; at: number; volume: number; wasQueued: boolean }[],
   queue: [] as { options: any; endsAt: number }[],
@@ -22,6 +24,7 @@ beforeEach(() => {
 export const getAvailableVoicesAsync = async () => speech.voices;
 
 export function speak(text, options) {
+  if (speech.dropsPhrases) return;
   if (speech.isBroken) return void Promise.resolve().then(() => options.onError(new Error()));
   const at = speech.queue.at(-1)?.endsAt ?? Date.now();
   spoken.push(text);

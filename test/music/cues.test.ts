@@ -1,7 +1,7 @@
 import { pausePressed } from '@/store/music/commands';
 import { playerChanged } from '@/store/music/slice';
 import { restShifted, restSkipped } from '@/store/workout/rules';
-import { sound, unplugHeadphones } from '../fakes/expo-audio';
+import { endCall, sound, startCall, unplugHeadphones } from '../fakes/expo-audio';
 import { centre } from '../fakes/expo-notifications';
 import { spoken } from '../fakes/expo-speech';
 import { lockPhone, unlockPhone } from '../phone';
@@ -208,4 +208,27 @@ test('a rest shortened to nothing chimes at once', async () => {
   await app.do(restShifted({ seconds: -15, now: Date.now() }));
   await listenFor(0.2);
   expect(cuesHeard()).toEqual(['rest_end']);
+});
+
+test('a count that a call cut off does not go on after the call', async () => {
+  const app = await resting();
+  await app.untilRestEnd(-2);
+  startCall();
+  await listenFor(30);
+  endCall();
+  await listenFor(0.1);
+  const count = [...sound.players].find(({ uris }) => uris[0] === 'count_in')!;
+  expect([count.playing, app.playing]).toEqual([false, ['A']]);
+});
+
+test('a count that failed to load is loaded again for the next rest', async () => {
+  const app = await trainee();
+  sound.failsClipLoads = true;
+  await app.logSet();
+  await app.untilRestEnd(3);
+  expect([cuesHeard(), app.state.music.problem]).toEqual([[], expect.stringMatching(/^A cue could not/)]);
+  sound.failsClipLoads = false;
+  await app.logSet();
+  await app.untilRestEnd(3);
+  expect(cuesHeard()).toEqual(['count_in']);
 });

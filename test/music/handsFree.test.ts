@@ -35,6 +35,9 @@ const SCRIPT = [
   [253.2, 'The workout is over. Confirm your reps to save it.'],
 ] as const;
 
+const TONES_TO_FIRST_REST = [...Array(4).fill('tick'), 'count_in', 'set_over'];
+
+const clipsHeard = () => sound.heard.filter((clip) => clip !== 'hush');
 const pauseNow = () => handsFreePaused({ cause: 'trainee', now: Date.now() });
 
 test.each([
@@ -103,11 +106,22 @@ test('with no voice on the device, tones mark every moment', async () => {
   const { app, until } = await handsFree();
   await until(2, 2);
   expect([spoken, app.state.music.hasVoice, app.state.music.problem]).toEqual([[], false, null]);
-  expect(sound.heard.filter((clip) => clip !== 'hush')).toEqual([
-    ...Array(4).fill('tick'),
-    'count_in',
-    'set_over',
-  ]);
+  expect(clipsHeard()).toEqual(TONES_TO_FIRST_REST);
+});
+
+test('a tone that is slow to load is still heard, and is no failure', async () => {
+  speech.voices = [];
+  const { app, until } = await handsFree({ before: async () => void (sound.clipLoadMs = 500) });
+  await until(2, 2);
+  expect([clipsHeard(), app.state.music.problem]).toEqual([TONES_TO_FIRST_REST, null]);
+});
+
+test('a voice that fails is reported, and tones take its place', async () => {
+  speech.isBroken = true;
+  const { app, until } = await handsFree();
+  await until(2, 2);
+  expect(clipsHeard()).toEqual(TONES_TO_FIRST_REST);
+  expect(app.state.music.problem).toMatch(/The voice did not speak/);
 });
 
 test('Pause holds the timeline, the alerts and the music, and Resume goes on from there', async () => {

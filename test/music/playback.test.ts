@@ -94,6 +94,28 @@ describe('the queue', () => {
     await listenFor(1);
     expect([app.track('A').durationSec, app.state.library.faults]).toEqual([expect.closeTo(60, 0), {}]);
   });
+
+  test('a track that is skipped from a headset as it opens, lap after lap, keeps its length', async () => {
+    const app = await trainee({ files: songs('AB', 60) });
+    await app.do(maxEffortChosen({ trackId: app.track('A').id, startSec: 40 }));
+    await app.play();
+    for (let press = 0; press < 3; press++) {
+      await listenFor(2);
+      (playingQueues()[0] as any).next();
+    }
+    await listenFor(1);
+    expect(app.track('A').durationSec).toBe(60);
+    expect(app.state.data.soundSettings.maxEffortTracks).toMatchObject([{ startSec: 40 }]);
+  });
+
+  test("dragging the lock screen's scrubber to the end leaves a track's length alone", async () => {
+    const app = await trainee({ files: songs('AB', 60) });
+    await app.play();
+    await listenFor(20);
+    await playingQueues()[0].seekTo(playingQueues()[0].duration);
+    await listenFor(1);
+    expect([app.playing, app.track('A').durationSec]).toEqual([['B'], 60]);
+  });
 });
 
 describe('max-effort tracks', () => {
@@ -159,6 +181,7 @@ describe('in every workout', () => {
   test.each([
     ['clip', () => (sound.refusesClips = true)],
     ['voice', () => (speech.isBroken = true)],
+    ['speech engine', () => (speech.dropsPhrases = true)],
   ])('a %s that fails is reported, and the music comes back', async (_, spoil) => {
     const app = await trainee({ files: songs('A'), settings: { voice: true } });
     await app.play();

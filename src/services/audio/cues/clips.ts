@@ -15,7 +15,7 @@ const REPORT_MS = 60;
 
 /** A player's start-up delay is read this far into a clip. A longer one was a stall, and tells nothing. */
 const START_LAG = { readAtSec: 0.2, longestMs: 400, kept: 3 };
-/** Until one is measured. A browser never starts a clip at once, and this is wrong by little either way. */
+/** The start-up delay until one is measured. A browser never starts a clip at once. */
 const ASSUMED_LAG_MS = Platform.OS === 'web' ? 50 : 0;
 
 /** The short sounds that ship with the app, each on a player of its own. */
@@ -23,6 +23,10 @@ export class Clips {
   private lagsMs: number[] = [];
   private lastStart: { clip: Clip; at: number; sec: number } | null = null;
   private readonly players = new Map<Clip, AudioPlayer>();
+  /** Played, and not stopped since. */
+  private readonly started = new Set<Clip>();
+  /** A player that has failed stays silent until its file is loaded again. */
+  private readonly failed = new Set<Clip>();
 
   constructor(
     private readonly pulse: Pulse,
@@ -40,7 +44,10 @@ export class Clips {
     if (known) return known;
     const player = createAudioPlayer(files[clip], { updateInterval: REPORT_MS });
     player.addListener('playbackStatusUpdate', ({ error }) => {
+      if (error) this.failed.add(clip);
       if (error && clip !== 'hush') this.onError(error);
+      // After a call, iOS resumes whatever was playing, even a clip that has been stopped since.
+      if (!this.started.has(clip) && player.playing) player.pause();
       this.measureLag(clip, player);
       this.pulse.beat();
     });
@@ -50,13 +57,15 @@ export class Clips {
 
   /** `isWanted` is asked at the last moment, as seeking takes time. */
   async play(clip: Clip, from: { sec: number; volume: number }, isWanted: () => boolean): Promise<void> {
-    // A clip that is only now being loaded starts far later than the next will, so it is not timed.
-    const wasPrepared = this.players.has(clip);
+    // Loading makes a start far later than usual, so such a start is not timed.
+    const wasPrepared = this.players.has(clip) && !this.failed.has(clip);
     const player = this.prepare(clip);
+    if (this.failed.delete(clip)) player.replace(files[clip]);
     if (player.volume !== from.volume) player.volume = from.volume;
     await player.seekTo(from.sec, 0, 0);
     if (!isWanted()) return;
     this.lastStart = player.playing || !wasPrepared ? null : { clip, at: Date.now(), sec: from.sec };
+    this.started.add(clip);
     player.play();
   }
 
@@ -65,6 +74,7 @@ export class Clips {
   }
 
   stop(clip: Clip): void {
+    this.started.delete(clip);
     this.players.get(clip)?.pause();
   }
 

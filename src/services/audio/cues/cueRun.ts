@@ -20,8 +20,18 @@ const BEFORE = {
   count: 200,
 };
 
-/** Times after the chime, or after a tone that stands in for words. */
-const AFTER = { tone: 300, voice: 900, longestSound: 1100, giveUp: 7000 };
+/** Times after the cue's moment. */
+const AFTER = {
+  /** The chime has faded enough for words. */
+  voice: 900,
+  /** A chime or tone is over, or has failed if it never started. */
+  longestSound: 1100,
+  /** The cue ends, whatever is left of it. */
+  giveUp: 7000,
+};
+
+/** A speech engine can drop a phrase without any event. This allows for finding the voice first. */
+const VOICE_START_MS = 4000;
 
 const STEP_MS = 100;
 
@@ -48,6 +58,7 @@ export class CueRun {
   private voice: 'waiting' | 'asked' | 'speaking' | 'done';
   private volume: Promise<number> | null = null;
   private reachedAt: number | null = null;
+  private askedAt = Infinity;
   private toneAt = -Infinity;
   private wasClipHeard = false;
   private hasFailed = false;
@@ -74,7 +85,11 @@ export class CueRun {
     const sinceMs = now - (this.reachedAt ?? Infinity);
     const wordsAt = cue.countsIn ? (this.reachedAt ?? Infinity) + AFTER.voice : cue.at - wordsLeadMs(cue);
     if (this.voice === 'waiting' && !cue.countsIn && !this.volume) this.sound('hush');
-    if (this.voice === 'waiting' && now >= wordsAt) this.speak().catch(this.fail);
+    if (this.voice === 'waiting' && now >= wordsAt) this.speak(now).catch(this.fail);
+    if (this.voice === 'asked' && now - this.askedAt >= VOICE_START_MS) {
+      this.output.voice.stop().catch(this.fail);
+      this.failToSpeak();
+    }
 
     const isClipHeard = this.clip !== null && this.output.clips.isSounding(this.clip);
     const isHeard = isClipHeard || this.voice === 'speaking';
@@ -87,9 +102,10 @@ export class CueRun {
 
     // A locked phone sends no more pulses once the last player stops, so silence ends the cue too.
     const soundedMs = Math.min(sinceMs, now - this.toneAt);
-    const shortestMs = cue.countsIn ? AFTER.voice : this.clip ? AFTER.tone : 0;
-    if (this.voice === 'done' && (soundedMs >= AFTER.longestSound || (soundedMs >= shortestMs && !isHeard))) {
-      if (this.clip && !this.wasClipHeard) this.fail('The device did not start the sound.');
+    const isClipAwaited = this.clip !== null && !this.wasClipHeard;
+    const hasFallenSilent = !isHeard && !isClipAwaited && soundedMs >= (cue.countsIn ? AFTER.voice : 0);
+    if (this.voice === 'done' && (hasFallenSilent || soundedMs >= AFTER.longestSound)) {
+      if (isClipAwaited) this.fail('The device did not start the sound.');
       return this.end();
     }
     this.output.pulse.wakeAt(Math.min(now + STEP_MS, ...[cue.at, wordsAt].filter((at) => at > now)));
@@ -123,29 +139,37 @@ export class CueRun {
       .catch(this.fail);
   }
 
-  private async speak(): Promise<void> {
-    const { words = '', tone, countsIn } = this.cue;
-    const moveTo = (voice: 'speaking' | 'done'): void => {
-      this.voice = voice;
-      this.output.pulse.beat();
-    };
-    this.voice = 'asked';
+  private async speak(now: number): Promise<void> {
+    const { words = '', countsIn } = this.cue;
+    [this.voice, this.askedAt] = ['asked', now];
     if (countsIn) this.sound('hush');
     const hasVoice = await this.output.voice.say({
       words,
       volume: (await this.volume) ?? 1,
-      isWanted: this.isWanted,
-      onStart: () => moveTo('speaking'),
-      onEnd: (error) => {
-        if (error) this.fail('The voice did not speak.');
-        moveTo('done');
-      },
+      isWanted: () => !this.isOver && this.voice === 'asked',
+      onStart: () => this.setVoice('speaking'),
+      onEnd: (error) => (error ? this.failToSpeak() : this.setVoice('done')),
     });
-    if (hasVoice || this.isOver) return;
-    if (tone && !countsIn) {
+    if (!hasVoice) this.soundToneInstead();
+  }
+
+  private failToSpeak(): void {
+    this.fail('The voice did not speak.');
+    this.soundToneInstead();
+  }
+
+  private soundToneInstead(): void {
+    const { tone, countsIn, until } = this.cue;
+    if (tone && !countsIn && !this.isOver && Date.now() <= until) {
       this.toneAt = Date.now();
       this.sound(tone);
     }
-    moveTo('done');
+    this.setVoice('done');
+  }
+
+  private setVoice(voice: 'speaking' | 'done'): void {
+    if (this.voice === 'done') return;
+    this.voice = voice;
+    this.output.pulse.beat();
   }
 }
