@@ -1,12 +1,9 @@
-import { Directory } from 'expo-file-system';
+import { pickDirectory } from './pickDirectory';
 import type { SaveOutcome } from './types';
 
 /** Android's share sheet often has no way to save to the device, so this writes to a folder directly. */
 export async function saveTextFile(name: string, json: string): Promise<SaveOutcome> {
-  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
-    if (error.code === 'ERR_PICKER_CANCELLED') return null;
-    throw error;
-  });
+  const folder = await pickDirectory();
   if (!folder) return 'cancelled';
   // If the name is taken, the system picks another.
   const file = folder.createFile(name, 'application/json');

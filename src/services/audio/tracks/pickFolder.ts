@@ -1,5 +1,6 @@
 import { Directory } from 'expo-file-system';
 import { isHidden } from '@/lib/music/fileKinds';
+import { pickDirectory } from '../../files/pickDirectory';
 import type { PickedFile } from './types';
 
 function* filesIn(directory: Directory, folder: string): Generator<PickedFile[]> {
@@ -13,12 +14,7 @@ function* filesIn(directory: Directory, folder: string): Generator<PickedFile[]>
 
 /** Each step lists one folder, since listing blocks the screen. Null if the trainee cancels. */
 export async function pickAudioFolder(): Promise<Iterable<PickedFile[]> | null> {
-  try {
-    const directory = await Directory.pickDirectoryAsync();
-    // Android puts the volume before the name of a folder at its root: "primary:Music".
-    return filesIn(directory, directory.name.replace(/^[^:]*:/, ''));
-  } catch (error) {
-    if (/CANCELLED$/.test((error as { code?: string }).code ?? '')) return null;
-    throw error;
-  }
+  const directory = await pickDirectory();
+  // Android puts the volume before the name of a folder at its root: "primary:Music".
+  return directory && filesIn(directory, directory.name.replace(/^[^:]*:/, ''));
 }
