@@ -13,6 +13,8 @@ export class WearDataLayer {
   puts: Record<Side, number>;
   /** One for each side, so a restarted app takes the place of the last. */
   listeners: Partial<Record<Side, (item: Item) => void>>;
+  /** Each watch has its own item at a path, so those of any other watches are read as well. */
+  otherWatchReports: string[];
   private held: Record<Side, Map<string, string>>;
 
   constructor() {
@@ -20,7 +22,7 @@ export class WearDataLayer {
   }
 
   reset(watchHas: WearDataLayer['watchHas'] = 'nothing') {
-    Object.assign(this, { watchHas, inReach: true, underWay: [], listeners: {} });
+    Object.assign(this, { watchHas, inReach: true, underWay: [], listeners: {}, otherWatchReports: [] });
     this.puts = { phone: 0, watch: 0 };
     this.held = { phone: new Map(), watch: new Map() };
   }
@@ -32,21 +34,30 @@ export class WearDataLayer {
     void Promise.resolve().then(() => this.listeners[to]?.({ path, text }));
   }
 
+  /** It syncs state, so only the last write to each path arrives. */
   comeIntoReach() {
     this.inReach = true;
-    this.underWay.splice(0).forEach((item) => this.deliver(item));
+    new Map(this.underWay.splice(0).map((item) => [item.path, item])).forEach((item) => this.deliver(item));
   }
 
   linkOf(side: Side): WearLink {
+    const connect = () => {
+      if (this.watchHas === 'nothing')
+        throw new Error('17: API: Wearable.API is not available on this device.');
+    };
     return {
       put: async (path, text) => {
+        connect();
         if (Buffer.byteLength(text) > 100 * 1024) throw new Error('4003: DATA_ITEM_TOO_LARGE');
         this.puts[side] += 1;
         this.deliver({ to: side, path, text });
         this.underWay.push({ to: side === 'phone' ? 'watch' : 'phone', path, text });
         if (this.inReach) this.comeIntoReach();
       },
-      read: async (path) => [this.held[side].get(path) ?? []].flat(),
+      read: async (path) => {
+        connect();
+        return [this.held[side].get(path) ?? [], path === '/report' ? this.otherWatchReports : []].flat();
+      },
       hasDeviceWith: async (capability) => this.watchHas === 'app' && capability === 'pull_up_coach_watch',
       hasDeviceInReach: async () => this.watchHas !== 'nothing' && this.inReach,
       addListener: (_event, listener) => void (this.listeners[side] = listener),

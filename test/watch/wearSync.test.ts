@@ -151,6 +151,15 @@ test('an older watch app is told to update, and updating it loses no workout', a
   expect(phone.getState().watch.problem).toBeNull();
 });
 
+test("an earlier watch's workouts are stored, and its old report raises no problem", async () => {
+  await startBoth();
+  const report = { version: 1, sentAt: Date.now(), workouts: wristOfVersion1.queue };
+  dataLayer.otherWatchReports = [JSON.stringify(report)];
+  await train('w-1');
+  phone = await startApp();
+  expect([storedIds().sort(), phone.getState().watch.problem]).toEqual([['w-1', 'watch-first'], null]);
+});
+
 test('a clock set back an hour does not freeze the rest', async () => {
   await startBoth();
   watch.change((state, now) =>

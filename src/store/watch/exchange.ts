@@ -16,6 +16,17 @@ export interface WatchExchange {
   forgetBriefing(): void;
 }
 
+type Report = ReturnType<typeof readReport>;
+
+const reportIn = (text: string): Report =>
+  readReport(text.length > messageLimits.characters ? null : parseJson(text));
+
+/** Each watch leaves its own report. The last one's problem is shown, so an unreadable one goes last. */
+function oldestFirst(reports: Report[]): Report[] {
+  const timeOf = ({ delivery }: Report): number => delivery?.sentAt ?? Number.MAX_SAFE_INTEGER;
+  return [...reports].sort((a, b) => timeOf(a) - timeOf(b));
+}
+
 /** The phone's side of the protocol. */
 export function startExchange({ dispatch, getState, services: { watch } }: EffectContext): WatchExchange {
   /** The content of the latest briefing, or null if the watch may have missed it. */
@@ -39,9 +50,8 @@ export function startExchange({ dispatch, getState, services: { watch } }: Effec
     else briefed = null;
   }
 
-  async function receive(text: string): Promise<void> {
+  async function take({ delivery, problem }: Report): Promise<void> {
     dispatch(pairingRead('paired'));
-    const { delivery, problem } = readReport(text.length > messageLimits.characters ? null : parseJson(text));
     reportProblem = problem;
     dispatch(watchProblemSet(problem));
     if (!delivery || !(await dispatch(loadHistory()))) return;
@@ -56,9 +66,14 @@ export function startExchange({ dispatch, getState, services: { watch } }: Effec
   async function sync(): Promise<void> {
     dispatch(watchProblemSet(reportProblem));
     briefed = null;
-    for (const text of await watch.waitingReports()) await receive(text);
+    for (const report of oldestFirst((await watch.waitingReports()).map(reportIn))) await take(report);
     await brief();
   }
 
-  return { brief, receive, sync, forgetBriefing: () => void (briefed = null) };
+  return {
+    brief,
+    receive: (text) => take(reportIn(text)),
+    sync,
+    forgetBriefing: () => void (briefed = null),
+  };
 }
