@@ -1,8 +1,8 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-/** The folder of `shareFile`, the picker's copies, and the backups and images that version 1 left loose. */
-const IN_CACHE = /^(shared|DocumentPicker|pull-up-coach-.*\.json|pull-ups-.*\.png)$/;
+/** The folder of `shareFile`, the picker's and an import's copies, and version 1's backups and images. */
+const IN_CACHE = /^(shared|DocumentPicker|incoming-track-\d+|pull-up-coach-.*\.json|pull-ups-.*\.png)$/;
 /** The iOS picker's first copy of each file, and version 1's images. */
 const IN_IOS_TMP = /^(.*-Inbox|ReactNative)$/;
 

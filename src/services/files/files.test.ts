@@ -54,6 +54,7 @@ test('a launch deletes the backups, images and picked copies that were left, and
     `${cache}/pull-up-coach-unreadable-data.json`,
     `${cache}/pull-ups-2026-12-0183749.png`,
     `${cache}/DocumentPicker/1.json`,
+    `${cache}/incoming-track-0`,
     ...(isIos
       ? ['/app/A/tmp/ReactNative/1.png', '/app/A/tmp/app.pullupcoach-Inbox/backup.json']
       : ['/storage/emulated/0/Android/data/app.pullupcoach/Caches/pull-ups-2026-12-0112.png']),
