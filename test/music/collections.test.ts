@@ -19,7 +19,7 @@ import { importStopped, trackFaulted } from '@/store/library/slice';
 import { pickNext } from '../fakes/expo-document-picker';
 import { disk, File, pickFolderNext } from '../fakes/expo-file-system';
 import { newTrainee } from '../logbooks';
-import { COVER, wav } from '../tunes';
+import { COVER, listedTracks, wav } from '../tunes';
 import { song, songs, trainee } from './listening';
 import { sample } from './samples';
 
@@ -205,4 +205,12 @@ test('a corrected length brings a start point inside the track', async () => {
   await app.do(trackLengthCorrected({ id, durationSec: 18 }));
   expect(app.track('A').durationSec).toBe(18);
   expect(app.state.data.soundSettings.maxEffortTracks).toEqual([{ trackId: id, startSec: 17 }]);
+});
+
+test('a mix made from an overlong restored list is cut to what storage can hold', async () => {
+  const tracks = listedTracks(2001);
+  const app = await trainee({ data: { ...newTrainee(), tracks } });
+  await app.do(mixSaved({ id: 'all', name: 'Everything', trackIds: tracks.map(({ id }) => id) }));
+  await app.relaunch();
+  expect(app.state.data.mixes[0].trackIds).toHaveLength(2000);
 });

@@ -1,5 +1,5 @@
 import { sum } from '../numbers';
-import type { Mix, Track } from '@/types/music';
+import { musicLimits, type Mix, type Track } from '@/types/music';
 
 const indexes = new WeakMap<readonly Track[], ReadonlyMap<string, Track>>();
 
@@ -32,10 +32,10 @@ export function withoutTracks(mix: Mix, ids: ReadonlySet<string>): Mix {
   return trackIds.length === mix.trackIds.length ? mix : { ...mix, trackIds };
 }
 
-/** An Undo or a backup can bring back the id of a track that has been removed. */
+/** An Undo can bring back a removed track's id, and a restored list can be longer than a mix may be. */
 export const withListedOnly = (mix: Mix, tracks: readonly Track[]): Mix => ({
   ...mix,
-  trackIds: mix.trackIds.filter((id) => tracksById(tracks).has(id)),
+  trackIds: mix.trackIds.filter((id) => tracksById(tracks).has(id)).slice(0, musicLimits.tracks),
 });
 
 export function withTrackMoved(mix: Mix, id: string, to: number): Mix {
