@@ -136,6 +136,18 @@ test('Pause holds the timeline, the alerts and the music, and Resume goes on fro
   expect([spoken.at(-1), app.playing, volume(), centre.pending.size]).toEqual(['Go. 5 reps.', ['A'], 1, 3]);
 });
 
+test('Pause just after Resume cuts off the time that was being announced', async () => {
+  const { app, until } = await handsFree();
+  await until(2, 5);
+  await app.do(pauseNow());
+  await listenFor(5);
+  await app.do(handsFreeResumed(Date.now()));
+  await listenFor(0.5);
+  expect([spoken.at(-1), speech.queue.length]).toEqual(['Resuming. Set 2 in 25 seconds.', 1]);
+  await app.do(pauseNow());
+  expect([speech.queue, sound.otherApp]).toEqual([[], 'playing']);
+});
+
 test('a call holds a locked workout, which goes on when the music does', async () => {
   const { until, stage } = await handsFree({ music: true });
   await lockPhone();

@@ -85,6 +85,12 @@ export class AudioEngine {
     this.pulse.beat();
   }
 
+  /** Cuts off what `say` began. */
+  stopSaying(): void {
+    this.announcer.dropRemark();
+    this.pulse.beat();
+  }
+
   private advance(now: number): void {
     const { endsAt } = this.scene;
     if (endsAt !== null && now < endsAt) this.pulse.wakeAt(endsAt);

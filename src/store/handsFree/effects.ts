@@ -31,6 +31,7 @@ export const handsFreeEffects: Effects = ({ listen, dispatch, getState, services
     actionCreator: handsFreePaused,
     effect: () => {
       const { data, music } = getState();
+      if (pauseIn(getState())) audioEngine.run((engine) => engine.stopSaying());
       if (pauseIn(getState())?.cause !== 'trainee' || !music.isPlaying) return;
       heldMusicIn = data.liveWorkout?.id;
       audioEngine.run((engine) => engine.pause());

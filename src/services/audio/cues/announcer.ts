@@ -46,6 +46,10 @@ export class Announcer {
     this.remark = { id: `remark@${now}`, at: now, until: now + REMARK_STALE_MS, words };
   }
 
+  dropRemark(): void {
+    this.remark = null;
+  }
+
   advance(now: number): void {
     if (this.run && !this.mayGoOn(this.run, now)) this.run.end();
     if (this.run?.isOver) this.run = null;
