@@ -35,6 +35,9 @@ const SCRIPT = [
   [253.2, 'The workout is over. Confirm your reps to save it.'],
 ] as const;
 
+const TONES_TO_FIRST_REST = [...Array(4).fill('tick'), 'count_in', 'set_over'];
+
+const clipsHeard = () => sound.heard.filter((clip) => clip !== 'hush');
 const pauseNow = () => handsFreePaused({ cause: 'trainee', now: Date.now() });
 
 test.each([
@@ -103,11 +106,22 @@ test('with no voice on the device, tones mark every moment', async () => {
   const { app, until } = await handsFree();
   await until(2, 2);
   expect([spoken, app.state.music.hasVoice, app.state.music.problem]).toEqual([[], false, null]);
-  expect(sound.heard.filter((clip) => clip !== 'hush')).toEqual([
-    ...Array(4).fill('tick'),
-    'count_in',
-    'set_over',
-  ]);
+  expect(clipsHeard()).toEqual(TONES_TO_FIRST_REST);
+});
+
+test('a tone that is slow to load is still heard, and is no failure', async () => {
+  speech.voices = [];
+  const { app, until } = await handsFree({ before: async () => void (sound.clipLoadMs = 500) });
+  await until(2, 2);
+  expect([clipsHeard(), app.state.music.problem]).toEqual([TONES_TO_FIRST_REST, null]);
+});
+
+test('a voice that fails is reported, and tones take its place', async () => {
+  speech.isBroken = true;
+  const { app, until } = await handsFree();
+  await until(2, 2);
+  expect(clipsHeard()).toEqual(TONES_TO_FIRST_REST);
+  expect(app.state.music.problem).toMatch(/The voice did not speak/);
 });
 
 test('Pause holds the timeline, the alerts and the music, and Resume goes on from there', async () => {
@@ -120,6 +134,18 @@ test('Pause holds the timeline, the alerts and the music, and Resume goes on fro
   await app.do(handsFreeResumed(Date.now()));
   await listenFor(8);
   expect([spoken.at(-1), app.playing, volume(), centre.pending.size]).toEqual(['Go. 5 reps.', ['A'], 1, 3]);
+});
+
+test('Pause just after Resume cuts off the time that was being announced', async () => {
+  const { app, until } = await handsFree();
+  await until(2, 5);
+  await app.do(pauseNow());
+  await listenFor(5);
+  await app.do(handsFreeResumed(Date.now()));
+  await listenFor(0.5);
+  expect([spoken.at(-1), speech.queue.length]).toEqual(['Resuming. Set 2 in 25 seconds.', 1]);
+  await app.do(pauseNow());
+  expect([speech.queue, sound.otherApp]).toEqual([[], 'playing']);
 });
 
 test('a call holds a locked workout, which goes on when the music does', async () => {
