@@ -57,7 +57,7 @@ test('a real test that replaces an estimate has its own date', async ({ page }) 
   await openApp(page, { ...data, tests: [{ ...data.tests[0], estimated: true }] }, { path: '/retest' });
   await retest(page, '6');
   await page.goto('/max-tests');
-  await expect(button(page, /pull-ups/)).toHaveAccessibleName(/^6 pull-ups.* 6 January 2027/);
+  await expect(button(page, /pull-ups/)).toHaveAccessibleName(/^6 pull-ups.*6 Jan 2027/);
 });
 
 test('a workout dated a year ahead does not silence the return offer', async ({ page }) => {
