@@ -33,6 +33,12 @@ test('a worse second test leaves the better one standing, with no amber and no q
   await expect.poll(() => solidButtons(page)).toEqual(['Start round 2']);
 });
 
+test('the max-effort set stands beside its minimum', async ({ page }) => {
+  await openLastSummary(page, traineeAfter(8, [lastSetOf(7)]));
+  await expect(text(page, '7, minimum 2')).toBeVisible();
+  await expect(text(page, '5 of 5')).toBeVisible();
+});
+
 test('reaching 20 has one main action', async ({ page }) => {
   await openLastSummary(page, afterWorkouts(nearTwenty(), [lastSetOf(20)]));
   await expect.poll(() => solidButtons(page)).toEqual(['See your journey']);

@@ -54,9 +54,11 @@ function AddWorkoutForm({ active: { plan, day } }: { active: ActivePlan }): Reac
         <DateField field={date} />
       </Card>
       <Text variant="small" tone="second">
-        The sets are filled in at their targets. Change any that went differently, above all the last.
+        {day.isTest
+          ? 'The light sets are filled in at their targets. Enter your test as the last set.'
+          : 'The sets are filled in at their targets. Change any that went differently, above all the last.'}
       </Text>
-      <RepsFields sets={sets} form={form} onSubmit={save} />
+      <RepsFields workout={{ sets, isTest: day.isTest }} form={form} onSubmit={save} />
     </Page>
   );
 }

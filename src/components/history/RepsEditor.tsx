@@ -43,7 +43,7 @@ export function RepsEditor({ session, header, onClose }: Props): ReactElement {
     >
       {header}
       <Section label="Edit reps">
-        <RepsFields sets={session.sets} form={form} onSubmit={save} />
+        <RepsFields workout={session} form={form} onSubmit={save} />
         <Text variant="small" tone="quiet">
           Totals, calories and the pass mark follow. Your plan moves only if this workout last moved it.
         </Text>

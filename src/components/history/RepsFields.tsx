@@ -3,7 +3,7 @@ import { movementName } from '@/data/movements';
 import { exerciseOf } from '@/training/sets';
 import { parseCount } from '@/training/typedInput';
 import { limits } from '@/types/limits';
-import type { SetLog } from '@/types/workout';
+import { targetName, type TargetedWorkout } from '../summary/targetName';
 import { Card } from '../ui/Card';
 import { LabelledInput } from '../ui/LabelledInput';
 
@@ -35,21 +35,21 @@ export function useRepsForm(initial: readonly (number | null)[]): RepsForm {
 }
 
 interface Props {
-  sets: readonly Pick<SetLog, 'targetReps' | 'movement' | 'band'>[];
+  workout: TargetedWorkout;
   form: RepsForm;
   onSubmit: () => void;
 }
 
-export function RepsFields({ sets, form, onSubmit }: Props): ReactElement {
+export function RepsFields({ workout, form, onSubmit }: Props): ReactElement {
   return (
     <Card>
-      {sets.map((set, index) => {
+      {workout.sets.map((set, index) => {
         const movement = exerciseOf(set);
         return (
           <LabelledInput
             key={index}
             label={`Set ${index + 1}${movement === 'pullup' ? '' : ` · ${movementName(movement, set.band)}`}`}
-            suffix={`of ${set.targetReps}`}
+            suffix={`${targetName(workout, index)} ${set.targetReps}`}
             inputMode="numeric"
             selectTextOnFocus
             value={form.texts[index]}

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { movements } from '@/data/movements';
 import { minutesAndSeconds } from '@/lib/text';
-import { isShort, testResultOf } from '@/training/scoring';
+import { isShort, isStrict } from '@/training/scoring';
 import { exerciseOf } from '@/training/sets';
 import { kcalText } from '@/training/wording';
 import { durationSec } from '@/training/workoutTime';
@@ -12,6 +12,7 @@ import { Icon } from '../ui/Icon';
 import { TickLabel } from '../ui/Section';
 import { StatTiles } from '../ui/StatTiles';
 import { Text } from '../ui/Text';
+import { targetName } from './targetName';
 
 export function SessionFigures({ session }: { session: Session }): ReactElement {
   const seconds = durationSec(session);
@@ -28,9 +29,13 @@ export function SessionFigures({ session }: { session: Session }): ReactElement 
   );
 }
 
-function SetResult({ set, isTest }: { set: SetLog; isTest: boolean }): ReactElement {
+function SetResult({ session, set }: { session: Session; set: SetLog }): ReactElement {
+  const target = targetName(session, set.index);
   // A test has a goal to work toward, and no target to fall short of.
-  const isMiss = isShort(set) && !isTest;
+  const isMiss = isShort(set) && target !== 'goal';
+  const movement = session.sets.every(isStrict) ? null : movements[exerciseOf(set)].name;
+  const kind = { goal: 'Max test', minimum: movement ?? 'Max effort', target: movement }[target];
+  const joint = target === 'target' && set.actualReps <= set.targetReps ? ' of' : `, ${target}`;
   return (
     <View accessible className="flex-row flex-wrap items-center gap-x-2">
       <Icon
@@ -38,27 +43,28 @@ function SetResult({ set, isTest }: { set: SetLog; isTest: boolean }): ReactElem
         size={16}
         tone={isMiss ? 'caution' : isShort(set) ? 'strong' : 'passed'}
       />
-      <Text variant="label">{`Set ${set.index + 1}`}</Text>
-      <Text variant="small" tone="quiet" className="grow">
-        {isTest ? 'Max test' : set.movement && movements[exerciseOf(set)].name}
-      </Text>
-      <Text variant="figure" tone={isMiss ? 'caution' : 'strong'}>
+      <View className="grow basis-[5rem] flex-row flex-wrap items-center gap-x-2">
+        <Text variant="label">{`Set ${set.index + 1}`}</Text>
+        <Text variant="small" tone="quiet" className="shrink">
+          {kind}
+        </Text>
+      </View>
+      <Text variant="figure" tone={isMiss ? 'caution' : 'strong'} className="ml-auto">
         {set.actualReps}
-        <Text variant="smallFigure" tone="quiet">{`${isTest ? ', goal' : ' of'} ${set.targetReps}`}</Text>
+        <Text variant="small" tone="quiet">{`${joint} ${set.targetReps}`}</Text>
       </Text>
     </View>
   );
 }
 
 export function SetResults({ session }: { session: Session }): ReactElement {
-  const testSet = testResultOf(session) === null ? undefined : session.sets.at(-1);
   return (
     <Card>
       <TickLabel>Sets against targets</TickLabel>
       {session.sets.map((set, index) => (
         <Fragment key={index}>
           {index > 0 && <Hairline />}
-          <SetResult set={set} isTest={set === testSet} />
+          <SetResult session={session} set={set} />
         </Fragment>
       ))}
     </Card>
