@@ -9,6 +9,7 @@ import { goalTitle } from '@/training/goal/currentGoal';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ProgressLine } from './ProgressLine';
 
 /** Home's line of progress: today's max, and how far the goal is. It opens the chart on Plans. */
 export function EstimateCard(): ReactElement | null {
@@ -29,12 +30,7 @@ export function EstimateCard(): ReactElement | null {
           <Text variant="smallLabel">{label}</Text>
           <Text variant="small" tone="second">{`${goalTitle(goal)}: ${distance}`}</Text>
         </View>
-        <View className="h-1.5 overflow-hidden rounded-full bg-well">
-          <View
-            className="h-full rounded-full bg-strong"
-            style={{ width: `${Math.min(100, (100 * estimate.reps) / goal.reps)}%` }}
-          />
-        </View>
+        <ProgressLine share={estimate.reps / goal.reps} />
       </View>
       <Icon name="chevron-right" tone="quiet" />
     </Touchable>

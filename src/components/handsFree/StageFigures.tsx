@@ -73,6 +73,8 @@ export function SetFigure({
     (now) => countedWords(day, set).findLast(({ atMs }) => startMs + atMs <= positionAt(workout, now))?.words,
   );
   const figure = count.reps ?? set.toBeat ?? set.aim ?? set.targetReps;
+  // A drawing's name and the figure say the target already, until the figure is changed.
+  const showsTarget = !set.isMaxEffort && (!day.movements || figure !== set.targetReps);
   const aim = set.toBeat ? 'Max effort. Beat' : 'Max effort. Aim for';
   return (
     <>
@@ -85,11 +87,12 @@ export function SetFigure({
           <Text variant={isTall && figure < 100 ? 'counterLarge' : 'counter'}>{figure}</Text>
         </WithMovement>
         {countedWord !== undefined && <Text variant="largeFigure">{countedWord}</Text>}
-        {set.isMaxEffort ? (
+        {set.isMaxEffort && (
           <View className="w-32">
             <RepField label="Reps done" count={count} onSubmit={onSubmit} />
           </View>
-        ) : (
+        )}
+        {showsTarget && (
           <Text variant="label" tone="second">{`Target: ${repsOf(set.targetReps, set.movement)}`}</Text>
         )}
       </View>

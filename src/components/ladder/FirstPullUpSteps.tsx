@@ -7,23 +7,22 @@ import { selectGoal, selectSetup } from '@/store/levels/selectors';
 import { selectSessions } from '@/store/selectors';
 import { goalTitle } from '@/training/goal/currentGoal';
 import { comingMilestones, milestonesToFirstPullUp } from '@/training/ladder/milestones';
-import { ladderBests, ladderFigures } from '@/training/ladder/progress';
+import { ladderBests } from '@/training/ladder/progress';
 import { highestSteps, stepsTaken } from '@/training/ladder/steps';
 import type { Check } from '@/training/ladder/tryOut';
 import type { Session } from '@/types/workout';
+import { ProgressLine } from '../coach/ProgressLine';
 import { FirstPullUp } from '../movements/FirstPullUp';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { ProgressMarks } from '../ui/ProgressMarks';
 import { TickLabel } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { CheckDialog } from './CheckDialog';
-import { LadderFigures } from './LadderFigures';
 import { LevelLinks } from './LevelLinks';
 import { StepRow } from './StepRow';
 
 interface Props {
-  /** Each movement's steps and best, rather than the few steps around the next. */
+  /** Each movement's best and next mark, rather than the few steps around the next. */
   isWhole?: boolean;
   /** The workout that was just finished, whose steps are marked as new. */
   session?: Session;
@@ -36,13 +35,12 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
   const setup = useAppSelector(selectSetup);
   const goal = useAppSelector(selectGoal);
   const [check, setCheck] = useState<Check | null>(null);
-  const { steps, milestones, figures } = useMemo(
+  const { steps, milestones } = useMemo(
     () => ({
       steps: stepsTaken(sessions, setup),
       milestones: milestonesToFirstPullUp(ladderBests(sessions), setup),
-      figures: isWhole ? ladderFigures(sessions) : [],
     }),
-    [sessions, setup, isWhole],
+    [sessions, setup],
   );
 
   const [highest, coming] = [highestSteps(steps), comingMilestones(milestones)];
@@ -54,11 +52,7 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
         <TickLabel>{goalTitle(goal)}</TickLabel>
         {steps.length > 0 && <Text variant="smallLabel">{`Step ${steps.length}`}</Text>}
       </View>
-      <ProgressMarks
-        label="Milestones done"
-        count={milestones.length}
-        current={milestones.filter(({ isDone }) => isDone).length}
-      />
+      <ProgressLine share={milestones.filter(({ isDone }) => isDone).length / milestones.length} />
       <View role="list" className="gap-2">
         {done.map((step) => (
           <StepRow key={step.kind} label={step.label} isDone isNew={fresh.includes(step)} />
@@ -75,11 +69,9 @@ function StepsCard({ isWhole, session, onPullUp }: Props & { onPullUp: () => voi
       </View>
       {isWhole && (
         <Text variant="small" tone="quiet">
-          Each new best is a step: a rep, a second, a thinner band or a new movement. The bar counts
-          milestones.
+          Each new best is a step: a rep, a second, a thinner band or a new movement.
         </Text>
       )}
-      <LadderFigures figures={figures} />
       {!session && (
         <View className="flex-row flex-wrap gap-2">
           <Button

@@ -71,6 +71,8 @@ export function MovementHelp({
   const isFallingShort = easier && counter && !counter.isTapping && counter.reps < set.targetReps;
   const testNote = isTest && set.isMaxEffort && fit ? goalText(goal) : null;
   const note = isFallingShort ? 'Too hard today? The easier movement also passes.' : testNote;
+  // The sets in between keep their room for the movement in hand.
+  const hasRoomForFirst = isResting || (!hasCount && (set.index === 0 || set.isMaxEffort));
   return (
     <View>
       {fit && <TryOut workout={workout} fit={fit} />}
@@ -103,7 +105,7 @@ export function MovementHelp({
         {hasCount && !isResting && (
           <HelpLink icon="clock" label="Count for me" onPress={() => setOpen('count')} />
         )}
-        {goal.kind === 'first' && fit?.tested === 0 && !isTest && (isResting || !hasCount) && (
+        {goal.kind === 'first' && fit?.tested === 0 && !isTest && hasRoomForFirst && (
           <HelpLink icon="award" label="I did a pull-up" onPress={() => setOpen('first')} />
         )}
       </View>
