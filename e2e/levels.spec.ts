@@ -140,6 +140,12 @@ test('from 18 to 20 and on: the moment, its card and the next goal', async ({ pa
   // The moment waits on Home for a trainee who leaves without it.
   await press(page, 'Done');
   await reloadAt(page, '/');
+  await expect(text(page, 'Total reps')).toBeVisible();
+  await expect(text(page, /Road to/)).toBeHidden();
+  await openTab(page, 'Plans');
+  await expect(page.getByRole('img', { name: /Goal: 20\.$/ })).toBeVisible();
+  await expect(text(page, /Road to|months/)).toBeHidden();
+  await openTab(page, 'Home');
   await press(page, 'See your journey');
   await expect(text(page, 'From 12 to 20 in 16 weeks.')).toBeVisible();
   await expectAccessible(page);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEstimate } from '@/hooks/useEstimate';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectGoal } from '@/store/levels/selectors';
+import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { distanceText, estimateLabel } from '@/training/coach/wording';
 import { goalTitle } from '@/training/goal/currentGoal';
 import { Icon } from '../ui/Icon';
@@ -15,7 +15,9 @@ import { ProgressLine } from './ProgressLine';
 export function EstimateCard(): ReactElement | null {
   const estimate = useEstimate();
   const goal = useAppSelector(selectGoal);
-  if (!estimate || goal.kind === 'first') return null;
+  // No road leads on from a goal that was reached until the trainee has chosen the next.
+  const isReached = useAppSelector(selectGoalReachedBy) !== null;
+  if (!estimate || goal.kind === 'first' || isReached) return null;
   const [label, distance] = [estimateLabel(estimate), distanceText(estimate, goal)];
   return (
     <Touchable

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GOAL_REPS, levels } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectGoal } from '@/store/levels/selectors';
+import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { selectLatestMax, selectProfile } from '@/store/selectors';
 import { goalTitle } from '@/training/goal/currentGoal';
 import { Hairline } from '../ui/Card';
@@ -13,6 +13,7 @@ export function LevelLinks(): ReactElement | null {
   const profile = useAppSelector(selectProfile);
   const max = useAppSelector(selectLatestMax);
   const goal = useAppSelector(selectGoal);
+  const isReached = useAppSelector(selectGoalReachedBy) !== null;
   if (!profile) return null;
   return (
     <>
@@ -33,7 +34,7 @@ export function LevelLinks(): ReactElement | null {
           <LinkRow
             icon="flag"
             label="Your goal"
-            detail={goalTitle(goal)}
+            detail={isReached ? 'Reached. Choose the next' : goalTitle(goal)}
             onPress={() => router.navigate('/goal')}
           />
         </>
