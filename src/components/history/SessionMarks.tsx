@@ -22,7 +22,7 @@ function outcomeOf(session: Session): Mark {
     };
   if (session.lighter) return { label: 'Lighter day', icon: 'feather', tone: 'second' };
   if (session.passed) return { label: 'Passed', icon: 'check', tone: 'passed' };
-  return { label: session.endedEarly ? 'Ended early' : 'Not passed', icon: 'rotate-ccw', tone: 'caution' };
+  return { label: session.endedEarly ? 'Ended early' : 'Not passed', icon: 'rotate-ccw', tone: 'second' };
 }
 
 const WATCH: Mark = { label: 'Watch', icon: 'watch', tone: 'second' };

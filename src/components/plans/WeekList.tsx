@@ -19,7 +19,7 @@ function DayRow({ day, status, isRepeated, explains }: MarkedDay & { explains: b
           {day.focus ? `Day ${day.day} · ${focuses[day.focus].name}` : `Day ${day.day}`}
         </Text>
         {isRepeated && (
-          <Tag icon="repeat" tone="caution">
+          <Tag icon="repeat" tone={status === 'next' ? 'caution' : 'quiet'}>
             {status === 'done' ? 'Repeated' : 'Repeat'}
           </Tag>
         )}
