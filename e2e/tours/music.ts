@@ -27,7 +27,7 @@ export const musicTours: Tours = {
     await press(page, 'Two The Bars');
     await press(page, 'Add another');
     await press(page, 'One The Bars');
-    await look(/next in turn$/);
+    await look('Starts at 0:00 · next');
   },
 
   async mixes(page, look) {

@@ -7,7 +7,7 @@ import { Button, IconButton } from '../ui/Button';
 /** On a narrower screen the worded button would push the header onto a second row. */
 const WORDED_FROM_WIDTH = 375;
 
-/** `compact` fits them beside a title. */
+/** `compact` fits them beside a title, above a list that has main actions of its own. */
 export function AddButtons({ compact = false }: { compact?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   const isBusy = useAppSelector(({ library }) => library.importing !== null);
@@ -19,7 +19,7 @@ export function AddButtons({ compact = false }: { compact?: boolean }): ReactEle
   return (
     <View className="max-w-full flex-row flex-wrap items-center justify-center gap-2">
       <TracksButton
-        kind="primary"
+        kind={compact ? 'secondary' : 'primary'}
         icon="plus"
         label="Add tracks"
         disabled={isBusy}

@@ -39,7 +39,7 @@ function Choice({ trackId, startSec, isNext, isHeard, onListen }: ChoiceProps): 
         <Cover track={track} size={44} />
         <TrackName
           track={track}
-          note={`Starts at ${minutesAndSeconds(startSec)}${isNext ? ' · next in turn' : ''}`}
+          note={`Starts at ${minutesAndSeconds(startSec)}${isNext ? ' · next' : ''}`}
           {...(isFaulty && { note: 'Add its file again', noteTone: 'caution' })}
         />
         <IconButton
@@ -86,8 +86,8 @@ export function MaxEffortCard(): ReactElement {
   return (
     <Card>
       <Text variant="small" tone="second">
-        It comes in at your start point as the last rest ends. After the set, your music goes on. Several take
-        turns, one a workout.
+        A track for your last set, from the point that you choose. Your music goes on after it. Pick several,
+        and they take turns.
       </Text>
       {choices.map((choice) => {
         const isHeard = choice === previewed && soloId === choice.trackId;

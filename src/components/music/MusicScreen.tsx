@@ -60,7 +60,7 @@ function Overview(): ReactElement {
         {(count > 0 || hasMixes) && (
           <Shortcut
             label="Mixes"
-            detail={hasMixes ? `Plays: ${mixName}` : 'Pick what you train to'}
+            detail={hasMixes ? `Plays: ${mixName}` : 'What you train to'}
             href="/music/mixes"
           />
         )}

@@ -25,7 +25,7 @@ export function SoundSwitch({ name, ...row }: Props): ReactElement {
 export function SoundSwitches(): ReactElement {
   return (
     <>
-      <SoundSwitch name="sound" label="Sound" detail="A 3-2-1 count and a chime end each rest" />
+      <SoundSwitch name="sound" label="Sound" detail="Ends each rest with 3-2-1 and a chime" />
       <SoundSwitch name="voice" label="Voice" detail="Says each set, as “Set 3, five reps”, and the result" />
       <SoundSwitch name="vibration" label="Vibration" detail="As you count reps, and as each rest ends" />
     </>

@@ -13,7 +13,8 @@ import { SoundSwitch, SoundSwitches } from './SoundSwitches';
 function EvenLoudnessSwitch(): ReactElement {
   const tracks = useAppSelector(selectTracks);
   const tagged = tracks.filter(({ gainDb }) => typeof gainDb === 'number').length;
-  const detail = `Turns loud tracks down by their loudness tags${tracks.length > 0 ? `, found in ${groupDigits(tagged)} of your ${groupDigits(tracks.length)}` : ''}`;
+  const share = tracks.length > 0 ? ` (${groupDigits(tagged)} of ${groupDigits(tracks.length)} tagged)` : '';
+  const detail = `Turns loud tracks down, if they have loudness tags${share}`;
   return <SoundSwitch name="evenLoudness" label="Even loudness" detail={detail} />;
 }
 

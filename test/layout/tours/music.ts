@@ -34,7 +34,7 @@ export const musicTours: Tours = {
     await press(/Two/);
     await press('Add another');
     await press(/A long title/);
-    await look(/next in turn$/);
+    await look('Starts at 0:00 · next');
     await goTo('/');
     await look('Total reps');
     await press('Start');
