@@ -47,7 +47,9 @@ export function GoalScreen(): ReactElement {
     );
   }
 
-  const share = story && <ShareButton shareable={shareableJourney(story)} />;
+  const share = story && (
+    <ShareButton shareable={shareableJourney(story)} className={reached ? 'grow' : ''} />
+  );
   if (reached && story && !hasSeenJourney) {
     const next = (
       <Button label="Choose what is next" className="grow" onPress={() => setHasSeenJourney(true)} />

@@ -19,7 +19,6 @@ function LogbookLinks(): ReactElement {
     <View className="flex-row flex-wrap gap-2">
       <Button
         kind="secondary"
-        icon="plus"
         label="Add a past workout"
         className="grow"
         onPress={() => router.navigate('/add-workout')}

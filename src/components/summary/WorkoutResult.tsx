@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { STRICT_FROM } from '@/data/levels';
+import { useScreenSize } from '@/hooks/useScreenSize';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectTimeline } from '@/store/coach/selectors';
 import { rangeText, reviewOf } from '@/training/coach/review';
@@ -8,10 +9,14 @@ import type { Session } from '@/types/workout';
 import { Hairline } from '../ui/Card';
 import { Text } from '../ui/Text';
 
+/** On a narrower screen, words as large as the figure would push it onto a line of its own. */
+const LARGE_WORDS_FROM_WIDTH = 340;
+
 /** What a training day showed. It heads the verdict's card. */
 export function WorkoutResult({ session }: { session: Session }): ReactElement | null {
   const timeline = useAppSelector(selectTimeline);
   const review = useMemo(() => reviewOf(timeline, session), [timeline, session]);
+  const { width, fontScale } = useScreenSize();
   if (!review) return null;
   const { estimate, change, comparison } = review;
   const hasMax = estimate.reps > 0;
@@ -21,7 +26,11 @@ export function WorkoutResult({ session }: { session: Session }): ReactElement |
       <View className="gap-1">
         {hasMax && (
           <Text variant="title" aria-level={2}>
-            <Text variant="title" role="none" aria-level={undefined}>
+            <Text
+              variant={width / fontScale < LARGE_WORDS_FROM_WIDTH ? 'heading' : 'title'}
+              role="none"
+              aria-level={undefined}
+            >
               Estimated max
             </Text>
             {` ${estimate.reps}${change ? ',\n' : ''}`}
@@ -38,11 +47,7 @@ export function WorkoutResult({ session }: { session: Session }): ReactElement |
           </Text>
         )}
         {comparison && (
-          <Text
-            variant={hasMax ? 'body' : 'label'}
-            tone={hasMax ? 'second' : 'strong'}
-            className={hasMax ? 'pt-1' : ''}
-          >
+          <Text tone={hasMax ? 'second' : 'strong'} className={hasMax ? 'pt-1' : ''}>
             {comparison}
           </Text>
         )}
