@@ -38,7 +38,7 @@ function RoundProposal(): ReactElement {
           <Text tone="second">{`The last round brought no clear gain. ${patternReason(pattern)}`}</Text>
         )}
       </View>
-      {day && <ProposedTargets proposal={{ plan, day }} />}
+      {day && <ProposedTargets proposal={{ plan, day }} caption="The first workout" />}
       <Button label={`Start round ${number}`} onPress={() => activate(plan)} />
     </>
   );
@@ -49,7 +49,7 @@ export function NextRound(): ReactElement {
   const doubt = useAppSelector(selectDoubt);
   return (
     <>
-      <TickLabel>Up next</TickLabel>
+      <TickLabel>{doubt ? 'Coach' : 'Up next'}</TickLabel>
       {doubt ? <DoubtQuestion doubt={doubt} /> : <RoundProposal />}
     </>
   );

@@ -66,8 +66,8 @@ export function RetestOutcome({ reps, before, corrects, estimated, savedAt }: Sa
           <Text tone="second">
             {weighed}
             {suggested === active.plan.level
-              ? 'Your remaining days can be refitted to it, and you keep your place.'
-              : `That puts you in the ${levels[suggested].name} band. You can switch level and keep your place.`}
+              ? 'Your remaining days can be refitted to this max, and you keep your place.'
+              : `${levels[suggested].name} suits this max. You can switch level and keep your place.`}
           </Text>
           <LevelChoice reps={max} level={level} onChange={setChosen} />
           <Card>

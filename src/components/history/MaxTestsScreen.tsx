@@ -34,7 +34,7 @@ export function MaxTestsScreen(): ReactElement {
       dateText(finalTest?.localDate ?? toLocalDate(Date.parse(takenAt)), 'd MMM yyyy'),
       finalTest && 'Final test',
       estimated && 'Estimate',
-      id === countedId && 'Counts now',
+      id === countedId && 'Current',
       isFuture(takenAt, now) && 'Dated in the future',
     ];
     return (

@@ -26,9 +26,9 @@ function Totals({ totals, period }: { totals: Trend['totals']; period: string })
         {
           label: 'Calories',
           value: kcal < 1000 ? kcal.toFixed(1) : groupDigits(Math.round(kcal)),
-          note: 'kcal, est.',
+          note: 'estimate',
         },
-        { label: 'Best set', value: String(bestSet), note: 'strict' },
+        { label: 'Best set', value: String(bestSet), note: 'in a row' },
       ]}
     />
   );

@@ -35,7 +35,7 @@ export function NextWorkoutCard({ active, now }: { active: ActivePlan; now: numb
 
   return (
     <Card>
-      {isDone && <Notice tone="passed" message="Today is done. You get stronger while you rest." />}
+      {isDone && <Notice tone="passed" message="Today is done. Rest builds strength." />}
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <TickLabel>{plan.name}</TickLabel>
         <Text variant="small" tone="quiet">{`${daysDone(active)} of ${plan.days.length} days done`}</Text>

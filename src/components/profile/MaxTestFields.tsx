@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 const advice: [IconName, string][] = [
   ['sun', 'Warm up first: arm circles, a short hang and a few easy pulls.'],
   ['arrow-up', 'Do as many as you can: from straight arms to chin over the bar, with no swing or kick.'],
-  ['alert-triangle', 'Stop at any pain. Zero is a fine place to start.'],
+  ['alert-triangle', 'Stop at any pain. Any number is fine, even zero.'],
 ];
 
 interface Props {
