@@ -27,10 +27,8 @@ export default function SkiaPlot({ shape, heights }: PlotProps): ReactElement {
       >
         {({ points, chartBounds }) => {
           const marks = points.height.filter(({ yValue }) => yValue !== null);
-          const barWidth = Math.min(
-            WIDEST_BAR,
-            (0.72 * (chartBounds.right - chartBounds.left)) / heights.length,
-          );
+          const columnWidth = (chartBounds.right - chartBounds.left) / heights.length;
+          const barWidth = Math.min(WIDEST_BAR, 0.72 * columnWidth);
           const radius = Math.min(4, barWidth / 3);
           const bar = { chartBounds, barWidth, roundedCorners: { topLeft: radius, topRight: radius } };
           return shape === 'bars' ? (
@@ -44,7 +42,7 @@ export default function SkiaPlot({ shape, heights }: PlotProps): ReactElement {
             <>
               <Line points={marks} color={quiet} strokeWidth={1.5} strokeJoin="round" />
               <Scatter points={marks} color={quiet} radius={radius * 0.75} />
-              <Scatter points={marks.slice(-1)} color={strong} radius={4} />
+              <Scatter points={marks.slice(-1)} color={strong} radius={Math.min(4, columnWidth / 2)} />
             </>
           );
         }}

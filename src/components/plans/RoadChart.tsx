@@ -47,6 +47,11 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
   const y = (reps: number): number => floor - ((reps - bottom) / (top - bottom)) * (floor - INSET.top);
   const along = (figure: 'max' | 'low' | 'high'): string[] =>
     line.map((point) => `${x(point.place)},${y(point[figure])}`);
+  /** Above its dot, unless the goal's line would run through it there. */
+  const labelY = (reps: number): number => {
+    const belowGoal = y(reps) - y(goal);
+    return y(reps) + (belowGoal > 6 && belowGoal < 20 ? 17 : -9);
+  };
   const labelled = spaced(tests, LABEL_GAP / span);
   return (
     <Svg width={width} height={HEIGHT}>
@@ -93,7 +98,7 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
             <SvgText
               {...labelFont}
               x={x(test.place)}
-              y={y(test.reps) - 9}
+              y={labelY(test.reps)}
               textAnchor="middle"
               fill={colors.strong}
             >
