@@ -33,6 +33,8 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
     );
   }
   const { title, accept, decline } = wording[kind];
+  // A short break may propose nothing, and then there is no change to turn down.
+  const dismiss = kind === 'return' && !proposal ? 'Carry on' : decline;
   const agree = (): void => {
     answer(true);
     showToast({ message: 'Your plan is updated.' });
@@ -60,7 +62,7 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
             className="shrink grow"
           />
         )}
-        <Button label={decline} kind="quiet" onPress={() => answer(false)} className="shrink grow" />
+        <Button label={dismiss} kind="quiet" onPress={() => answer(false)} className="shrink grow" />
       </View>
     </CoachPanel>
   );

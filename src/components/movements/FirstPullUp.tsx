@@ -29,7 +29,7 @@ export function FirstPullUp({ onClose }: { onClose: () => void }): ReactElement 
     setIsLogged(true);
   };
   return (
-    <Dialog title={isLogged ? 'From 0 to 1' : 'Did you do a strict pull-up?'} onClose={onClose}>
+    <Dialog title={isLogged ? 'From 0 to 1' : 'Was it a strict pull-up?'} onClose={onClose}>
       {isLogged && <FirstPullUpCheer />}
       <Text tone="second">
         {isLogged

@@ -13,7 +13,7 @@ export function GuideList({ days }: { days: PlanDay[] }): ReactElement {
   const [open, setOpen] = useState<Movement | null>(null);
   const used = new Set(days.flatMap((day) => day.sets.map((_, index) => movementAt(day, index))));
   return (
-    <Section label="How to do them">
+    <Section label="How to">
       <Card>
         {movementSchema.options
           .filter((movement) => used.has(movement))
