@@ -14,22 +14,18 @@ import { MayLoadPlots } from './ChartFrame';
 import { LogEntry } from './LogEntry';
 import { TrendPanel } from './TrendPanel';
 
-function LogbookLinks(): ReactElement {
+function MaxTestsButton(): ReactElement {
+  return <Button kind="secondary" label="Max tests" onPress={() => router.navigate('/max-tests')} />;
+}
+
+function AddWorkoutButton(): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <Button
-        kind="secondary"
-        label="Add a past workout"
-        className="grow"
-        onPress={() => router.navigate('/add-workout')}
-      />
-      <Button
-        kind="secondary"
-        label="Max tests"
-        className="grow"
-        onPress={() => router.navigate('/max-tests')}
-      />
-    </View>
+    <Button
+      kind="secondary"
+      icon="plus"
+      label="Add a past workout"
+      onPress={() => router.navigate('/add-workout')}
+    />
   );
 }
 
@@ -43,11 +39,11 @@ export function HistoryScreen(): ReactElement {
   if (sessions.length === 0) {
     return (
       <Page inTabs>
-        <Header eyebrow="Logbook" title="History" />
+        <Header eyebrow="Logbook" title="History" actions={<MaxTestsButton />} />
         <EmptyState icon="bar-chart-2" message="No workouts yet — start your first session.">
           <Button label="Go to Home" onPress={() => router.navigate('/')} />
         </EmptyState>
-        <LogbookLinks />
+        <AddWorkoutButton />
       </Page>
     );
   }
@@ -63,8 +59,9 @@ export function HistoryScreen(): ReactElement {
                 eyebrow="Logbook"
                 title="History"
                 subtitle={`${countOf(sessions.length, 'workout')} logged`}
+                actions={<MaxTestsButton />}
               />
-              <LogbookLinks />
+              <AddWorkoutButton />
               <MayLoadPlots value={isListDrawn}>
                 <TrendPanel sessions={sessions} />
               </MayLoadPlots>
