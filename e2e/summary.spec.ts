@@ -62,3 +62,11 @@ test('a mistyped final test that reaches the goal is questioned, and can be diso
   await expect(button(page, 'See your journey')).toBeHidden();
   await expect(text(page, /^Road to 20/)).toBeVisible();
 });
+
+test('a doubted test is cheered only once the trainee stands by it', async ({ page }) => {
+  await openLastSummary(page, traineeAfter(7, [...growing(7, 10, 17), lastSetOf(20)]));
+  await expect(text(page, 'Is that result right?')).toBeVisible();
+  await expect(button(page, 'See your journey')).toBeHidden();
+  await press(page, 'Go by my test: 20');
+  await expect(button(page, 'See your journey')).toBeVisible();
+});

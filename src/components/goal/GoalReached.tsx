@@ -17,20 +17,21 @@ export function GoalReached(): ReactElement | null {
   const kind = useAppSelector(selectActivePlan) ? 'secondary' : 'primary';
   const doubt = useAppSelector(selectDoubt);
   if (!test) return null;
-  return (
-    <>
-      <Card className="border-passed">
-        <TickLabel>Goal reached</TickLabel>
-        <Text variant="heading" tone="passed">{`${test.reps} pull-ups in a row`}</Text>
-        <Text tone="second">See how far you have come, and choose what is next.</Text>
-        <Button kind={kind} icon="award" label="See your journey" onPress={() => router.navigate('/goal')} />
+  // A result that may be a typing slip is settled before it is cheered.
+  if (doubt?.test.id === test.id) {
+    return (
+      <Card>
+        <TickLabel>Coach</TickLabel>
+        <DoubtQuestion doubt={doubt} />
       </Card>
-      {/* This card stands in for the coach's, which would ask about a typing slip. */}
-      {doubt?.test.id === test.id && (
-        <Card>
-          <DoubtQuestion doubt={doubt} />
-        </Card>
-      )}
-    </>
+    );
+  }
+  return (
+    <Card className="border-passed">
+      <TickLabel>Goal reached</TickLabel>
+      <Text variant="heading" tone="passed">{`${test.reps} pull-ups in a row`}</Text>
+      <Text tone="second">See how far you have come, and choose what is next.</Text>
+      <Button kind={kind} icon="award" label="See your journey" onPress={() => router.navigate('/goal')} />
+    </Card>
   );
 }

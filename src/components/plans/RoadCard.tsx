@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { STRICT_FROM } from '@/data/levels';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectCoachBook, selectEstimate, selectTimeline } from '@/store/coach/selectors';
+import { selectCoachBook, selectDoubt, selectEstimate, selectTimeline } from '@/store/coach/selectors';
 import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { forecastText } from '@/training/coach/forecast';
 import { roadOf } from '@/training/coach/road';
@@ -23,14 +23,16 @@ export function RoadCard(): ReactElement | null {
   const estimate = useAppSelector(selectEstimate);
   const goal = useAppSelector(selectGoal);
   const isReached = useAppSelector(selectGoalReachedBy) !== null;
+  const isSettled = useAppSelector(selectDoubt) === null;
   const road = useMemo(() => roadOf(book, timeline), [book, timeline]);
   if (!estimate || goal.kind === 'first') return null;
   // Until the next goal is chosen, the chart keeps the one that the trainee set out for.
   const drawn = isReached ? currentGoal(book.profile, book.profile?.initialTestReps || 1) : goal;
+  const awaitsChoice = isReached && isSettled;
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-        <TickLabel>{isReached ? 'Goal reached' : goalTitle(goal)}</TickLabel>
+        <TickLabel>{awaitsChoice ? 'Goal reached' : goalTitle(drawn)}</TickLabel>
         <Text variant="small" tone="quiet">
           <Text variant="largeFigure">{estimate.reps}</Text>
           {` ${estimateLabel(estimate).toLowerCase()}`}
@@ -40,9 +42,9 @@ export function RoadCard(): ReactElement | null {
       {estimate.reps < STRICT_FROM && <LadderFigures figures={ladderFigures(book.sessions)} />}
       <View className="flex-row flex-wrap items-center gap-3">
         <Text variant="small" tone="second" className="grow basis-[7rem]">
-          {isReached ? 'Keep it up, or go on to more.' : forecastText(timeline, goal)}
+          {awaitsChoice ? 'Keep it up, or go on to more.' : forecastText(timeline, drawn)}
         </Text>
-        {isReached ? (
+        {awaitsChoice ? (
           <Button label="Next goal" kind="secondary" onPress={() => router.navigate('/goal')} />
         ) : (
           <Button label="Retest" kind="secondary" onPress={() => router.push('/retest')} />
