@@ -19,7 +19,7 @@ const wording: Record<Exclude<OfferKind, 'doubt'>, { title: string; accept?: str
   return: { title: 'Welcome back', accept: 'Ease back in', decline: KEEP },
   refit: { title: 'Refit your plan?', accept: 'Refit my plan', decline: KEEP },
   final: { title: 'Ready for the final test?', accept: 'Take the test next', decline: 'Keep training' },
-  stuck: { title: 'This day is not coming yet', decline: 'Got it' },
+  stuck: { title: 'This day is proving hard', decline: 'Got it' },
   test: { title: 'Test when you can', decline: 'Keep the estimate' },
 };
 

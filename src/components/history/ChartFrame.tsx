@@ -12,7 +12,7 @@ const Plot = lazy(loadPlot);
 export const MayLoadPlots = createContext(true);
 
 /** Up to this many columns, each has room for its own label and value. */
-const MOST_LABELLED = 8;
+const MOST_LABELLED = 7;
 
 export interface Column {
   label: string;
