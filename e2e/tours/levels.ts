@@ -1,6 +1,6 @@
 import { onTarget, times, traineeAfter } from '@test/coaching';
 import { climberAfter, fullSetup, nearTwenty } from '@test/ladders';
-import { field, openApp, press } from '../support/app';
+import { field, openApp, openTab, press } from '../support/app';
 import { doWorkout, logWorkingSets } from '../support/training';
 import type { Tours } from './types';
 
@@ -104,7 +104,11 @@ export const levelsTours: Tours = {
     await openApp(page, nearTwenty());
     await doWorkout(page, { max: 20 });
     await look('See your journey');
-    await press(page, 'See your journey');
+    await press(page, 'Done');
+    await look('Total reps');
+    await openTab(page, 'Plans');
+    await look('Next goal');
+    await press(page, 'Next goal');
     await look('Your journey');
     await press(page, 'Share');
     await look('Share your 20');

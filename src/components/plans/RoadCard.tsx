@@ -29,6 +29,7 @@ export function RoadCard(): ReactElement | null {
   // Until the next goal is chosen, the chart keeps the one that the trainee set out for.
   const drawn = isReached ? currentGoal(book.profile, book.profile?.initialTestReps || 1) : goal;
   const awaitsChoice = isReached && isSettled;
+  const outlook = forecastText(timeline, drawn) ?? 'Test now and then, to see that it holds.';
   return (
     <Card>
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
@@ -42,7 +43,7 @@ export function RoadCard(): ReactElement | null {
       {estimate.reps < STRICT_FROM && <LadderFigures figures={ladderFigures(book.sessions)} />}
       <View className="flex-row flex-wrap items-center gap-3">
         <Text variant="small" tone="second" className="grow basis-[7rem]">
-          {awaitsChoice ? 'Keep it up, or go on to more.' : forecastText(timeline, drawn)}
+          {awaitsChoice ? 'Keep it up, or go on to more.' : outlook}
         </Text>
         {awaitsChoice ? (
           <Button label="Next goal" kind="secondary" onPress={() => router.navigate('/goal')} />

@@ -86,7 +86,9 @@ export const levelTours: Tours = {
     await renderApp(nearTwenty());
     await doWorkout(20);
     await look('See your journey');
-    await press('See your journey');
+    await goTo('/plans');
+    await look('Next goal');
+    await press('Next goal');
     await look('Your journey');
     await press('Share');
     await look('Share your 20');
