@@ -48,9 +48,10 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
   const along = (figure: 'max' | 'low' | 'high'): string[] =>
     line.map((point) => `${x(point.place)},${y(point[figure])}`);
   /** Above its dot, unless the goal's line would run through it there. */
-  const labelY = (reps: number): number => {
+  const labelSpot = ({ place, reps }: Road['tests'][number]): { x: number; y: number } => {
     const belowGoal = y(reps) - y(goal);
-    return y(reps) + (belowGoal > 6 && belowGoal < 20 ? 17 : -9);
+    const [right, down] = belowGoal > 6 && belowGoal < 20 ? [10, 17] : [0, -9];
+    return { x: x(place) + right, y: y(reps) + down };
   };
   const labelled = spaced(tests, LABEL_GAP / span);
   return (
@@ -95,13 +96,7 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
             strokeWidth={1.5}
           />
           {labelled.includes(test) && (
-            <SvgText
-              {...labelFont}
-              x={x(test.place)}
-              y={labelY(test.reps)}
-              textAnchor="middle"
-              fill={colors.strong}
-            >
+            <SvgText {...labelFont} {...labelSpot(test)} textAnchor="middle" fill={colors.strong}>
               {test.reps}
             </SvgText>
           )}
