@@ -33,6 +33,12 @@ test('a worse second test leaves the better one standing, with no amber and no q
   await expect.poll(() => solidButtons(page)).toEqual(['Start round 2']);
 });
 
+test('the max-effort set stands beside its minimum', async ({ page }) => {
+  await openLastSummary(page, traineeAfter(8, [lastSetOf(7)]));
+  await expect(text(page, '7, minimum 2')).toBeVisible();
+  await expect(text(page, '5 of 5')).toBeVisible();
+});
+
 test('reaching 20 has one main action', async ({ page }) => {
   await openLastSummary(page, afterWorkouts(nearTwenty(), [lastSetOf(20)]));
   await expect.poll(() => solidButtons(page)).toEqual(['See your journey']);
@@ -55,4 +61,12 @@ test('a mistyped final test that reaches the goal is questioned, and can be diso
   await expect(button(page, 'Start round 2')).toBeVisible();
   await expect(button(page, 'See your journey')).toBeHidden();
   await expect(text(page, /^Road to 20/)).toBeVisible();
+});
+
+test('a doubted test is cheered only once the trainee stands by it', async ({ page }) => {
+  await openLastSummary(page, traineeAfter(7, [...growing(7, 10, 17), lastSetOf(20)]));
+  await expect(text(page, 'Is that result right?')).toBeVisible();
+  await expect(button(page, 'See your journey')).toBeHidden();
+  await press(page, 'Go by my test: 20');
+  await expect(button(page, 'See your journey')).toBeVisible();
 });

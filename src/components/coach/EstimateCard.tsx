@@ -3,18 +3,21 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useEstimate } from '@/hooks/useEstimate';
 import { useAppSelector } from '@/hooks/useStore';
-import { selectGoal } from '@/store/levels/selectors';
+import { selectGoal, selectGoalReachedBy } from '@/store/levels/selectors';
 import { distanceText, estimateLabel } from '@/training/coach/wording';
 import { goalTitle } from '@/training/goal/currentGoal';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { ProgressLine } from './ProgressLine';
 
 /** Home's line of progress: today's max, and how far the goal is. It opens the chart on Plans. */
 export function EstimateCard(): ReactElement | null {
   const estimate = useEstimate();
   const goal = useAppSelector(selectGoal);
-  if (!estimate || goal.kind === 'first') return null;
+  // No road leads on from a goal that was reached until the trainee has chosen the next.
+  const isReached = useAppSelector(selectGoalReachedBy) !== null;
+  if (!estimate || goal.kind === 'first' || isReached) return null;
   const [label, distance] = [estimateLabel(estimate), distanceText(estimate, goal)];
   return (
     <Touchable
@@ -29,12 +32,7 @@ export function EstimateCard(): ReactElement | null {
           <Text variant="smallLabel">{label}</Text>
           <Text variant="small" tone="second">{`${goalTitle(goal)}: ${distance}`}</Text>
         </View>
-        <View className="h-1.5 overflow-hidden rounded-full bg-well">
-          <View
-            className="h-full rounded-full bg-strong"
-            style={{ width: `${Math.min(100, (100 * estimate.reps) / goal.reps)}%` }}
-          />
-        </View>
+        <ProgressLine share={estimate.reps / goal.reps} />
       </View>
       <Icon name="chevron-right" tone="quiet" />
     </Touchable>

@@ -19,7 +19,7 @@ const wording: Record<Exclude<OfferKind, 'doubt'>, { title: string; accept?: str
   return: { title: 'Welcome back', accept: 'Ease back in', decline: KEEP },
   refit: { title: 'Refit your plan?', accept: 'Refit my plan', decline: KEEP },
   final: { title: 'Ready for the final test?', accept: 'Take the test next', decline: 'Keep training' },
-  stuck: { title: 'This day is not coming yet', decline: 'Got it' },
+  stuck: { title: 'This day is proving hard', decline: 'Got it' },
   test: { title: 'Test when you can', decline: 'Keep the estimate' },
 };
 
@@ -33,6 +33,8 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
     );
   }
   const { title, accept, decline } = wording[kind];
+  // A short break may propose nothing, and then there is no change to turn down.
+  const dismiss = kind === 'return' && !proposal ? 'Carry on' : decline;
   const agree = (): void => {
     answer(true);
     showToast({ message: 'Your plan is updated.' });
@@ -60,7 +62,7 @@ export function OfferCard({ offer, active }: { offer: OpenOffer; active: ActiveP
             className="shrink grow"
           />
         )}
-        <Button label={decline} kind="quiet" onPress={() => answer(false)} className="shrink grow" />
+        <Button label={dismiss} kind="quiet" onPress={() => answer(false)} className="shrink grow" />
       </View>
     </CoachPanel>
   );

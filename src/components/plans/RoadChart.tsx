@@ -47,6 +47,12 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
   const y = (reps: number): number => floor - ((reps - bottom) / (top - bottom)) * (floor - INSET.top);
   const along = (figure: 'max' | 'low' | 'high'): string[] =>
     line.map((point) => `${x(point.place)},${y(point[figure])}`);
+  /** Above its dot, unless the goal's line would run through it there. */
+  const labelSpot = ({ place, reps }: Road['tests'][number]): { x: number; y: number } => {
+    const belowGoal = y(reps) - y(goal);
+    const [right, down] = belowGoal > 6 && belowGoal < 20 ? [10, 17] : [0, -9];
+    return { x: x(place) + right, y: y(reps) + down };
+  };
   const labelled = spaced(tests, LABEL_GAP / span);
   return (
     <Svg width={width} height={HEIGHT}>
@@ -90,13 +96,7 @@ function Drawing({ road: { line, tests, rounds }, goal, width }: Props & { width
             strokeWidth={1.5}
           />
           {labelled.includes(test) && (
-            <SvgText
-              {...labelFont}
-              x={x(test.place)}
-              y={y(test.reps) - 9}
-              textAnchor="middle"
-              fill={colors.strong}
-            >
+            <SvgText {...labelFont} {...labelSpot(test)} textAnchor="middle" fill={colors.strong}>
               {test.reps}
             </SvgText>
           )}
