@@ -18,7 +18,7 @@ function SaveFailure({ cause }: { cause: string }): ReactElement {
       message={`Your latest changes are not saved. ${cause} They are kept while the app stays open.`}
     >
       <SaveBackupButton />
-      <Button label="Retry" onPress={() => void dispatch(saveData())} />
+      <Button kind="secondary" label="Retry" onPress={() => void dispatch(saveData())} />
     </Notice>
   );
 }

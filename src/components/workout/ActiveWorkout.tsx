@@ -52,13 +52,18 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       {next.index === 0 && <WarmUpNotice />}
     </Fragment>
   );
+  const hasChoices = next.isMaxEffort && !isResting;
+  // On a short screen the choices take the player's place above the buttons.
+  const isPlayerInFooter = isTall || !hasChoices;
+  const player = <MiniPlayer placement="workout" />;
   return (
     <Page
       dense
       step={spoken}
       footer={
         <>
-          <MiniPlayer placement="workout" />
+          {isPlayerInFooter && player}
+          {hasChoices && <LikelyReps workout={workout} count={count} />}
           <Controls next={next} day={day} count={count} isResting={isResting} />
         </>
       }
@@ -85,9 +90,9 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
         <>
           {rest && <RestOver />}
           <RepPad count={count} day={day} index={next.index} toBeat={next.toBeat} />
-          {next.isMaxEffort && <LikelyReps workout={workout} count={count} />}
         </>
       )}
+      {!isPlayerInFooter && player}
       <SoundProblem />
       {next.index === 0 && <VoiceNotice />}
       <MovementHelp workout={workout} isResting={isResting} />
