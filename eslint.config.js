@@ -109,4 +109,17 @@ module.exports = defineConfig([
   { files: ['tailwind.config.ts', ...tests], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   // Playwright's fixtures call a function named `use`.
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['e2e/**'],
+    ignores: ['e2e/support/app.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'CallExpression[callee.property.name="click"][arguments.length=0]',
+          message: 'Use `tap` or `press`, which let a change of screen finish first.',
+        },
+      ],
+    },
+  },
 ]);

@@ -11,6 +11,7 @@ import {
   field,
   openApp,
   press,
+  tap,
   test,
   text,
 } from './support/app';
@@ -27,7 +28,7 @@ async function choose(page: Page, content: string | Buffer) {
 async function save(page: Page, within: Page | Locator = page) {
   const [download] = await Promise.all([
     page.waitForEvent('download'),
-    within.getByRole('button', { name: 'Save backup file' }).click(),
+    tap(within.getByRole('button', { name: 'Save backup file' })),
   ]);
   return readFile(await download.path(), 'utf8');
 }

@@ -3,7 +3,18 @@ import { apply, newTrainee, NOW, oneShort } from '@test/logbooks';
 import { DAY_MS } from '@/lib/calendar';
 import { activePlanOf } from '@/training/enrollments';
 import { fileSession } from '@/training/progression';
-import { button, expect, expectAccessible, field, openApp, openTab, press, test, text } from './support/app';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  openApp,
+  openTab,
+  press,
+  tap,
+  test,
+  text,
+} from './support/app';
 import { reloadAt } from './support/reload';
 import { doWorkout, logMaxEffort, logWorkingSets, restDays } from './support/training';
 
@@ -74,7 +85,7 @@ test('the first workout catches a test that was stopped early, and Undo takes th
 
 test('the first workout catches a mistyped test, and leads to correcting it', async ({ page }) => {
   const data = traineeAfter(77, [withMax(7)]);
-  await openApp(page, data, { path: `/workout/summary?id=${data.sessions[0].id}` });
+  await openApp(page, data, { path: '/workout' });
   await expect(coach(page)).toContainText('the plan was made for 77. You are now on the Intermediate plan.');
   await press(page, 'Correct my test of 77');
   await expect(page).toHaveURL(/max-tests/);
@@ -82,7 +93,7 @@ test('the first workout catches a mistyped test, and leads to correcting it', as
 
 test('a climb from 0 is announced without doubting the test', async ({ page }) => {
   const data = traineeAfter(0, [lastSetOf(9)]);
-  await openApp(page, data, { path: `/workout/summary?id=${data.sessions[0].id}` });
+  await openApp(page, data, { path: '/workout' });
   await expect(coach(page).getByRole('button')).toHaveText(['See every day', 'Keep the old targets']);
 });
 
@@ -97,7 +108,7 @@ test('one tap keeps the old targets', async ({ page }) => {
 
 test('the switch on Plans turns adjustments into offers', async ({ page }) => {
   await openApp(page, newTrainee({ reps: 8 }), { path: '/plans' });
-  await page.getByRole('switch', { name: 'Adjust targets automatically' }).click();
+  await tap(page.getByRole('switch', { name: 'Adjust targets automatically' }));
   await openTab(page, 'Home');
   await doWorkout(page, { max: 10 });
   expect(await expectShownTargetsOnHome(page, 'Use harder targets')).not.toBe(plannedDay(8, 1));
@@ -122,7 +133,7 @@ test('Summary, Home and the road show the trainee getting stronger', async ({ pa
   const max = Number(/\d+/.exec(await headline.innerText())![0]);
   await expect(text(page, /on the last day like it/)).toBeVisible();
   await press(page, 'Done');
-  await page.getByRole('link', { name: `Estimated max ${max}. Road to 20: ${20 - max} to go` }).click();
+  await tap(page.getByRole('link', { name: `Estimated max ${max}. Road to 20: ${20 - max} to go` }));
   await expect(
     page.getByRole('img', { name: `Estimate: from 7 to ${max}. Tests: 7. Goal: 20.` }),
   ).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { longHistory, newTrainee, NOW } from '@test/logbooks';
 import { listedTracks } from '@test/tunes';
-import { button, expect, openApp, press, test, text } from './support/app';
+import { button, expect, openApp, press, tap, test, text } from './support/app';
 import { listedTitles, openMusic } from './support/music';
 
 // A list that grows shorter while its rows are being reused or measured. Any uncaught error fails a test.
@@ -83,9 +83,7 @@ test('the oldest workouts of a long History are deleted after a fast scroll', as
   await expect(text(page, '200 workouts logged')).toBeVisible();
   for (const left of [199, 198]) {
     await flingToEnd(page);
-    await button(page, /Week 1 · Day/)
-      .last()
-      .click();
+    await tap(button(page, /Week 1 · Day/).last());
     await press(page, 'Delete workout');
     await expect(text(page, `${left} workouts logged`)).toHaveCount(1);
   }

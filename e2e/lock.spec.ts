@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { enterCode, turnOnPasscode } from './support/lock';
-import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { button, expect, expectAccessible, openApp, press, tap, test, text } from './support/app';
 import { reloadAt } from './support/reload';
 
 const setVisibility = (page: Page, value: string) =>
@@ -106,7 +106,7 @@ test('changing the passcode and turning it off each need the current one', async
   await expect(text(page, /did not match/)).toBeVisible();
   await enterCode(page, '56785678');
 
-  await page.getByRole('switch', { name: 'Passcode', checked: true }).click();
+  await tap(page.getByRole('switch', { name: 'Passcode', checked: true }));
   await enterCode(page, '1234');
   await expect(text(page, 'Wrong passcode.')).toBeVisible();
   await enterCode(page, '5678');

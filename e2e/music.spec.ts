@@ -16,7 +16,7 @@ import {
   sounding,
   storedFiles,
 } from './support/music';
-import { button, expect, expectAccessible, openTab, press, test, text } from './support/app';
+import { button, expect, expectAccessible, openTab, press, tap, test, text } from './support/app';
 
 test('files are added with their tags, and each refusal is named', async ({ page }) => {
   await openMusic(page);
@@ -42,7 +42,7 @@ test('files are added with their tags, and each refusal is named', async ({ page
   await expectAccessible(page);
 
   await addTracks(page, [file('01 #1 100% é.mp3', wav({ seconds: 30 }))]);
-  await button(page, '01 #1 100% é 0:30').click();
+  await tap(button(page, '01 #1 100% é 0:30'));
   await heard(page, 'duration').toBe(30);
 });
 
@@ -60,7 +60,7 @@ test('the player plays, seeks, skips and keeps its place over a reload', async (
   await heard(page, 'duration').toBe(110);
   await slider(page, 'Position').fill('60');
   await heard(page, 'currentTime').toBeGreaterThan(60.2);
-  await page.getByRole('switch', { name: 'Shuffle' }).click();
+  await tap(page.getByRole('switch', { name: 'Shuffle' }));
   await press(page, 'Repeat: all');
   await expectAccessible(page);
   await press(page, 'Back');
@@ -110,7 +110,7 @@ test('tracks are searched, moved, dragged and removed', async ({ page }) => {
   await expect(search).toBeVisible();
   await expect.poll(() => listedTitles(page)).toEqual(['Chin', 'Bar', 'Él']);
 
-  await row(page, 'Chin').click();
+  await tap(row(page, 'Chin'));
   await heard(page, 'duration').toBe(70);
   await press(page, 'Options for Chin');
   await press(page, 'Remove');
@@ -146,7 +146,7 @@ test('a track outlives its original file, and the controls follow a scrolled lis
   await openMusic(page, [original], { data: { ...newTrainee(), tracks: listedTracks(30) } });
   rmSync(original);
   await page.getByLabel('Search tracks').fill('original');
-  await row(page, 'Original').click();
+  await tap(row(page, 'Original'));
   await heard(page, 'duration').toBe(77);
   await expect(button(page, 'Pause')).toBeInViewport();
 });

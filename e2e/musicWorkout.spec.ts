@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { NOW } from '@test/logbooks';
 import { heard, inOrder, noted, openMusic, openPlayer, slider, song, sounding } from './support/music';
-import { button, expect, expectAccessible, openTab, press, test, text } from './support/app';
+import { button, expect, expectAccessible, openTab, press, tap, test, text } from './support/app';
 import { logMaxEffort, logWorkingSets } from './support/training';
 
 async function skipToCount(page: Page) {
@@ -44,7 +44,7 @@ test('the max-effort track comes in for the last set, and the queue goes on afte
   await slider(page, 'Start point').fill('90');
   await press(page, 'Listen');
   await heard(page, 'currentTime').toBeGreaterThan(90);
-  await page.getByRole('switch', { name: 'Start with the workout' }).click();
+  await tap(page.getByRole('switch', { name: 'Start with the workout' }));
   await expectAccessible(page);
   await press(page, 'Back');
   await expect.poll(() => sounding(page)).toEqual([]);

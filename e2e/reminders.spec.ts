@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { dailyReminders, reminder } from '@test/reminders';
-import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { button, expect, expectAccessible, openApp, press, tap, test, text } from './support/app';
 import { reloadAt } from './support/reload';
 
 const day = (page: Page, name: string) => page.getByRole('checkbox', { name });
@@ -14,7 +14,7 @@ test('a browser keeps the list, and says that it cannot ring', async ({ page }) 
   await press(page, 'Add reminder');
   await press(page, 'Save reminder');
   await expect(text(page, 'Choose at least one day.')).toBeVisible();
-  await day(page, 'Monday').click();
+  await tap(day(page, 'Monday'));
   await page.getByLabel('Time').fill('');
   await press(page, 'Save reminder');
   await expect(text(page, 'Enter an hour and a minute.')).toBeVisible();
@@ -24,12 +24,12 @@ test('a browser keeps the list, and says that it cannot ring', async ({ page }) 
 
   await press(page, 'Edit reminder, Monday at 07:00');
   await page.getByLabel('Time').fill('18:30');
-  await day(page, 'Friday').click();
+  await tap(day(page, 'Friday'));
   await press(page, 'Back');
   await press(page, 'Keep editing');
   await press(page, 'Save reminder');
   const saved = card(page, 'Mon, Fri at 18:30');
-  await saved.getByRole('switch').click();
+  await tap(saved.getByRole('switch'));
   await expectAccessible(page);
   await reloadAt(page, '/reminders');
   await expect(saved.getByRole('switch')).not.toBeChecked();
@@ -47,10 +47,10 @@ test('the limit is explained, and a reminder past it is marked', async ({ page }
   await expect(button(page, 'Add reminder')).toBeDisabled();
   await expect(card(page, 'Every day at 07:00')).toContainText('This one does not ring');
 
-  await card(page, 'Every day at 00:00').getByRole('switch').click();
+  await tap(card(page, 'Every day at 00:00').getByRole('switch'));
   await expect(text(page, /does not ring/)).toHaveCount(0);
   await press(page, /^Edit reminder.*20:00/);
-  await day(page, 'Friday').click();
+  await tap(day(page, 'Friday'));
   await press(page, 'Save reminder');
   await expect(text(page, /needs 5, with room for 4/)).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import type { Page } from '@playwright/test';
 import { newTrainee, trained } from '@test/logbooks';
 import { turnOnPasscode } from './support/lock';
-import { button, expect, expectAccessible, openApp, press, test, text } from './support/app';
+import { button, expect, expectAccessible, openApp, press, tap, test, text } from './support/app';
 
 const weight = (page: Page) => page.getByRole('textbox', { name: 'Body weight' });
-const chooseUnit = (page: Page, name: string) => page.getByRole('radio', { name }).click();
+const chooseUnit = (page: Page, name: string) => tap(page.getByRole('radio', { name }));
 
 const stored = (page: Page, slot: string) =>
   page.evaluate(

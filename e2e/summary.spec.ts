@@ -5,8 +5,7 @@ import { button, expect, openApp, press, test, text } from './support/app';
 
 const STRONG = 'rgb(38, 36, 31)';
 
-const openLastSummary = (page, data) =>
-  openApp(page, data, { path: `/workout/summary?id=${data.sessions.at(-1).id}`, now: dayAfter(data) });
+const openLastSummary = (page, data) => openApp(page, data, { path: '/workout', now: dayAfter(data) });
 
 const solidButtons = (page) =>
   page

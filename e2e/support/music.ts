@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { newTrainee } from '@test/logbooks';
 import { wav } from '@test/tunes';
-import { button, chooseFiles, expect, openApp } from './app';
+import { button, chooseFiles, expect, openApp, tap } from './app';
 
 export const file = (name: string, buffer: Buffer) => ({
   name,
@@ -62,7 +62,7 @@ export const currentTitle = (page: Page) =>
 /** The position, volume, shuffle and repeat are on this screen. */
 /** Waits for the player, since the bar that opens it has buttons of the same names. */
 export async function openPlayer(page: Page) {
-  await button(page, /^Open player/).click();
+  await tap(button(page, /^Open player/));
   await slider(page, 'Position').waitFor();
 }
 

@@ -4,8 +4,6 @@ import { finishPlan } from '@/training/enrollments';
 import { field, openApp, press } from '../support/app';
 import type { Tours } from './types';
 
-const summaryOf = (data) => ({ path: `/workout/summary?id=${data.sessions.at(-1).id}` });
-
 export const coachTours: Tours = {
   async coach(page, look) {
     await openApp(page, traineeAfter(12, [...times(7, onTarget), oneShort, oneShort]));
@@ -37,7 +35,7 @@ export const coachTours: Tours = {
 
   async progress(page, look) {
     const data = traineeAfter(7, growing(7, 10, 13));
-    await openApp(page, data, summaryOf(data));
+    await openApp(page, data, { path: '/workout' });
     await look('Up next');
     await page.goto('/plans');
     await look('Adjust targets automatically');

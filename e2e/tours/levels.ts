@@ -1,6 +1,6 @@
 import { onTarget, times, traineeAfter } from '@test/coaching';
 import { climberAfter, fullSetup, nearTwenty } from '@test/ladders';
-import { field, openApp, openTab, press } from '../support/app';
+import { field, openApp, openTab, press, tap } from '../support/app';
 import { doWorkout, logWorkingSets } from '../support/training';
 import type { Tours } from './types';
 
@@ -27,7 +27,7 @@ export const levelsTours: Tours = {
     await press(page, 'Continue');
     await field(page, 'Max reps').fill('0');
     await press(page, 'Continue');
-    await page.getByRole('switch', { name: 'A resistance band' }).click();
+    await tap(page.getByRole('switch', { name: 'A resistance band' }));
     await look('Band reps begin once you can hang.');
     await press(page, 'Continue');
     await look('Start plan');

@@ -1,4 +1,4 @@
-import { chooseFiles, field, press } from '../support/app';
+import { chooseFiles, field, press, tap } from '../support/app';
 import { checkbox, file, openMusic, openPlayer, song } from '../support/music';
 import type { Tours } from './types';
 
@@ -40,7 +40,7 @@ export const musicTours: Tours = {
     await press(page, 'Create mix');
     await look(/^Fill it/);
     await press(page, 'Choose tracks');
-    await checkbox(page, 'One').click();
+    await tap(checkbox(page, 'One'));
     await look('1 selected');
     await press(page, 'Add to mix');
     await look('Use for workouts');

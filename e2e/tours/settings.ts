@@ -2,7 +2,7 @@ import { backupText, bytesOf } from '@test/backups';
 import { graduate } from '@test/customPlans';
 import { longHistory, newTrainee } from '@test/logbooks';
 import { reminder } from '@test/reminders';
-import { chooseFiles, field, openApp, press } from '../support/app';
+import { chooseFiles, field, openApp, press, tap } from '../support/app';
 import { enterCode, turnOnPasscode } from '../support/lock';
 import { file } from '../support/music';
 import type { Tours } from './types';
@@ -31,7 +31,7 @@ export const settingsTours: Tours = {
     await press(page, /Reminders/);
     await look('Add reminder');
     await press(page, 'Add reminder');
-    await page.getByRole('checkbox', { name: 'Monday' }).click();
+    await tap(page.getByRole('checkbox', { name: 'Monday' }));
     await press(page, 'Save reminder');
     await look(/^You already have a reminder/);
     await page.goto('/backup/wifi');

@@ -4,7 +4,7 @@ import { newTrainee, NOW, trained } from '../logbooks';
 import { reminder } from '../reminders';
 import { press, renderApp } from '../renderApp';
 
-const openSummary = (data) => renderApp(data, `/workout/summary?id=${data.sessions.at(-1).id}`);
+const openSummary = (data) => renderApp(data, '/workout');
 const offer = () => screen.queryByRole('button', { name: /^Remind me/ });
 
 test('the first Summary sets three weekly reminders in one tap', async () => {

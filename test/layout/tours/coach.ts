@@ -33,7 +33,7 @@ export const coachTours: Tours = {
 
   async progress(look) {
     const data = traineeAfter(7, growing(7, 10, 13));
-    await renderApp(data, `/workout/summary?id=${data.sessions.at(-1).id}`);
+    await renderApp(data, '/workout');
     await look('Sets against targets');
     await goTo('/plans');
     await look('Adjust targets automatically');
