@@ -1,3 +1,4 @@
+import { withMax } from '@test/coaching';
 import fc from 'fast-check';
 import { levels } from '@/data/levels';
 import { clamp, sum } from '@/lib/numbers';
@@ -53,6 +54,15 @@ test('the taper totals at most 60% of any day of week 5, wherever five sets allo
     ({ days }) => total(days[16]) > Math.max(5, 0.6 * Math.min(...days.slice(12, 15).map(total))),
   );
   expect(heavy.map(({ fit }) => fit)).toEqual([]);
+});
+
+test('from a max of 6, the taper stays under 60% of week 5 when its last set goes all out', () => {
+  const done = (max, day) => total({ sets: withMax(max)(day.sets) });
+  const heavy = range(6, 60).filter((max) => {
+    const { days } = planFor(max);
+    return days.slice(12, 15).some((day) => done(max, days[16]) > 0.6 * done(max, day));
+  });
+  expect(heavy).toEqual([]);
 });
 
 test('a level outside the band is fitted to the nearest max inside it', () => {

@@ -23,8 +23,10 @@ const MINIMUM_SHARE = 0.27;
 
 const UPKEEP = { mean: 0.36, longSets: [0.7, 0.55, 0.62] };
 const QUICK_TIRING = { mean: 0.96, minimum: 0.75, weights: [1.08, 1, 0.93, 0.86] };
-const LIGHT_SHARES = [0.16, 0.11, 0.07, 0.05];
+const LIGHT_SHARES = [0.11, 0.07, 0.04, 0.03];
 const CHECK_IN_MINIMUM_SHARE = 0.45;
+/** The taper's max-effort set goes well past its minimum, so its targets take only this much of the day's reps. */
+const TAPER_TARGETS = 0.75;
 
 /** How a day's reps are shared among its working sets. Each shape ends low, as that is where people fail. */
 const shapes: Partial<Record<Focus, number[]>> = {
@@ -102,4 +104,6 @@ export function strictWork(fit: Fit, position: Position, focus: Focus): Work {
 }
 
 /** The first set keeps the feel of the movement. The next three are so light that the last is nearly fresh. */
-export const strictTaper = (total: number): Work => ({ sets: spread(total, [34, 17, 12, 9, 40]) });
+export const strictTaper = (total: number): Work => ({
+  sets: spread(Math.floor(total * TAPER_TARGETS), [30, 10, 7, 5, 48]),
+});
