@@ -1,4 +1,4 @@
-import { sum } from '@/lib/numbers';
+import { sum, toTenth } from '@/lib/numbers';
 import type { Session } from '@/types/workout';
 import { exerciseOf } from '../sets';
 
@@ -7,6 +7,14 @@ import { exerciseOf } from '../sets';
 
 /** A rise of this many standard errors comes by chance in about one level round in ten. */
 const CLEAR_RISE = 1.3;
+
+/** How the max-effort sets changed, like for like. */
+export interface Rise {
+  /** The mean gain of one set, to a tenth. */
+  reps: number;
+  /** It stands out from their scatter. */
+  isClear: boolean;
+}
 
 /** The reps of each max-effort set, grouped with those of the same exercise on the same day of the week. */
 function effortsIn(sessions: readonly Session[]): Map<string, number[]> {
@@ -23,27 +31,27 @@ function effortsIn(sessions: readonly Session[]): Map<string, number[]> {
 const mean = (values: number[]): number => sum(values) / values.length;
 const squares = (values: number[]): number => sum(values.map((value) => (value - mean(values)) ** 2));
 
-/** How many reps a max-effort set gained, like for like. It is 0 unless that stands out from their scatter. */
-function clearRise(before: readonly Session[], after: readonly Session[]): number {
+function riseBetween(before: readonly Session[], after: readonly Session[]): Rise {
   const old = effortsIn(before);
   const pairs = [...effortsIn(after)].flatMap(([key, late]) => {
     const early = old.get(key);
     return early ? { early, late, weight: 1 / (1 / early.length + 1 / late.length) } : [];
   });
   const freedom = sum(pairs.map(({ early, late }) => early.length + late.length - 2));
-  if (freedom === 0) return 0;
+  if (freedom === 0) return { reps: 0, isClear: false };
   const weight = sum(pairs.map((pair) => pair.weight));
   const rise = sum(pairs.map((pair) => pair.weight * (mean(pair.late) - mean(pair.early)))) / weight;
   const variance = sum(pairs.map(({ early, late }) => squares(early) + squares(late))) / freedom;
-  return rise > CLEAR_RISE * Math.sqrt(variance / weight) ? rise : 0;
+  const reps = toTenth(rise);
+  return { reps, isClear: reps > 0 && rise > CLEAR_RISE * Math.sqrt(variance / weight) };
 }
 
 const WORKOUTS_IN_ROUND = 18;
 
 /** A round is held against the workouts just before it. A first round's second half is held against its first. */
-export function effortRise(round: readonly Session[], earlier: readonly Session[]): number {
+export function effortRise(round: readonly Session[], earlier: readonly Session[]): Rise {
   const half = Math.floor(round.length / 2);
   return earlier.length >= half
-    ? clearRise(earlier.slice(-WORKOUTS_IN_ROUND), round)
-    : clearRise([...earlier, ...round.slice(0, half)], round.slice(half));
+    ? riseBetween(earlier.slice(-WORKOUTS_IN_ROUND), round)
+    : riseBetween([...earlier, ...round.slice(0, half)], round.slice(half));
 }

@@ -1,4 +1,3 @@
-import { toTenth } from '@/lib/numbers';
 import { countOf } from '@/lib/text';
 import type { Setup } from '@/types/plan';
 import type { Session } from '@/types/workout';
@@ -18,19 +17,22 @@ export interface RoundResult {
 export function ladderResult(sessions: readonly Session[], final: Session, setup: Setup): RoundResult {
   const { round, earlier } = roundOf(sessions, final);
   const from = stepsTaken(earlier, setup).length;
-  const to = stepsTaken([...earlier, ...round], setup).length;
+  const steps = stepsTaken([...earlier, ...round], setup);
+  const to = steps.length;
   const figures = ladderFigures(round, earlier);
-  const rise = toTenth(effortRise(round, earlier));
+  const rise = effortRise(round, earlier);
   if (to === from) {
     const meaning =
       'No set beat your best, and your max-effort sets show no clear rise. Many rounds end level.';
     return { kind: 'level', headline: `Step ${to}, the same as before`, meaning, figures };
   }
   const headline = `Step ${to}, up from ${from}`;
-  if (rise > 0) {
-    const meaning = `Your max-effort sets rose by ${countOf(rise, 'rep')} on average, a sign of more strength.`;
+  if (rise.isClear) {
+    const meaning = `Your max-effort sets rose by ${countOf(rise.reps, 'rep')} on average, a sign of more strength.`;
     return { kind: 'stronger', headline, meaning, figures };
   }
-  const meaning = 'You set new bests. Like for like, your max-effort sets show no clear rise yet.';
+  const meaning = steps.slice(from).some(({ kind }) => kind !== 'effort')
+    ? 'You set new bests. Like for like, your max-effort sets show no clear rise yet.'
+    : 'Your max-effort sets edged up, though by too little to be sure of more strength.';
   return { kind: 'unclear', headline, meaning, figures };
 }

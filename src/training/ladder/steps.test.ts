@@ -73,6 +73,14 @@ describe('a round without a pull-up', () => {
     expect(resultAfter([13, 9, 9, 9, 10])).toMatchObject({ kind: 'unclear', headline: 'Step 2, up from 1' });
   });
 
+  test('a small rise is a step, but is not called strength', () => {
+    expect(resultAfter([12, 9, 10, 10, 10])).toMatchObject({
+      kind: 'unclear',
+      headline: 'Step 2, up from 1',
+      meaning: expect.stringContaining('too little to be sure'),
+    });
+  });
+
   test('better max-effort sets are a step, even with no new best', () => {
     expect(resultAfter([11, 11, 12, 11, 10])).toMatchObject({
       kind: 'stronger',

@@ -1,4 +1,3 @@
-import { toTenth } from '@/lib/numbers';
 import { countOf } from '@/lib/text';
 import type { Setup } from '@/types/plan';
 import type { Session } from '@/types/workout';
@@ -46,7 +45,7 @@ export function roundOf(
 function effortSteps(sessions: readonly Session[], final: Session): Step[] {
   const { round, earlier } = roundOf(sessions, final);
   const isRepeat = round.slice(0, -1).some((session) => testResultOf(session) !== null);
-  const rise = isRepeat ? 0 : toTenth(effortRise(round, earlier));
+  const rise = isRepeat ? 0 : effortRise(round, earlier).reps;
   return rise > 0 ? [{ kind: 'effort', label: `Max-effort sets up ${countOf(rise, 'rep')} on average` }] : [];
 }
 
