@@ -4,7 +4,7 @@ import { simulateRound } from '../bench/simulation/round';
 
 // Every fifth person keeps each mix of gain and first test. The benchmark takes everyone, three times over.
 test('the coach meets its goals for a sample of simulated people', () => {
-  const people = Object.keys(bodies)
+  const people = Object.values(bodies)
     .flatMap((body) => population(body, 1))
     .filter((_, index) => index % 5 === 0);
   expect(missedGoals(summarise(people.map((traits) => simulateRound(traits))))).toEqual([]);
