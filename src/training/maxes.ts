@@ -3,6 +3,7 @@ import { limits } from '@/types/limits';
 import type { Evidence, Logbook } from '@/types/logbook';
 import type { Level } from '@/types/plan';
 import type { MaxTest } from '@/types/profile';
+import type { Session } from '@/types/workout';
 import { WEEK_MS } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
 import { sortByTaken } from '@/lib/records';
@@ -15,31 +16,34 @@ export const levelFor = (reps: number): Level =>
       ? 'intermediate'
       : 'advanced';
 
-/** Tests and final tests, oldest first. A final test has its session's id, and follows edits to it. */
-export function testedMaxes({ tests, sessions }: Pick<Logbook, 'tests' | 'sessions'>): MaxTest[] {
-  const finals = sessions.flatMap((session) => {
-    const reps = testResultOf(session);
-    const takenAt = session.endedAt ?? session.startedAt;
-    return reps === null
-      ? []
-      : {
-          id: session.id,
-          reps: clamp(reps, limits.testReps),
-          takenAt,
-          estimated: false,
-          isTrusted: session.isTrusted,
-        };
-  });
-  return sortByTaken([...tests, ...finals]);
+/** Neither a guess nor a result that the trainee has disowned. */
+export const isRealTest = ({ estimated, isTrusted }: MaxTest): boolean => !estimated && isTrusted !== false;
+
+/** A final test has its session's id, and follows edits to it. */
+export function maxTestIn(session: Session): MaxTest | null {
+  const reps = testResultOf(session);
+  if (reps === null) return null;
+  const { id, startedAt, endedAt, isTrusted } = session;
+  return {
+    id,
+    reps: clamp(reps, limits.testReps),
+    takenAt: endedAt ?? startedAt,
+    estimated: false,
+    isTrusted,
+  };
 }
+
+/** Tests and final tests, oldest first. */
+export const testedMaxes = ({ tests, sessions }: Pick<Logbook, 'tests' | 'sessions'>): MaxTest[] =>
+  sortByTaken([...tests, ...sessions.flatMap((session) => maxTestIn(session) ?? [])]);
 
 /** The best real test of the week before this one, if it is higher. It counts in this one's place. */
 export function betterTestBefore(test: MaxTest, tests: readonly MaxTest[]): MaxTest | undefined {
   const time = Date.parse(test.takenAt);
   return tests
-    .filter(({ estimated, isTrusted, takenAt, reps }) => {
-      const age = time - Date.parse(takenAt);
-      return !estimated && isTrusted !== false && age >= 0 && age <= WEEK_MS && reps > test.reps;
+    .filter((other) => {
+      const age = time - Date.parse(other.takenAt);
+      return isRealTest(other) && age >= 0 && age <= WEEK_MS && other.reps > test.reps;
     })
     .reduce<MaxTest | undefined>((best, other) => (best && best.reps > other.reps ? best : other), undefined);
 }

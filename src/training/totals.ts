@@ -2,16 +2,17 @@ import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import { dateOfDay, dayNumber, weekNumber } from '@/lib/calendar';
 import { sum } from '@/lib/numbers';
+import { isRealTest } from './maxes';
 import { bestStrictSet } from './scoring';
 
 export const lifetimeReps = (sessions: readonly Session[]): number =>
   sum(sessions.map((session) => session.totalReps));
 
-/** The most strict pull-ups in a row, in a workout or a test. An estimate does not count. */
+/** The most strict pull-ups in a row, in a workout or a real test. */
 export const bestSet = (sessions: readonly Session[], tests: readonly MaxTest[]): number =>
   sessions.reduce(
     (best, session) => Math.max(best, bestStrictSet(session.sets)),
-    Math.max(0, ...tests.map((test) => (test.estimated ? 0 : test.reps))),
+    Math.max(0, ...tests.filter(isRealTest).map(({ reps }) => reps)),
   );
 
 /** The session's best set, if it beats all that came before it. */
@@ -24,7 +25,7 @@ export function newBestIn(
   const isEarlier = (instant: string): boolean => Date.parse(instant) <= Date.parse(session.startedAt);
   const wasMatched =
     // Estimates count here, since a set below the trainee's own guess is not worth announcing.
-    tests.some((test) => test.reps >= best && isEarlier(test.takenAt)) ||
+    tests.some((test) => test.isTrusted !== false && test.reps >= best && isEarlier(test.takenAt)) ||
     sessions.some(
       (other) => other.id !== session.id && bestStrictSet(other.sets) >= best && isEarlier(other.startedAt),
     );

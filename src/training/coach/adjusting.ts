@@ -50,9 +50,8 @@ function withoutStaleAdjustment(before: Logbook, after: Logbook): Logbook {
  */
 export function coached(book: Logbook, change: LogbookChange, workoutId?: string): LogbookChange {
   const after = withoutStaleAdjustment(book, { ...book, ...change });
-  const isAutomatic = workoutId !== undefined && !after.profile?.asksBeforeAdjusting;
-  const due = isAutomatic ? dueAdjustment(after) : null;
-  if (!due || due.adjustment.workoutId !== workoutId)
+  const due = workoutId === undefined ? null : dueAdjustment(after);
+  if (!due || due.isOffer || due.adjustment.workoutId !== workoutId)
     return after.plans === book.plans ? change : { ...change, plans: after.plans };
   // A workout that ends on the phone goes on to Summary, which shows the change.
   const plan =

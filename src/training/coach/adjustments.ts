@@ -28,8 +28,10 @@ const PAUSE = 6;
 const WORTH_CHANGING = { reps: 0.6, share: 0.04 };
 /** Someone who meets every target but holds back on the last set is never fitted to less than this share of their test. */
 const LOWEST_SHARE_OF_TEST = 0.85;
+/** An estimate under this share of the plan's max means failed days. */
+const FAR_TOO_HARD = 0.8;
 const LADDER_HISTORY = 36;
-/** A workout added for an earlier date is judged with those that came up to this long after it. */
+/** A workout added for an earlier date is judged with the records that came up to this long after it. */
 const LOOK_AHEAD_MS = 30 * DAY_MS;
 
 interface Change {
@@ -42,6 +44,8 @@ interface Change {
 export interface DueAdjustment {
   plan: Plan;
   adjustment: Adjustment;
+  /** It waits for a tap: the trainee has asked for that, or the week since the last one is not up. */
+  isOffer: boolean;
 }
 
 export const lastAdjustment = (plan: Plan): Adjustment | undefined => plan.adjustments?.at(-1);
@@ -62,6 +66,12 @@ function isWeekUp(plan: Plan, { sequence, localDate }: Session): boolean {
   if (!last) return true;
   const days = Math.abs(dayNumber(localDate) - dayNumber(last.localDate));
   return sequence - last.sequence >= WEEK.workouts && days >= WEEK.days;
+}
+
+/** Worth asking about before the week is up: targets far too hard, or a beginner's set above their max. */
+function cannotWait({ max }: Fit, { reps }: Estimate, latest: Session): boolean {
+  const isOutdone = max <= levels.beginner.band.max && Math.min(reps, bestStrictSet(latest.sets)) > max;
+  return isOutdone || reps < max * FAR_TOO_HARD;
 }
 
 function isPaused({ plan, enrollment }: ActivePlan, isRaise: boolean): boolean {
@@ -161,13 +171,15 @@ export function dueAdjustment(book: Logbook): DueAdjustment | null {
   // Repeated failures get an offer, which lightens the targets itself.
   if (!latest || since.length === 0 || failuresToAnswer(workouts, enrollment).length > 0) return null;
 
-  const now = Math.max(...workouts.map(endOf).filter((end) => end <= endOf(latest) + LOOK_AHEAD_MS));
+  const times = [...workouts.map(endOf), ...book.tests.map(({ takenAt }) => Date.parse(takenAt))];
+  const now = Math.max(...times.filter((time) => time <= endOf(latest) + LOOK_AHEAD_MS));
   const isDue = isWeekUp(plan, latest);
   const isOnLadder = fit.max < STRICT_FROM;
-  if (!isDue && !isOnLadder) return null;
+  const isEarly = !isDue && !isOnLadder;
   const timeline = timelineOf(book, now);
   const moment = timeline.at(-1);
   if (!moment || isReadyForFinal(active, timeline)) return null;
+  if (isEarly && !cannotWait(fit, estimateOf(moment), latest)) return null;
   const change = isOnLadder
     ? ladderChange(book, fit, since, latest, isDue)
     : strictChange(plan, fit, moment, workouts, since);
@@ -189,5 +201,6 @@ export function dueAdjustment(book: Logbook): DueAdjustment | null {
     fit: next.fit ?? nextFit,
     before: { level: plan.level, fit, days: plan.days.slice(dayIndex) },
   };
-  return { plan: withAdjustment(next, adjustment), adjustment };
+  const isOffer = isEarly || !!book.profile?.asksBeforeAdjusting;
+  return { plan: withAdjustment(next, adjustment), adjustment, isOffer };
 }

@@ -20,7 +20,7 @@ export interface Estimate {
 
 const DEVIATIONS_FOR_80_PERCENT = 1.28;
 /** The best of several days is no average day, so an earlier set holds the figure up this much less with each record. */
-const FADE = 0.04;
+const FADE = 0.08;
 
 const wholeMax = (max: number): number => clamp(Math.round(max), limits.testReps);
 

@@ -1,4 +1,4 @@
-import { GOAL_REPS } from '@/data/levels';
+import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
 import { countOf } from '@/lib/text';
 import type { OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
@@ -8,7 +8,6 @@ import { asOf } from '../asOf';
 import { activePlanOf, finalTestOf, workoutsOf, type ActivePlan } from '../enrollments';
 import { countedTest, levelFor } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
-import { bestStrictSet } from '../scoring';
 import { dueAdjustment } from './adjustments';
 import { lossAfter } from './breaks';
 import { lighterFit, returnFit } from './easing';
@@ -58,14 +57,16 @@ const proposalFrom = (now: ActivePlan, fit: Fit | null, from: Position): Proposa
   proposalOf(now, fit ? refitted(now.plan, fit, from) : now.plan, from);
 
 function afterBreak(situation: Situation): Offer | null {
-  const { book, enrollment, now, fit, day } = situation;
+  const { book, enrollment, now, fit, day, estimate } = situation;
   const answer = answerTo(enrollment, 'return');
   const isDeclined = answer?.accepted === false && answer.sequence === enrollment.workoutCount;
-  const days = daysAway(book, enrollment, now);
+  const days = daysAway(book, situation, now);
   if (days < AWAY_DAYS || isDeclined || finalTestOf(book)) return null;
   const isShortBreak = lossAfter(days) < SMALL_LOSS;
   const week = fit || isShortBreak ? day.week : Math.max(1, day.week - 1);
-  const proposal = proposalFrom(situation, fit && returnFit(fit, days), { week, day: 1 });
+  // A round that was started after the break is fitted to an estimate that allows for it.
+  const isEased = fit && enrollment.workoutCount === 0 && fit.max >= STRICT_FROM && fit.max <= estimate.reps;
+  const proposal = isEased ? null : proposalFrom(situation, fit && returnFit(fit, days), { week, day: 1 });
   const effect = isShortBreak ? 'which costs most people very little' : 'and strength slips in that time';
   return { kind: 'return', reason: `You have been away for ${countOf(days, 'day')}, ${effect}.`, proposal };
 }
@@ -77,8 +78,9 @@ function afterOddTest({ timeline, enrollment }: Situation): Offer | null {
 }
 
 function afterNewMax(situation: Situation): Offer | null {
-  const { plan, day, fit, test, estimate } = situation;
+  const { plan, day, fit, test, estimate, timeline } = situation;
   if (!fit || !test || test.reps === fit.tested || day.isTest) return null;
+  if (timeline.some((moment) => moment.isTestInDoubt && moment.test?.id === test.id)) return null;
   const max = estimate.reps;
   const next = refittedTo(plan, fit, { max, tested: test.reps, level: levelFor(max), from: day });
   const proposal = proposalOf(situation, next);
@@ -115,10 +117,10 @@ function afterFailures(situation: Situation): Offer | null {
 }
 
 function afterReachingGoal(situation: Situation): Offer | null {
-  const { book, plan, enrollment, timeline, estimate } = situation;
+  const { plan, timeline, estimate } = situation;
   const final = plan.days.at(-1);
   if (!final || estimate.reps < GOAL_REPS || !isReadyForFinal(situation, timeline)) return null;
-  const best = bestStrictSet(workoutsOf(book.sessions, enrollment).flatMap(({ sets }) => sets));
+  const best = Math.max(0, ...(timeline.at(-1)?.recentBests ?? []));
   const reason =
     best >= GOAL_REPS
       ? `You have done ${best} in a row in training, so you can skip the days that are left and confirm it in the final test.`
@@ -126,11 +128,10 @@ function afterReachingGoal(situation: Situation): Offer | null {
   return { kind: 'final', reason, proposal: { plan, day: final } };
 }
 
-/** With automatic adjusting switched off, each adjustment waits for a tap. */
 function afterWorkout({ book, dayIndex }: Situation): Offer | null {
-  const due = book.profile?.asksBeforeAdjusting ? dueAdjustment(book) : null;
+  const due = dueAdjustment(book);
   const day = due?.plan.days[dayIndex];
-  if (!due || !day) return null;
+  if (!due?.isOffer || !day) return null;
   const { isRaise, reason } = due.adjustment;
   return { kind: isRaise ? 'raise' : 'lower', reason, proposal: { plan: due.plan, day } };
 }

@@ -5,17 +5,10 @@ import type { PlanDay } from '@/types/plan';
 import type { SetLog } from '@/types/workout';
 import { asOf } from '../asOf';
 import { movementAt } from '../planDay';
-import { averaged, DAILY_SPREAD, type Guess } from './belief';
 import { momentAt } from './estimate';
-import { effortOf, PART_REP } from './readings';
-import { tiredAfter, type Effort } from './tiring';
-
-/** What a day's max-effort set is likely to give. */
-export interface Prediction {
-  reps: number;
-  /** Standard deviation, in reps. */
-  spread: number;
-}
+import { expectedAfter, type Prediction } from './expectation';
+import { effortOf } from './readings';
+import type { Effort } from './tiring';
 
 /** How many workouts back to look for an assisted set to compare with. */
 const LOOK_BACK = 9;
@@ -56,19 +49,8 @@ export function predictionFor(
   if (movementAt(day, day.sets.length - 1) !== 'pullup') return assistedPrediction(asOf(book, now), day);
   const belief = momentAt(book, now)?.belief;
   if (!belief) return null;
-  const efforts = effortsBefore(day, logged);
-  const repsLeft = ({ level, tiring }: Guess): number =>
-    Math.exp(level) * (1 - tiredAfter(efforts, Math.exp(level), tiring));
-  const mean = averaged(belief, repsLeft);
-  const between = averaged(belief, (guess) => (repsLeft(guess) - mean) ** 2);
-  const own = averaged(
-    belief,
-    ({ level, levelVariance }) => Math.hypot(Math.sqrt(levelVariance), DAILY_SPREAD) * Math.exp(level),
-  );
-  return {
-    reps: clamp(Math.round(mean - PART_REP), limits.loggedReps),
-    spread: Math.sqrt(between + own ** 2),
-  };
+  const { reps, spread } = expectedAfter(belief, effortsBefore(day, logged));
+  return { reps: clamp(Math.round(reps), limits.loggedReps), spread };
 }
 
 /** Absent when there is nothing to go on, or when the minimum is more than the trainee is likely to do. */

@@ -21,7 +21,11 @@ export interface Reading {
   before: Effort[];
   /** False if it may have stopped at its target, and so gives only a lower bound. */
   isAllOut: boolean;
+  /** Set if this is a max-effort set that met its minimum. */
+  minimum?: number;
 }
+
+export const repsShownBy = ({ reps, isAllOut }: Reading): number => reps + (isAllOut ? PART_REP : 0);
 
 export const effortOf = (reps: number, movement: Movement, restSec: number): Effort => ({
   reps: movement === 'pullup' ? reps : reps * ASSISTED_COST,
@@ -43,8 +47,9 @@ export function readingOf({ sets, endedEarly, lighter }: Session): Reading | nul
     const isPastMinimum = isMaxEffort && set.actualReps > set.targetReps;
     // A short set that a later one beats was cut short by something other than strength.
     const isAllOut = isPastMinimum || (isShort(set) && bestStrictSet(sets.slice(index)) === set.actualReps);
-    const reading = { reps: set.actualReps, before: efforts.slice(0, index), isAllOut };
-    const form = formFor(reading.reps + (isAllOut ? PART_REP : 0), reading.before, TYPICAL_TIRING);
+    const minimum = isMaxEffort && !isShort(set) ? set.targetReps : undefined;
+    const reading = { reps: set.actualReps, before: efforts.slice(0, index), isAllOut, minimum };
+    const form = formFor(repsShownBy(reading), reading.before, TYPICAL_TIRING);
     const edge = best && isAllOut && isShort(set) ? FAILURE_EDGE : 1;
     if (form * edge > (best?.form ?? 1)) best = { reading, form };
     // The first set to failure needs the least allowance for tiredness.

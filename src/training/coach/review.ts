@@ -21,6 +21,7 @@ export interface Review {
 
 /** This much more work before the max-effort set explains a rep fewer in it. */
 const HEAVIER_SHARE = 1.08;
+const GO_ON = 'Going on until you must stop shows the coach your max.';
 
 const hasMaxEffort = ({ endedEarly, lighter, isTest }: Session): boolean =>
   !endedEarly && !lighter && !isTest;
@@ -48,14 +49,18 @@ function isAlike(a: Session, b: Session): boolean {
 const stoppedAtMinimum = ({ sets }: Session): boolean =>
   sets.every((set) => set.actualReps === set.targetReps) && sets.slice(-1).every(isStrict);
 
-function comparisonOf(session: Session, earlier: Session[]): string | null {
+function comparisonOf(session: Session, earlier: Session[], { leap, isHoldingBack }: Moment): string | null {
   const set = session.sets.at(-1);
   if (!set || !hasMaxEffort(session)) return null;
   const result = `Max effort: ${repsOf(set.actualReps, movementOf(set))}`;
   const last = earlier.findLast((other) => isAlike(session, other));
   const before = last?.sets.at(-1);
+  if (leap?.isBelieved === false)
+    return `${result}, far more than expected. If that is right, your next workout will confirm it.`;
   if (stoppedAtMinimum(session) && (!last || stoppedAtMinimum(last)))
-    return `${result}, just the minimum. Going on until you must stop shows the coach your max.`;
+    return `${result}, just the minimum. ${GO_ON}`;
+  const isUsual = !before || before.actualReps - set.actualReps <= 1;
+  if (isHoldingBack && isUsual && !isShort(set)) return `${result}, close to the minimum. ${GO_ON}`;
   if (!last || !before)
     return session.isCheckIn
       ? `${result}, nearly fresh. Days like this say the most about your max.`
@@ -107,6 +112,6 @@ export function reviewOf(timeline: Moment[], session: Session): Review | null {
   return {
     estimate: estimateOf(moment),
     change: changeOf(timeline.slice(0, index + 1), moment, session),
-    comparison: comparisonOf(session, earlier),
+    comparison: comparisonOf(session, earlier, moment),
   };
 }

@@ -1,6 +1,6 @@
 import type { Logbook } from '@/types/logbook';
 import { activePlanOf, builtInEnrollments } from '../enrollments';
-import { testedMaxes } from '../maxes';
+import { isRealTest, testedMaxes } from '../maxes';
 import { rangeOf } from './estimate';
 import { maxOf, type Moment } from './moment';
 
@@ -55,9 +55,7 @@ export function roadOf(
     return along?.place ?? (time > first ? (lineStart * (time - first)) / (windowStart - first) : 0);
   }
 
-  const points = results
-    .filter(({ estimated, isTrusted }) => !estimated && isTrusted !== false)
-    .map(({ takenAt, reps }) => ({ place: placeOf(takenAt), reps }));
+  const points = results.filter(isRealTest).map(({ takenAt, reps }) => ({ place: placeOf(takenAt), reps }));
   const tests = [
     ...thinned(
       points.filter(({ place }) => place < lineStart),

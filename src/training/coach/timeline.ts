@@ -3,7 +3,9 @@ import type { MaxTest } from '@/types/profile';
 import type { Session } from '@/types/workout';
 import { asOf } from '../asOf';
 import { endOf, testResultOf } from '../scoring';
-import { afterTest, afterWorkout, startingFrom, type Moment } from './moment';
+import { afterTest } from './afterTest';
+import { afterWorkout } from './afterWorkout';
+import { startingFrom, type Moment } from './moment';
 
 // Which records the estimate reads, in order. The window is bounded, so its cost does not grow with history.
 

@@ -26,6 +26,8 @@ function shortSetsText({ sets }: Session): string {
 export function verdictOn(book: Logbook, session: Session): Verdict {
   const { passed, lighter, endedEarly, sets, planName = 'your plan' } = session;
   const isPlanOver = completedItsPlan(book, session);
+  const active = activePlanOf(book);
+  const isRoundOpen = active !== null && active.enrollment.id === session.enrollmentId;
   const result = testResultOf(session);
   // A test of 55 meets the plan's 20, but is no success for someone who began at 60.
   const success = result !== null && result < maxAtStart(book, session) ? 'neutral' : 'passed';
@@ -47,13 +49,13 @@ export function verdictOn(book: Logbook, session: Session): Verdict {
         detail: 'The round is in your logbook, and custom plans are open.',
       };
     const warmUp = sets.slice(0, -1).some(isShort) ? 'A light set was short, but the result stands. ' : '';
-    const detail = `${warmUp}Finish the plan to build on it, or take the test again another day.`;
+    const choice = isRoundOpen ? 'Finish the plan to build on it, or take the test again another day.' : '';
+    const detail = `${warmUp}${choice}`.trim() || null;
     return { kind: 'neutral', title: 'Test taken', detail };
   }
 
   const cause = endedEarly ? `You stopped after ${countOf(sets.length, 'set')}.` : shortSetsText(session);
-  const active = activePlanOf(book);
-  const hasGoneBack = active?.enrollment.id === session.enrollmentId && !samePosition(active.day, session);
+  const hasGoneBack = isRoundOpen && !samePosition(active.day, session);
   const outlook =
     hasGoneBack && session.sequence > 0 ? 'You will build back up to this day.' : 'Every rep still counts.';
   return { kind: 'repeat', title: 'Day to repeat', detail: `${cause} ${outlook}` };

@@ -9,7 +9,7 @@ import { activatePlan } from '../coach/nextRound';
 import { maxAt } from '../coach/results';
 import { activePlanOf, completed, startOfRound } from '../enrollments';
 import { withComingDays } from '../ladder/answers';
-import { countedTest, latestMax, levelFor, testedMaxes } from '../maxes';
+import { countedTest, isRealTest, latestMax, levelFor, testedMaxes } from '../maxes';
 import { endOf } from '../scoring';
 import { lifetimeReps } from '../totals';
 import { goalAbove } from './currentGoal';
@@ -18,8 +18,7 @@ import { goalAbove } from './currentGoal';
 export function goalReachedBy(book: Evidence): MaxTest | null {
   const { profile } = book;
   const test = countedTest(book);
-  if (!profile || !test || test.estimated || test.isTrusted === false || profile.goal?.kind === 'keep')
-    return null;
+  if (!profile || !test || !isRealTest(test) || profile.goal?.kind === 'keep') return null;
   const goal = profile.goal?.reps ?? Math.max(GOAL_REPS, goalAbove(profile.initialTestReps));
   return test.reps >= goal && goal > profile.initialTestReps ? test : null;
 }
@@ -28,7 +27,7 @@ export function goalReachedBy(book: Evidence): MaxTest | null {
 export function bestTestFrom20(book: Evidence): MaxTest | null {
   const least = Math.max(GOAL_REPS - 1, book.profile?.initialTestReps ?? 0);
   return testedMaxes(book).reduce<MaxTest | null>(
-    (best, test) => (!test.estimated && test.reps > (best?.reps ?? least) ? test : best),
+    (best, test) => (isRealTest(test) && test.reps > (best?.reps ?? least) ? test : best),
     null,
   );
 }
@@ -46,7 +45,7 @@ export interface Journey {
 export function journeyTo(book: Evidence, reached: MaxTest): Journey {
   const end = Date.parse(reached.takenAt);
   const records = testedMaxes(book)
-    .filter((test) => Date.parse(test.takenAt) < end && test.reps < reached.reps)
+    .filter((test) => test.isTrusted !== false && Date.parse(test.takenAt) < end && test.reps < reached.reps)
     .reduce<MaxTest[]>((kept, test) => (test.reps > (kept.at(-1)?.reps ?? -1) ? [...kept, test] : kept), []);
   const stride = Math.ceil(records.length / (MOST_MILESTONES - 1));
   const milestones = [...records.filter((_, index) => index % stride === 0), reached];

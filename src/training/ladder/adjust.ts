@@ -3,12 +3,12 @@ import { countOf } from '@/lib/text';
 import { limits } from '@/types/limits';
 import { movementSchema, type Fit, type Ladder, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { bestStrictSet } from '../scoring';
 import { exerciseOf } from '../sets';
 import { changesText } from './changesText';
 import { lowered, raised, setsOf, strugglesWith, wasSwapped } from './climb';
 import { FIRST_LOWER_SEC, isAllowed, ladderOf, NEGATIVES_CAP } from './ladder';
 import { strictSetCount } from './ladderWork';
+import { believedStrictSet } from './strictBest';
 
 // The coach's adjustments below 3 reps.
 
@@ -76,7 +76,7 @@ export function reviewLadder(
   since: readonly Session[],
   history: readonly Session[],
 ): { fit: Fit; reason: string } | null {
-  const best = bestStrictSet(since.flatMap(({ sets }) => sets));
+  const best = Math.max(0, ...since.map((workout) => believedStrictSet(workout, fit.max)));
   if (best > fit.max) {
     const reason = `You did ${countOf(best, 'strict pull-up')} in one set, so your plan now builds on that.`;
     return { fit: withStrictBest(fit, best), reason };
