@@ -1,6 +1,6 @@
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Enrollment, Plan } from '@/types/plan';
-import { afterPlanEdit } from './coach/evidence';
+import { afterPlanEdit } from './coach/pastAnswers';
 import { indexOfDay } from './planDay';
 import { replaceById } from '@/lib/records';
 import { abandonActive, activePlanOf, isSkipped, movedTo, positionOf } from './enrollments';
@@ -24,7 +24,7 @@ function keptInside(plan: Plan, enrollment: Enrollment): Enrollment {
 }
 
 /** Carries an enrollment over to its edited plan, noting the days that were added behind its place. */
-function carriedOver(enrollment: Enrollment, before: Plan, after: Plan): Enrollment {
+function inEditedPlan(enrollment: Enrollment, before: Plan, after: Plan): Enrollment {
   const moved = keptInside(after, enrollment);
   const skippedDays = after.days
     .slice(0, indexOfDay(after, positionOf(moved)))
@@ -45,7 +45,7 @@ export function saveCustomPlan(book: Logbook, plan: Plan): LogbookChange {
   return {
     plans: replaceById(book.plans, plan),
     enrollments: book.enrollments.map((enrollment) =>
-      enrollment.planId === plan.id ? afterPlanEdit(carriedOver(enrollment, stored, plan)) : enrollment,
+      enrollment.planId === plan.id ? afterPlanEdit(inEditedPlan(enrollment, stored, plan)) : enrollment,
     ),
     ...withoutUndoFor(book, plan.id),
   };

@@ -22,8 +22,12 @@ export function scored(session: Omit<Session, 'totalReps' | 'kcal' | 'passed'>):
 
 export const endOf = (session: Session): number => Date.parse(session.endedAt ?? session.startedAt);
 
+/** A lighter day has none, nor has a workout that ended early. */
+export const maxEffortSetOf = ({ sets, lighter, endedEarly }: Session): SetLog | undefined =>
+  lighter || endedEarly ? undefined : sets.at(-1);
+
 /** The max-effort set of a test that was taken to its end. */
 export function testResultOf(session: Session): number | null {
-  const last = session.sets.at(-1);
-  return session.isTest && !session.endedEarly && last && isStrict(last) ? last.actualReps : null;
+  const last = maxEffortSetOf(session);
+  return session.isTest && last && isStrict(last) ? last.actualReps : null;
 }

@@ -13,7 +13,7 @@ import { latestMax } from '../maxes';
 import { bestStrictSet, endOf, isShort } from '../scoring';
 import { isQuickToTire } from './belief';
 import { estimateOf, type Estimate } from './estimate';
-import { answerTo, failuresToAnswer } from './evidence';
+import { answerTo, failuresToAnswer } from './pastAnswers';
 import type { Moment } from './moment';
 import { isReadyForFinal } from './progress';
 import { fitOf, hasSameDays, refitted } from './refitting';

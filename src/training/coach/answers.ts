@@ -8,7 +8,7 @@ import { activePlanOf, movedTo, type ActivePlan } from '../enrollments';
 import { latestMax } from '../maxes';
 import { lastAdjustment, withAdjustment, withLastAdjustment } from './adjustments';
 import { estimateAt } from './estimate';
-import { withAnswer } from './evidence';
+import { withAnswer } from './pastAnswers';
 import { currentOffer, type Proposal } from './offers';
 import { doubtIn } from './progress';
 import { fitOf, refittedTo } from './refitting';

@@ -1,3 +1,4 @@
+import { WORKOUTS_IN_ROUND } from '../fitting/schedule';
 import { PART_REP, type Reading } from './readings';
 import { formFor, slopeAt, tiredAfter, WAYS_OF_TIRING, type Tiring } from './tiring';
 
@@ -23,7 +24,6 @@ export type Belief = Guess[];
 export const DAILY_SPREAD = 0.08;
 /** The part of a set's allowance for tiredness that may be wrong on any one day. */
 const TIRING_ERROR = 0.1;
-const WORKOUTS_IN_ROUND = 18;
 const FIRST_GAIN = { mean: 1.5, spread: 2.8 };
 /** How far the level and the gain may wander in one workout. */
 const DRIFT = { level: 0.003, gain: 0.2 };

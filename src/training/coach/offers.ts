@@ -10,9 +10,10 @@ import { countedTest, levelFor } from '../maxes';
 import { indexOfDay, isSameWork, type Position } from '../planDay';
 import { dueAdjustment } from './adjustments';
 import { lossAfter } from './breaks';
+import { daysAway } from './daysAway';
 import { lighterFit, returnFit } from './easing';
 import { estimateOf, type Estimate } from './estimate';
-import { answerTo, daysAway, failuresToAnswer } from './evidence';
+import { answerTo, failuresToAnswer } from './pastAnswers';
 import { waitedUntil, type Moment } from './moment';
 import { doubtIn, isReadyForFinal } from './progress';
 import { fitOf, hasSameDays, refitted, refittedTo } from './refitting';
@@ -128,7 +129,7 @@ function afterReachingGoal(situation: Situation): Offer | null {
   return { kind: 'final', reason, proposal: { plan, day: final } };
 }
 
-function afterWorkout({ book, dayIndex }: Situation): Offer | null {
+function afterDueAdjustment({ book, dayIndex }: Situation): Offer | null {
   const due = dueAdjustment(book);
   const day = due?.plan.days[dayIndex];
   if (!due?.isOffer || !day) return null;
@@ -164,7 +165,7 @@ export function currentOffer(wholeBook: Logbook, now: number): Offer | null {
     afterNewMax(situation) ??
     afterFailures(situation) ??
     afterReachingGoal(situation) ??
-    afterWorkout(situation) ??
+    afterDueAdjustment(situation) ??
     afterGuess(situation)
   );
 }

@@ -5,6 +5,7 @@ import type { PlanDay } from '@/types/plan';
 import type { SetLog } from '@/types/workout';
 import { asOf } from '../asOf';
 import { movementAt } from '../planDay';
+import { maxEffortSetOf } from '../scoring';
 import { momentAt } from './estimate';
 import { expectedAfter, type Prediction } from './expectation';
 import { effortOf } from './readings';
@@ -29,8 +30,7 @@ function assistedPrediction({ sessions }: Evidence, day: PlanDay): Prediction | 
   const movement = movementAt(day, day.sets.length - 1);
   const last = sessions
     .slice(-LOOK_BACK)
-    .filter(({ endedEarly, lighter }) => !endedEarly && !lighter)
-    .map(({ sets }) => sets.at(-1))
+    .map(maxEffortSetOf)
     .findLast(
       (set) =>
         set?.movement === movement &&

@@ -5,7 +5,7 @@ import type { MaxTest } from '@/types/profile';
 import { startOfRound, type ActivePlan } from '../enrollments';
 import { betterTestBefore } from '../maxes';
 import { estimateOf, type Estimate } from './estimate';
-import { answerTo } from './evidence';
+import { answerTo } from './pastAnswers';
 import { maxOf, type Moment } from './moment';
 
 // What the timeline says about a round, and about the trend.

@@ -3,7 +3,7 @@ import { sum } from '@/lib/numbers';
 import { countOf } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { WEEKS } from '../fitting/schedule';
-import { isShort, isStrict } from '../scoring';
+import { isShort, isStrict, maxEffortSetOf } from '../scoring';
 import { movementOf } from '../sets';
 import { repsOf } from '../wording';
 import { estimateOf, type Estimate } from './estimate';
@@ -23,8 +23,7 @@ export interface Review {
 const HEAVIER_SHARE = 1.08;
 const GO_ON = 'Going on until you must stop shows the coach your max.';
 
-const hasMaxEffort = ({ endedEarly, lighter, isTest }: Session): boolean =>
-  !endedEarly && !lighter && !isTest;
+const hasMaxEffort = (session: Session): boolean => !session.isTest && !!maxEffortSetOf(session);
 const workBeforeLast = ({ sets }: Session): number => sum(sets.slice(0, -1).map((set) => set.actualReps));
 
 /** The same day of the week, ending in the same movement. Week 6 opens with a day like the check-in. */

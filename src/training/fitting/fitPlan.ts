@@ -3,7 +3,7 @@ import { clamp, sum } from '@/lib/numbers';
 import type { Fit, Focus, Level, Plan, PlanDay } from '@/types/plan';
 import { ladderTaper, ladderWork } from '../ladder/ladderWork';
 import { dayLengthSec, indexOfDay, type Position } from '../planDay';
-import { DAYS_PER_WEEK, focusOf, WEEKS, type Work } from './schedule';
+import { DAYS_PER_WEEK, focusOf, WEEKS, WORKOUTS_IN_ROUND, type Work } from './schedule';
 import { strictTaper, strictWork } from './strictWork';
 
 const FULL_REST_SEC = 120;
@@ -79,7 +79,7 @@ interface Request extends Carried {
 
 export function fitPlan({ id, level, max, ...carried }: Request): Plan {
   const fit = fitFor(level, max, carried);
-  const days = Array.from({ length: WEEKS * DAYS_PER_WEEK }, (_, index) =>
+  const days = Array.from({ length: WORKOUTS_IN_ROUND }, (_, index) =>
     fitDay(fit, { week: Math.floor(index / DAYS_PER_WEEK) + 1, day: (index % DAYS_PER_WEEK) + 1 }),
   );
   const { name } = levels[level];

@@ -5,6 +5,7 @@ import type { Position } from '../planDay';
 
 export const WEEKS = 6;
 export const DAYS_PER_WEEK = 3;
+export const WORKOUTS_IN_ROUND = WEEKS * DAYS_PER_WEEK;
 const CHECK_IN: Position = { week: 3, day: 3 };
 
 type Week = readonly [Focus, Focus, Focus];

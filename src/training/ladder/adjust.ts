@@ -3,6 +3,7 @@ import { countOf } from '@/lib/text';
 import { limits } from '@/types/limits';
 import { movementSchema, type Fit, type Ladder, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
+import { maxEffortSetOf } from '../scoring';
 import { exerciseOf } from '../sets';
 import { changesText } from './changesText';
 import { lowered, raised, setsOf, strugglesWith, wasSwapped } from './climb';
@@ -30,7 +31,7 @@ function repsEarned(fit: Fit, movement: Movement, workouts: readonly Session[]):
   const best = Math.max(0, ...setsOf(workouts, movement).map((set) => set.actualReps));
   if (best === 0) return 0;
   if (movement === 'pullup' || movement === 'negative') return 1;
-  const lastSets = workouts.flatMap(({ sets, endedEarly }) => (endedEarly ? [] : sets.slice(-1)));
+  const lastSets = workouts.flatMap((workout) => maxEffortSetOf(workout) ?? []);
   const allOut = lastSets.filter((set) => exerciseOf(set) === movement && set.actualReps > set.targetReps);
   if (allOut.length > 0 && allOut.every((set) => set.actualReps <= load)) return 0;
   return clamp(Math.ceil((best - load) / 2), REPS_ADDED);

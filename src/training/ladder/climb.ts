@@ -22,7 +22,6 @@ const THINNER_BAND_AT = 6;
 const MOST_LOWER_SEC = 10;
 /** Negatives grow in number before they get slower. */
 const SLOWER_FROM_NEGATIVES = 4;
-const USUAL_NEGATIVES = 6;
 const EARLY_DAYS = 14;
 const SHARE_AFTER_SWAP = 0.67;
 const SPARE_REP_ABOVE = 3;
@@ -62,7 +61,7 @@ export function raised(fit: Fit, movement: Movement, reps: number, history: read
   const ladder = ladderOf(fit);
   if (movement === 'pullup') return withStrictSets(fit, strictSetCount(fit) + 1);
   if (movement === 'negative') {
-    const cap = isUsedToNegatives(history) ? USUAL_NEGATIVES : NEGATIVES_CAP.early;
+    const cap = isUsedToNegatives(history) ? NEGATIVES_CAP.later : NEGATIVES_CAP.early;
     const isSlower = ladder.negative >= SLOWER_FROM_NEGATIVES && ladder.lowerSec < MOST_LOWER_SEC;
     return {
       ...ladder,

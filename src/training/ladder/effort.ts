@@ -1,5 +1,7 @@
 import { sum, toTenth } from '@/lib/numbers';
 import type { Session } from '@/types/workout';
+import { WORKOUTS_IN_ROUND } from '../fitting/schedule';
+import { maxEffortSetOf } from '../scoring';
 import { exerciseOf } from '../sets';
 
 // Whether a round made the trainee stronger. A best set cannot say: it also rises on a good day, and while a ladder
@@ -19,10 +21,10 @@ export interface Rise {
 /** The reps of each max-effort set, grouped with those of the same exercise on the same day of the week. */
 function effortsIn(sessions: readonly Session[]): Map<string, number[]> {
   const groups = new Map<string, number[]>();
-  for (const { sets, day, isTest, isCheckIn, lighter, endedEarly } of sessions) {
-    const set = sets.at(-1);
-    if (!set || isTest || lighter || endedEarly || set.isStanding) continue;
-    const key = [exerciseOf(set), set.band, day, isCheckIn].join();
+  for (const session of sessions) {
+    const set = maxEffortSetOf(session);
+    if (!set || session.isTest || set.isStanding) continue;
+    const key = [exerciseOf(set), set.band, session.day, session.isCheckIn].join();
     groups.set(key, [...(groups.get(key) ?? []), set.actualReps]);
   }
   return groups;
@@ -45,8 +47,6 @@ function riseBetween(before: readonly Session[], after: readonly Session[]): Ris
   const reps = toTenth(rise);
   return { reps, isClear: reps > 0 && rise > CLEAR_RISE * Math.sqrt(variance / weight) };
 }
-
-const WORKOUTS_IN_ROUND = 18;
 
 /** A round is held against the workouts just before it. A first round's second half is held against its first. */
 export function effortRise(round: readonly Session[], earlier: readonly Session[]): Rise {

@@ -8,7 +8,7 @@ export type EasierMovement = Exclude<Movement, 'pullup'>;
 export const cautiousSetup: Setup = { bands: [], hasLowBar: false, canHang: false, canLower: false };
 
 /** A day's negatives in the first two weeks of doing them, and after those. */
-export const NEGATIVES_CAP = { early: 5, later: 8 };
+export const NEGATIVES_CAP = { early: 5, later: 6 };
 export const FIRST_LOWER_SEC = 3;
 export const FIRST_BAND_REPS = 2;
 export const HANG_SEC = 10;
