@@ -50,6 +50,12 @@ test('later adjustments come at least three workouts and seven days apart', () =
   });
 });
 
+test('the adjustment of week 3 waits for the check-in', () => {
+  const before = traineeAfter(25, [...times(6, onTarget), ...times(2, withMax(29))]);
+  expect(maxOf(before)).toBe(25);
+  expect(maxOf(afterWorkouts(before, [withMax(29)]))).toBeGreaterThanOrEqual(28);
+});
+
 test.each([3, 4, 5, 9])('any strict set above a max of %i moves the plan', (max) => {
   expect(maxOf(traineeAfter(max, [(targets) => targets.with(0, max + 1)]))).toBeGreaterThan(max);
 });

@@ -28,8 +28,8 @@ const PAUSE = 6;
 const WORTH_CHANGING = { reps: 0.6, share: 0.04 };
 /** Someone who meets every target but holds back on the last set is never fitted to less than this share of their test. */
 const LOWEST_SHARE_OF_TEST = 0.85;
-/** An estimate under this share of the plan's max means failed days. */
-const FAR_TOO_HARD = 0.8;
+/** A plan whose max is off by this share is too hard to pass, or too easy to help. */
+const FAR_OFF = 0.2;
 const LADDER_HISTORY = 36;
 /** A workout added for an earlier date is judged with the records that came up to this long after it. */
 const LOOK_AHEAD_MS = 30 * DAY_MS;
@@ -68,10 +68,16 @@ function isWeekUp(plan: Plan, { sequence, localDate }: Session): boolean {
   return sequence - last.sequence >= WEEK.workouts && days >= WEEK.days;
 }
 
+/** The check-in says more than any other day, so the week's one adjustment is saved for it, unless it is large. */
+function waitsForCheckIn({ plan, dayIndex }: ActivePlan, { max }: Fit, { reps }: Estimate): boolean {
+  const isNear = plan.days.slice(dayIndex, dayIndex + WEEK.workouts - 1).some(({ isCheckIn }) => isCheckIn);
+  return isNear && Math.abs(reps - max) <= max * FAR_OFF;
+}
+
 /** Worth asking about before the week is up: targets far too hard, or a beginner's set above their max. */
 function cannotWait({ max }: Fit, { reps }: Estimate, latest: Session): boolean {
   const isOutdone = max <= levels.beginner.band.max && Math.min(reps, bestStrictSet(latest.sets)) > max;
-  return isOutdone || reps < max * FAR_TOO_HARD;
+  return isOutdone || max - reps > max * FAR_OFF;
 }
 
 function isPaused({ plan, enrollment }: ActivePlan, isRaise: boolean): boolean {
@@ -179,7 +185,9 @@ export function dueAdjustment(book: Logbook): DueAdjustment | null {
   const timeline = timelineOf(book, now);
   const moment = timeline.at(-1);
   if (!moment || isReadyForFinal(active, timeline)) return null;
-  if (isEarly && !cannotWait(fit, estimateOf(moment), latest)) return null;
+  const estimate = estimateOf(moment);
+  if (isEarly && !cannotWait(fit, estimate, latest)) return null;
+  if (!isOnLadder && latest.passed && waitsForCheckIn(active, fit, estimate)) return null;
   const change = isOnLadder
     ? ladderChange(book, fit, since, latest, isDue)
     : strictChange(plan, fit, moment, workouts, since);

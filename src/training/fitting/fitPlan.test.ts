@@ -65,6 +65,15 @@ test('from a max of 6, the taper stays under 60% of week 5 when its last set goe
   expect(heavy).toEqual([]);
 });
 
+test('from a max of 8, weeks 2 to 5 stay within 45 to 62% of a max that is a rep off', () => {
+  const loads = range(8, 50).flatMap((max) =>
+    planFor(max)
+      .days.filter(({ week, isCheckIn }) => week >= 2 && week <= 5 && !isCheckIn)
+      .flatMap(({ sets }) => [max - 1, max + 1].map((real) => total({ sets: sets.slice(0, 4) }) / 4 / real)),
+  );
+  expect(loads.filter((load) => load < 0.45 || load > 0.62)).toEqual([]);
+});
+
 test('a level outside the band is fitted to the nearest max inside it', () => {
   for (const level of levelSchema.options) {
     for (const max of range(0, 100)) {

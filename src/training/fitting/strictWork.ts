@@ -17,7 +17,7 @@ const FIRST_WEEK_SHARE = { usual: 0.47, gentler: 0.46 };
 const gentlerDays: Focus[] = ['wave', 'pyramid', 'shortRests', 'volume'];
 /** Three strict sets tire less than four, so they can be a little bigger. */
 const BACK_OFF_SCALE = { usual: 1.05, heavy: 1.1 };
-const LEAST_SHARE = 0.45;
+const BAND = { min: 0.45, max: 0.62 };
 const LONG_SET_SHARES = [0.66, 0.7, 0.74, 0.78, 0.82];
 const MINIMUM_SHARE = 0.27;
 
@@ -53,8 +53,12 @@ function workingTotal(fit: Fit, week: number, focus: Focus, count: number): numb
   const mean = week > 1 ? MEAN_SHARE : FIRST_WEEK_SHARE[gentlerDays.includes(focus) ? 'gentler' : 'usual'];
   const scale = hasBackOff(fit, focus) ? BACK_OFF_SCALE[focus === 'heavy' ? 'heavy' : 'usual'] : 1;
   const total = Math.round(full * mean * scale * (fit.tiresQuickly ? QUICK_TIRING.mean : 1));
-  // At a max of 3, the least share would ask for two doubles on the very first day.
-  return fit.max === STRICT_FROM ? total : Math.max(total, Math.ceil(full * LEAST_SHARE));
+  // At a max of 3, the band would ask for two doubles on the very first day.
+  if (fit.max === STRICT_FROM) return total;
+  // From week 2 the day stays in the band if the max is a rep off. Where both sides cannot hold, a gain is likelier.
+  const slack = week > 1 ? count : 0;
+  const most = Math.floor((full - slack) * BAND.max);
+  return Math.max(Math.min(total, most), Math.ceil((full + slack) * BAND.min));
 }
 
 function longSetShare({ pattern }: Fit, { week, day }: Position, focus: Focus): number | undefined {
