@@ -3,7 +3,7 @@ import { sum } from '@/lib/numbers';
 import { countOf } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { WEEKS } from '../fitting/schedule';
-import { isShort, isStrict } from '../scoring';
+import { isShort, isStrict, maxEffortSetOf } from '../scoring';
 import { movementOf } from '../sets';
 import { repsOf } from '../wording';
 import { estimateOf, type Estimate } from './estimate';
@@ -21,9 +21,9 @@ export interface Review {
 
 /** This much more work before the max-effort set explains a rep fewer in it. */
 const HEAVIER_SHARE = 1.08;
+const GO_ON = 'Going on until you must stop shows the coach your max.';
 
-const hasMaxEffort = ({ endedEarly, lighter, isTest }: Session): boolean =>
-  !endedEarly && !lighter && !isTest;
+const hasMaxEffort = (session: Session): boolean => !session.isTest && !!maxEffortSetOf(session);
 const workBeforeLast = ({ sets }: Session): number => sum(sets.slice(0, -1).map((set) => set.actualReps));
 
 /** The same day of the week, ending in the same movement. Week 6 opens with a day like the check-in. */
@@ -48,14 +48,18 @@ function isAlike(a: Session, b: Session): boolean {
 const stoppedAtMinimum = ({ sets }: Session): boolean =>
   sets.every((set) => set.actualReps === set.targetReps) && sets.slice(-1).every(isStrict);
 
-function comparisonOf(session: Session, earlier: Session[]): string | null {
+function comparisonOf(session: Session, earlier: Session[], { leap, isHoldingBack }: Moment): string | null {
   const set = session.sets.at(-1);
   if (!set || !hasMaxEffort(session)) return null;
   const result = `Max effort: ${repsOf(set.actualReps, movementOf(set))}`;
   const last = earlier.findLast((other) => isAlike(session, other));
   const before = last?.sets.at(-1);
+  if (leap?.isBelieved === false)
+    return `${result}, far more than expected. If that is right, your next workout will confirm it.`;
   if (stoppedAtMinimum(session) && (!last || stoppedAtMinimum(last)))
-    return `${result}, just the minimum. Going on until you must stop shows the coach your max.`;
+    return `${result}, just the minimum. ${GO_ON}`;
+  const isUsual = !before || before.actualReps - set.actualReps <= 1;
+  if (isHoldingBack && isUsual && !isShort(set)) return `${result}, close to the minimum. ${GO_ON}`;
   if (!last || !before)
     return session.isCheckIn
       ? `${result}, nearly fresh. Days like this say the most about your max.`
@@ -107,6 +111,6 @@ export function reviewOf(timeline: Moment[], session: Session): Review | null {
   return {
     estimate: estimateOf(moment),
     change: changeOf(timeline.slice(0, index + 1), moment, session),
-    comparison: comparisonOf(session, earlier),
+    comparison: comparisonOf(session, earlier, moment),
   };
 }

@@ -3,12 +3,13 @@ import { countOf } from '@/lib/text';
 import { limits } from '@/types/limits';
 import { movementSchema, type Fit, type Ladder, type Movement } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { bestStrictSet } from '../scoring';
+import { maxEffortSetOf } from '../scoring';
 import { exerciseOf } from '../sets';
 import { changesText } from './changesText';
 import { lowered, raised, setsOf, strugglesWith, wasSwapped } from './climb';
 import { FIRST_LOWER_SEC, isAllowed, ladderOf, NEGATIVES_CAP } from './ladder';
 import { strictSetCount } from './ladderWork';
+import { believedStrictSet } from './strictBest';
 
 // The coach's adjustments below 3 reps.
 
@@ -30,7 +31,7 @@ function repsEarned(fit: Fit, movement: Movement, workouts: readonly Session[]):
   const best = Math.max(0, ...setsOf(workouts, movement).map((set) => set.actualReps));
   if (best === 0) return 0;
   if (movement === 'pullup' || movement === 'negative') return 1;
-  const lastSets = workouts.flatMap(({ sets, endedEarly }) => (endedEarly ? [] : sets.slice(-1)));
+  const lastSets = workouts.flatMap((workout) => maxEffortSetOf(workout) ?? []);
   const allOut = lastSets.filter((set) => exerciseOf(set) === movement && set.actualReps > set.targetReps);
   if (allOut.length > 0 && allOut.every((set) => set.actualReps <= load)) return 0;
   return clamp(Math.ceil((best - load) / 2), REPS_ADDED);
@@ -76,7 +77,7 @@ export function reviewLadder(
   since: readonly Session[],
   history: readonly Session[],
 ): { fit: Fit; reason: string } | null {
-  const best = bestStrictSet(since.flatMap(({ sets }) => sets));
+  const best = Math.max(0, ...since.map((workout) => believedStrictSet(workout, fit.max)));
   if (best > fit.max) {
     const reason = `You did ${countOf(best, 'strict pull-up')} in one set, so your plan now builds on that.`;
     return { fit: withStrictBest(fit, best), reason };

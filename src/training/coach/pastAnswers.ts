@@ -1,11 +1,9 @@
-import { DAY_MS } from '@/lib/calendar';
 import type { Answer, OfferKind } from '@/types/coach';
-import type { Logbook } from '@/types/logbook';
 import type { Enrollment } from '@/types/plan';
 import type { Session } from '@/types/workout';
-import { endOf, isShort } from '../scoring';
+import { isShort } from '../scoring';
 
-// What the coach's offers read from the logbook. `workouts` are one enrollment's, in order.
+// The answers that an enrollment keeps, so that no offer comes again too soon.
 
 export const answerTo = ({ answers }: Enrollment, offer: OfferKind): Answer | undefined =>
   answers?.find((answer) => answer.offer === offer);
@@ -41,19 +39,4 @@ export function failuresToAnswer(workouts: Session[], { answers = [] }: Enrollme
   const wasEased = settling?.accepted && (settling.offer === 'back' || settling.offer === 'lighter');
   const isStillFailing = wasEased && unsettled.length < run.length;
   return unsettled.length >= (isStillFailing ? 1 : 2) ? unsettled : [];
-}
-
-/** Whole days since the last workout, test or easier return. Starting a plan is not training. */
-export function daysAway(
-  { sessions, tests }: Pick<Logbook, 'sessions' | 'tests'>,
-  enrollment: Enrollment,
-  now: number,
-): number {
-  const [session, test, eased] = [sessions.at(-1), tests.at(-1), answerTo(enrollment, 'return')];
-  const times = [
-    session && endOf(session),
-    test && Date.parse(test.takenAt),
-    eased?.accepted && eased.at && Date.parse(eased.at) <= now + DAY_MS ? Date.parse(eased.at) : undefined,
-  ].filter((time) => time !== undefined);
-  return times.length === 0 ? 0 : Math.floor((now - Math.max(...times)) / DAY_MS);
 }
