@@ -7,6 +7,10 @@ export const groupDigits = (value: number): string => String(value).replace(/\B(
 export const countOf = (count: number, unit: string): string =>
   `${groupDigits(count)} ${unit}${count === 1 ? '' : 's'}`;
 
+/** "about 3 weeks", and from two months on "about 4 months". */
+export const roughSpanText = (days: number): string =>
+  `about ${days < 60 ? countOf(Math.round(days / 7), 'week') : countOf(Math.round(days / 30.4), 'month')}`;
+
 export const minutesAndSeconds = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 

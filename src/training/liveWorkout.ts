@@ -1,5 +1,5 @@
 import { limits } from '@/types/limits';
-import type { Movement } from '@/types/plan';
+import type { Exercise, Movement } from '@/types/plan';
 import type { Counter, LiveSet, LiveWorkout, Rest, Session, UndoneSet } from '@/types/workout';
 import { toInstant, toLocalDate } from '@/lib/calendar';
 import { clamp } from '@/lib/numbers';
@@ -19,6 +19,8 @@ export interface UpcomingSet {
   index: number;
   targetReps: number;
   movement: Movement;
+  /** What to call it. */
+  exercise: Exercise;
   isMaxEffort: boolean;
   /** On a max-effort set, when the coach has a prediction. */
   toBeat?: number;
@@ -36,11 +38,13 @@ export function setAt({ day, plannedDay = day, toBeat }: LiveWorkout, index: num
   if (targetReps === undefined) return null;
   const isMaxEffort = isMaxEffortSet(day, index);
   const movement = movementAt(day, index);
-  const isPredicted = isMaxEffort && exerciseAt(day, index) === movementAt(plannedDay, index);
+  const exercise = exerciseAt(day, index);
+  const isPredicted = isMaxEffort && exercise === movementAt(plannedDay, index);
   return {
     index,
     targetReps,
     movement,
+    exercise,
     isMaxEffort,
     ...(isPredicted && { toBeat }),
     ...(isFarFromGoal(day, index) && { aim: 1 }),

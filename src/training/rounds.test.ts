@@ -22,6 +22,7 @@ import { rangeText } from './coach/review';
 import { timelineOf } from './coach/timeline';
 import { activePlanOf, daysDone, finishPlan } from './enrollments';
 import { carriedOver } from './fitting/carriedOver';
+import { cautiousSetup } from './ladder/ladder';
 import { lastWorkoutLike } from './lastWorkoutLike';
 import { setAt } from './liveWorkout';
 import { targetText } from './sets';
@@ -103,12 +104,36 @@ test.each([
   [4, { week: 1, day: 2 }],
   [8, undefined],
   [11, { week: 2, day: 3 }],
+  [16, undefined],
   [17, undefined],
 ])('after %i workouts, the one to compare with is %j', (count, position) => {
   const data = traineeAfter(7, times(count, onTarget));
   const like = lastWorkoutLike(data.sessions, coming(data));
   expect(like && { week: like.week, day: like.day }).toEqual(position);
   expect(lastWorkoutLike(data.sessions, coming(data, true))).toBeUndefined();
+});
+
+test('a new round is not compared with the last one, whose final week was light', () => {
+  const data = traineeAfter(7, [...times(17, onTarget), lastSetOf(8)]);
+  const next = apply(data, activatePlan, {
+    id: 'next',
+    now: dayAfter(data),
+    choice: { level: 'intermediate' },
+  });
+  expect(lastWorkoutLike(next.sessions, coming(next))).toBeUndefined();
+});
+
+test.each([
+  [22, 'about 3 weeks'],
+  [120, 'about 4 months'],
+])('a break of %i days is called %s', (days, span) => {
+  const data = traineeAfter(12, times(4, onTarget));
+  expect(offerOf(data, NOW + (days - 2) * DAY_MS).reason).toContain(`away for ${span},`);
+});
+
+test('an assisted check-in asks to beat the recent best, not the last tired set', () => {
+  const data = climberAfter([5, 5, 5, 5, 5, 5, 9, 6].map(lastSetOf), { setup: cautiousSetup });
+  expect(coming(data)).toMatchObject({ day: { isCheckIn: true }, toBeat: 9 });
 });
 
 test('a likely range is given only while it says something', () => {

@@ -1,7 +1,7 @@
 import { countOf, dateText, minutesAndSeconds } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { isStrict, repsIn, testResultOf } from './scoring';
-import { movementOf } from './sets';
+import { exerciseOf } from './sets';
 import { dayTitle, kcalText, repsOf } from './wording';
 import { durationSec } from './workoutTime';
 
@@ -14,8 +14,8 @@ export const repNoun = ({ sets }: Session): string => (sets.every(isStrict) ? 'p
 
 /** "9 rows · 3 negatives", in the order that they were first done. */
 export const movementTotals = ({ sets }: Session): string =>
-  [...new Set(sets.map(movementOf))]
-    .map((movement) => repsOf(repsIn(sets.filter((set) => movementOf(set) === movement)), movement))
+  [...new Set(sets.map(exerciseOf))]
+    .map((exercise) => repsOf(repsIn(sets.filter((set) => exerciseOf(set) === exercise)), exercise))
     .join(' · ');
 
 export function effortText(session: Session, withCalories: boolean): string {
@@ -31,7 +31,9 @@ export function effortText(session: Session, withCalories: boolean): string {
 export function shareText(session: Session, { withCalories }: { withCalories: boolean }): string {
   const { totalReps, sets, localDate } = session;
   const testResult = testResultOf(session);
-  const setList = sets.map((set) => (isStrict(set) ? set.actualReps : repsOf(set.actualReps, set.movement)));
+  const setList = sets.map((set) =>
+    isStrict(set) ? set.actualReps : repsOf(set.actualReps, exerciseOf(set)),
+  );
   return [
     `I did ${countOf(totalReps, repNoun(session))} on ${dateText(localDate, 'EEEE d MMMM yyyy')}.`,
     ...(testResult === null ? [] : [`Final test: ${testResult} in a row.`]),

@@ -3,7 +3,7 @@ import { dayNumber, HOUR_MS, toLocalDate } from '@/lib/calendar';
 import { countOf, dateText } from '@/lib/text';
 import type { LiveWorkout } from '@/types/workout';
 import { pendingCounter } from './liveWorkout';
-import { movementAt } from './planDay';
+import { exerciseAt } from './sets';
 import { repsOf } from './wording';
 import { lastActiveAt } from './workoutTime';
 
@@ -22,7 +22,7 @@ export function doneSoFarText(workout: LiveWorkout): string {
   const counter = pendingCounter(workout);
   const done = [
     sets.length > 0 && `logged ${countOf(sets.length, 'set')}`,
-    counter && `counted ${repsOf(counter.reps, movementAt(day, counter.index))} for set ${counter.index + 1}`,
+    counter && `counted ${repsOf(counter.reps, exerciseAt(day, counter.index))} for set ${counter.index + 1}`,
   ].filter(Boolean);
   return done.length > 0 ? `You have ${done.join(' and ')}.` : 'Nothing is logged yet.';
 }

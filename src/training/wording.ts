@@ -1,16 +1,15 @@
 import { movements } from '@/data/movements';
 import { countOf } from '@/lib/text';
-import type { Movement } from '@/types/plan';
+import type { Exercise } from '@/types/plan';
 import type { UpcomingSet } from './liveWorkout';
-import { movementOf } from './sets';
 
 /** "5 reps", "3 negatives". */
-export const repsOf = (count: number, movement?: Movement): string =>
-  countOf(count, movements[movementOf({ movement })].unit);
+export const repsOf = (count: number, exercise: Exercise = 'pullup'): string =>
+  countOf(count, movements[exercise].unit);
 
-export function targetOf({ targetReps, movement, isMaxEffort, toBeat, aim }: UpcomingSet): string {
-  if (!isMaxEffort) return repsOf(targetReps, movement);
-  return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? aim ?? targetReps, movement)}`;
+export function targetOf({ targetReps, exercise, isMaxEffort, toBeat, aim }: UpcomingSet): string {
+  if (!isMaxEffort) return repsOf(targetReps, exercise);
+  return `max effort, ${toBeat ? 'beat' : 'aim for'} ${repsOf(toBeat ?? aim ?? targetReps, exercise)}`;
 }
 
 export const setNumberText = ({ index }: UpcomingSet, setCount: number): string =>

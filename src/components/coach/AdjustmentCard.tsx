@@ -20,10 +20,16 @@ interface Props {
   caption?: string;
 }
 
+function titleOf({ isRaise, fit, before }: Adjustment): string {
+  if (isRaise) return 'Your targets go up';
+  const isReshaped = fit.max === before.fit.max && fit.tiresQuickly && !before.fit.tiresQuickly;
+  return isReshaped ? 'Your sets change shape' : 'Your targets ease off';
+}
+
 /** What the coach has just changed by itself, and the way to overrule it. */
 export function AdjustmentCard({ adjustment, active, caption }: Props): ReactElement {
   const dispatch = useAppDispatch();
-  const { isRaise, reason, fit, before } = adjustment;
+  const { reason, fit, before } = adjustment;
   const looksMistyped =
     fit.max > 0 && before.fit.max > fit.max * MISTYPED_RATIO && fit.tested === before.fit.max;
   const level = before.level === active.plan.level ? '' : ` You are now on the ${active.plan.name} plan.`;
@@ -35,7 +41,7 @@ export function AdjustmentCard({ adjustment, active, caption }: Props): ReactEle
     showToast({ message: 'Your old targets are back.' });
   };
   return (
-    <CoachPanel title={isRaise ? 'Your targets go up' : 'Your targets ease off'} reason={`${reason}${level}`}>
+    <CoachPanel title={titleOf(adjustment)} reason={`${reason}${level}`}>
       {caption && <ProposedTargets proposal={active} current={replaced} caption={caption} />}
       <View className="flex-row flex-wrap gap-2">
         {!caption && (

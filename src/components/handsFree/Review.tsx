@@ -23,7 +23,7 @@ function WorkingSet({ set }: { set: ReviewSet }): ReactElement {
     <View className="flex-row flex-wrap items-center justify-between gap-x-3">
       <View className="grow basis-24">
         <Text variant="label">{`Set ${set.index + 1}`}</Text>
-        <Text variant="small" tone="quiet">{`Target: ${repsOf(set.targetReps, set.movement)}`}</Text>
+        <Text variant="small" tone="quiet">{`Target: ${repsOf(set.targetReps, set.exercise)}`}</Text>
       </View>
       <View className="flex-row items-center gap-1">
         <IconButton
@@ -57,7 +57,7 @@ function MaxEffortSet({ set, workout }: { set: ReviewSet; workout: HandsFreeWork
       <View>
         <Text variant="heading">How many in the last set?</Text>
         <Text variant="small" tone="quiet">
-          {`Max effort · ${workout.day.isTest ? 'goal' : 'at least'} ${repsOf(set.targetReps, set.movement)}`}
+          {`Max effort · ${workout.day.isTest ? 'goal' : 'at least'} ${repsOf(set.targetReps, set.exercise)}`}
         </Text>
       </View>
       <LikelyReps workout={workout} count={count} />

@@ -93,7 +93,7 @@ export function SetFigure({
           </View>
         )}
         {showsTarget && (
-          <Text variant="label" tone="second">{`Target: ${repsOf(set.targetReps, set.movement)}`}</Text>
+          <Text variant="label" tone="second">{`Target: ${repsOf(set.targetReps, set.exercise)}`}</Text>
         )}
       </View>
     </>

@@ -8,7 +8,6 @@ import { selectGoal } from '@/store/levels/selectors';
 import type { Goal } from '@/training/goal/currentGoal';
 import { easierMovement, swappedFrom } from '@/training/ladder/swap';
 import { pendingCounter, upcomingSet } from '@/training/liveWorkout';
-import { exerciseAt } from '@/training/sets';
 import type { LiveWorkout } from '@/types/workout';
 import { TryOut } from '../ladder/TryOut';
 import { Icon, type IconName } from '../ui/Icon';
@@ -62,7 +61,7 @@ export function MovementHelp({
   if (!set) return null;
 
   const { isTest, lowerSec, band } = workout.day;
-  const exercise = exerciseAt(workout.day, set.index);
+  const { exercise } = set;
   const close = (): void => setOpen(null);
   const hasCount = set.movement === 'negative' && lowerSec !== undefined;
   const easier = fit && easierMovement(workout, fit);

@@ -15,9 +15,7 @@ export function ResetSection(): ReactElement {
 
   // Onboarding can be reached only once the navigator has drawn without a profile.
   useEffect(() => {
-    if (!isErased) return;
-    if (router.canDismiss()) router.dismissAll();
-    router.replace('/onboarding');
+    if (isErased) router.replace('/onboarding');
   }, [isErased]);
 
   async function reset(): Promise<void> {

@@ -49,7 +49,7 @@ export function Controls({ next, day, count, isResting }: Props): ReactElement {
             tone="second"
             className="text-center"
           >
-            {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.movement)}`}
+            {next.isMaxEffort ? maxEffortTarget : `Target: ${repsOf(next.targetReps, next.exercise)}`}
           </Text>
           {next.index === day.sets.length - 1 && (
             <RepField label="Reps done" count={count} onSubmit={logCount} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useRepCount } from '@/hooks/useRepCount';
 import { useAppDispatch } from '@/hooks/useStore';
 import { setCorrected } from '@/store/workout/rules';
+import { exerciseOf } from '@/training/sets';
 import { repsOf } from '@/training/wording';
 import type { SetLog } from '@/types/workout';
 import { Button } from '../ui/Button';
@@ -22,7 +23,7 @@ export function CorrectSetDialog({ set, onClose }: { set: SetLog; onClose: () =>
 
   return (
     <Dialog title={`Correct set ${set.index + 1}`} onClose={onClose}>
-      <Text tone="second">{`The target was ${repsOf(set.targetReps, set.movement)}.`}</Text>
+      <Text tone="second">{`The target was ${repsOf(set.targetReps, exerciseOf(set))}.`}</Text>
       <RepStepper count={count} labels={['One fewer', 'One more']}>
         <RepField label="Reps" count={count} onSubmit={save} />
       </RepStepper>

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { useAppSelector } from '@/hooks/useStore';
 import { selectPastSessions } from '@/store/selectors';
 import { lastWorkoutLike } from '@/training/lastWorkoutLike';
-import { movementAt } from '@/training/planDay';
 import { isShort } from '@/training/scoring';
-import { targetText } from '@/training/sets';
+import { exerciseAt, targetText } from '@/training/sets';
 import { repsOf } from '@/training/wording';
 import type { LiveWorkout, SetLog } from '@/types/workout';
 import { Icon } from '../ui/Icon';
@@ -75,7 +74,7 @@ export function SetStrip({ workout }: { workout: LiveWorkout }): ReactElement {
             key={index}
             number={index + 1}
             target={targetText(day, index)}
-            planned={repsOf(target, movementAt(day, index))}
+            planned={repsOf(target, exerciseAt(day, index))}
             set={sets[index]}
             isNext={index === sets.length}
             onCorrect={setCorrecting}

@@ -141,7 +141,8 @@ function strictChange(
   return {
     fit: next,
     isRaise: false,
-    reason: 'Your sets fall off quickly, so the later ones are now shorter.',
+    reason:
+      'Your sets fall off quickly, so more of the work now comes early, and the later sets are shorter.',
   };
 }
 

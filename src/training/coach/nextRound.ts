@@ -3,7 +3,7 @@ import { withoutId } from '@/lib/records';
 import type { Logbook, LogbookChange } from '@/types/logbook';
 import type { Level, Pattern, Plan } from '@/types/plan';
 import { asOf } from '../asOf';
-import { builtInEnrollments, enroll, lastTrainedRound } from '../enrollments';
+import { activePlanOf, builtInEnrollments, enroll, finalTestOf, lastTrainedRound } from '../enrollments';
 import { carriedOver } from '../fitting/carriedOver';
 import { fitPlan } from '../fitting/fitPlan';
 import { nextPattern } from '../fitting/patterns';
@@ -22,6 +22,12 @@ export function patternAfterFlatRound(book: Logbook, now: number): Pattern | nul
   return wasFlat(timelineOf(book, now), last.enrollment) ? nextPattern(fit.pattern) : null;
 }
 
+/** A pattern that a flat round led to holds through a restart, until a final test has judged it. */
+function patternOnTrial(book: Logbook): Pattern | undefined {
+  const pattern = activePlanOf(book)?.plan.fit?.pattern;
+  return pattern === 'upkeep' || carriedOver(book).pattern || finalTestOf(book) ? undefined : pattern;
+}
+
 /** A built-in plan as it would be if started now, fitted to the estimate. */
 export function planAtLevel(book: Logbook, level: Level, now: number, id: string = level): Plan {
   // A test in doubt is not yet taken into account, so trusting it later leads to a refit.
@@ -33,7 +39,7 @@ export function planAtLevel(book: Logbook, level: Level, now: number, id: string
     sessions: withoutId(sessions, doubted),
   });
   const max = estimateAt(book, now)?.reps ?? tested;
-  const pattern = patternAfterFlatRound(book, now);
+  const pattern = patternAfterFlatRound(book, now) ?? patternOnTrial(book);
   const plan = fitPlan({ id, level, max, ...carriedOver(book), ...(pattern && { pattern }) });
   return { ...plan, fit: plan.fit && { ...plan.fit, tested } };
 }

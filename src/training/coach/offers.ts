@@ -1,5 +1,5 @@
 import { GOAL_REPS, STRICT_FROM } from '@/data/levels';
-import { countOf } from '@/lib/text';
+import { roughSpanText } from '@/lib/text';
 import type { OfferKind } from '@/types/coach';
 import type { Logbook } from '@/types/logbook';
 import type { Fit, Plan, PlanDay } from '@/types/plan';
@@ -69,7 +69,7 @@ function afterBreak(situation: Situation): Offer | null {
   const isEased = fit && enrollment.workoutCount === 0 && fit.max >= STRICT_FROM && fit.max <= estimate.reps;
   const proposal = isEased ? null : proposalFrom(situation, fit && returnFit(fit, days), { week, day: 1 });
   const effect = isShortBreak ? 'which costs most people very little' : 'and strength slips in that time';
-  return { kind: 'return', reason: `You have been away for ${countOf(days, 'day')}, ${effect}.`, proposal };
+  return { kind: 'return', reason: `You have been away for ${roughSpanText(days)}, ${effect}.`, proposal };
 }
 
 /** This round's own final test is questioned where the next round is proposed. */

@@ -25,19 +25,24 @@ function effortsBefore(day: PlanDay, logged: readonly SetLog[]): Effort[] {
   });
 }
 
-/** The estimate knows nothing of assisted reps, so the last set like this one stands in. */
+/** The estimate knows nothing of assisted reps, so the last set like this one stands in, or on a fresh day the best. */
 function assistedPrediction({ sessions }: Evidence, day: PlanDay): Prediction | null {
   const movement = movementAt(day, day.sets.length - 1);
-  const last = sessions
+  const counts = sessions
     .slice(-LOOK_BACK)
     .map(maxEffortSetOf)
-    .findLast(
+    .filter((set) => set !== undefined)
+    .filter(
       (set) =>
-        set?.movement === movement &&
+        set.movement === movement &&
         !set.isStanding &&
         set.band === (movement === 'band' ? day.band : undefined),
-    );
-  return last ? { reps: last.actualReps, spread: last.actualReps * ASSISTED_SPREAD } : null;
+    )
+    .map((set) => set.actualReps);
+  const last = counts.at(-1);
+  if (last === undefined) return null;
+  const reps = day.isCheckIn ? Math.max(...counts) : last;
+  return { reps, spread: reps * ASSISTED_SPREAD };
 }
 
 export function predictionFor(

@@ -85,7 +85,7 @@ describe('Summary', () => {
     const days = [{ week: 1, day: 1, sets: [5, 5], restSec: 60, isTest: false }];
     const plan = { id: 'own', name: 'Own', builtIn: false, level: 'custom', weeks: 1, daysPerWeek: 1, days };
     const data = afterWorkouts(apply(newTrainee(), enroll, { id: 'own-1', plan, now: NOW }), [onTarget]);
-    expect(verdictIn(data).detail).toBe('That was its last day, so Own is complete.');
+    expect(verdictIn(data).detail).toBe('Own is complete.');
   });
 });
 
@@ -148,6 +148,10 @@ test('after a flat round the pattern changes, and after a gain it does not', () 
   const now = dayAfter(roundAt14(14));
   const second = apply(roundAt14(14), activatePlan, { id: 'second', now, choice: { level: 'advanced' } });
   expect([activePlanOf(second)!.plan.fit!.pattern, offerOf(second, now + DAY_MS)]).toEqual(['even', null]);
+
+  const begun = afterWorkouts(second, [withMax(14)]);
+  const restart = { id: 'again', now: dayAfter(begun), choice: { level: 'advanced' } };
+  expect(activePlanOf(apply(begun, activatePlan, restart))!.plan.fit!.pattern).toBe('even');
 });
 
 test('the road draws the estimate, with only real tests as points', () => {
@@ -185,6 +189,16 @@ test.each([60, 150, 1500])('after %i workouts the road still starts at the first
   expect(tests.length).toBeGreaterThanOrEqual(Math.min(12, results.length));
   expect(places).toEqual(places.toSorted((a, b) => a - b));
   expect(line.at(-1)!.place - line[0]!.place).toBeGreaterThan(0.35);
+});
+
+test('a round begun with the clock a year ahead is labelled where its workouts start', () => {
+  const data = traineeAfter(7, times(9, onTarget));
+  const startedAt = new Date(NOW + 365 * DAY_MS).toISOString();
+  const { rounds } = roadOf(
+    { ...data, enrollments: [{ ...data.enrollments[0], startedAt }] },
+    timelineIn(data),
+  );
+  expect(rounds[0].place).toBeLessThan(0.1);
 });
 
 test('the road leaves out a test that was disowned', () => {

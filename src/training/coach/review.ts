@@ -4,7 +4,7 @@ import { countOf } from '@/lib/text';
 import type { Session } from '@/types/workout';
 import { WEEKS } from '../fitting/schedule';
 import { isShort, isStrict, maxEffortSetOf } from '../scoring';
-import { movementOf } from '../sets';
+import { exerciseOf } from '../sets';
 import { repsOf } from '../wording';
 import { estimateOf, type Estimate } from './estimate';
 import type { Moment } from './moment';
@@ -51,7 +51,7 @@ const stoppedAtMinimum = ({ sets }: Session): boolean =>
 function comparisonOf(session: Session, earlier: Session[], { leap, isHoldingBack }: Moment): string | null {
   const set = session.sets.at(-1);
   if (!set || !hasMaxEffort(session)) return null;
-  const result = `Max effort: ${repsOf(set.actualReps, movementOf(set))}`;
+  const result = `Max effort: ${repsOf(set.actualReps, exerciseOf(set))}`;
   const last = earlier.findLast((other) => isAlike(session, other));
   const before = last?.sets.at(-1);
   if (leap?.isBelieved === false)
@@ -74,7 +74,7 @@ function comparisonOf(session: Session, earlier: Session[], { leap, isHoldingBac
   if (gap === 0)
     return `${result}, the same as ${likeIt}${load}.${isHeavier ? '' : ' Flat days are part of training.'}`;
   const isExplained = isHeavier && !isShort(set);
-  return `${result}, ${-gap} fewer than ${likeIt}${load}.${isExplained ? '' : ' Form varies, and one day changes little.'}`;
+  return `${result}, ${-gap} fewer than ${likeIt}${load}.${isExplained ? '' : ' Days vary, and one changes little.'}`;
 }
 
 /** `timeline` ends with this workout's moment. */

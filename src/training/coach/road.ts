@@ -1,5 +1,5 @@
 import type { Logbook } from '@/types/logbook';
-import { activePlanOf, builtInEnrollments } from '../enrollments';
+import { activePlanOf, builtInEnrollments, startOfRound } from '../enrollments';
 import { isRealTest, testedMaxes } from '../maxes';
 import { rangeOf } from './estimate';
 import { maxOf, type Moment } from './moment';
@@ -33,7 +33,8 @@ export function roadOf(
 ): Road {
   const active = activePlanOf(book);
   const moments = timeline.filter(({ at }) => at !== null);
-  const recent = moments.filter(({ workout }) => workout).length;
+  const workouts = moments.flatMap(({ workout }) => workout ?? []);
+  const recent = workouts.length;
   const steps = Math.max(FEWEST_STEPS, recent + (active ? active.plan.days.length - active.dayIndex : 0));
   const earlier = book.sessions.length - recent;
   const lineStart = Math.min(EARLIER.share, earlier / (earlier + steps));
@@ -67,6 +68,6 @@ export function roadOf(
   const enrollments = builtInEnrollments(book).map(({ enrollment }) => enrollment);
   const rounds = enrollments
     .filter((_, index) => index === 0 || enrollments[index - 1]?.status === 'completed')
-    .map(({ startedAt }, index) => ({ place: placeOf(startedAt), number: index + 1 }));
+    .map((enrollment, index) => ({ place: placeOf(startOfRound(enrollment, workouts)), number: index + 1 }));
   return { line, tests, rounds };
 }

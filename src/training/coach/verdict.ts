@@ -38,7 +38,7 @@ export function verdictOn(book: Logbook, session: Session): Verdict {
       detail: 'It keeps your streak, and the full day stays next.',
     };
   if (passed) {
-    const detail = isPlanOver ? `That was its last day, so ${planName} is complete.` : null;
+    const detail = isPlanOver ? `${planName} is complete.` : null;
     return { kind: success, title: 'Day passed', detail };
   }
   if (result !== null) {

@@ -6,9 +6,10 @@ import { everySetup, fullSetup, newClimber, range } from '@test/ladders';
 import { apply, NOW } from '@test/logbooks';
 import { activePlanOf } from '../enrollments';
 import { fitDay, fitFor, fitPlan } from '../fitting/fitPlan';
-import { beginWorkout, logSet, toSession } from '../liveWorkout';
+import { beginWorkout, logSet, toSession, upcomingSet } from '../liveWorkout';
 import { latestMax } from '../maxes';
 import { movementAt } from '../planDay';
+import { spokenSet } from '../sound/phrases';
 import { exerciseAt } from '../sets';
 import { recordSet, startWorkout } from '../workoutFlow';
 import { easeLadder, lighterLadder, reviewLadder } from './adjust';
@@ -230,6 +231,7 @@ describe('swapping', () => {
   test('foot-assisted reps swap for standing pulls, which pass, set no record and ease the plan', () => {
     const book = apply(newClimber({ setup: cautiousSetup }), startWorkout, { id: 'workout', now: NOW });
     const standing = apply(book, swapSet, { index: 0, from: 'assisted' });
+    expect(spokenSet(upcomingSet(standing.liveWorkout))).toMatch(/^Set 1, \d+ standing pulls?$/);
     expect(swapSet(standing, { index: 0, from: 'assisted' })).toEqual({});
     expect(apply(standing, swapSetBack).liveWorkout.day).toEqual(book.liveWorkout.day);
     const done = [12, 2, 2, 2, 2].reduce(

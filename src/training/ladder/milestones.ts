@@ -41,6 +41,10 @@ export function milestonesToFirstPullUp(bests: LadderBests, setup: Setup): Miles
     return bandsOf(setup).includes(band) ? [{ kind: 'band', label: marks.band(band, count), isDone }] : [];
   };
   const rows = (count: number): Milestone[] => (setup.hasLowBar ? [reps('row', count)] : []);
+  // Band-assisted sets take the place of most foot-assisted ones, whose marks would then never be reached.
+  const usesBand = bandsOf(setup).some((band) => bests.bands[band] > 0);
+  const withFeet = (count: number): Milestone[] =>
+    usesBand && bests.assisted < count ? [] : [reps('assisted', count)];
   const { canHang, canLower } = setup;
   return [
     {
@@ -49,22 +53,22 @@ export function milestonesToFirstPullUp(bests: LadderBests, setup: Setup): Miles
       isDone: canHang,
       ...(!canHang && { check: 'canHang' }),
     },
-    reps('assisted', 6),
+    ...withFeet(6),
     reps('scapular', 5),
     ...rows(7),
     { ...lower(FIRST_LOWER_SEC), isDone: canLower, ...(canHang && !canLower && { check: 'canLower' }) },
     ...withBand('thick', 5),
-    reps('assisted', 9),
+    ...withFeet(9),
     lower(4),
     ...rows(10),
     ...withBand('medium', 5),
-    reps('assisted', 12),
+    ...withFeet(12),
     lower(5),
     reps('scapular', 8),
     ...rows(13),
     lower(6),
     ...withBand('thin', 2),
-    reps('assisted', 15),
+    ...withFeet(15),
     lower(8),
     ...withBand('thin', 5),
     lower(10),

@@ -47,6 +47,13 @@ describe('steps', () => {
       undefined,
     ]);
   });
+
+  test('foot-assisted marks give way once a band is in use', () => {
+    const coming = (workouts) =>
+      comingMilestones(milestonesToFirstPullUp(ladderBests(workouts), fullSetup)).map(({ kind }) => kind);
+    expect(coming([])).toContain('assisted');
+    expect(coming([withBand('thick', 3)])).not.toContain('assisted');
+  });
 });
 
 describe('a round without a pull-up', () => {

@@ -24,7 +24,7 @@ export const coachTours: Tours = {
       '/workout',
     );
     await look('Number to beat');
-    await type('Reps done', '6');
+    await type('Reps done', '17');
     await press('Log set');
     await look('Keep the old targets');
     await press('Done');
