@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 import type { ConfirmRestore } from '@/store/backup/restore';
-import { goHome } from './navigation';
+import { startOverAt } from './navigation';
 import { showToast } from './overlays';
 
 export interface RestoreOffer {
@@ -24,6 +24,6 @@ export function useRestoreOffer(): { offer: RestoreOffer | null; confirm: Confir
 
 export function goHomeIfRestored(isRestored: boolean): void {
   if (!isRestored) return;
-  goHome();
+  startOverAt('/');
   showToast({ message: 'Backup restored.' });
 }

@@ -4,7 +4,7 @@ import { z } from 'zod';
 z.config({ jitless: true });
 
 export const wholeNumber = (range: { min: number; max: number }): z.ZodInt =>
-  z.int().min(range.min).max(range.max);
+  z.int().check(z.gte(range.min), z.lte(range.max));
 
 /** Ids become storage keys, object keys and parts of routes. */
 const isHarmlessId = (id: string): boolean =>

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { restoreFrom } from '@/store/backup/restore';
 import { makeBackup } from '@/store/backup/save';
@@ -14,9 +15,10 @@ import { savedTexts } from '../savedFiles';
 
 const agree = async () => true;
 
-test('a fresh install restores from a file and lands on Home', async () => {
+test('a fresh install restores from a file and lands on Home, with nothing to go back to', async () => {
   const data = threeWorkouts();
-  await renderApp(undefined, '/backup');
+  await renderApp();
+  await press('I have a backup');
   pickNext([{ name: 'backup.json', content: backupText(data) }]);
   await press('Restore from file');
   expect(await screen.findByLabelText('Workouts: 0 now, 3 in the backup')).toBeOnTheScreen();
@@ -24,6 +26,7 @@ test('a fresh install restores from a file and lands on Home', async () => {
   await press('Replace my data');
 
   expect(await screen.findByRole('tab', { name: 'Home', selected: true })).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
   expect(portable((await startApp()).getState().data)).toEqual(portable(data));
   expect(disk.files.size).toBe(0);
 });

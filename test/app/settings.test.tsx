@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Linking, Platform } from 'react-native';
 import { emptyData } from '@/db/layout';
@@ -96,6 +97,7 @@ test('a reset clears the data, the passcode and every notification, then starts 
   expect(store.getState().data).toEqual(emptyData);
   expect([keychain.values.size, centre.pending.size, centre.tray.size]).toEqual([0, 0, 0]);
   expect(screen.getByRole('button', { name: 'Continue' })).toBeOnTheScreen();
+  expect(router.canGoBack()).toBe(false);
 });
 
 test('a reset that storage refuses says so and changes nothing', async () => {

@@ -1,6 +1,6 @@
-import { router } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { emptyData } from '@/db/layout';
+import { startOverAt } from '@/hooks/navigation';
 import { askToConfirm, showToast } from '@/hooks/overlays';
 import { useAppDispatch } from '@/hooks/useStore';
 import { replaceData, storageProblem } from '@/store/app/storage';
@@ -11,12 +11,6 @@ import { Section } from '../ui/Section';
 export function ResetSection(): ReactElement {
   const dispatch = useAppDispatch();
   const [problem, setProblem] = useState<string>();
-  const [isErased, setErased] = useState(false);
-
-  // Onboarding can be reached only once the navigator has drawn without a profile.
-  useEffect(() => {
-    if (isErased) router.replace('/onboarding');
-  }, [isErased]);
 
   async function reset(): Promise<void> {
     const isSure = await askToConfirm({
@@ -31,7 +25,7 @@ export function ResetSection(): ReactElement {
       await dispatch(replaceData(emptyData, 'reset'));
       // An Undo still on offer would bring something back.
       showToast(null);
-      setErased(true);
+      startOverAt('/onboarding');
     } catch (error) {
       setProblem(`Your data could not be erased. ${storageProblem(error)}`);
     }

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { PausedWhileCovered } from './PausedWhileCovered';
-import { waitForHistory } from './ScreenStack';
+import { ScreenGate } from './ScreenGate';
 
 const tabs: { name: string; href: Href; label: string; icon: IconName }[] = [
   { name: 'index', href: '/', label: 'Home', icon: 'home' },
@@ -15,6 +15,9 @@ const tabs: { name: string; href: Href; label: string; icon: IconName }[] = [
   { name: 'history', href: '/history', label: 'History', icon: 'bar-chart-2' },
   { name: 'music', href: '/music', label: 'Music', icon: 'music' },
 ];
+
+/** In the router's own order, as any other makes every navigator render twice at start-up. */
+const routeNames = ['index', 'music', 'plans', 'history'];
 
 function BottomBar({ state, insets }: BottomTabBarProps): ReactElement {
   const current = state.routes[state.index]?.name;
@@ -63,14 +66,18 @@ export function MainTabs(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={(props) => <Scene>{waitForHistory(props)}</Scene>}
+      screenLayout={({ route, children }) => (
+        <Scene>
+          <ScreenGate name={route.name}>{children}</ScreenGate>
+        </Scene>
+      )}
       tabBar={(props) => (
         <PausedWhileCovered>
           <BottomBar {...props} />
         </PausedWhileCovered>
       )}
     >
-      {tabs.map(({ name }) => (
+      {routeNames.map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}
     </Tabs>
