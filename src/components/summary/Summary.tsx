@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { goHome } from '@/hooks/navigation';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -23,14 +23,17 @@ import { Verdict } from './Verdict';
 import { WhatIsNext } from './WhatIsNext';
 import { WorkoutResult } from './WorkoutResult';
 
+/** Lets the result be drawn first, and what lies below it a moment later. */
+function InNextRender({ children }: { children: ReactNode }): ReactNode {
+  return useDeferredValue(true, false) && children;
+}
+
 export function Summary({ session }: { session: Session }): ReactElement {
   useAnnouncement('Summary');
   const dispatch = useAppDispatch();
   const { finishPlan } = useWorkoutControls();
   const active = useAppSelector(selectActivePlan);
   const canUndo = useAppSelector(({ data }) => data.reopenPoint?.workout.id === session.id);
-  // The result is drawn first. The details lie below it, mostly out of view, and follow in the next render.
-  const showsDetails = useDeferredValue(true, false);
   const isFinalTest = testResultOf(session) !== null;
   const mustChoose = isFinalTest && active?.enrollment.id === session.enrollmentId && active.day.isTest;
   // The finished round's card has the main action: the goal's page, or the next round.
@@ -84,15 +87,13 @@ export function Summary({ session }: { session: Session }): ReactElement {
         {!isFinalTest && <WorkoutResult session={session} />}
         <Verdict session={session} />
       </Card>
-      {active && !isFinalTest && <WhatIsNext active={active} workoutId={session.id} />}
-      {showsDetails && (
-        <>
-          <FirstPullUpSteps session={session} />
-          <SessionFigures session={session} />
-          <SetResults session={session} />
-          <ReminderOffer session={session} />
-        </>
-      )}
+      <InNextRender>
+        {active && !isFinalTest && <WhatIsNext active={active} workoutId={session.id} />}
+        <FirstPullUpSteps session={session} />
+        <SessionFigures session={session} />
+        <SetResults session={session} />
+        <ReminderOffer session={session} />
+      </InNextRender>
     </Page>
   );
 }

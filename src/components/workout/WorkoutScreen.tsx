@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { lazy, Suspense, useCallback, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useState, type ReactElement } from 'react';
 import { goHome } from '@/hooks/navigation';
 import { useAppSelector } from '@/hooks/useStore';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
@@ -23,19 +23,17 @@ function useFiledWorkout(): Session | undefined {
   );
 }
 
+function BackToHome(): null {
+  useFocusEffect(goHome);
+  return null;
+}
+
 /** A workout and then its Summary. It can end here, from a notification or before a reload, so the state decides. */
-export function WorkoutScreen(): ReactElement | null {
+export function WorkoutScreen(): ReactElement {
   const hasHistory = useWholeHistory();
   const workout = useAppSelector(selectLiveWorkout);
   const filed = useFiledWorkout();
   const next = workout && upcomingSet(workout);
-  const isGone = hasHistory && !next && !filed;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isGone) goHome();
-    }, [isGone]),
-  );
 
   if (isHandsFree(workout)) {
     return (
@@ -46,5 +44,5 @@ export function WorkoutScreen(): ReactElement | null {
   }
   if (next) return <ActiveWorkout workout={workout} next={next} />;
   if (!hasHistory) return <Spinner label="Loading your history" />;
-  return filed ? <Summary session={filed} /> : null;
+  return filed ? <Summary session={filed} /> : <BackToHome />;
 }
