@@ -34,7 +34,7 @@ export const coachTours: Tours = {
   },
 
   async progress(page, look) {
-    const data = traineeAfter(7, growing(7, 10, 13));
+    const data = traineeAfter(7, growing(7, 10, 14));
     await openApp(page, data, { path: '/workout' });
     await look('Up next');
     await page.goto('/plans');
