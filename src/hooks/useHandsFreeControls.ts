@@ -42,7 +42,7 @@ const leaveIfConfirmed = (): AppThunk<Promise<void>> => async (dispatch, getStat
     reps.length === 0 ||
     (await askToConfirm({
       title: 'Leave hands-free?',
-      message: `Reps logged so far: ${reps.join(', ')}. Tap one afterwards to correct it.`,
+      message: `Reps logged so far: ${reps.join(', ')}. Tap a set afterwards to correct it.`,
       label: 'Go on by hand',
       dismissLabel: 'Stay hands-free',
     }));

@@ -32,6 +32,8 @@ export const MiniPlayer = memo(function MiniPlayer({
   if (isPlaying && !hasPlayed) setHasPlayed(true);
   if (!track || (placement === 'summary' && !hasPlayed)) return null;
 
+  // There it may give up its place when the last rest ends.
+  const isInWorkout = placement === 'workout';
   const note = isSolo ? 'Max-effort track' : track.artist;
   const name = (
     <>
@@ -62,9 +64,9 @@ export const MiniPlayer = memo(function MiniPlayer({
       ) : (
         <View className={NAME_ROW}>{name}</View>
       )}
-      {placement === 'workout' && <MixButton />}
-      <PlayButton />
-      <SkipButton direction={1} />
+      {isInWorkout && <MixButton />}
+      <PlayButton fleeting={isInWorkout} />
+      <SkipButton direction={1} fleeting={isInWorkout} />
     </View>
   );
 });

@@ -12,7 +12,7 @@ export function MixButton(): ReactElement | null {
   const close = (): void => setIsOpen(false);
   return (
     <>
-      <IconButton icon="disc" label="Change mix" onPress={() => setIsOpen(true)} />
+      <IconButton fleeting icon="disc" label="Change mix" onPress={() => setIsOpen(true)} />
       {isOpen && (
         <Dialog title="What plays" hasCloseButton onClose={close}>
           <MixChoices onChosen={close} />

@@ -3,11 +3,18 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useStore';
 import { pausePressed, playPressed, skipPressed } from '@/store/music/commands';
 import { IconButton } from '../ui/Button';
 
-export function PlayButton({ isMain = false }: { isMain?: boolean }): ReactElement {
+export function PlayButton({
+  isMain = false,
+  fleeting,
+}: {
+  isMain?: boolean;
+  fleeting?: boolean;
+}): ReactElement {
   const dispatch = useAppDispatch();
   const isPlaying = useAppSelector(({ music }) => music.isPlaying);
   return (
     <IconButton
+      fleeting={fleeting}
       label={isPlaying ? 'Pause' : 'Play'}
       icon={isPlaying ? 'pause' : 'play'}
       kind={isMain ? 'primary' : 'secondary'}
@@ -19,10 +26,11 @@ export function PlayButton({ isMain = false }: { isMain?: boolean }): ReactEleme
   );
 }
 
-export function SkipButton({ direction }: { direction: 1 | -1 }): ReactElement {
+export function SkipButton({ direction, fleeting }: { direction: 1 | -1; fleeting?: boolean }): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <IconButton
+      fleeting={fleeting}
       repeatable
       label={direction === 1 ? 'Next track' : 'Previous track'}
       icon={direction === 1 ? 'skip-forward' : 'skip-back'}

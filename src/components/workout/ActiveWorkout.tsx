@@ -62,8 +62,8 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       step={spoken}
       footer={
         <>
-          {isPlayerInFooter && player}
           {hasChoices && <LikelyReps workout={workout} count={count} />}
+          {isPlayerInFooter && player}
           <Controls next={next} day={day} count={count} isResting={isResting} />
         </>
       }
