@@ -20,7 +20,6 @@ import { Text } from '../ui/Text';
 import { AlertAccessNotice } from './AlertAccessNotice';
 import { Controls } from './Controls';
 import { RestOver } from './GoBanner';
-import { LikelyReps } from './LikelyReps';
 import { SafetyNotice, WarmUpNotice } from './OpeningNotices';
 import { RepPad } from './RepPad';
 import { RestRing } from './RestRing';
@@ -52,20 +51,21 @@ export function ActiveWorkout({ workout, next }: { workout: LiveWorkout; next: U
       {next.index === 0 && <WarmUpNotice />}
     </Fragment>
   );
-  const hasChoices = next.isMaxEffort && !isResting;
-  // On a short screen the choices take the player's place above the buttons.
-  const isPlayerInFooter = isTall || !hasChoices;
+  // On a short screen the max-effort choices take the player's place above the buttons.
+  const isPlayerInFooter = isTall || isResting || !next.isMaxEffort;
   const player = <MiniPlayer placement="workout" />;
   return (
     <Page
       dense
       step={spoken}
       footer={
-        <>
-          {hasChoices && <LikelyReps workout={workout} count={count} />}
-          {isPlayerInFooter && player}
-          <Controls next={next} day={day} count={count} isResting={isResting} />
-        </>
+        <Controls
+          workout={workout}
+          next={next}
+          count={count}
+          isResting={isResting}
+          player={isPlayerInFooter && player}
+        />
       }
     >
       <WorkoutBar

@@ -1,12 +1,13 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { RepCount } from '@/hooks/useRepCount';
 import { useWorkoutControls } from '@/hooks/useWorkoutControls';
 import type { UpcomingSet } from '@/training/liveWorkout';
 import { repsOf, targetOf } from '@/training/wording';
-import type { WorkoutDay } from '@/types/workout';
+import type { LiveWorkout } from '@/types/workout';
 import { Button, IconButton } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { LikelyReps } from './LikelyReps';
 import { RepField, RepStepper } from './RepStepper';
 import { RestStepper } from './RestStepper';
 
@@ -25,14 +26,19 @@ const UndoButton = memo(function UndoButton({ disabled }: { disabled: boolean })
 });
 
 interface Props {
+  workout: LiveWorkout;
   next: UpcomingSet;
-  day: WorkoutDay;
   count: RepCount;
   isResting: boolean;
+  player: ReactNode;
 }
 
-/** The two rows at the bottom of a workout, for a set or for a rest. */
-export function Controls({ next, day, count, isResting }: Props): ReactElement {
+/**
+ * The rows at the bottom of a workout. They are siblings so that React removes the old ones before it adds any,
+ * and a fleeting control is still in its place when that place is guarded.
+ */
+export function Controls({ workout, next, count, isResting, player }: Props): ReactElement {
+  const { day } = workout;
   const { log, skipRest, shiftRest } = useWorkoutControls();
   const logCount = (): void => {
     if (count.reps !== undefined) log(next.index, count.reps);
@@ -40,6 +46,8 @@ export function Controls({ next, day, count, isResting }: Props): ReactElement {
   const maxEffortTarget = `${day.isTest ? 'Goal:' : 'At least'} ${next.targetReps}`;
   return (
     <>
+      {next.isMaxEffort && !isResting && <LikelyReps workout={workout} count={count} />}
+      {player}
       {isResting ? (
         <RestStepper onShift={shiftRest} onSkip={skipRest} />
       ) : (
